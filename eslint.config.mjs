@@ -1,0 +1,42 @@
+import { defineConfig, globalIgnores } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
+
+// The app's layers, top first. A layer may import only from those below it.
+const LAYERS = [['app'], ['components'], ['store'], ['sync', 'sheet'], ['db'], ['lib']];
+const TESTS = ['**/*.test.*', '**/*.spec.*', '**/test/**'];
+
+const forbid = (folders, message) => ({
+  'no-restricted-imports': [
+    'error',
+    { patterns: [{ regex: `^(@|\\.\\.(/\\.\\.)*)/(${folders.join('|')})(/|$)`, message }] },
+  ],
+});
+
+const layerRules = LAYERS.slice(1).map((folders, index) => ({
+  files: folders.map((folder) => `apps/mobile/${folder}/**`),
+  ignores: TESTS,
+  rules: forbid(
+    LAYERS.slice(0, index + 1).flat(),
+    'Imports point down: app, components, store, sync and sheet, db, lib.',
+  ),
+}));
+
+export default defineConfig([
+  globalIgnores(['**/dist/', '**/.expo/', '**/*.generated.ts', '**/test-results/', 'apps/mobile/{android,ios}/']),
+  expo,
+  {
+    settings: { react: { version: '19.2' } },
+    rules: {
+      // The type checker and the bundlers resolve imports; these rules would parse every dependency again.
+      'import/no-unresolved': 'off',
+      'import/namespace': 'off',
+      'import/named': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      eqeqeq: ['error', 'smart'],
+    },
+  },
+  { files: ['**/*.ts', '**/*.tsx'], ignores: TESTS, rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  ...layerRules,
+]);
