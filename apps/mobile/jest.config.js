@@ -1,0 +1,25 @@
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  testPathIgnorePatterns: ['/node_modules/'],
+};
+
+/** Screens and phone-only files, under one of jest-expo's phone presets. */
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
+});
+
+module.exports = {
+  projects: [
+    {
+      ...shared,
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{db,sync,sheet,lib}/**/*.test.ts'],
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};
