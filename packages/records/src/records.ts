@@ -13,6 +13,8 @@ export const pillarsSchema = z.object({
   hour: pillarSchema.optional(),
 });
 
+const placeIdSchema = limitedText(80).min(1);
+
 const lifetime = { createdAt: instantSchema, updatedAt: instantSchema, deletedAt: instantSchema.nullable() };
 
 export const clientSchema = z.object({
@@ -31,7 +33,7 @@ export const clientSchema = z.object({
   namedHour: z.int().min(0).max(12).nullable(),
   /** Which of the two, for a clock time that occurred twice. */
   repeatedHour: z.enum(['first', 'second']).nullable(),
-  placeId: z.string().min(1).max(80),
+  placeId: placeIdSchema,
   longitude: z.number().min(-180).max(180),
   /** True solar time, `1987-07-15T08:22:05`: a sundial's reading, not an instant. A cache, like `pillars`. */
   correctedBirthAt: z.iso.datetime({ local: true }).nullable(),
@@ -80,7 +82,7 @@ export const practitionerSchema = z.object({
   id: z.uuid(),
   email: z.email(),
   displayName: limitedText(TEXT_LIMITS.displayName),
-  defaultPlaceId: z.string().min(1).max(80),
+  defaultPlaceId: placeIdSchema,
   sortPref: z.enum(SORT_PREFS),
   plan: z.enum(['free', 'pro']),
   planExpiresAt: instantSchema.nullable(),

@@ -32,3 +32,14 @@ export function limitedText(limit: number) {
     .refine((text) => text.length <= limit || countCodePoints(text) <= limit, `is longer than ${limit} characters`)
     .refine((text) => !text.includes('\0'), 'contains a NUL character');
 }
+
+/** The size of text in UTF-8, for batches that are limited by bytes. */
+export function countUtf8Bytes(text: string): number {
+  let bytes = text.length;
+  for (let index = 0; index < text.length; index++) {
+    const unit = text.charCodeAt(index);
+    const isSurrogate = unit >= 0xd800 && unit <= 0xdfff;
+    if (unit >= 0x80) bytes += unit < 0x800 || isSurrogate ? 1 : 2;
+  }
+  return bytes;
+}
