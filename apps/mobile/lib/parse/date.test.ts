@@ -1,0 +1,78 @@
+import fc from 'fast-check';
+import { dateCandidates, parseDate } from './date';
+
+const TODAY = '2027-01-06';
+
+test.each([
+  '1987-07-15',
+  '19870715',
+  '870715',
+  '1987.7.15',
+  '1987. 7. 15.',
+  '1987/7/15',
+  '1987년 7월 15일',
+  '87년7월15일생',
+  '１９８７０７１５',
+  '１９８７－０７－１５',
+  '  1987 - 07 - 15 ',
+  '1987 0715',
+  '87 07 15',
+  '8707 15',
+  '1987–07–15',
+  "'87.7.15",
+  '15/07/1987',
+  '7/15/1987',
+  '15 July 1987',
+  'JUL 15th, 1987',
+  '1987年7月15日',
+])('%s is 1987-07-15', (text) => expect(parseDate(text, TODAY)).toEqual({ value: '1987-07-15' }));
+
+test.each([
+  ['270106', '2027-01-06'],
+  ['270107', '1927-01-07'],
+  ['000229', '2000-02-29'],
+  ['2030-01-01', '2030-01-01'],
+  ['900230', '1990-02-30'],
+])('%s takes the latest century that is not in the future: %s', (text, date) =>
+  expect(parseDate(text, TODAY).value).toBe(date),
+);
+
+test.each([
+  [' ', 'empty'],
+  ['1987111', 'sevenDigits'],
+  ['05/07/1987', 'dayMonthOrder'],
+  ['1987-13-01', 'month'],
+  ['1987-07-32', 'day'],
+  ['2001-01', 'format'],
+  ['2001 01', 'format'],
+  ['음력 1987-05-10', 'format'],
+  ['1987-07-15 10:00', 'format'],
+  ['1'.repeat(100_000), 'format'],
+])('refusal %# names its cause', (text, problem) => expect(parseDate(text, TODAY)).toEqual({ problem }));
+
+test('search tries both centuries', () => {
+  expect(dateCandidates('880314')).toEqual(['2088-03-14', '1988-03-14']);
+  expect(dateCandidates('이사')).toEqual([]);
+});
+
+test('any date in any spelling comes back as that date', () => {
+  const spellings = ['Y-M-D', 'YMD', 'Y.m.d', 'Y. m. d.', 'Y/m/d', 'Y년 m월 d일', ' Y m d '];
+  const day = fc.date({ min: new Date('1900-01-01'), max: new Date('2100-12-31'), noInvalidDate: true });
+  const property = fc.property(day, fc.constantFrom(...spellings), fc.boolean(), (date, spelling, wide) => {
+    const iso = date.toISOString().slice(0, 10);
+    const [Y, M, D] = iso.split('-');
+    const text = spelling.replace(/[YMDmd]/g, (key) => ({ Y, M, D, m: +M, d: +D })[key]);
+    const typed = wide ? text.replace(/\d/g, (digit) => String.fromCharCode(0xff10 + +digit)) : text;
+    expect(parseDate(typed, TODAY).value).toBe(iso);
+  });
+  fc.assert(property, { seed: 1, numRuns: 500 });
+});
+
+test('any text gives a well-formed date or a reason', () => {
+  const text = fc.string({ unit: fc.constantFrom(...'0123456789-./ 년월일may') });
+  const property = fc.property(text, (typed) => {
+    const { value, problem } = parseDate(typed, TODAY);
+    expect(value ?? problem).toMatch(/^(\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])|[a-zA-Z]+)$/);
+  });
+  fc.assert(property, { seed: 2, numRuns: 2000 });
+});

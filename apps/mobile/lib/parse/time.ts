@@ -1,0 +1,63 @@
+import { LONGEST_TYPED_VALUE, type Parsed, tidy, twoDigits } from './typed';
+
+export type TimeProblem = 'empty' | 'format' | 'hour' | 'minute' | 'midnight' | 'whichRatHour';
+
+const PERIOD = 'am|pm|새벽|아침|낮|저녁|밤';
+const CLOCK = String.raw`(\d{1,2})(?:(?:[:;.h-]| |시 ?|時 ?)(\d{1,2}|반)(?:분|分|:\d\d)?|시|時)?`;
+const TIME = new RegExp(`^(?:(${PERIOD}) ?)?${CLOCK}(?: ?(${PERIOD}))?$`);
+
+/** The hours that each word for a part of the day can stand with, on the 24-hour clock. */
+const PERIOD_HOURS: Record<string, number[]> = {
+  am: [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11],
+  pm: [12, 13, 14, 15, 16, 17, 18, 19, 20, 21, 22, 23],
+  새벽: [0, 1, 2, 3, 4, 5, 6, 7],
+  아침: [4, 5, 6, 7, 8, 9, 10, 11],
+  낮: [10, 11, 12, 13, 14, 15, 16, 17],
+  저녁: [16, 17, 18, 19, 20, 21, 22, 23],
+  밤: [18, 19, 20, 21, 22, 23, 0, 1, 2, 3, 4],
+};
+
+/** A typed clock time as `HH:MM`. */
+export function parseTime(text: string): Parsed<string, TimeProblem> {
+  if (text.length > LONGEST_TYPED_VALUE) return { problem: 'format' };
+  const plain = tidy(text)
+    .replace(/([ap])\.? ?m\.?/, '$1m')
+    .replace('오전', 'am')
+    .replace('오후', 'pm')
+    .replace('정오', '12:00')
+    .replace(/ ?([:;.시분時分-]) ?/g, '$1')
+    .replace(/(^|\D)(\d{1,2})(\d\d)(?!\d)/, '$1$2:$3');
+  if (!plain) return { problem: 'empty' };
+  if (plain === '자정') return { problem: 'midnight' };
+
+  const [, before, hourText, minuteText = '0', after] = TIME.exec(plain) ?? [];
+  if (!hourText || (before && after)) return { problem: 'format' };
+  // "10:3" is half typed; only words ("10시 3분") make a single digit mean three minutes.
+  if (/\d[:;. h-]\d(?!\d)/.test(plain)) return { problem: 'format' };
+  const minute = minuteText === '반' ? 30 : +minuteText;
+  if (minute > 59) return { problem: 'minute' };
+
+  const period = before ?? after;
+  const typed = +hourText;
+  // 24:00 and 밤 12시 may belong to this date or the next.
+  if (typed === 24 || (period === '밤' && typed === 12)) return { problem: 'midnight' };
+  const hour = period
+    ? PERIOD_HOURS[period]?.find((h) => h === typed || (typed <= 12 && h % 12 === typed % 12))
+    : typed;
+  if (hour === undefined || hour > 23) return { problem: 'hour' };
+  return { value: `${twoDigits(hour)}:${twoDigits(minute)}` };
+}
+
+const HOUR_NAMES = [
+  '조자|朝子|早子',
+  ...[...'축인묘진사오미신유술해'].map((name, i) => `${name}|${'丑寅卯辰巳午未申酉戌亥'[i]}`),
+  '야자|夜子',
+];
+
+/** A named hour (인시, 寅時) as 0 to 12, or undefined for text that names none. 자시 alone could be either end of the day. */
+export function parseNamedHour(text: string): Parsed<number, TimeProblem> | undefined {
+  const name = /^(.{1,2}?) ?[시時]생?$/.exec(tidy(text.slice(0, LONGEST_TYPED_VALUE)))?.[1] ?? '';
+  if (name === '자' || name === '子') return { problem: 'whichRatHour' };
+  const hour = HOUR_NAMES.findIndex((spellings) => spellings.split('|').includes(name));
+  return hour < 0 ? undefined : { value: hour };
+}
