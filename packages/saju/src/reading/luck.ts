@@ -1,0 +1,76 @@
+// 대운. The days between the birth and a month-starting term count as years, three days to one.
+import { monthTermAt, sajuMonthAt, termInstant } from '../calendar/solar-terms';
+import type { Chart } from '../chart/types';
+import { range } from '../numbers';
+import { stepPillar, type Pillar } from '../sexagenary';
+import { DAY_MS, type Instant } from '../time/civil';
+import { clockAt, zoneNamed } from '../time/zones';
+import { stemPolarity } from './elements';
+
+export type Gender = 'M' | 'F';
+
+export interface LuckCycle {
+  /** 0–9 */
+  index: number;
+  pillar: Pillar;
+  /** An international age, and only a rounded label: the cycle turns at `startUtc`. */
+  age: number;
+  startUtc: Instant;
+  /** The next cycle's start. */
+  endUtc: Instant;
+  /** `YYYY-MM-DD` on the birthplace's clock. */
+  startDate: string;
+  /** The year of `startDate`. */
+  startYear: number;
+}
+
+export interface Luck {
+  direction: 'forward' | 'backward';
+  /** 대운수, 1–10. */
+  startingAge: number;
+  /** The birth time is not exact. An hour of it moves every date by five days. */
+  approximate: boolean;
+  /** The saju year of the birth. */
+  birthYear: number;
+  /** Ten. */
+  cycles: LuckCycle[];
+}
+
+const YEAR_MS = 365.2422 * DAY_MS;
+
+/** For the other side of an uncertain month, pass `otherCandidate(chart)`. */
+export function luckCycles({ pillars, instantUtc, timeZone, precision }: Chart, gender: Gender): Luck {
+  const forward = (stemPolarity(pillars.year.stem) === 'yang') === (gender === 'M');
+  const monthTerm = monthTermAt(instantUtc);
+  const years = Math.abs(termInstant(forward ? monthTerm + 2 : monthTerm) - instantUtc) / DAY_MS / 3;
+  // The longest month, 31.46 days, still rounds to 10.
+  const startingAge = Math.max(Math.round(years), 1);
+  const startOf = (index: number) => Math.round(instantUtc + (years + 10 * index) * YEAR_MS);
+  const zone = zoneNamed(timeZone);
+
+  const cycles = range(0, 9).map((index): LuckCycle => {
+    const startDate = clockAt(zone, startOf(index)).date;
+    return {
+      index,
+      pillar: stepPillar(pillars.month, forward ? index + 1 : -index - 1),
+      age: startingAge + 10 * index,
+      startUtc: startOf(index),
+      endUtc: startOf(index + 1),
+      startDate,
+      startYear: Number(startDate.slice(0, 4)),
+    };
+  });
+  return {
+    direction: forward ? 'forward' : 'backward',
+    startingAge,
+    approximate: precision !== 'exact',
+    birthYear: sajuMonthAt(instantUtc).sajuYear,
+    cycles,
+  };
+}
+
+export const isRunning = (cycle: LuckCycle, now: Instant) => cycle.startUtc <= now && now < cycle.endUtc;
+
+/** Null before the first cycle and after the tenth. */
+export const currentCycle = ({ cycles }: Luck, now: Instant): LuckCycle | null =>
+  cycles.find((cycle) => isRunning(cycle, now)) ?? null;

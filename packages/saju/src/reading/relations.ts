@@ -1,0 +1,111 @@
+// Combines, clashes and the like: names only, with no weight or verdict. One pair can hold several.
+import { BRANCH_HANJA, presentPillars, STEM_HANJA, type Pillar, type Pillars, type Position } from '../sexagenary';
+
+/** 천간합 천간충 삼합 반합 방합 육합 충 삼형 형 파 해 원진, the order in which they are listed. */
+export const RELATION_KINDS = [
+  'stemCombine',
+  'stemClash',
+  'threeHarmony',
+  'halfHarmony',
+  'directional',
+  'branchCombine',
+  'branchClash',
+  'threePunishment',
+  'punishment',
+  'break',
+  'harm',
+  'wonjin',
+] as const;
+export type RelationKind = (typeof RELATION_KINDS)[number];
+
+export interface Relation {
+  kind: RelationKind;
+  part: keyof Pillar;
+  /** Inside a chart, two or three from year to hour. Between charts, the first chart's and then the second's. */
+  positions: Position[];
+  /** The stem or branch at each of `positions`. */
+  characters: number[];
+  /** The characters in their customary order, whatever their positions: `子午`, `申子辰`. */
+  hanja: string;
+}
+
+export interface RelationsBetween {
+  /** A `stemCombine`, a `stemClash` or neither. */
+  dayStems: Relation | null;
+  /** Each `branchCombine` and `branchClash`, over every pair of positions. */
+  branches: Relation[];
+}
+
+const MEMBERS: Record<RelationKind, string> = {
+  stemCombine: '甲己 乙庚 丙辛 丁壬 戊癸',
+  stemClash: '甲庚 乙辛 丙壬 丁癸',
+  threeHarmony: '申子辰 亥卯未 寅午戌 巳酉丑',
+  halfHarmony: '申子 子辰 亥卯 卯未 寅午 午戌 巳酉 酉丑',
+  directional: '寅卯辰 巳午未 申酉戌 亥子丑',
+  branchCombine: '子丑 寅亥 卯戌 辰酉 巳申 午未',
+  branchClash: '子午 丑未 寅申 卯酉 辰戌 巳亥',
+  threePunishment: '寅巳申 丑戌未',
+  punishment: '寅巳 巳申 寅申 丑戌 戌未 丑未 子卯 辰辰 午午 酉酉 亥亥',
+  break: '子酉 丑辰 寅亥 卯午 巳申 未戌',
+  harm: '子未 丑午 寅巳 卯辰 申亥 酉戌',
+  wonjin: '子未 丑午 寅酉 卯申 辰亥 巳戌',
+};
+
+/** A pair is not listed again beside the set of three that it belongs to. */
+const WHOLE_OF: Partial<Record<RelationKind, RelationKind>> = {
+  halfHarmony: 'threeHarmony',
+  punishment: 'threePunishment',
+};
+
+type Placed = ReturnType<typeof presentPillars>[number];
+type Rule = Pick<Relation, 'kind' | 'hanja'>;
+
+const keyOf = (hanja: string[]) => hanja.sort().join('');
+
+let rulesByKey: Map<string, Rule[]> | undefined;
+
+function indexRules(): Map<string, Rule[]> {
+  const rules = new Map<string, Rule[]>();
+  for (const kind of RELATION_KINDS) {
+    for (const hanja of MEMBERS[kind].split(' ')) {
+      const key = keyOf(hanja.split(''));
+      rules.set(key, [...(rules.get(key) ?? []), { kind, hanja }]);
+    }
+  }
+  return rules;
+}
+
+function relationsOf(group: Placed[], part: keyof Pillar): Relation[] {
+  const characters = group.map(({ pillar }) => pillar[part]);
+  const alphabet = part === 'stem' ? STEM_HANJA : BRANCH_HANJA;
+  const rules = (rulesByKey ??= indexRules()).get(keyOf(characters.map((index) => alphabet.charAt(index)))) ?? [];
+  return rules.map(({ kind, hanja }) => ({ kind, part, positions: group.map((p) => p.position), characters, hanja }));
+}
+
+function choose(placed: Placed[], count: number): Placed[][] {
+  if (count === 0) return [[]];
+  return placed.flatMap((first, i) => choose(placed.slice(i + 1), count - 1).map((rest) => [first, ...rest]));
+}
+
+/** Every relation inside one chart, whether or not its pillars are neighbours. */
+export function chartRelations(pillars: Pillars): Relation[] {
+  const placed = presentPillars(pillars);
+  const triples = choose(placed, 3).flatMap((group) => relationsOf(group, 'branch'));
+  const pairs = choose(placed, 2).flatMap((group) => [...relationsOf(group, 'stem'), ...relationsOf(group, 'branch')]);
+  const isPartOfTriple = ({ kind, positions }: Relation) =>
+    triples.some((whole) => whole.kind === WHOLE_OF[kind] && positions.every((at) => whole.positions.includes(at)));
+  const found = [...triples, ...pairs.filter((pair) => !isPartOfTriple(pair))];
+  return RELATION_KINDS.flatMap((kind) => found.filter((relation) => relation.kind === kind));
+}
+
+/** The combines and clashes between two people. An unknown hour takes no part. */
+export function relationsBetween(first: Pillars, second: Pillars): RelationsBetween {
+  const days = [first, second].map(({ day }): Placed => ({ position: 'day', pillar: day }));
+  const theirs = presentPillars(second);
+  return {
+    dayStems: relationsOf(days, 'stem')[0] ?? null,
+    branches: presentPillars(first)
+      .flatMap((own) => theirs.flatMap((other) => relationsOf([own, other], 'branch')))
+      .filter(({ kind }) => kind === 'branchCombine' || kind === 'branchClash'),
+  };
+}
