@@ -1,0 +1,74 @@
+import { calculateChart, placeById, SajuError, toLunar, trueSolarTime, type Birth } from '@saju/engine';
+import type { Client } from '@saju/records';
+import { twoDigits } from '@/lib/parse/typed';
+import type { Database, Transaction } from './database';
+import { readState, writeState } from './state';
+import { readRecords, writeRecords } from './tables';
+
+/** The birth as recorded. The lunar date, true solar time and pillars stored beside it are its cache. */
+export type BirthFields = Pick<
+  Client,
+  'solarBirthDate' | 'birthTime' | 'namedHour' | 'repeatedHour' | 'placeId' | 'longitude'
+>;
+
+/** The engine's input. For a place that only a newer release knows, the engine then throws `unknownZone`. */
+export function birthOf(client: BirthFields): Birth {
+  return {
+    date: client.solarBirthDate,
+    time: client.birthTime,
+    namedHour: client.namedHour,
+    repeatedHour: client.repeatedHour,
+    place: { longitude: client.longitude, timeZone: placeById(client.placeId)?.timeZone ?? client.placeId },
+  };
+}
+
+export function chartFieldsOf(birth: BirthFields) {
+  const chart = calculateChart(birthOf(birth));
+  const lunar = toLunar(birth.solarBirthDate);
+  return {
+    lunarBirthDate: `${lunar.year}-${twoDigits(lunar.month)}-${twoDigits(lunar.day)}`,
+    lunarLeap: lunar.leap,
+    timeUnknown: chart.precision === 'unknown',
+    correctedBirthAt: trueSolarTime(chart),
+    pillars: chart.pillars,
+  };
+}
+
+/** The client with this release's chart. A birth that this release cannot calculate keeps the one it came with. */
+export function withFreshChart(client: Client): Client {
+  try {
+    return { ...client, ...chartFieldsOf(client) };
+  } catch (error) {
+    if (error instanceof SajuError) return client;
+    throw error;
+  }
+}
+
+const SLICE = 200;
+
+async function refreshSlice(tx: Transaction, after: string): Promise<string | undefined> {
+  const rows = await tx.all<{ id: string }>(`SELECT id FROM clients WHERE id > $after ORDER BY id LIMIT ${SLICE}`, {
+    after,
+  });
+  const ids = rows.map(({ id }) => id);
+  const corrected = (await readRecords(tx, 'client', ids)).flatMap((client) => {
+    const fresh = withFreshChart(client);
+    return JSON.stringify(fresh) === JSON.stringify(client) ? [] : [fresh];
+  });
+  await writeRecords(tx, 'client', corrected);
+  return ids.at(-1);
+}
+
+/**
+ * Recalculates the cached charts, a slice at a time, once for each `release` (the app's version: the tables change with
+ * nothing else). It is not a save: `updatedAt` stays and nothing is sent. Call it after launch, without waiting.
+ */
+export async function refreshCharts(db: Database, release: string): Promise<void> {
+  if ((await readState(db)).chartsCheckedBy === release) return;
+  let after: string | undefined = '';
+  while (after !== undefined) {
+    const from: string = after;
+    after = await db.write('device', (tx) => refreshSlice(tx, from));
+  }
+  await db.write('device', (tx) => writeState(tx, { chartsCheckedBy: release }));
+}

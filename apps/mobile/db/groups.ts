@@ -1,0 +1,49 @@
+import { toStoredText, type Group, type MemberRelation } from '@saju/records';
+import type { Database } from './database';
+import { deleteRecords, saveRecord } from './saves';
+import { readRecords } from './tables';
+
+export type GroupRow = Pick<Group, 'id' | 'name'> & { memberCount: number };
+
+const GROUP_ROW = `
+  groups.id, groups.name,
+  (SELECT count(*) FROM members AS member CROSS JOIN clients ON clients.id = member.clientId
+   WHERE member.groupId = groups.id AND member.deletedAt IS NULL AND clients.deletedAt IS NULL) AS memberCount`;
+
+const BY_NAME = 'ORDER BY groups.name COLLATE NOCASE, groups.id';
+
+/** Adds a group or, given the id of one, renames it. */
+export function saveGroup(db: Database, { id, name }: Pick<Group, 'id' | 'name'>): Promise<Group> {
+  return db.write('save', async (tx) => {
+    const [stored] = await readRecords(tx, 'group', [id]);
+    return saveRecord(tx, 'group', { id, ownerId: tx.accountId, name: toStoredText(name).trim() }, stored);
+  });
+}
+
+export async function getGroup(db: Database, id: string): Promise<Group | null> {
+  const [group] = await readRecords(db, 'group', [id]);
+  return group?.deletedAt === null ? group : null;
+}
+
+/** Deletes a group and its memberships. The clients stay. */
+export function deleteGroup(db: Database, id: string): Promise<void> {
+  return db.write('save', async (tx) => {
+    await deleteRecords(tx, 'member', 'groupId', id);
+    await deleteRecords(tx, 'group', 'id', id);
+  });
+}
+
+export function listGroups(db: Database): Promise<GroupRow[]> {
+  return db.all(`SELECT ${GROUP_ROW} FROM groups WHERE deletedAt IS NULL ${BY_NAME}`);
+}
+
+export function listGroupsOfClient(
+  db: Database,
+  clientId: string,
+): Promise<(GroupRow & { relation: MemberRelation })[]> {
+  return db.all(
+    `SELECT ${GROUP_ROW}, relation FROM members CROSS JOIN groups ON groups.id = groupId
+     WHERE clientId = $clientId AND members.deletedAt IS NULL AND groups.deletedAt IS NULL ${BY_NAME}`,
+    { clientId },
+  );
+}

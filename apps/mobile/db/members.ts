@@ -1,0 +1,44 @@
+import type { Client, GroupMember, MemberRelation } from '@saju/records';
+import { getClients } from './clients';
+import type { Database } from './database';
+import { DbFailure } from './failure';
+import { deleteRecords, saveRecord } from './saves';
+import { memberId, readRecords } from './tables';
+
+type MemberKey = Pick<GroupMember, 'groupId' | 'clientId'>;
+
+export type Member = { client: Client; relation: MemberRelation };
+
+/** Adds a client to a group, or changes its relation. Fails as `gone` if the client or the group is. */
+export function setMember(db: Database, member: MemberKey & { relation: MemberRelation }): Promise<void> {
+  return db.write('save', async (tx) => {
+    const parents = await tx.first(
+      `SELECT 1 FROM groups, clients
+       WHERE groups.id = $groupId AND clients.id = $clientId AND groups.deletedAt IS NULL AND clients.deletedAt IS NULL`,
+      { groupId: member.groupId, clientId: member.clientId },
+    );
+    if (!parents) throw new DbFailure('gone');
+    const [stored] = await readRecords(tx, 'member', [memberId(member)]);
+    await saveRecord(tx, 'member', member, stored);
+  });
+}
+
+export function removeMember(db: Database, member: MemberKey): Promise<void> {
+  return db.write('save', (tx) => deleteRecords(tx, 'member', 'id', memberId(member)));
+}
+
+/** In the order in which they were added. */
+export async function listMembers(db: Database, groupId: string): Promise<Member[]> {
+  const rows = await db.all<Pick<GroupMember, 'clientId' | 'relation'>>(
+    `SELECT clientId, relation FROM members CROSS JOIN groups ON groups.id = groupId
+     WHERE groupId = $groupId AND members.deletedAt IS NULL AND groups.deletedAt IS NULL
+     ORDER BY members.createdAt, clientId`,
+    { groupId },
+  );
+  const ids = rows.map(({ clientId }) => clientId);
+  const clients = new Map((await getClients(db, ids)).map((client) => [client.id, client]));
+  return rows.flatMap(({ clientId, relation }) => {
+    const client = clients.get(clientId);
+    return client ? [{ client, relation }] : [];
+  });
+}

@@ -1,0 +1,74 @@
+import type { Practitioner } from '@saju/records';
+import { connect, inTransaction, type Sql, type Storage } from './connection';
+import { createDatabase, type Database, type Identity } from './database';
+import { DbFailure, failureOf } from './failure';
+import { MIGRATIONS } from './migrations';
+import { createPairIndex } from './search/pair-index';
+import { writeState } from './state';
+
+export type OpenOptions = Omit<Identity, 'accountId'> & {
+  /** In the app, `storage` of `@/db/storage`. */
+  storage: Storage;
+  /** Names the account, and is the profile of a database that is new. */
+  practitioner: Practitioner;
+};
+
+export const databaseName = (accountId: string) => `saju-${accountId}.db`;
+
+// Exclusive locking lets the log work without shared memory, which a browser lacks; it must precede the first read.
+const BEFORE_READING = 'PRAGMA locking_mode = EXCLUSIVE';
+
+// A commit is one flush, and outlasts a power cut. Freed space is zeroed, and no text goes to a temporary file.
+const SETTINGS = `
+  PRAGMA page_size = 8192;
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA secure_delete = ON;
+  PRAGMA temp_store = MEMORY;
+  PRAGMA cache_size = -16000;`;
+
+async function prepare(sql: Sql, { storage, practitioner }: OpenOptions) {
+  await sql.exec(BEFORE_READING);
+  const { version = 0, indexed = 0 } =
+    (await sql.first<{ version: number; indexed: number }>(
+      `SELECT user_version AS version, EXISTS (SELECT 1 FROM sqlite_schema WHERE name = 'pairs') AS indexed
+       FROM pragma_user_version`,
+    )) ?? {};
+  if (version > MIGRATIONS.length) throw new DbFailure('newerVersion');
+  await sql.exec(SETTINGS);
+
+  if (version < MIGRATIONS.length) {
+    await inTransaction(sql, async () => {
+      await sql.exec(`${MIGRATIONS.slice(version).join('\n')} PRAGMA user_version = ${MIGRATIONS.length};`);
+      if (version === 0) await writeState(sql, { profile: practitioner });
+    });
+  }
+  if (storage.hasFts5 && !indexed) await inTransaction(sql, () => createPairIndex(sql));
+}
+
+/**
+ * Opens the account's database, creating or migrating it. Close it before opening it again.
+ * Fails as `newerVersion`, `otherTab`, `diskFull` or `cannotOpen`, and never removes a file that it cannot read.
+ */
+export async function openDatabase(options: OpenOptions): Promise<Database> {
+  const { storage, practitioner, now, newId } = options;
+  let sql: ReturnType<typeof connect> | undefined;
+  try {
+    sql = connect(await storage.open(databaseName(practitioner.id)));
+    await prepare(sql, options);
+    return createDatabase(sql, { accountId: practitioner.id, now, newId }, storage.hasFts5);
+  } catch (error) {
+    await sql?.close().catch(() => undefined);
+    throw failureOf(error, 'cannotOpen');
+  }
+}
+
+/** Closes the database and removes it from the device, with whatever is unsent: ask `countUnsent` first. */
+export async function eraseDatabase(db: Database, storage: Storage): Promise<void> {
+  try {
+    await db.close();
+    await storage.remove(databaseName(db.accountId));
+  } catch (error) {
+    throw failureOf(error, 'failed');
+  }
+}

@@ -1,0 +1,49 @@
+import {
+  accountPatchSchema,
+  practitionerSchema,
+  toStoredText,
+  type AccountPatch,
+  type Practitioner,
+} from '@saju/records';
+import type { Database } from './database';
+import { checked } from './saves';
+import { readState, writeState } from './state';
+
+const differences = (patch: AccountPatch, from: AccountPatch = {}): AccountPatch =>
+  Object.fromEntries(
+    Object.entries(patch).filter(
+      ([field, value]) => value !== undefined && value !== from[field as keyof AccountPatch],
+    ),
+  );
+
+/** The practitioner as the server last gave it, under the changes that are still unsent. */
+export async function getProfile(db: Database): Promise<Practitioner> {
+  const { profile, profilePatch } = await readState(db);
+  return checked(practitionerSchema, { ...profile, ...profilePatch });
+}
+
+/** Saves the given fields here, and queues those that changed for the server. */
+export function saveProfile(db: Database, fields: AccountPatch): Promise<void> {
+  return db.write('save', async (tx) => {
+    const { profile, profilePatch } = await readState(tx);
+    const displayName = fields.displayName && toStoredText(fields.displayName).trim();
+    const changes = differences(checked(accountPatchSchema, { ...fields, displayName }), {
+      ...profile,
+      ...profilePatch,
+    });
+    if (Object.keys(changes).length === 0) return;
+    await writeState(tx, { profilePatch: { ...profilePatch, ...changes } });
+    tx.changed('profile');
+  });
+}
+
+/** Takes the server's answer to `sent`. A field saved again in the meantime stays queued. */
+export function acceptProfile(db: Database, profile: Practitioner, sent: AccountPatch): Promise<void> {
+  return db.write('pull', async (tx) => {
+    const before = await readState(tx);
+    const profilePatch = differences(before.profilePatch ?? {}, sent);
+    await writeState(tx, { profile, profilePatch });
+    const changes = differences({ ...profile, ...profilePatch }, { ...before.profile, ...before.profilePatch });
+    if (Object.keys(changes).length > 0) tx.changed('profile');
+  });
+}

@@ -1,0 +1,77 @@
+import type { Session } from '@saju/records';
+import type { Database } from './database';
+import { pageOf, paging, type Order, type Page, type PageRequest } from './page';
+import { decode } from './tables';
+
+/** A session in a list: never its whole note. */
+export type SessionSummary = Pick<
+  Session,
+  'id' | 'clientId' | 'at' | 'topic' | 'followUp' | 'followUpDone' | 'conflictCopy' | 'pillarsAsRead'
+> & {
+  clientName: string;
+  /** The first 200 characters of the note or, if that is empty, of the text for the client. */
+  firstLines: string;
+};
+
+export const NEWEST_FIRST: Order = { columns: ['at', 'seq'], direction: 'DESC' };
+
+/** CROSS JOIN makes SQLite walk the sessions' index, and look each client up. */
+export const SHOWN_SESSIONS = `
+  sessions CROSS JOIN clients ON clients.id = clientId
+  WHERE sessions.deletedAt IS NULL AND clients.deletedAt IS NULL`;
+
+const SUMMARY = `
+  sessions.id, clientId, name AS clientName, at, topic, followUp, followUpDone, conflictCopy, pillarsAsRead,
+  substr(ltrim(iif(note = '', clientText, note), char(9, 10, 13, 32)), 1, 200) AS firstLines`;
+
+const DUE = 'followUp <= $until AND followUpDone = 0';
+
+/** A client's history, newest first. */
+export async function listSessions(
+  db: Database,
+  clientId: string,
+  page: PageRequest = {},
+): Promise<Page<SessionSummary>> {
+  const { cursorColumn, pastCursor, orderAndLimit, params } = paging(NEWEST_FIRST, page);
+  const rows = await db.all<Record<string, unknown>>(
+    `SELECT ${SUMMARY}, ${cursorColumn} FROM ${SHOWN_SESSIONS}
+     AND clientId = $clientId AND ${pastCursor} ${orderAndLimit}`,
+    { ...params, clientId },
+  );
+  return pageOf<SessionSummary>(decode(rows), page);
+}
+
+export async function countSessions(db: Database, clientId: string): Promise<number> {
+  const [row] = await db.all<{ count: number }>(
+    `SELECT count(*) AS count FROM ${SHOWN_SESSIONS} AND clientId = $clientId`,
+    { clientId },
+  );
+  return row?.count ?? 0;
+}
+
+/** Sessions from the instant `from` up to but not including `to`, earliest first. */
+export async function listSessionsBetween(db: Database, from: string, to: string): Promise<SessionSummary[]> {
+  return decode(
+    await db.all(`SELECT ${SUMMARY} FROM ${SHOWN_SESSIONS} AND at >= $from AND at < $to ORDER BY at, seq`, {
+      from,
+      to,
+    }),
+  );
+}
+
+/** Follow-ups not yet done that are due on or before `until` (YYYY-MM-DD), the longest overdue first. */
+export async function listFollowUps(db: Database, until: string, limit: number): Promise<SessionSummary[]> {
+  return decode(
+    await db.all(`SELECT ${SUMMARY} FROM ${SHOWN_SESSIONS} AND ${DUE} ORDER BY followUp, clientId, seq LIMIT $limit`, {
+      until,
+      limit,
+    }),
+  );
+}
+
+export async function countFollowUps(db: Database, until: string): Promise<number> {
+  const [row] = await db.all<{ count: number }>(`SELECT count(*) AS count FROM ${SHOWN_SESSIONS} AND ${DUE}`, {
+    until,
+  });
+  return row?.count ?? 0;
+}

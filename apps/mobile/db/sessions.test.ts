@@ -1,0 +1,84 @@
+import { addClient, addSession, openTestDatabase, readAll, sessionInput } from '@/test/records';
+import { eraseAllDatabases } from '@/test/sqlite';
+import { deleteClient, getClient, saveClient } from './clients';
+import { discardDraft, getDraft, listDrafts, putDraft } from './drafts';
+import { countFollowUps, countSessions, listFollowUps, listSessions, listSessionsBetween } from './session-lists';
+import { deleteSession, getSession, saveSession, setFollowUpDone } from './sessions';
+
+let db, client;
+beforeEach(async () => {
+  db = await openTestDatabase();
+  client = await addClient(db);
+});
+afterEach(eraseAllDatabases);
+
+const draftOf = ({ id, clientId, note }) => ({ sessionId: id, clientId, fields: { note } });
+
+test('text reads back as it was typed', async () => {
+  const note = `'"\\u0000 % _ \\ $id\r\n\t😀 {"a":1}`;
+  const session = await addSession(db, client, { note, topic: '[1]', clientText: '12' });
+  expect(await getSession(db, session.id)).toEqual({ ...session, note, topic: '[1]', clientText: '12' });
+});
+
+test('a session keeps the pillars it was first read with', async () => {
+  const session = await addSession(db, client);
+  await saveClient(db, { ...client, birthTime: '22:00' });
+  expect((await saveSession(db, { ...session, note: '고침' })).pillarsAsRead).toEqual(client.pillars);
+});
+
+test('saving removes the draft, and saving the same text again is no save', async () => {
+  const input = sessionInput(client.id, { note: '이사' });
+  const saved = await saveSession(db, input);
+  await putDraft(db, draftOf(input));
+  expect(await saveSession(db, input)).toEqual(saved);
+  expect(await listDrafts(db)).toEqual([]);
+});
+
+test('text past the limit is refused, and stays whole in its draft', async () => {
+  const input = sessionInput(client.id, { note: `${'가'.repeat(200_000)}\0\ud83d` });
+  await putDraft(db, draftOf(input));
+  await expect(saveSession(db, input)).rejects.toMatchObject({ code: 'invalid' });
+  expect(await getDraft(db, input.id)).toMatchObject({ ...draftOf(input), clientName: '김민준' });
+  await discardDraft(db, input.id);
+  expect(await getDraft(db, input.id)).toBeNull();
+});
+
+test('saving into a deleted session of a deleted client brings back both, and no other session', async () => {
+  const [open, other] = [await addSession(db, client), await addSession(db, client)];
+  await deleteClient(db, client.id);
+  await saveSession(db, { ...open, note: '쓰던 글' });
+  expect(await getSession(db, open.id)).toMatchObject({ note: '쓰던 글' });
+  expect(await getClient(db, client.id)).toMatchObject({ name: '김민준' });
+  expect(await getSession(db, other.id)).toBeNull();
+});
+
+test('a history pages newest first, with first lines only', async () => {
+  for (const day of [2, 5, 1, 4, 4, 3]) {
+    await addSession(db, client, { at: `2026-01-0${day}T00:00:00.000Z`, note: `\n ${day}${'글'.repeat(999)}` });
+  }
+  await addSession(db, await addClient(db));
+  await deleteSession(db, (await addSession(db, client)).id);
+  const history = await readAll((page) => listSessions(db, client.id, page), 2);
+  expect(history.map(({ firstLines }) => firstLines)).toEqual([5, 4, 4, 3, 2, 1].map((day) => day + '글'.repeat(199)));
+  expect(await countSessions(db, client.id)).toBe(6);
+  const between = await listSessionsBetween(db, '2026-01-02T00:00:00.000Z', '2026-01-04T00:00:00.000Z');
+  expect(between.map(({ clientName, firstLines }) => clientName + firstLines[0])).toEqual(['김민준2', '김민준3']);
+});
+
+test('follow-ups stay due until done, and a new date opens one again', async () => {
+  const [soon, overdue] = [
+    await addSession(db, client, { followUp: '2026-03-08' }),
+    await addSession(db, client, { followUp: '2026-02-01' }),
+  ];
+  await addSession(db, client, { followUp: '2026-03-09' });
+  const due = async () => (await listFollowUps(db, '2026-03-08', 10)).map(({ id }) => id);
+  expect(await due()).toEqual([overdue.id, soon.id]);
+
+  await setFollowUpDone(db, overdue.id, true);
+  await saveSession(db, { ...overdue, note: '통화함' });
+  expect(await due()).toEqual([soon.id]);
+  await saveSession(db, { ...overdue, followUp: '2026-03-01' });
+  expect(await countFollowUps(db, '2026-03-08')).toBe(2);
+  await deleteSession(db, soon.id);
+  await expect(setFollowUpDone(db, soon.id, true)).rejects.toMatchObject({ code: 'gone' });
+});

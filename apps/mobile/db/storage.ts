@@ -1,0 +1,4 @@
+import type { Storage } from './connection';
+import { expoFiles } from './expo-files';
+
+export const storage: Storage = { ...expoFiles, hasFts5: true };
