@@ -14,7 +14,7 @@ export const CODE_RESEND_SECONDS = 60;
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 
 /** The answer of the routes that have nothing to return: request-code, logout, DELETE /account and GET /health. */
-export type OkResponse = { ok: true };
+export const OK = { ok: true } as const;
 
 // POST /auth/request-code
 export const requestCodeSchema = z.object({ email: emailSchema });
@@ -46,6 +46,7 @@ export const pushRequestSchema = z.object({
   lastPulledAt: instantSchema.nullish(),
   changes: z.array(z.unknown()).max(SYNC_LIMITS.batchRecords),
 });
+export type UncheckedPush = z.infer<typeof pushRequestSchema>;
 export type PushRequest = { epoch: string | null; lastPulledAt: string | null; changes: Change[] };
 export const pushResponseSchema = z.object({
   epoch: epochSchema,

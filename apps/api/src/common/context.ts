@@ -1,0 +1,5 @@
+import type { Store } from '../db/schema';
+import type { Env } from '../env';
+
+/** What every service is built from. */
+export type Context = Store & { env: Env; secret: string; now(): number };

@@ -1,0 +1,77 @@
+import type { ColumnDefinitionBuilder, Kysely } from 'kysely';
+import { Migrator, type Migration } from 'kysely/migration';
+import { OperatorError } from '../common/operator-error';
+import type { Db } from './schema';
+
+const required = (column: ColumnDefinitionBuilder) => column.notNull();
+const primary = (column: ColumnDefinitionBuilder) => column.notNull().primaryKey();
+
+async function createTables({ schema }: Kysely<unknown>) {
+  const statements = [
+    schema.createTable('settings').addColumn('name', 'text', primary).addColumn('value', 'text', required),
+    schema
+      .createTable('accounts')
+      .addColumn('id', 'text', primary)
+      .addColumn('email', 'text', (column) => column.notNull().unique())
+      .addColumn('displayName', 'text', required)
+      .addColumn('defaultPlaceId', 'text', required)
+      .addColumn('sortPref', 'text', required)
+      .addColumn('plan', 'text', required)
+      .addColumn('planExpiresAt', 'text')
+      .addColumn('lastStampMs', 'bigint', required),
+    schema.createTable('deletedAccounts').addColumn('id', 'text', primary),
+    schema
+      .createTable('records')
+      .addColumn('accountId', 'text', required)
+      .addColumn('key', 'text', required)
+      .addColumn('stampMs', 'bigint', required)
+      .addColumn('keptClientId', 'text')
+      .addColumn('bytes', 'integer', required)
+      .addColumn('change', 'text', required)
+      // Only the stamp index starts with the account. A planner without statistics would otherwise answer a
+      // look-up by key from it, reading the whole account for each push.
+      .addPrimaryKeyConstraint('recordsByKey', ['key', 'accountId']),
+    schema.createIndex('recordsByStamp').on('records').columns(['accountId', 'stampMs', 'bytes']),
+    schema.createIndex('recordsByClient').on('records').columns(['keptClientId', 'accountId']),
+    schema
+      .createTable('codes')
+      .addColumn('emailHash', 'text', primary)
+      .addColumn('codeHash', 'text', required)
+      .addColumn('expiresMs', 'bigint', required)
+      .addColumn('attempts', 'integer', required),
+    schema
+      .createTable('codeRequests')
+      .addColumn('emailHash', 'text', required)
+      .addColumn('addressHash', 'text', required)
+      .addColumn('atMs', 'bigint', required),
+    schema.createIndex('codeRequestsByEmail').on('codeRequests').column('emailHash'),
+    schema.createIndex('codeRequestsByAddress').on('codeRequests').column('addressHash'),
+    schema.createIndex('codeRequestsByTime').on('codeRequests').column('atMs'),
+    schema
+      .createTable('signIns')
+      .addColumn('id', 'text', primary)
+      .addColumn('accountId', 'text', required)
+      .addColumn('refreshedMs', 'bigint', required),
+    schema.createIndex('signInsByAccount').on('signIns').column('accountId'),
+    schema
+      .createTable('refreshTokens')
+      .addColumn('hash', 'text', primary)
+      .addColumn('signInId', 'text', (column) => column.notNull().references('signIns.id').onDelete('cascade'))
+      .addColumn('parentHash', 'text'),
+    schema.createIndex('refreshTokensBySignIn').on('refreshTokens').column('signInId'),
+  ];
+  for (const statement of statements) await statement.execute();
+}
+
+/** A released migration never changes: add the next one. */
+const MIGRATIONS: Record<string, Migration> = { '001-tables': { up: createTables } };
+
+export async function migrate(db: Db): Promise<void> {
+  const { error } = await new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } }).migrateToLatest();
+  if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
+    throw new OperatorError(
+      'The database was written by a newer version of this server. Run that version or a later one.',
+    );
+  }
+  if (error) throw error;
+}
