@@ -1,5 +1,6 @@
 // Writes the bundled tables: `pnpm --filter @saju/engine generate`.
 import { writeFileSync } from 'node:fs';
+import { equationOfTimeTable } from './equation-of-time';
 import { lunarYearsTable } from './lunar-years';
 import { placesTable, placeZones } from './places';
 import { solarTermsTable } from './solar-terms';
@@ -8,6 +9,7 @@ import { zonesTable } from './zones';
 const tables = {
   'solar-terms': solarTermsTable(),
   'lunar-years': lunarYearsTable(),
+  'equation-of-time': equationOfTimeTable(),
   places: placesTable(),
   zones: zonesTable(placeZones()),
 };

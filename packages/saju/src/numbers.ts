@@ -5,7 +5,7 @@ export const mod = (value: number, cycle: number) => value - Math.floor(value / 
 export const range = (first: number, last: number) => Array.from({ length: last - first + 1 }, (_, i) => first + i);
 
 /** The index of the last entry that is at most `value` in an ascending list, or -1. */
-export function lastAtOrBefore(ascending: ArrayLike<number>, value: number): number {
+export function lastAtOrBefore(ascending: readonly number[], value: number): number {
   let low = 0;
   let high = ascending.length;
   while (low < high) {

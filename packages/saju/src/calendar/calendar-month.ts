@@ -11,7 +11,7 @@ export interface CalendarDay {
   /** 0 is Sunday. */
   weekday: number;
   lunar: LunarDate;
-  /** On the day of a month-starting term, year and month are the new ones, as almanacs print them. */
+  /** On the day of a month-starting term, year and month are the new ones. */
   pillars: { year: Pillar; month: Pillar; day: Pillar };
   /** The term, of all 24, that falls on this day in Korea. */
   term: SolarTerm | null;

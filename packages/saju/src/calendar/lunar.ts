@@ -1,6 +1,7 @@
 // Korea's lunisolar calendar, which is not China's: a month starts on the Korean civil day of the new moon.
 import { SajuError } from '../errors';
 import { lastAtOrBefore } from '../numbers';
+import { once } from '../tables/decode';
 import { FIRST_LUNAR_DAY, FIRST_LUNAR_YEAR, LUNAR_YEARS } from '../tables/lunar-years.generated';
 import { dayOf, FIRST_YEAR, formatDay, LAST_YEAR, outOfRange, parseDate, requireYear } from '../time/civil';
 
@@ -23,15 +24,11 @@ function daysBefore(packed: number, slot: number): number {
   return days;
 }
 
-let decoded: number[] | undefined;
-
-function decode(): number[] {
+const newYearDays = once(() => {
   const days = [FIRST_LUNAR_DAY];
   LUNAR_YEARS.forEach((packed, i) => days.push(days[i]! + daysBefore(packed, leapMonthIn(packed) ? 13 : 12)));
   return days;
-}
-
-const newYearDays = () => (decoded ??= decode());
+});
 
 /** January 1900 lies in lunar 1899, so that year is known too. */
 function packedYear(year: number): number {

@@ -1,9 +1,10 @@
 // The 24 terms of each year. Even indices (절) start a month; index 2, 입춘, also starts the saju year.
 // Inside the engine a term is known by its serial: its place in the whole table.
-import { lastAtOrBefore, mod, range } from '../numbers';
+import { mod, range } from '../numbers';
 import { monthPillar, yearPillar, type Pillar } from '../sexagenary';
+import { once, unpack } from '../tables/decode';
 import { FIRST_TERM_YEAR, LAST_TERM_YEAR, TERM_EPOCH_SECONDS, TERM_GAPS } from '../tables/solar-terms.generated';
-import { outOfRange, requireYear, SECOND_MS, type ClockReading, type Instant } from '../time/civil';
+import { outOfRange, requireYear, SECOND_MS, YEAR_MS, type ClockReading, type Instant } from '../time/civil';
 import { clockAt, KOREA_ZONE, zoneNamed, type Zone } from '../time/zones';
 
 export interface SolarTerm {
@@ -28,20 +29,12 @@ export interface SajuMonth {
 
 export const START_OF_SPRING = 2;
 const GAP_DIGITS = 4;
+const MEAN_MONTH_MS = YEAR_MS / 12;
 
-let decoded: Float64Array | undefined;
-
-function decode(): Float64Array {
-  const instants = new Float64Array(TERM_GAPS.length / GAP_DIGITS);
+const termInstants = once(() => {
   let seconds = TERM_EPOCH_SECONDS;
-  for (let serial = 0; serial < instants.length; serial++) {
-    seconds += parseInt(TERM_GAPS.slice(serial * GAP_DIGITS, (serial + 1) * GAP_DIGITS), 36);
-    instants[serial] = seconds * SECOND_MS;
-  }
-  return instants;
-}
-
-const termInstants = () => (decoded ??= decode());
+  return unpack(TERM_GAPS, GAP_DIGITS).map((gap) => (seconds += gap) * SECOND_MS);
+});
 
 export const termSerial = (year: number, index: number) => (year - FIRST_TERM_YEAR) * 24 + index;
 
@@ -57,9 +50,11 @@ export function describeTerm(serial: number, zone: Zone): SolarTerm {
 
 /** The serial of the term that started the month of an instant. A month includes its term's own second. */
 export function monthTermAt(instant: Instant): number {
-  const serial = lastAtOrBefore(termInstants(), instant);
-  if (!hasTerm(serial) || !hasTerm(serial + 1)) throw outOfRange();
-  return serial - (serial % 2);
+  // No term is more than four days from its mean place, so the nearest mean month's term is this month's or the next's.
+  const nearest = 2 * Math.round((instant - termInstant(0)) / MEAN_MONTH_MS);
+  const serial = instant < termInstant(nearest) ? nearest - 2 : nearest;
+  if (!hasTerm(serial)) throw outOfRange();
+  return serial;
 }
 
 /** The serial of the month-starting term that is closest to an instant, on either side. */

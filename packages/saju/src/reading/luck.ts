@@ -3,7 +3,7 @@ import { monthTermAt, sajuMonthAt, termInstant } from '../calendar/solar-terms';
 import type { Chart } from '../chart/types';
 import { range } from '../numbers';
 import { stepPillar, type Pillar } from '../sexagenary';
-import { DAY_MS, type Instant } from '../time/civil';
+import { DAY_MS, YEAR_MS, type Instant } from '../time/civil';
 import { clockAt, zoneNamed } from '../time/zones';
 import { stemPolarity } from './elements';
 
@@ -36,8 +36,6 @@ export interface Luck {
   cycles: LuckCycle[];
 }
 
-const YEAR_MS = 365.2422 * DAY_MS;
-
 /** For the other side of an uncertain month, pass `otherCandidate(chart)`. */
 export function luckCycles({ pillars, instantUtc, timeZone, precision }: Chart, gender: Gender): Luck {
   const forward = (stemPolarity(pillars.year.stem) === 'yang') === (gender === 'M');
@@ -69,6 +67,7 @@ export function luckCycles({ pillars, instantUtc, timeZone, precision }: Chart, 
   };
 }
 
+/** From its start up to, but not including, its end. */
 export const isRunning = (cycle: LuckCycle, now: Instant) => cycle.startUtc <= now && now < cycle.endUtc;
 
 /** Null before the first cycle and after the tenth. */

@@ -1,5 +1,6 @@
 // Combines, clashes and the like: names only, with no weight or verdict. One pair can hold several.
 import { BRANCH_HANJA, presentPillars, STEM_HANJA, type Pillar, type Pillars, type Position } from '../sexagenary';
+import { once } from '../tables/decode';
 
 /** 천간합 천간충 삼합 반합 방합 육합 충 삼형 형 파 해 원진, the order in which they are listed. */
 export const RELATION_KINDS = [
@@ -60,25 +61,25 @@ const WHOLE_OF: Partial<Record<RelationKind, RelationKind>> = {
 type Placed = ReturnType<typeof presentPillars>[number];
 type Rule = Pick<Relation, 'kind' | 'hanja'>;
 
-const keyOf = (hanja: string[]) => hanja.sort().join('');
+const CHARACTERS = BRANCH_HANJA + STEM_HANJA;
 
-let rulesByKey: Map<string, Rule[]> | undefined;
+/** The same number for the same characters in any order: a base-4 digit counts each of the 22. */
+const keyOf = (characters: number[], offset = 0) => characters.reduce((key, index) => key + 4 ** (offset + index), 0);
 
-function indexRules(): Map<string, Rule[]> {
-  const rules = new Map<string, Rule[]>();
+const rulesByKey = once(() => {
+  const rules = new Map<number, Rule[]>();
   for (const kind of RELATION_KINDS) {
     for (const hanja of MEMBERS[kind].split(' ')) {
-      const key = keyOf(hanja.split(''));
+      const key = keyOf(hanja.split('').map((character) => CHARACTERS.indexOf(character)));
       rules.set(key, [...(rules.get(key) ?? []), { kind, hanja }]);
     }
   }
   return rules;
-}
+});
 
 function relationsOf(group: Placed[], part: keyof Pillar): Relation[] {
   const characters = group.map(({ pillar }) => pillar[part]);
-  const alphabet = part === 'stem' ? STEM_HANJA : BRANCH_HANJA;
-  const rules = (rulesByKey ??= indexRules()).get(keyOf(characters.map((index) => alphabet.charAt(index)))) ?? [];
+  const rules = rulesByKey().get(keyOf(characters, part === 'stem' ? BRANCH_HANJA.length : 0)) ?? [];
   return rules.map(({ kind, hanja }) => ({ kind, part, positions: group.map((p) => p.position), characters, hanja }));
 }
 

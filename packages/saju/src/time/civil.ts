@@ -15,9 +15,11 @@ export interface ClockReading {
 }
 
 export const SECOND_MS = 1000;
-export const MINUTE_MS = 60_000;
+const MINUTE_MS = 60_000;
 export const HOUR_MS = 3_600_000;
 export const DAY_MS = 86_400_000;
+/** The mean year of the seasons. */
+export const YEAR_MS = 365.2422 * DAY_MS;
 
 /** The years of birth dates and of the calendar. */
 export const FIRST_YEAR = 1900;

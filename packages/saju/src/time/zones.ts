@@ -1,6 +1,7 @@
 // The history of each zone's clocks, from the bundled table alone.
 import { SajuError } from '../errors';
 import { lastAtOrBefore } from '../numbers';
+import { unpack } from '../tables/decode';
 import { ZONES } from '../tables/zones.generated';
 import { DAY_MS, SECOND_MS, toReading, type ClockReading, type Instant } from './civil';
 
@@ -35,18 +36,18 @@ function decode(timeZone: string): Zone {
   const stepList = steps.split(' ');
   const periods: ClockPeriod[] = [];
   let seconds = 0;
-  for (let i = 0; i < order.length; i += 2) {
-    const step = stepList[parseInt(order.slice(i, i + 2), 36)]!;
+  unpack(order, 2).forEach((stepIndex, i, all) => {
+    const step = stepList[stepIndex]!;
     const [standardSeconds, daylightSeconds] = clocks[parseInt(step.charAt(0), 36)]!;
     seconds += parseInt(step.slice(1), 36);
     periods.push({
       start: periods[periods.length - 1]?.end ?? -Infinity,
-      end: i + 2 < order.length ? seconds * SECOND_MS : Infinity,
+      end: i + 1 < all.length ? seconds * SECOND_MS : Infinity,
       standardSeconds,
       daylightSeconds,
       offsetMs: (standardSeconds + daylightSeconds) * SECOND_MS,
     });
-  }
+  });
   const zone = { periods, starts: periods.map((period) => period.start) };
   decoded.set(timeZone, zone);
   return zone;
