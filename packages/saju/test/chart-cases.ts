@@ -4,8 +4,8 @@ import { calculateChart, pillarHanja, POSITIONS, toLunar, toSolar, trueSolarTime
 /** `庚午 庚辰 庚午 壬午`, from year to hour. */
 export const hanja = (pillars) => POSITIONS.flatMap((at) => (pillars[at] ? [pillarHanja(pillars[at])] : [])).join(' ');
 
-// The fixture adds up unrounded corrections from a fuller theory of the sun.
-const SOLAR_TIME_TOLERANCE_MS = 2000;
+// The engine rounds each correction to the second, so its sum can be a second from the exact one.
+const SOLAR_TIME_TOLERANCE_MS = 1000;
 
 function isRight(row) {
   const [, date, time, longitude, timeZone, year, month, day, hour, solarTime, lunarDate, leap, uncertain] = row;
