@@ -63,7 +63,7 @@ export async function openDatabase(options: OpenOptions): Promise<Database> {
   }
 }
 
-/** Closes the database and removes it from the device, with whatever is unsent: ask `countUnsent` first. */
+/** Closes the database and removes it from the device, with whatever is unsent: ask `hasUnsent` first. */
 export async function eraseDatabase(db: Database, storage: Storage): Promise<void> {
   try {
     await db.close();

@@ -6,7 +6,7 @@ import { DbFailure } from './failure';
 import { decode, idOf, TABLES, writeDeletions, writeRecords, type Records } from './tables';
 
 type Lifetime = 'createdAt' | 'updatedAt' | 'deletedAt';
-type Version = { id: string; updatedAt: string; editIds: string[] };
+export type Version = { id: string; updatedAt: string; editIds: string[] };
 
 export function checked<Value>(schema: z.ZodType<Value>, value: unknown): Value {
   const { data, error } = schema.safeParse(value);
@@ -15,7 +15,7 @@ export function checked<Value>(schema: z.ZodType<Value>, value: unknown): Value 
 }
 
 /** A save moves time forward, whatever the clock says, and gets an edit id of its own. */
-function nextVersion(tx: Transaction, id: string, last: Version | undefined): Version {
+export function nextVersion(tx: Transaction, id: string, last: Version | undefined): Version {
   return {
     id,
     updatedAt: last ? nextUpdatedAt(last.updatedAt, tx.now()) : new Date(tx.now()).toISOString(),
@@ -24,7 +24,7 @@ function nextVersion(tx: Transaction, id: string, last: Version | undefined): Ve
 }
 
 /** Puts records at the end of the queue for the server. One that was set aside gets another try. */
-async function enqueue(tx: Transaction, kind: RecordKind, versions: (Version & { marker?: object })[]) {
+export async function enqueue(tx: Transaction, kind: RecordKind, versions: (Version & { marker?: object })[]) {
   await tx.run(
     `INSERT INTO versions (kind, id, updatedAt, editIds, marker, unsent)
      SELECT $kind, value ->> 'id', value ->> 'updatedAt', value ->> 'editIds', value ->> 'marker',

@@ -79,7 +79,7 @@ export const TABLES: { [Kind in RecordKind]: Table<Records[Kind]> } = {
 /** Sessions before clients: the order in which deletions must reach the server. */
 export const RECORD_KINDS = ['session', 'member', 'group', 'client'] as const;
 
-const FLAG_COLUMNS = ['lunarLeap', 'timeUnknown', 'followUpDone', 'conflictCopy', 'hasNamesake'];
+const FLAG_COLUMNS = ['lunarLeap', 'timeUnknown', 'followUpDone', 'conflictCopy', 'hasNamesake', 'missedPulls'];
 const JSON_COLUMNS = ['pillars', 'pillarsAsRead', 'dayPillar', 'fields', 'names', 'editIds', 'marker'];
 
 /** Turns the columns that SQLite holds as 0 and 1, or as JSON text, back into values. */

@@ -57,14 +57,14 @@ export async function findCandidates(sql: Sql, words: string[]): Promise<string 
 /** Characters handled in one transaction. Erasing an entry costs many times what adding it does. */
 const SLICE = { characters: 40_000, sessions: 100, erasingWeight: 10 };
 
-async function indexSlice(sql: Sql): Promise<boolean> {
+async function indexSlice(sql: Sql, among: string): Promise<boolean> {
   const stale = await sql.all<{ seq: number; indexedText: string | null; text: string | null }>(
     `SELECT seq, indexedText, text FROM (
        SELECT *, total(coalesce(length(text), 0) + ${SLICE.erasingWeight} * coalesce(length(indexedText), 0))
          OVER (ORDER BY seq ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING) AS before
        FROM (
          SELECT seq, indexedText, ${searchText('sessions')} AS text FROM stalePairs LEFT JOIN sessions USING (seq)
-         ORDER BY seq LIMIT ${SLICE.sessions}
+         WHERE ${among} ORDER BY seq LIMIT ${SLICE.sessions}
        )
      ) WHERE before < ${SLICE.characters} ORDER BY seq`,
   );
@@ -80,12 +80,17 @@ async function indexSlice(sql: Sql): Promise<boolean> {
   await sql.run('INSERT INTO pairs (rowid, tokens) SELECT value ->> 0, value ->> 1 FROM json_each($entries)', {
     entries: entries('text'),
   });
-  await sql.run('DELETE FROM stalePairs WHERE seq <= $seq', { seq: last.seq });
+  await sql.run(`DELETE FROM stalePairs WHERE ${among} AND seq <= $seq`, { seq: last.seq });
   return true;
 }
 
-/** Brings the index up to date, a slice at a time, letting other work in between. Search is right without it. */
-export async function updatePairIndex(db: Database): Promise<void> {
+async function indexAll(db: Database, among: string): Promise<void> {
   let more = db.hasPairIndex;
-  while (more) more = await db.write('device', indexSlice);
+  while (more) more = await db.write('device', (tx) => indexSlice(tx, among));
 }
+
+/** Brings the index up to date, a slice at a time, letting other work in between. Search is right without it. */
+export const updatePairIndex = (db: Database) => indexAll(db, 'true');
+
+/** Takes replaced and purged text out of the index, without waiting for new text to go in. */
+export const eraseStalePairs = (db: Database) => indexAll(db, 'indexedText IS NOT NULL');

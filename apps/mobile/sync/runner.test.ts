@@ -1,0 +1,98 @@
+import { createFakeApi } from '@saju/records/fake';
+import { countClients } from '@/db/clients';
+import { newDevice } from '@/test/device';
+import { networkError, NO_CODE_LIMITS } from '@/test/network';
+import { addClient } from '@/test/records';
+import { eraseAllDatabases } from '@/test/sqlite';
+import { createSync } from './runner';
+
+let fake, device, sync, status;
+const onServer = () => fake.storedChanges(device.db.accountId).length;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  fake = createFakeApi({ codeLimits: NO_CODE_LIMITS });
+  device = await newDevice(fake);
+  sync = createSync({ db: device.db, api: device.api, onStatus: (next) => (status = next) });
+});
+afterEach(() => {
+  sync.stop();
+  jest.useRealTimers();
+  eraseAllDatabases();
+});
+
+test('a save is pending at once, and sent a second later', async () => {
+  await addClient(device.db);
+  await jest.advanceTimersByTimeAsync(1);
+  expect([status.pending, onServer()]).toEqual([1, 0]);
+  await jest.advanceTimersByTimeAsync(1000);
+  expect([status.state, status.pending, onServer()]).toEqual(['idle', 0, 1]);
+  expect(jest.getTimerCount()).toBe(0);
+});
+
+test('offline it retries with a backoff of at most 30 s, until it gets through', async () => {
+  const times = [];
+  device.link.intercept = () => {
+    times.push(Date.now());
+    throw networkError();
+  };
+  await addClient(device.db);
+  await jest.advanceTimersByTimeAsync(100_000);
+  expect(times.slice(1).map((time, index) => (time - times[index]) / 1000)).toEqual([1, 2, 4, 8, 16, 30, 30]);
+  expect(status).toMatchObject({ state: 'offline', pending: 1 });
+  device.link.intercept = (_, deliver) => deliver();
+  await jest.advanceTimersByTimeAsync(30_000);
+  expect(status).toMatchObject({ state: 'idle', pending: 0 });
+});
+
+test('requests during a sync become one more sync', async () => {
+  let later;
+  device.link.intercept = (_, deliver) => {
+    later ??= Promise.all([sync.request(), sync.request()]);
+    return deliver();
+  };
+  await sync.request();
+  await later;
+  expect(device.link.requests).toEqual(['GET /sync/pull', 'GET /account', 'GET /sync/pull', 'GET /account']);
+});
+
+test('a form opened while a page is on its way holds it back until the last release', async () => {
+  const other = await newDevice(fake);
+  await addClient(other.db);
+  await other.sync();
+  let releases;
+  device.link.intercept = (_, deliver) => {
+    releases ??= [sync.hold(), sync.hold()];
+    return deliver();
+  };
+  expect(await sync.request()).toBe('waiting');
+  releases[0]();
+  releases[0]();
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(await countClients(device.db)).toBe(0);
+  releases[1]();
+  await jest.advanceTimersByTimeAsync(1000);
+  expect([status.state, await countClients(device.db)]).toEqual(['idle', 1]);
+});
+
+test.each([
+  ['needsSignIn', () => fake.revokeSignIns()],
+  ['accountDeleted', () => device.api.deleteAccount()],
+])('%s keeps the data and is not retried', async (state, cause) => {
+  await cause();
+  expect(await sync.request()).toBe(state);
+  device.link.requests.length = 0;
+  await addClient(device.db);
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect([status.state, status.pending, device.link.requests]).toEqual([state, 1, []]);
+});
+
+test('once stopped it starts no further request', async () => {
+  await addClient(device.db);
+  device.link.intercept = (_, deliver) => {
+    sync.stop();
+    return deliver();
+  };
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(device.link.requests).toEqual(['POST /sync/push']);
+});

@@ -1,0 +1,28 @@
+import { DbFailure } from '@/db/failure';
+import type { SyncProgress } from '@/db/sync/progress';
+import { needsSignIn } from '@/lib/api/account-api';
+import { failedWith } from '@/lib/api/failure';
+
+export type SyncState =
+  | 'idle'
+  | 'syncing'
+  /** All is sent, but a draft or an open form holds back other devices' changes. */
+  | 'waiting'
+  /** No answer, or none in time. Like the next two, it is retried without being asked. */
+  | 'offline'
+  | 'diskFull'
+  /** The server, or the device's database, gave an error. */
+  | 'failed'
+  | 'needsSignIn'
+  | 'accountDeleted';
+
+export type SyncStatus = SyncProgress & { state: SyncState };
+
+export function stateAfter(error: unknown): SyncState {
+  if (failedWith(error, 'account_deleted')) return 'accountDeleted';
+  if (needsSignIn(error)) return 'needsSignIn';
+  if (failedWith(error, 'offline', 'timeout')) return 'offline';
+  return error instanceof DbFailure && error.code === 'diskFull' ? 'diskFull' : 'failed';
+}
+
+export const isRetried = (state: SyncState) => state === 'offline' || state === 'diskFull' || state === 'failed';
