@@ -29,6 +29,13 @@ test('records and profile outlast a restart, and another account sees neither', 
   expect(await countClients(other)).toBe(0);
 });
 
+test('a connection left open by a reload does not shut the app out', async () => {
+  await addClient(await openTestDatabase({ storage }));
+  const db = await openTestDatabase({ storage });
+  await addClient(db);
+  expect(await countClients(db)).toBe(2);
+});
+
 test('erasing waits for queued work and leaves no file', async () => {
   const db = await openTestDatabase({ storage });
   await Promise.all([addClient(db), eraseDatabase(db, storage)]);

@@ -15,9 +15,6 @@ export type OpenOptions = Omit<Identity, 'accountId'> & {
 
 export const databaseName = (accountId: string) => `saju-${accountId}.db`;
 
-// Exclusive locking lets the log work without shared memory, which a browser lacks; it must precede the first read.
-const BEFORE_READING = 'PRAGMA locking_mode = EXCLUSIVE';
-
 // A commit is one flush, and outlasts a power cut. Freed space is zeroed, and no text goes to a temporary file.
 const SETTINGS = `
   PRAGMA page_size = 8192;
@@ -28,7 +25,6 @@ const SETTINGS = `
   PRAGMA cache_size = -16000;`;
 
 async function prepare(sql: Sql, { storage, practitioner }: OpenOptions) {
-  await sql.exec(BEFORE_READING);
   const { version = 0, indexed = 0 } =
     (await sql.first<{ version: number; indexed: number }>(
       `SELECT user_version AS version, EXISTS (SELECT 1 FROM sqlite_schema WHERE name = 'pairs') AS indexed

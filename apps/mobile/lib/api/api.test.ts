@@ -70,8 +70,8 @@ test('another account’s tokens reach nothing', async () => {
   expect(await failure(mine.api.deleteAccount())).toMatchObject({ code: 'account_mismatch' });
 });
 
-test('over a socket: a portal’s page, a proxy’s 413 and a dropped connection', async () => {
-  const replies = [200, 413].map(
+test('over a socket: a portal’s page, a proxy’s 401 and 413, and a dropped connection', async () => {
+  const replies = [200, 401, 413].map(
     (status) => (response) => response.writeHead(status, { connection: 'close' }).end('<html>'),
   );
   replies.push((response) => response.destroy());
@@ -79,9 +79,9 @@ test('over a socket: a portal’s page, a proxy’s 413 and a dropped connection
   await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
   const api = createPublicApi({ baseUrl: `http://127.0.0.1:${server.address().port}` });
   const codes = [];
-  for (let call = 0; call < 3; call++) codes.push((await failure(api.holidays(2026))).code);
+  for (let call = 0; call < 4; call++) codes.push((await failure(api.holidays(2026))).code);
   await new Promise((resolve) => server.close(resolve));
-  expect(codes).toEqual(['bad_response', 'too_large', 'offline']);
+  expect(codes).toEqual(['bad_response', 'invalid_token', 'too_large', 'offline']);
 });
 
 test('a request is given 15 s', async () => {

@@ -26,6 +26,7 @@ export function failureOf({ code, response }: AxiosError): ApiFailure {
   if (!response?.status) return new ApiFailure(code === 'ETIMEDOUT' ? 'timeout' : 'offline');
   const refusal = errorBodySchema.safeParse(response.data).data?.error;
   if (refusal) return new ApiFailure(refusal.code, refusal);
+  if (response.status === 401) return new ApiFailure('invalid_token');
   return new ApiFailure(response.status === 413 ? 'too_large' : 'bad_response');
 }
 

@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import { SORT_PREFS } from '@saju/records';
+import { createFakeApi } from '@saju/records/fake';
+import { newDevice } from '@/test/device';
+import { addClient, addSession, readAll } from '@/test/records';
+import { eraseAllDatabases, newStorage } from '@/test/sqlite';
+import { findSameClients, listClients } from './client-list';
+import { deleteClient } from './clients';
+import { listGroupsOfClient, saveGroup } from './groups';
+import { listMembers, setMember } from './members';
+import { searchSessions } from './search/sessions';
+import { countFollowUps, listFollowUps, listSessions, listSessionsBetween } from './session-lists';
+import { readProgress } from './sync/progress';
+import { listSetAside } from './sync/set-aside';
+
+afterEach(eraseAllDatabases);
+
+test('lists, saves and sync read no large table whole, and lists sort nothing', async () => {
+  const storage = newStorage();
+  const sources = new Set();
+  async function open(name) {
+    const file = await storage.open(name);
+    return { ...file, prepareAsync: (source) => sources.add(source) && file.prepareAsync(source) };
+  }
+  const { db, sync } = await newDevice(createFakeApi(), { storage: { ...storage, open } });
+
+  async function planSteps(work) {
+    sources.clear();
+    await work();
+    const steps = [];
+    for (const source of [...sources]) {
+      const params = Object.fromEntries((source.match(/(?<=\$)[a-z]\w*/g) ?? []).map((name) => [name, null]));
+      steps.push(...(await db.all(`EXPLAIN QUERY PLAN ${source}`, params)).map(({ detail }) => detail));
+    }
+    expect(steps.length).toBeGreaterThan(10);
+    return steps.filter((step) => /^SCAN (clients|sessions|members|versions)$|\(kind=\?\)|FOR ORDER BY/.test(step));
+  }
+
+  const [client] = [await addClient(db), await addClient(db)];
+  await Promise.all([addSession(db, client), addSession(db, client)]);
+  const lists = await planSteps(async () => {
+    for (const sort of SORT_PREFS) await readAll((page) => listClients(db, sort, page), 1);
+    await readAll((page) => listSessions(db, client.id, page), 1);
+    await Promise.all([listSessionsBetween(db, '0', '9'), listFollowUps(db, '9', 1), countFollowUps(db, '9')]);
+    await findSameClients(db, client);
+    await searchSessions({ ...db, hasPairIndex: false }, '이사');
+  });
+  expect(lists).toEqual([]);
+
+  const rest = await planSteps(async () => {
+    const group = await saveGroup(db, { id: randomUUID(), name: '가족' });
+    await setMember(db, { groupId: group.id, clientId: client.id, relation: 'child' });
+    await Promise.all([addSession(db, client), listMembers(db, group.id), listGroupsOfClient(db, client.id)]);
+    await sync();
+    await deleteClient(db, client.id);
+    await Promise.all([sync(), readProgress(db), listSetAside(db)]);
+  });
+  expect(rest.filter((step) => !step.includes('ORDER BY'))).toEqual([]);
+});
