@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { lengthProblem } from '@/lib/format';
+import { useAction } from '@/store/action';
+import { useWords } from '@/store/preferences';
+import { Button } from './Button';
+import { Scroll } from './Scroll';
+import { TextField } from './TextField';
+
+interface Props {
+  label: string;
+  hint?: string;
+  name?: string;
+  limit: number;
+  optional?: boolean;
+  onSave: (name: string) => Promise<unknown>;
+}
+
+/** The body of a sheet that asks for one name. */
+export function NameForm({ label, hint, name = '', limit, optional, onSave }: Props) {
+  const t = useWords();
+  const [typed, setTyped] = useState(name);
+  const [tried, setTried] = useState(false);
+  const save = useAction(onSave);
+  const text = typed.trim();
+  const missing = !optional && !text;
+  const tooLong = lengthProblem(t, text, limit);
+  const submit = () => {
+    setTried(true);
+    if (!missing && !tooLong) save.run(text);
+  };
+  return (
+    <Scroll>
+      <TextField
+        autoFocus
+        label={label}
+        hint={hint}
+        defaultValue={name}
+        onChangeText={setTyped}
+        onSubmitEditing={submit}
+        returnKeyType="done"
+        error={tooLong ?? (tried && missing ? t.form.nameMissing : save.problem)}
+      />
+      <Button label={t.common.save} onPress={submit} busy={save.busy} />
+    </Scroll>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from '@/lib/tokens';
+import { useTheme } from './theme';
+
+interface Props {
+  children: ReactNode;
+  /** Stays at the bottom, above the home bar or the keyboard. */
+  footer?: ReactNode;
+  /** The header draws under the status bar and leaves room for it itself. */
+  hero?: boolean;
+  /** The tab bar, not the screen, leaves room for the home bar. */
+  tab?: boolean;
+}
+
+export function Screen({ children, footer, hero, tab }: Props) {
+  const insets = useSafeAreaInsets();
+  const { colors } = useTheme();
+  return (
+    <View role="main" style={[styles.fill, { backgroundColor: colors.page, paddingBottom: tab ? 0 : insets.bottom }]}>
+      {/* Android is edge to edge and does not resize for the keyboard, so both phones need the padding. */}
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: hero ? 0 : insets.top }]}>
+        <View style={styles.fill}>{children}</View>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** Side margins, for what stands outside a screen's scrolling body. */
+export function Gutter({ children }: { children: ReactNode }) {
+  return <View style={styles.gutter}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  footer: { paddingHorizontal: space.gutter, paddingTop: space.sm, paddingBottom: space.md, gap: space.sm },
+  gutter: { paddingHorizontal: space.gutter, paddingBottom: space.xs, gap: space.sm },
+});

@@ -1,0 +1,38 @@
+import { useRef } from 'react';
+import type { TextInput } from 'react-native';
+import { useWords } from '@/store/preferences';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { TextField } from './TextField';
+
+interface Props {
+  label: string;
+  placeholder: string;
+  query: string;
+  onChange: (query: string) => void;
+}
+
+export function SearchField({ label, placeholder, query, onChange }: Props) {
+  const t = useWords();
+  const input = useRef<TextInput>(null);
+  const clear = () => {
+    input.current?.clear();
+    input.current?.focus();
+    onChange('');
+  };
+  return (
+    <TextField
+      ref={input}
+      label={label}
+      hideLabel
+      placeholder={placeholder}
+      defaultValue={query}
+      onChangeText={onChange}
+      autoCapitalize="none"
+      autoCorrect={false}
+      returnKeyType="search"
+      leading={<Icon name="search-outline" />}
+      trailing={query ? <IconButton bare icon="close-circle" label={t.common.clear} onPress={clear} /> : null}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN_WIDTH, radius, space } from '@/lib/tokens';
+import { useWords } from '@/store/preferences';
+import { IconButton } from './IconButton';
+import { Rise } from './Rise';
+import { RevealContext } from './Scroll';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { themedStyles } from './theme';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Takes the whole height, for a list that is searched. */
+  tall?: boolean;
+}
+
+const revealNothing = () => {};
+
+/**
+ * A bottom sheet, shown for as long as it is rendered. iOS cannot present one while another is leaving,
+ * so a sheet that leads to a question changes its own content.
+ */
+export function Sheet({ title, onClose, children, tall }: Props) {
+  const t = useWords();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Rise style={[styles.sheet, tall && styles.tall, { paddingBottom: insets.bottom }]}>
+          <Row spread style={styles.header}>
+            <Text role="heading" variant="title" numberOfLines={3}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t.common.close} onPress={onClose} />
+          </Row>
+          <View style={tall ? styles.tall : styles.body}>
+            <RevealContext value={revealNothing}>{children}</RevealContext>
+          </View>
+        </Rise>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.scrim },
+  sheet: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.line,
+    backgroundColor: colors.page,
+  },
+  tall: { flex: 1 },
+  body: { flexShrink: 1 },
+  header: { paddingHorizontal: space.gutter, paddingTop: space.lg, paddingBottom: space.xs },
+}));

@@ -1,0 +1,97 @@
+import { type ReactNode, type Ref, useRef, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+import { space } from '@/lib/tokens';
+import { Field, type FieldProps, useFieldStyles } from './Field';
+import { useReveal } from './Scroll';
+import { fontOf, themedStyles, useTheme } from './theme';
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'value' | 'maxLength' | 'style'> {
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Makes it a text area of this height, which scrolls inside itself. */
+  height?: number;
+  /** A new value starts the input afresh from `defaultValue`. */
+  revision?: number | string;
+  ref?: Ref<TextInput>;
+}
+
+function OwnedInput({ defaultValue, ...props }: TextInputProps & { ref?: Ref<TextInput> }) {
+  const [firstText] = useState(defaultValue);
+  return <TextInput defaultValue={firstText} {...props} />;
+}
+
+/**
+ * The input owns its text: writing a value back, or a `maxLength`, breaks Hangul composition on iOS.
+ * To replace the text, change `revision`.
+ */
+export function TextField({
+  label,
+  hideLabel,
+  error,
+  hint,
+  aside,
+  leading,
+  trailing,
+  height,
+  revision,
+  onFocus,
+  onBlur,
+  ...input
+}: TextFieldProps) {
+  const box = useFieldStyles();
+  const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  const reveal = useReveal();
+  const field = useRef<View>(null);
+  const [focused, setFocused] = useState(false);
+  return (
+    <Field ref={field} {...{ label, hideLabel, error, hint, aside }}>
+      <View style={[box.box, focused && box.focused, !!error && box.invalid]}>
+        {leading && <View style={styles.leading}>{leading}</View>}
+        <OwnedInput
+          key={revision}
+          aria-label={label}
+          allowFontScaling={false}
+          autoComplete="off"
+          keyboardAppearance={scheme}
+          multiline={height !== undefined}
+          placeholderTextColor={colors.muted}
+          onFocus={(event) => {
+            setFocused(true);
+            reveal(field.current);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            reveal(null);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            height === undefined ? styles.line : [styles.area, { height }],
+            !!trailing && styles.short,
+          ]}
+          {...input}
+        />
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = themedStyles(({ colors, scale }) => ({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingHorizontal: space.lg,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  // A line height on a single-line input pushes its text off centre on iOS.
+  line: { ...fontOf('input', scale), lineHeight: undefined, minHeight: 53, paddingVertical: space.sm },
+  area: { ...fontOf('prose', scale), paddingTop: space.md, paddingBottom: space.md, textAlignVertical: 'top' },
+  short: { paddingRight: 0 },
+  leading: { paddingLeft: space.lg, marginRight: -space.sm },
+  trailing: { paddingRight: space.xs },
+}));

@@ -1,0 +1,66 @@
+import { createContext, type ReactNode, use, useMemo } from 'react';
+import { StyleSheet, type TextStyle, useColorScheme, useWindowDimensions } from 'react-native';
+import { useTextScale } from '@/lib/text-scale';
+import {
+  COLUMN_WIDTH,
+  MAX_TEXT_SCALE,
+  type Palette,
+  palettes,
+  type Scheme,
+  space,
+  typeScale,
+  type TypeStyle,
+} from '@/lib/tokens';
+import { usePreferences } from '@/store/preferences';
+
+export interface Theme {
+  scheme: Scheme;
+  colors: Palette;
+  /** The system's text size, 1 to 2. The kit applies it itself, so that layout can follow it too. */
+  scale: number;
+  /** Text is large enough that things which share a line should take one each. */
+  large: boolean;
+  /** The width between a screen's side margins. */
+  width: number;
+}
+
+const ThemeContext = createContext<Theme>({
+  scheme: 'light',
+  colors: palettes.light,
+  scale: 1,
+  large: false,
+  width: 0,
+});
+
+export function ThemeProvider({ children }: { children: ReactNode }) {
+  const chosen = usePreferences((preferences) => preferences.scheme);
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = chosen === 'system' ? system : chosen;
+  const scale = Math.min(Math.max(useTextScale(), 1), MAX_TEXT_SCALE);
+  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * space.gutter;
+  const theme = useMemo(
+    () => ({ scheme, colors: palettes[scheme], scale, large: scale > 1.25, width }),
+    [scheme, scale, width],
+  );
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
+export const useTheme = () => use(ThemeContext);
+
+/** A hook for a style sheet that depends on the theme; each sheet is built once per theme. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build: (theme: Theme) => Styles) {
+  const built = new WeakMap<Theme, Styles>();
+  return function useStyles(): Styles {
+    const theme = useTheme();
+    const styles = built.get(theme) ?? StyleSheet.create(build(theme));
+    built.set(theme, styles);
+    return styles;
+  };
+}
+
+/** Large type grows by the points that body text gains, not by its factor, as on iOS and Android. */
+export function fontOf(variant: TypeStyle, scale: number): TextStyle {
+  const { size, line, weight } = typeScale[variant];
+  const fontSize = size + Math.min(size, typeScale.heading.size) * (scale - 1);
+  return { fontSize, lineHeight: Math.round((line * fontSize) / size), fontWeight: weight };
+}

@@ -1,0 +1,24 @@
+import { format } from 'date-fns/format';
+import { countCodePoints } from '@saju/records';
+import type { Words } from './i18n';
+
+/** The date of an instant on this phone's clock. For sessions and today only: a birth never passes through a `Date`. */
+export const localDate = (instant: string | number | Date) => format(instant, 'yyyy-MM-dd');
+export const localTime = (instant: string | number | Date) => format(instant, 'HH:mm');
+export const today = () => localDate(Date.now());
+
+/** "1월 6일" within this year, and the whole date outside it. */
+export function shortDate(t: Words, date: string): string {
+  return date.startsWith(today().slice(0, 4)) ? t.common.monthDay(+date.slice(5, 7), +date.slice(8)) : date;
+}
+
+export const withCommas = (count: number) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+
+/** The parts that are there, on one line. */
+export const dotted = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');
+
+/** What to say of text past its limit, counted as it would be stored. */
+export function lengthProblem(t: Words, text: string, limit: number): string | undefined {
+  const over = text.length <= limit ? 0 : countCodePoints(text.normalize('NFC')) - limit;
+  return over > 0 ? t.common.tooLong(withCommas(limit), withCommas(over)) : undefined;
+}

@@ -1,0 +1,112 @@
+import { both, plural } from './table';
+
+export const signIn = {
+  title: both('로그인', 'Sign in'),
+  tagline: both('정확한 명식과 모든 상담 기록을 한곳에.', 'Exact charts and every consultation, in one place.'),
+  email: both('이메일', 'Email'),
+  emailHint: both('비밀번호 대신 6자리 코드를 보내 드립니다.', 'We send a six-digit code; there is no password.'),
+  badEmail: both('name@example.com 형식으로 입력해 주세요.', 'Enter an address such as name@example.com.'),
+  sendCode: both('코드 받기', 'Send code'),
+  code: both('인증 코드', 'Sign-in code'),
+  sentTo: both(
+    (email: string) => `${email}(으)로 보낸 6자리 코드를 입력해 주세요.`,
+    (email) => `Enter the six-digit code sent to ${email}.`,
+  ),
+  haveCode: both('이미 받은 코드 입력하기', 'I already have a code'),
+  resend: both('코드 다시 받기', 'Send a new code'),
+  resent: both('새 코드를 보냈습니다', 'A new code was sent'),
+  otherEmail: both('다른 이메일 사용', 'Use another email'),
+  noAddress: both(
+    '이 빌드에는 서버 주소가 없습니다. EXPO_PUBLIC_API_URL을 지정해 다시 빌드해야 합니다.',
+    'This build has no server address. It must be built again with EXPO_PUBLIC_API_URL set.',
+  ),
+  offline: both('로그인하려면 인터넷 연결이 필요합니다', 'Sign-in needs a connection'),
+  wrongCode: both('코드가 맞지 않습니다. 다시 확인해 주세요.', 'That code is not right. Check it and try again.'),
+  spentCode: both('더 쓸 수 없는 코드입니다. 새 코드를 받아 주세요.', 'That code no longer works. Ask for a new one.'),
+  wait: both(
+    (seconds: number) =>
+      `요청이 너무 잦습니다. ${seconds < 120 ? `${seconds}초` : `${Math.ceil(seconds / 60)}분`} 뒤에 다시 시도해 주세요.`,
+    (seconds) =>
+      `Too many requests. Try again in ${seconds < 120 ? plural(seconds, 'second') : plural(Math.ceil(seconds / 60), 'minute')}.`,
+  ),
+  mailFailed: both(
+    '메일을 보내지 못했습니다. 잠시 뒤 다시 시도해 주세요.',
+    'The email could not be sent. Try again shortly.',
+  ),
+};
+
+export const account = {
+  more: both('더보기', 'More'),
+  displayName: both('표시 이름', 'Display name'),
+  displayNameHint: both('PDF 아래쪽에 실립니다.', 'It is printed at the foot of the PDF.'),
+  notSet: both('정하지 않음', 'Not set'),
+  defaultPlace: both('기본 출생지', 'Default birthplace'),
+  language: both('언어', 'Language'),
+  languages: both(
+    { system: '기기 설정', ko: '한국어', en: 'English' },
+    { system: 'System', ko: '한국어', en: 'English' },
+  ),
+  theme: both('화면 테마', 'Theme'),
+  themes: both(
+    { system: '기기 설정', light: '밝게', dark: '어둡게' },
+    { system: 'System', light: 'Light', dark: 'Dark' },
+  ),
+  signOut: both('로그아웃', 'Sign out'),
+  signOutClean: both(
+    '모든 기록이 서버에 있습니다. 이 기기의 사본은 지워지고, 다시 로그인하면 돌아옵니다.',
+    'Everything is on the server. The copy on this device is removed, and comes back when you sign in again.',
+  ),
+  signOutUnsent: both(
+    '아직 보내지 못한 변경이나 임시 저장본이 있습니다. 기록은 이 기기에 남겨 두었다가 다음 로그인 때 보냅니다.',
+    'Some changes or drafts have not been sent. Your records stay on this device for the next sign-in.',
+  ),
+  delete: both('계정 삭제', 'Delete account'),
+  deleteDetail: both(
+    '계정과 모든 고객, 상담 기록이 서버와 이 기기에서 영구히 지워집니다. 되돌릴 수 없습니다.',
+    'The account and all its clients and sessions are erased for good, on the server and on this device. This cannot be undone.',
+  ),
+  deleteConfirm: both('확인을 위해 이메일 주소를 입력해 주세요', 'Type your email address to confirm'),
+  disclaimer: both(
+    '이 앱은 계산하고 기록할 뿐, 풀이는 상담가의 몫입니다.',
+    'This app calculates and records. All interpretation is yours.',
+  ),
+};
+
+export const sync = {
+  stopped: both('동기화를 마치지 못함', 'Sync did not finish'),
+  now: both('지금 동기화', 'Sync now'),
+  running: both('동기화 중', 'Syncing'),
+  upToDate: both('모두 동기화됨', 'All synced'),
+  unreachable: both('서버에 연결할 수 없음', 'Server not reachable'),
+  pending: both(
+    (count: number) => `동기화 대기 ${count}건`,
+    (count) => `Sync pending · ${plural(count, 'change')}`,
+  ),
+  waiting: both('쓰던 기록을 마치면 이어서 받습니다', 'Waiting for your unfinished note'),
+  last: both(
+    (when: string) => `마지막 동기화 ${when}`,
+    (when) => `Last synced ${when}`,
+  ),
+  never: both('아직 동기화하지 않았습니다', 'Not synced yet'),
+  fetching: both(
+    (count: string) => `기록을 받는 중입니다. 지금까지 ${count}건.`,
+    (count) => `Fetching your records: ${count} so far.`,
+  ),
+  signInAgain: both(
+    '로그인이 만료되었습니다. 기록은 이 기기에 그대로 있으며, 다시 로그인하면 동기화됩니다.',
+    'Your sign-in has expired. Your records are safe on this device, and sync once you sign in again.',
+  ),
+  accountDeleted: both(
+    '이 계정은 삭제되었습니다. 이 기기의 기록은 더 이상 동기화되지 않습니다.',
+    'This account was deleted. The records on this device no longer sync.',
+  ),
+  erase: both('이 기기에서 지우기', 'Erase from this device'),
+  eraseDetail: both(
+    '남아 있는 마지막 사본일 수 있습니다. 지우면 되돌릴 수 없습니다.',
+    'This may be the last copy of these records. Erasing it cannot be undone.',
+  ),
+  setAside: both(
+    '서버가 받지 않은 기록이 있습니다. 이 기기에는 남아 있으니, 열어서 고친 뒤 다시 저장해 주세요.',
+    'The server refused some records. They are kept on this device: open each, correct it and save again.',
+  ),
+};

@@ -1,0 +1,81 @@
+import { both } from './table';
+
+export const chart = {
+  title: both('명식', 'Chart'),
+  unknown: both('모름', 'unknown'),
+  timeUnknown: both('시간 모름', 'time unknown'),
+  solar: both('양력', 'Solar'),
+  lunar: both('음력', 'Lunar'),
+  leap: both('윤달', 'leap'),
+  genders: both({ M: '남', F: '여' }, { M: 'Male', F: 'Female' }),
+  age: both(
+    (years: number) => `만 ${years}세`,
+    (years) => `age ${years}`,
+  ),
+  ages: both(
+    (international: number, korean: number) => `만 ${international}세 · 세는나이 ${korean}세`,
+    (international, korean) => `International age ${international} · Korean age ${korean}`,
+  ),
+  trueSolarTime: both('진태양시', 'True solar time'),
+  otherDay: both({ before: '전날', after: '다음 날' }, { before: 'the day before', after: 'the next day' }),
+  daylightSavingApplied: both('서머타임 반영', 'Daylight saving removed'),
+  namedAsGiven: both('시진으로 입력, 보정 없음', 'named hour, not corrected'),
+  hiddenStems: both('지장간', 'Hidden stems'),
+  void: both('공망', 'Void'),
+  relations: both('원국의 합충', 'Relations in the chart'),
+  noRelations: both('해당하는 합·충·형·파·해가 없습니다.', 'None of the listed relations occurs.'),
+  monthUncertain: both('월주 불확실', 'month pillar uncertain'),
+  yearUncertain: both(
+    '연주와 대운 방향도 불확실합니다.',
+    'The year pillar and the direction of luck are uncertain too.',
+  ),
+  termAt: both(
+    (term: string, clock: string) => `${term} 절입 ${clock}`,
+    (term, clock) => `${term} begins ${clock}`,
+  ),
+  sides: both({ before: '절입 전', after: '절입 후' }, { before: 'Before the term', after: 'After the term' }),
+  skippedTime: both(
+    '시계를 앞당기면서 건너뛴 시각입니다. 바꾸기 전의 시계로 읽었습니다.',
+    'The clocks skipped this time. It is read on the clock as it was before the change.',
+  ),
+  repeatedTime: both(
+    {
+      first: '두 번 있었던 시각입니다. 시계를 되돌리기 전으로 읽었습니다.',
+      second: '두 번 있었던 시각입니다. 시계를 되돌린 뒤로 읽었습니다.',
+    },
+    {
+      first: 'This time occurred twice. It is read as the first, before the clocks went back.',
+      second: 'This time occurred twice. It is read as the second, after the clocks went back.',
+    },
+  ),
+  nearHour: both(
+    (clock: string) => `시주가 바뀌는 ${clock}에서 2분 이내입니다.`,
+    (clock) => `Within two minutes of ${clock}, when the hour pillar changes.`,
+  ),
+  nearTerm: both(
+    (term: string, clock: string) => `${term} 절입(${clock})에서 2분 이내입니다.`,
+    (term, clock) => `Within two minutes of ${term} (${clock}), when the month pillar changes.`,
+  ),
+  luck: both('대운', 'Major luck cycles'),
+  luckShort: both('대운', 'Cycle'),
+  years: both('세운', 'Annual pillars'),
+  yearShort: both('세운', 'Year'),
+  months: both(
+    (year: number) => `${year}년 월운`,
+    (year) => `Monthly pillars, ${year}`,
+  ),
+  directions: both({ forward: '순행', backward: '역행' }, { forward: 'Forward', backward: 'Backward' }),
+  startingAge: both(
+    (age: number) => `대운수 ${age}`,
+    (age) => `starting age ${age}`,
+  ),
+  cycleStart: both(
+    (pillar: string, date: string, approximate: boolean) => `${pillar} 대운 · ${date}${approximate ? ' 무렵' : ''}부터`,
+    (pillar, date, approximate) => `${pillar} cycle · from ${approximate ? 'about ' : ''}${date}`,
+  ),
+  beforeFirstCycle: both(
+    (date: string) => `첫 대운(${date}) 이전`,
+    (date) => `Before the first cycle (${date})`,
+  ),
+  current: both('현재', 'current'),
+};

@@ -1,0 +1,54 @@
+import type { MemberRelation } from '@saju/records';
+import { both, plural } from './table';
+
+export const groups = {
+  title: both('그룹', 'Groups'),
+  add: both('새 그룹', 'New group'),
+  name: both('그룹 이름', 'Group name'),
+  rename: both('이름 바꾸기', 'Rename'),
+  actions: both('그룹 메뉴', 'Group actions'),
+  empty: both('아직 그룹이 없습니다', 'No groups yet'),
+  emptyDetail: both(
+    '가족이나 지인을 묶으면 합과 충을 한눈에 볼 수 있습니다.',
+    'Group family or acquaintances to see their combines and clashes at a glance.',
+  ),
+  members: both('구성원', 'Members'),
+  memberCount: both(
+    (count: number) => `${count}명`,
+    (count) => plural(count, 'member'),
+  ),
+  addMember: both('구성원 추가', 'Add member'),
+  addTo: both('그룹에 추가', 'Add to a group'),
+  removeMember: both('그룹에서 빼기', 'Remove from group'),
+  relationOf: both(
+    (name: string) => `${name}의 관계`,
+    (name) => `Relation of ${name}`,
+  ),
+  relations: both<Record<MemberRelation, string>>(
+    { parent: '부모', child: '자녀', spouse: '배우자', sibling: '형제자매', friend: '친구', other: '기타' },
+    { parent: 'Parent', child: 'Child', spouse: 'Spouse', sibling: 'Sibling', friend: 'Friend', other: 'Other' },
+  ),
+  grid: both('합과 충', 'Combines and clashes'),
+  needsTwo: both(
+    '구성원이 두 명 이상이면 합과 충이 나타납니다.',
+    'With two or more members, their combines and clashes appear here.',
+  ),
+  deleteTitle: both('이 그룹을 삭제할까요?', 'Delete this group?'),
+  deleteDetail: both('고객과 상담 기록은 그대로 남습니다.', 'Its clients and their sessions are kept.'),
+};
+
+export const compare = {
+  action: both('비교', 'Compare'),
+  compatibility: both('궁합', 'Compatibility'),
+  comparison: both('명식 비교', 'Chart comparison'),
+  chooseTwo: both('고객 두 명을 골라 주세요', 'Choose two clients'),
+  chooseSome: both('고객을 두 명에서 네 명까지 골라 주세요', 'Choose two to four clients'),
+  dayStems: both('일간의 관계', 'Day stems'),
+  neither: both('합·충 없음', 'Neither combine nor clash'),
+  godTo: both(
+    (from: string, to: string) => `${to}에게 ${from}`,
+    (from, to) => `${from} to ${to}`,
+  ),
+  branches: both('지지의 합과 충', 'Branch combines and clashes'),
+  elements: both('오행 분포', 'Element balance'),
+};

@@ -1,0 +1,125 @@
+import type { DateProblem } from '../parse/date';
+import type { TimeProblem } from '../parse/time';
+import { both } from './table';
+
+/** Typing a date, a time or a place. */
+export const entry = {
+  pickDate: both('달력에서 고르기', 'Pick a date'),
+  pickTime: both('시계에서 고르기', 'Pick a time'),
+  dateProblems: both<Record<DateProblem, string>>(
+    {
+      empty: '날짜를 입력해 주세요.',
+      format: '연, 월, 일 순서로 입력해 주세요. 예: 870715, 1987-07-15',
+      sevenDigits: '숫자 7자리로는 월과 일을 가를 수 없습니다. 19870715처럼 8자리로 입력해 주세요.',
+      dayMonthOrder: '어느 쪽이 월인지 알 수 없습니다. 연, 월, 일 순서로 입력해 주세요.',
+      month: '월은 1부터 12까지입니다.',
+      day: '일은 1부터 31까지입니다.',
+    },
+    {
+      empty: 'Enter a date.',
+      format: 'Enter year, month and day, as in 870715 or 1987-07-15.',
+      sevenDigits: 'Seven digits can be split in two ways. Use eight, as in 19870715.',
+      dayMonthOrder: 'Either number could be the month. Enter year, month, then day.',
+      month: 'The month must be 1 to 12.',
+      day: 'The day must be 1 to 31.',
+    },
+  ),
+  timeProblems: both<Record<TimeProblem, string>>(
+    {
+      empty: '시각을 입력해 주세요.',
+      format: '1430, 14:30, 오후 2:30처럼 입력해 주세요.',
+      hour: '그런 시는 없습니다. 0시부터 23시까지 입력해 주세요.',
+      minute: '분은 0부터 59까지입니다.',
+      midnight: '자정은 어느 날짜인지 알 수 없습니다. 새로 시작되는 날짜에 00시로 입력해 주세요.',
+      whichRatHour: '자시는 하루에 두 번입니다. 조자시(00–01)나 야자시(23–24)를 골라 주세요.',
+    },
+    {
+      empty: 'Enter a time.',
+      format: 'Enter a time as in 1430, 14:30 or 2:30 PM.',
+      hour: 'There is no such hour. Hours run from 0 to 23.',
+      minute: 'Minutes run from 0 to 59.',
+      midnight: 'Midnight could belong to either date. Enter hour 00 on the date that begins.',
+      whichRatHour: 'The 子 hour comes twice a day. Choose the early (00–01) or the late one (23–24).',
+    },
+  ),
+  noSuchDate: both(
+    (date: string) => `${date}은(는) 없는 날짜입니다.`,
+    (date) => `There is no date ${date}.`,
+  ),
+  noLeapMonth: both(
+    (month: number) => `이 해에는 윤${month}월이 없습니다`,
+    (month) => `This year has no leap month ${month}`,
+  ),
+  leapMonthIs: both(
+    (year: number, month: number | null) =>
+      month ? `${year}년에는 윤${month}월이 있습니다.` : `${year}년에는 윤달이 없습니다.`,
+    (year, month) => (month ? `${year} has a leap month ${month}.` : `${year} has no leap month.`),
+  ),
+  noLunarDay: both(
+    (length: number) => `음력으로 이 달은 ${length}일까지입니다.`,
+    (length) => `That lunar month has ${length} days.`,
+  ),
+  outOfRange: both('1900-01-01부터 2100-12-31까지 입력할 수 있습니다.', 'Dates run from 1900-01-01 to 2100-12-31.'),
+  twelveHour: both(
+    (pm: boolean, time: string) => `${pm ? '오후' : '오전'} ${time}`,
+    (pm, time) => `${time} ${pm ? 'PM' : 'AM'}`,
+  ),
+  findPlace: both('시·군 또는 해외 도시', 'City, county or country'),
+  noPlace: both('일치하는 곳이 없습니다', 'No place matches'),
+  noPlaceDetail: both(
+    '같은 시간대의 가까운 도시를 고른 뒤 경도를 고쳐 주세요.',
+    'Choose a nearby city in the same time zone, then adjust the longitude.',
+  ),
+};
+
+export const form = {
+  add: both('명식 추가', 'Add chart'),
+  edit: both('명식 수정', 'Edit chart'),
+  name: both('이름', 'Name'),
+  nameMissing: both('이름을 입력해 주세요.', 'Enter a name.'),
+  gender: both('성별', 'Gender'),
+  genderMissing: both(
+    '성별을 골라 주세요. 대운의 방향이 달라집니다.',
+    'Choose a gender. It sets the direction of luck.',
+  ),
+  calendar: both('양력·음력', 'Calendar'),
+  leapMonth: both('윤달', 'Leap month'),
+  date: both('생년월일', 'Birth date'),
+  future: both('아직 오지 않은 생년월일시는 저장할 수 없습니다.', 'A birth in the future cannot be saved.'),
+  time: both('태어난 시각', 'Birth time'),
+  timeMissing: both('시각을 입력하거나 ‘모름’을 켜 주세요.', 'Enter a time, or switch on Unknown.'),
+  timeUnknown: both('모름', 'Unknown'),
+  namedHour: both('시진으로 고르기', 'Choose a named hour'),
+  whichRepeat: both(
+    '이날은 시계를 되돌려 이 시각이 두 번 있었습니다.',
+    'The clocks went back that day, so this time occurred twice.',
+  ),
+  repeats: both({ first: '첫 번째', second: '두 번째' }, { first: 'First', second: 'Second' }),
+  place: both('출생지', 'Birthplace'),
+  longitude: both('경도', 'Longitude'),
+  longitudeProblem: both(
+    '경도는 −180부터 180까지입니다. 예: 126.98, 74.0W',
+    'A longitude runs from −180 to 180, as in 126.98 or 74.0W.',
+  ),
+  longitudeFar: both(
+    (place: string, longitude: string) =>
+      `${place}(${longitude})에서 15° 넘게 떨어져 있습니다. 동·서경을 확인하거나 가까운 도시를 골라 주세요.`,
+    (place, longitude) =>
+      `That is over 15° from ${place} (${longitude}). Check east and west, or choose a nearer city.`,
+  ),
+  tags: both('메모 태그', 'Memo tags'),
+  tagsExample: both('소개, 전화 상담', 'referral, by phone'),
+  addTag: both('태그 추가', 'Add tag'),
+  phone: both('전화번호 (선택)', 'Phone (optional)'),
+  previewEmpty: both('생년월일을 입력하면 명식이 바로 나타납니다.', 'Enter a birth date and the chart appears here.'),
+  before: both('수정 전', 'Before'),
+  after: both('수정 후', 'After'),
+  duplicate: both(
+    '이름과 생년월일이 같은 고객이 이미 있습니다.',
+    'A client with this name and birth date already exists.',
+  ),
+  openDuplicate: both('그 고객 보기', 'Open that client'),
+  discardTitle: both('입력한 내용을 버릴까요?', 'Discard what you entered?'),
+  discardDetail: both('아직 저장하지 않았습니다.', 'It has not been saved.'),
+  discard: both('버리기', 'Discard'),
+};

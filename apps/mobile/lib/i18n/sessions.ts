@@ -1,0 +1,89 @@
+import { both, plural } from './table';
+
+export const sessions = {
+  title: both('상담', 'Sessions'),
+  add: both('새 상담', 'New session'),
+  with: both(
+    (name: string) => `${name} 상담`,
+    (name) => `Session with ${name}`,
+  ),
+  untitled: both('주제 없음', 'No topic'),
+  empty: both('아직 상담 기록이 없습니다', 'No sessions yet'),
+  emptyDetail: both('‘새 상담’을 눌러 첫 기록을 남겨 보세요.', 'Tap New session to write the first.'),
+  latest: both('최근 상담', 'Latest session'),
+  earlier: both('지난 상담', 'Earlier sessions'),
+  all: both('전체 목록', 'All sessions'),
+  when: both('일시', 'Date and time'),
+  date: both('날짜', 'Date'),
+  time: both('시각', 'Time'),
+  topic: both('주제', 'Topic'),
+  note: both('상담 내용', 'Note'),
+  clientText: both('고객에게 드릴 글', 'Text for the client'),
+  clientTextHint: both('PDF에 먼저 실리는 글입니다.', 'This is what the PDF offers first.'),
+  followUp: both('후속 상담', 'Follow-up'),
+  followUpIn: both(
+    { week: '1주 뒤', month: '1개월 뒤', quarter: '3개월 뒤' },
+    { week: 'In a week', month: 'In a month', quarter: 'In three months' },
+  ),
+  tapToEdit: both('눌러서 수정', 'Tap to edit'),
+  wholeChart: both('명식 전체 보기', 'Show the whole chart'),
+  actions: both('상담 메뉴', 'Session actions'),
+  draftKept: both('임시 저장됨', 'Draft kept'),
+  saved: both('상담을 저장했습니다', 'Session saved'),
+  keptAsDraft: both('저장하지 못해 임시 저장본으로 남겼습니다', 'It could not be saved, and is kept as a draft'),
+  notSaved: both('저장하지 못했습니다. 입력한 글은 화면에 그대로 있습니다.', 'Not saved. Your text is still here.'),
+  leaveUnsaved: both('저장하지 않고 나가기', 'Leave without saving'),
+  deleteTitle: both('이 상담을 삭제할까요?', 'Delete this session?'),
+  deleteDetail: both(
+    '모든 기기에서 지워지며 되돌릴 수 없습니다.',
+    'It is erased on all your devices. This cannot be undone.',
+  ),
+  deleted: both('상담을 삭제했습니다', 'Session deleted'),
+  conflictCopy: both('충돌 사본', 'Conflict copy'),
+  conflictDetail: both(
+    '충돌 사본입니다. 두 기기에서 같은 상담을 고쳐, 밀려난 글을 따로 보관했습니다.',
+    'This is a conflict copy. Two devices changed one session, and the replaced text was kept here.',
+  ),
+  birthCorrected: both(
+    '이 상담 뒤에 명식이 수정되었습니다. 당시의 명식:',
+    'The birth was corrected after this session. It was read with:',
+  ),
+  draftTitle: both('쓰던 상담 기록이 있습니다', 'You have an unfinished note'),
+  continueDraft: both('이어 쓰기', 'Continue'),
+  discardDraft: both('버리기', 'Discard'),
+  discardDraftTitle: both('임시 저장본을 버릴까요?', 'Discard this draft?'),
+  discardDraftDetail: both(
+    '저장하지 않은 글이 지워지며 되돌릴 수 없습니다.',
+    'The unsaved text is erased. This cannot be undone.',
+  ),
+  followUps: both('후속 상담', 'Follow-ups'),
+  followUpsDue: both(
+    (count: number) => `후속 상담 ${count}건`,
+    (count) => plural(count, 'follow-up'),
+  ),
+  overdue: both('기한 지남', 'Overdue'),
+  markDone: both(
+    (name: string) => `${name} 후속 상담 완료`,
+    (name) => `Mark ${name} done`,
+  ),
+  markedDone: both(
+    (name: string) => `${name} 후속 상담을 완료로 표시했습니다.`,
+    (name) => `${name} is marked done.`,
+  ),
+  undo: both('되돌리기', 'Undo'),
+  noFollowUps: both('이번 주에 남은 후속 상담이 없습니다', 'No follow-ups are due this week'),
+};
+
+export const search = {
+  title: both('검색', 'Search'),
+  placeholder: both('이름, 생년월일, 상담 속 낱말', 'Name, birth date or any word'),
+  intro: both('기억나는 것 하나로 찾으세요', 'Search by whatever you remember'),
+  introDetail: both(
+    '이름, 초성(ㄱㅁㅈ), 생년월일(880314), 태그, 전화번호 끝자리, 상담 기록 속 낱말.',
+    'A name or its initial consonants (ㄱㅁㅈ), a birth date (880314), a tag, the end of a phone number, or a word in a note.',
+  ),
+  nothing: both('일치하는 기록이 없습니다', 'Nothing matches'),
+  nothingDetail: both('낱말을 줄이거나 다른 표현으로 찾아보세요.', 'Try fewer words, or another spelling.'),
+  tooShort: both('상담 기록은 두 글자부터 찾습니다.', 'Notes are searched from two characters.'),
+  searching: both('상담 기록을 찾는 중', 'Searching notes'),
+};

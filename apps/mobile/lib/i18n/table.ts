@@ -1,0 +1,9 @@
+export const LANGUAGES = ['ko', 'en'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+/** One entry of the table. Both languages must have the same shape: text, a list, or a function of the same values. */
+export function both<Entry>(ko: Entry, en: NoInfer<Entry>): Record<Language, Entry> {
+  return { ko, en };
+}
+
+export const plural = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;

@@ -1,0 +1,57 @@
+import type { Convention } from '@saju/engine';
+import { both } from './table';
+
+export const verify = {
+  mode: both('검증 모드', 'Verification mode'),
+  clockTime: both('시계 시각', 'Clock time'),
+  daylightSaving: both('서머타임', 'Daylight saving'),
+  notInForce: both('시행 기간 아님', 'Not in force'),
+  longitude: both('경도', 'Longitude'),
+  meridian: both('표준 자오선', 'standard meridian'),
+  equationOfTime: both('균시차', 'Equation of time'),
+  storedChart: both('진태양시 (저장됨)', 'True solar (stored)'),
+  sameChart: both('시계 시각으로 세워도 명식이 같습니다.', 'The clock time gives the same chart.'),
+  nothingCorrected: both(
+    '정확한 출생 시각이 없어 시간 보정을 하지 않았습니다.',
+    'Without an exact time of birth, no correction is applied.',
+  ),
+  byClock: both(
+    (clock: string) => `시계로 ${clock}`,
+    (clock) => `${clock} by the clock`,
+  ),
+  units: both(
+    { day: '일', hour: '시간', minute: '분', second: '초' },
+    { day: 'd', hour: 'h', minute: 'm', second: 's' },
+  ),
+  startsAfter: both(
+    (what: string, distance: string) => `${distance} 뒤 ${what}`,
+    (what, distance) => `${what} ${distance} later`,
+  ),
+  startedBefore: both(
+    (what: string, distance: string) => `${distance} 전 ${what}`,
+    (what, distance) => `${what} ${distance} earlier`,
+  ),
+  termStart: both('절입', 'Term start'),
+  differs: both('다름', 'differs'),
+  otherConventions: both('다른 방식으로 세우면', 'Under other conventions'),
+  conventionsAgree: both(
+    '흔히 쓰는 다른 방식으로도 명식이 같습니다.',
+    'The other common conventions give the same chart.',
+  ),
+  displayOnly: both(
+    '참고용입니다. 저장된 명식은 바뀌지 않습니다.',
+    'For reference only. The stored chart does not change.',
+  ),
+  conventions: both<Record<Convention, string>>(
+    {
+      flatThirtyMinutes: '일괄 −30분 보정',
+      longitudeOnly: '경도만 보정 (균시차 제외)',
+      dayTurnsAtMidnight: '야자시 (자정에 날이 바뀜)',
+    },
+    {
+      flatThirtyMinutes: 'A flat −30 minutes',
+      longitudeOnly: 'Longitude without the equation of time',
+      dayTurnsAtMidnight: 'The day turning at midnight',
+    },
+  ),
+};
