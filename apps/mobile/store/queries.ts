@@ -1,0 +1,61 @@
+// Screens read the database through these hooks. A query names the kinds of record it shows, and is read again when one changes.
+import { keepPreviousData, type Query, QueryClient, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { Database, DataKind } from '@/db/database';
+import type { Cursor, Page } from '@/db/page';
+import type { SearchRequest } from '@/db/search/request';
+import { useDb } from './practice';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // The database is on the device, so being offline must pause nothing.
+    queries: { networkMode: 'always', staleTime: Infinity, retry: false },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+export function refreshQueries(changed: DataKind[]): void {
+  const predicate = ({ queryKey: [kinds] }: Query) => (kinds as DataKind[]).some((kind) => changed.includes(kind));
+  // What no screen shows is dropped, so that an outdated record can never flash up later.
+  queryClient.removeQueries({ predicate: (query) => predicate(query) && query.getObserversCount() === 0 });
+  // A first read that is still under way began before the change, and would otherwise be left to finish.
+  void queryClient.cancelQueries({ predicate }).then(() => queryClient.invalidateQueries({ predicate }));
+}
+
+interface Options {
+  /** Shows the last key's result until this one's arrives, as when a search is retyped. */
+  keepLast?: boolean;
+}
+
+type Key = [kinds: DataKind[], name: string, ...values: unknown[]];
+
+export function useRead<Result>(queryKey: Key, read: (db: Database) => Promise<Result>, { keepLast }: Options = {}) {
+  const db = useDb();
+  return useQuery({ queryKey, queryFn: () => read(db), placeholderData: keepLast ? keepPreviousData : undefined });
+}
+
+export function usePages<Item>(
+  queryKey: Key,
+  read: (db: Database, request: SearchRequest) => Promise<Page<Item>>,
+  { keepLast }: Options = {},
+) {
+  const db = useDb();
+  const { data, error, refetch, hasNextPage, isFetching, isPlaceholderData, fetchNextPage } = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam, signal }) => read(db, { after: pageParam, signal }),
+    initialPageParam: null as Cursor | null,
+    getNextPageParam: (page) => page.next,
+    placeholderData: keepLast ? keepPreviousData : undefined,
+  });
+  return {
+    data: useMemo(() => data?.pages.flatMap((page) => page.items), [data]),
+    error,
+    refetch,
+    hasMore: hasNextPage,
+    /** What is shown belongs to an earlier key. */
+    outdated: isPlaceholderData,
+    loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()),
+  };
+}
+
+export type Pages<Item> = ReturnType<typeof usePages<Item>>;
