@@ -48,16 +48,17 @@ export function parseTime(text: string): Parsed<string, TimeProblem> {
   return { value: `${twoDigits(hour)}:${twoDigits(minute)}` };
 }
 
-const HOUR_NAMES = [
-  '조자|朝子|早子',
-  ...[...'축인묘진사오미신유술해'].map((name, i) => `${name}|${'丑寅卯辰巳午未申酉戌亥'[i]}`),
-  '야자|夜子',
-];
+const HANGUL_HOURS = ['조자', ...'축인묘진사오미신유술해', '야자'];
+const HANJA_HOURS = ['朝子', ...'丑寅卯辰巳午未申酉戌亥', '夜子'];
 
 /** A named hour (인시, 寅時) as 0 to 12, or undefined for text that names none. 자시 alone could be either end of the day. */
 export function parseNamedHour(text: string): Parsed<number, TimeProblem> | undefined {
   const name = /^(.{1,2}?) ?[시時]생?$/.exec(tidy(text.slice(0, LONGEST_TYPED_VALUE)))?.[1] ?? '';
   if (name === '자' || name === '子') return { problem: 'whichRatHour' };
-  const hour = HOUR_NAMES.findIndex((spellings) => spellings.split('|').includes(name));
+  const hour = Math.max(HANGUL_HOURS.indexOf(name), HANJA_HOURS.indexOf(name));
   return hour < 0 ? undefined : { value: hour };
 }
+
+/** What `parseNamedHour` reads back as `hour`. */
+export const namedHourText = (hour: number, hangul: boolean) =>
+  hangul ? `${HANGUL_HOURS[hour]}시` : `${HANJA_HOURS[hour]}時`;

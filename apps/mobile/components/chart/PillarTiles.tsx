@@ -1,0 +1,48 @@
+import type { Pillar, Position } from '@saju/engine';
+import { View } from 'react-native';
+import { themedStyles } from '@/components/ui/theme';
+import { characterOf, PARTS } from '@/lib/chart/characters';
+import { useWords } from '@/store/preferences';
+import { Tile } from './Tile';
+
+interface Props {
+  pillar: Pillar | undefined;
+  size: number;
+  /** Its place in a chart. A pillar of luck has none. */
+  position?: Position;
+  /** Stem beside branch, rather than above it. */
+  across?: boolean;
+  /** Ringed, as differing from another chart. */
+  marked?: boolean;
+}
+
+export function PillarTiles({ pillar, size, position, across, marked }: Props) {
+  const t = useWords();
+  const styles = useStyles();
+  const characters = PARTS.map((part) => pillar && characterOf(t, part, pillar[part]));
+  const place = position ? t.vocabulary.positions[position] : '';
+  const spoken = PARTS.map(
+    (part, index) =>
+      `${place}${place && `${t.vocabulary.parts[part]}, `}${characters[index]?.spoken ?? t.chart.unknown}`,
+  );
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={[...spoken, ...(marked ? [t.verify.differs] : [])].join('; ')}
+      testID={position && `pillar-${position}`}
+      style={[styles.pillar, across && styles.across]}
+    >
+      {characters.map((character, index) => (
+        <Tile key={index} character={character} size={size} />
+      ))}
+      {marked && <View style={[styles.ring, { borderRadius: size * 0.26 + 4 }]} />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  pillar: { gap: 3 },
+  across: { flexDirection: 'row' },
+  ring: { position: 'absolute', inset: -4, borderWidth: 2, borderColor: colors.accent },
+}));

@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
+import { Pending } from '@/components/ui/Loaded';
+import { Gutter } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import type { ClientRow } from '@/db/client-list';
+import { useWords } from '@/store/preferences';
+import { useClientList, useClientSearch } from '@/store/records';
+import { ClientItem } from './ClientItem';
+
+/** The body of a tall sheet in which one client is chosen, from those not yet `taken`. */
+export function ClientPicker({ taken, onPick }: { taken: string[]; onPick: (client: ClientRow) => void }) {
+  const t = useWords();
+  const [query, setQuery] = useState('');
+  const everyone = useClientList('name');
+  const found = useClientSearch(query);
+  const clients = query.trim() ? found : everyone;
+  return (
+    <>
+      <Gutter>
+        <SearchField label={t.search.title} placeholder={t.clients.find} query={query} onChange={setQuery} />
+      </Gutter>
+      <List<ClientRow>
+        items={clients.data?.filter(({ id }) => !taken.includes(id)) ?? []}
+        restartOn={query}
+        onEnd={clients.loadMore}
+        empty={
+          clients.data ? <EmptyState icon="people-outline" title={t.clients.noneToChoose} /> : <Pending of={clients} />
+        }
+        row={(client) => <ClientItem client={client} onPress={() => onPick(client)} />}
+      />
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import type { Place } from '@saju/engine';
+import { useMemo, useState } from 'react';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Gutter } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { Sheet } from '@/components/ui/Sheet';
+import { degrees } from '@/lib/chart/ledger';
+import { dotted } from '@/lib/format';
+import { findPlaces, regionName } from '@/lib/places';
+import { useWords } from '@/store/preferences';
+
+interface Props {
+  title: string;
+  chosenId: string;
+  onPick: (place: Place) => void;
+  onClose: () => void;
+}
+
+export function PlaceSheet({ title, chosenId, onPick, onClose }: Props) {
+  const t = useWords();
+  const [query, setQuery] = useState('');
+  const places = useMemo(() => findPlaces(query), [query]);
+  return (
+    <Sheet tall title={title} onClose={onClose}>
+      <Gutter>
+        <SearchField label={t.search.title} placeholder={t.entry.findPlace} query={query} onChange={setQuery} />
+      </Gutter>
+      <List
+        items={places}
+        restartOn={query}
+        empty={<EmptyState icon="location-outline" title={t.entry.noPlace} detail={t.entry.noPlaceDetail} />}
+        row={(place) => (
+          <MenuRow
+            title={place[t.language]}
+            detail={dotted(regionName(t, place), degrees(place.longitude))}
+            selected={place.id === chosenId}
+            onPress={() => {
+              onClose();
+              onPick(place);
+            }}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,19 @@
+// A client's birth in words, for lists, the detail screen and the sheet.
+import { ages } from '@saju/engine';
+import type { Client } from '@saju/records';
+import type { Words } from '../i18n';
+
+type Lunar = Pick<Client, 'lunarBirthDate' | 'lunarLeap'>;
+
+export const lunarText = (t: Words, { lunarBirthDate, lunarLeap }: Lunar) =>
+  `${t.chart.lunar} ${lunarBirthDate}${lunarLeap ? ` (${t.chart.leap})` : ''}`;
+
+export function solarText(t: Words, { solarBirthDate, birthTime, namedHour }: Client): string {
+  const time = birthTime ?? (namedHour === null ? `· ${t.chart.timeUnknown}` : t.vocabulary.namedHours[namedHour]);
+  return `${t.chart.solar} ${solarBirthDate} ${time}`;
+}
+
+export function agesText(t: Words, solarBirthDate: string, today: string): string | undefined {
+  const age = ages(solarBirthDate, today);
+  return age ? t.chart.ages(age.international, age.korean) : undefined;
+}
