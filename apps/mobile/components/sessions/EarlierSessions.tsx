@@ -1,0 +1,75 @@
+import type { Client } from '@saju/records';
+import { useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { SectionTitle } from '@/components/ui/Header';
+import { Loaded } from '@/components/ui/Loaded';
+import { Scroll } from '@/components/ui/Scroll';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { localDate } from '@/lib/format';
+import { useWords } from '@/store/preferences';
+import { useSession, useSessionList } from '@/store/records';
+import { PillarsAsRead, SessionCard } from './SessionCard';
+import { SessionHistory } from './SessionHistory';
+
+function Reader({ id, client }: { id: string; client: Client }) {
+  const t = useWords();
+  return (
+    <Loaded from={useSession(id)}>
+      {({ topic, at, note, clientText, pillarsAsRead }) => (
+        <Scroll>
+          <SectionTitle title={topic || t.sessions.untitled} detail={localDate(at)} />
+          <PillarsAsRead asRead={pillarsAsRead} now={client.pillars} />
+          <Text variant="prose" selectable>
+            {note}
+          </Text>
+          {clientText ? (
+            <>
+              <SectionTitle title={t.sessions.clientText} />
+              <Text variant="prose" selectable>
+                {clientText}
+              </Text>
+            </>
+          ) : null}
+        </Scroll>
+      )}
+    </Loaded>
+  );
+}
+
+interface Props {
+  client: Client;
+  /** The session being written. */
+  except: string;
+}
+
+/** The client's other sessions, to read without leaving the editor. */
+export function EarlierSessionsSheet({
+  client,
+  except,
+  first,
+  onClose,
+}: Props & { first?: string; onClose: () => void }) {
+  const t = useWords();
+  const [reading, setReading] = useState(first);
+  return (
+    <Sheet tall title={t.sessions.earlier} onClose={onClose}>
+      {reading ? (
+        <>
+          <Reader id={reading} client={client} />
+          <Button kind="quiet" icon="list-outline" label={t.sessions.all} onPress={() => setReading(undefined)} />
+        </>
+      ) : (
+        <SessionHistory client={client} except={except} onPick={setReading} />
+      )}
+    </Sheet>
+  );
+}
+
+export function PreviousSession({ client, except, onRead }: Props & { onRead: (id: string) => void }) {
+  const t = useWords();
+  const previous = useSessionList(client.id).data?.find(({ id }) => id !== except);
+  return previous ? (
+    <SessionCard session={previous} lead={t.sessions.latest} onPress={() => onRead(previous.id)} />
+  ) : null;
+}

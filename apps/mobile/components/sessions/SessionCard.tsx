@@ -1,0 +1,106 @@
+import { differingPositions, type Pillars } from '@saju/engine';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { MiniChart } from '@/components/chart/MiniChart';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { Notice } from '@/components/ui/Notice';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/components/ui/theme';
+import { Touchable } from '@/components/ui/Touchable';
+import type { SessionSummary } from '@/db/session-lists';
+import { dotted, localDate, shortDate } from '@/lib/format';
+import { space } from '@/lib/tokens';
+import { useWords } from '@/store/preferences';
+
+interface FrameProps {
+  title: ReactNode;
+  when: string;
+  conflictCopy: boolean;
+  onPress: () => void;
+  children: ReactNode;
+}
+
+/** The card of a session in any list. */
+export function SessionFrame({ title, when, conflictCopy, onPress, children }: FrameProps) {
+  const t = useWords();
+  const Heading = useTheme().large ? Column : Row;
+  return (
+    <Touchable testID="session" onPress={onPress} style={styles.target}>
+      <Card style={styles.card}>
+        <Heading gap="xs" style={styles.heading}>
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="caption" tone="muted" style={styles.when}>
+            {when}
+          </Text>
+        </Heading>
+        {children}
+        {conflictCopy && (
+          <Row>
+            <Chip label={t.sessions.conflictCopy} />
+          </Row>
+        )}
+      </Card>
+    </Touchable>
+  );
+}
+
+/** Shown only if the chart has changed since the session was read. */
+export function PillarsAsRead({ asRead, now }: { asRead: Pillars | null; now: Pillars }) {
+  const t = useWords();
+  const differing = asRead ? differingPositions(asRead, now) : [];
+  if (!asRead || differing.length === 0) return null;
+  return (
+    <Notice kind="caution" text={t.sessions.birthCorrected}>
+      <MiniChart testID="as-read" pillars={asRead} size={26} marked={differing} />
+    </Notice>
+  );
+}
+
+interface Props {
+  session: SessionSummary;
+  /** Stands before the topic: the client's name, say. */
+  lead?: string;
+  /** In place of the date. */
+  when?: string;
+  /** The client's chart today. */
+  pillars?: Pillars;
+  /** In place of opening the editor. */
+  onPress?: () => void;
+}
+
+export function SessionCard({ session, lead, when, pillars, onPress }: Props) {
+  const t = useWords();
+  const { id, at, topic, firstLines, followUp, followUpDone, conflictCopy, pillarsAsRead } = session;
+  return (
+    <SessionFrame
+      title={dotted(lead, topic || t.sessions.untitled)}
+      when={when ?? localDate(at)}
+      conflictCopy={conflictCopy}
+      onPress={onPress ?? (() => router.push(`/session/${id}`))}
+    >
+      {firstLines ? (
+        <Text variant="detail" tone="secondary" numberOfLines={2}>
+          {firstLines.replace(/\s+/g, ' ')}
+        </Text>
+      ) : null}
+      {followUp && (
+        <Text variant="caption" tone={followUpDone ? 'muted' : 'accent'}>
+          {dotted(`${t.sessions.followUp} ${shortDate(t, followUp)}`, followUpDone && t.common.done)}
+        </Text>
+      )}
+      {pillars && <PillarsAsRead asRead={pillarsAsRead} now={pillars} />}
+    </SessionFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { paddingVertical: space.xs },
+  card: { gap: space.xs, paddingVertical: 14 },
+  heading: { justifyContent: 'space-between' },
+  when: { flexShrink: 0 },
+});

@@ -1,0 +1,103 @@
+import { countCodePoints } from '@saju/records';
+import { useRef, useState } from 'react';
+import { type Control, useController } from 'react-hook-form';
+import { Pressable, ScrollView, View } from 'react-native';
+import { Field, useFieldStyles } from '@/components/ui/Field';
+import { Marked } from '@/components/ui/Marked';
+import { useReveal } from '@/components/ui/Scroll';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { lengthProblem, withCommas } from '@/lib/format';
+import type { Range } from '@/lib/search/highlight';
+import { SESSION_TEXT_LIMITS, type SessionFormValues, type SessionText } from '@/lib/session-form';
+import { space } from '@/lib/tokens';
+import { useWords } from '@/store/preferences';
+
+/** How far before a match its block may start. */
+const LEAD = 120;
+
+/** Where to break the text so that the match lies near the top of the second part: at its line, or else at a space. */
+function breakBefore(text: string, { start }: Range): number {
+  const line = text.lastIndexOf('\n', start - 1) + 1;
+  return start - line <= LEAD ? line : Math.max(text.lastIndexOf(' ', start - 20) + 1, start - LEAD);
+}
+
+/** An input can neither highlight nor be scrolled to a word, so a search result is shown as text until it is tapped. */
+function AtMatch({
+  label,
+  text,
+  match,
+  height,
+  onEdit,
+}: {
+  label: string;
+  text: string;
+  match: Range;
+  height: number;
+  onEdit: () => void;
+}) {
+  const t = useWords();
+  const styles = useFieldStyles();
+  const reveal = useReveal();
+  const field = useRef<View>(null);
+  const scroller = useRef<ScrollView>(null);
+  const cut = breakBefore(text, match);
+  return (
+    <Field ref={field} label={label} aside={t.sessions.tapToEdit}>
+      <View style={[styles.box, { height, alignItems: 'stretch' }]} onLayout={() => reveal(field.current)}>
+        <ScrollView ref={scroller} nestedScrollEnabled>
+          <Pressable
+            role="button"
+            onPress={onEdit}
+            style={{ minHeight: height - space.xs, paddingHorizontal: space.lg, paddingVertical: space.md }}
+          >
+            {cut > 0 && <Text variant="prose">{text.slice(0, cut).replace(/\n$/, '')}</Text>}
+            <View
+              onLayout={({ nativeEvent: { layout } }) =>
+                scroller.current?.scrollTo({ y: layout.y - height / 5, animated: false })
+              }
+            >
+              <Text variant="prose">
+                <Marked text={text.slice(cut)} ranges={[{ start: match.start - cut, end: match.end - cut }]} />
+              </Text>
+            </View>
+          </Pressable>
+        </ScrollView>
+      </View>
+    </Field>
+  );
+}
+
+interface Props {
+  control: Control<SessionFormValues>;
+  name: SessionText;
+  /** Makes it a text area with a counter. */
+  height?: number;
+  hint?: string;
+  match?: Range;
+}
+
+/** One of a session's texts. A keystroke redraws this field and nothing else. */
+export function SessionTextField({ control, name, height, hint, match }: Props) {
+  const t = useWords();
+  const { field } = useController({ control, name });
+  const [reading, setReading] = useState(match !== undefined);
+  const [caret, setCaret] = useState(match && { start: match.end, end: match.end });
+  const limit = SESSION_TEXT_LIMITS[name];
+  const label = t.sessions[name];
+
+  if (reading && match && height)
+    return <AtMatch {...{ label, match, height }} text={field.value} onEdit={() => setReading(false)} />;
+  return (
+    <TextField
+      {...{ label, height, hint }}
+      aside={height ? `${withCommas(countCodePoints(field.value.normalize('NFC')))} / ${withCommas(limit)}` : undefined}
+      error={lengthProblem(t, field.value, limit)}
+      defaultValue={field.value}
+      onChangeText={field.onChange}
+      autoFocus={match !== undefined}
+      selection={caret}
+      onFocus={() => setCaret(undefined)}
+    />
+  );
+}
