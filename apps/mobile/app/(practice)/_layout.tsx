@@ -1,0 +1,25 @@
+import { Stack } from 'expo-router';
+import { useMemo } from 'react';
+import { useStackOptions } from '@/components/shell/Frame';
+import { CannotOpen } from '@/components/shell/Trouble';
+import { useAccount } from '@/store/account';
+import { PracticeContext } from '@/store/practice';
+
+/** A screen opened by its address has the tabs behind it. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function PracticeLayout() {
+  const { practice, practitioner, failure } = useAccount();
+  const options = useStackOptions();
+  const open = useMemo(
+    () => practice && practitioner && { ...practice, profile: practitioner },
+    [practice, practitioner],
+  );
+  if (failure) return <CannotOpen failure={failure} />;
+  if (!open) return null;
+  return (
+    <PracticeContext key={open.db.accountId} value={open}>
+      <Stack screenOptions={options} />
+    </PracticeContext>
+  );
+}

@@ -1,0 +1,10 @@
+import { Missing } from '@/components/ui/Loaded';
+import { Screen } from '@/components/ui/Screen';
+
+export default function NotFoundScreen() {
+  return (
+    <Screen>
+      <Missing />
+    </Screen>
+  );
+}

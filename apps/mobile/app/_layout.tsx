@@ -1,0 +1,45 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { type ErrorBoundaryProps, SplashScreen, Stack } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { Frame, useStackOptions } from '@/components/shell/Frame';
+import { Crashed } from '@/components/shell/Trouble';
+import { HANJA_FONT } from '@/lib/tokens';
+import { useAccount } from '@/store/account';
+import { restoreSession } from '@/store/sign-in';
+
+void SplashScreen.preventAutoHideAsync();
+
+const FONTS = { [HANJA_FONT]: require('@/assets/hanja.ttf'), ...Ionicons.font };
+
+function Routes() {
+  const signedIn = useAccount(({ practitioner }) => practitioner !== null);
+  const expired = useAccount((account) => account.expired);
+  return (
+    <Stack screenOptions={useStackOptions()}>
+      <Stack.Protected guard={signedIn}>
+        <Stack.Screen name="(practice)" />
+      </Stack.Protected>
+      <Stack.Protected guard={!signedIn || expired}>
+        <Stack.Screen name="(auth)/sign-in" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
+export default function RootLayout() {
+  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const [restored, setRestored] = useState(false);
+  const ready = restored && (fontsLoaded || fontError !== null);
+  useEffect(() => void restoreSession().finally(() => setRestored(true)), []);
+  useEffect(() => void (ready && SplashScreen.hideAsync()), [ready]);
+  return <Frame>{ready && <Routes />}</Frame>;
+}
+
+export function ErrorBoundary(props: ErrorBoundaryProps) {
+  return (
+    <Frame>
+      <Crashed {...props} />
+    </Frame>
+  );
+}

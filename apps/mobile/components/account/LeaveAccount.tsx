@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { ListCard } from '@/components/ui/Card';
+import { Confirm } from '@/components/ui/Confirm';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { TextField } from '@/components/ui/TextField';
+import { useSyncStatus } from '@/store/account';
+import { usePractice } from '@/store/practice';
+import { useWords } from '@/store/preferences';
+import { deleteAccount, signOut } from '@/store/sign-in';
+
+/** Sign out and Delete account. */
+export function LeaveAccount() {
+  const t = useWords();
+  const practice = usePractice();
+  const { email } = practice.profile;
+  const unsent = useSyncStatus(({ status }) => !status || status.pending + status.setAside + status.drafts > 0);
+  const [open, setOpen] = useState<'signOut' | 'delete'>();
+  const [typed, setTyped] = useState('');
+  const close = () => {
+    setOpen(undefined);
+    setTyped('');
+  };
+  const askToSignOut = () => {
+    void practice.sync.request();
+    setOpen('signOut');
+  };
+  return (
+    <>
+      <ListCard>
+        <MenuRow icon="log-out-outline" title={t.account.signOut} detail={email} onPress={askToSignOut} />
+        <MenuRow danger icon="trash-outline" title={t.account.delete} onPress={() => setOpen('delete')} />
+      </ListCard>
+      {open && (
+        <Sheet title={t.account[open]} onClose={close}>
+          {open === 'signOut' ? (
+            <Confirm
+              detail={unsent ? t.account.signOutUnsent : t.account.signOutClean}
+              action={t.account.signOut}
+              onConfirm={() => signOut(practice)}
+              onCancel={close}
+            />
+          ) : (
+            <Confirm
+              detail={t.account.deleteDetail}
+              action={t.account.delete}
+              disabled={typed.trim().toLowerCase() !== email}
+              onConfirm={() => deleteAccount(practice)}
+              onCancel={close}
+            >
+              <TextField
+                label={t.account.deleteConfirm}
+                hint={email}
+                inputMode="email"
+                autoCapitalize="none"
+                autoCorrect={false}
+                onChangeText={setTyped}
+              />
+            </Confirm>
+          )}
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,114 @@
+import { useState } from 'react';
+import { PlaceSheet } from '@/components/entry/PlaceSheet';
+import { ListCard } from '@/components/ui/Card';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Scroll } from '@/components/ui/Scroll';
+import { Sheet } from '@/components/ui/Sheet';
+import { LANGUAGES } from '@/lib/i18n';
+import { placeName } from '@/lib/places';
+import { useProfile } from '@/store/practice';
+import { usePreferences, useWords } from '@/store/preferences';
+import { DisplayNameForm } from './DisplayNameForm';
+import { useSaveProfile } from './use-save-profile';
+
+interface ChoicesProps<Value extends string> {
+  title: string;
+  values: Value[];
+  labels: Record<Value, string>;
+  chosen: Value;
+  onChoose: (value: Value) => void;
+  onClose: () => void;
+}
+
+function Choices<Value extends string>({ title, values, labels, chosen, onChoose, onClose }: ChoicesProps<Value>) {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Scroll style={{ gap: 0 }}>
+        {values.map((value) => (
+          <MenuRow
+            key={value}
+            title={labels[value]}
+            selected={value === chosen}
+            onPress={() => {
+              onChoose(value);
+              onClose();
+            }}
+          />
+        ))}
+      </Scroll>
+    </Sheet>
+  );
+}
+
+export function ProfileSettings() {
+  const t = useWords();
+  const words = t.account;
+  const { displayName, defaultPlaceId } = useProfile();
+  const saveProfile = useSaveProfile();
+  const { language, scheme } = usePreferences();
+  const [open, setOpen] = useState<'name' | 'place' | 'language' | 'theme'>();
+  const close = () => setOpen(undefined);
+  return (
+    <>
+      <ListCard>
+        <MenuRow
+          icon="person-outline"
+          title={words.displayName}
+          detail={displayName || words.notSet}
+          onPress={() => setOpen('name')}
+        />
+        <MenuRow
+          icon="location-outline"
+          title={words.defaultPlace}
+          detail={placeName(t, defaultPlaceId)}
+          onPress={() => setOpen('place')}
+        />
+        <MenuRow
+          icon="language-outline"
+          title={words.language}
+          detail={words.languages[language]}
+          onPress={() => setOpen('language')}
+        />
+        <MenuRow
+          icon="contrast-outline"
+          title={words.theme}
+          detail={words.themes[scheme]}
+          onPress={() => setOpen('theme')}
+        />
+      </ListCard>
+      {open === 'name' && (
+        <Sheet title={words.displayName} onClose={close}>
+          <DisplayNameForm onSaved={close} />
+        </Sheet>
+      )}
+      {open === 'place' && (
+        <PlaceSheet
+          title={words.defaultPlace}
+          chosenId={defaultPlaceId}
+          onClose={close}
+          onPick={({ id }) => saveProfile({ defaultPlaceId: id })}
+        />
+      )}
+      {open === 'language' && (
+        <Choices
+          title={words.language}
+          values={['system', ...LANGUAGES]}
+          labels={words.languages}
+          chosen={language}
+          onChoose={(value) => usePreferences.setState({ language: value })}
+          onClose={close}
+        />
+      )}
+      {open === 'theme' && (
+        <Choices
+          title={words.theme}
+          values={['system', 'light', 'dark']}
+          labels={words.themes}
+          chosen={scheme}
+          onChoose={(value) => usePreferences.setState({ scheme: value })}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

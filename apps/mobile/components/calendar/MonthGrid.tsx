@@ -1,0 +1,116 @@
+import { type CalendarDay, pillarHanja } from '@saju/engine';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { themedStyles, useTheme } from '@/components/ui/theme';
+import { Touchable } from '@/components/ui/Touchable';
+import { termName } from '@/lib/chart/cautions';
+import { characterOf, PARTS } from '@/lib/chart/characters';
+import { ELEMENT_COLORS } from '@/lib/chart/tile';
+import { dotted } from '@/lib/format';
+import { HANJA_FONT, radius, space } from '@/lib/tokens';
+import { chooseDay } from '@/store/calendar';
+import { useToday } from '@/store/clock';
+import { useWords } from '@/store/preferences';
+
+function DayCell({ day, chosen, holidays }: { day: CalendarDay; chosen: boolean; holidays?: string[] }) {
+  const t = useWords();
+  const styles = useStyles();
+  const colors = ELEMENT_COLORS[useTheme().scheme];
+  const { date, weekday, lunar, pillars, term } = day;
+  const isToday = date === useToday();
+  const lunarDate = `${lunar.month}.${lunar.day}`;
+  return (
+    <Touchable
+      testID={`day-${date}`}
+      aria-label={dotted(
+        date,
+        isToday && t.common.today,
+        `${t.chart.lunar} ${lunarDate}`,
+        lunar.leap && t.chart.leap,
+        pillarHanja(pillars.day),
+        term && termName(t, term),
+        ...(holidays ?? []).map(t.calendar.holiday),
+      )}
+      aria-expanded={chosen}
+      onPress={() => chooseDay(date)}
+      style={[styles.cell, isToday && styles.today, chosen && styles.chosen]}
+    >
+      <Text variant="strong" dense tone={holidays || weekday === 0 ? 'danger' : weekday === 6 ? 'accent' : 'text'}>
+        {+date.slice(8)}
+      </Text>
+      {holidays && <View testID="holiday" style={styles.holiday} />}
+      <Text variant="label" dense>
+        {PARTS.map((part) => {
+          const { hanja, element } = characterOf(t, part, pillars.day[part]);
+          return (
+            <Text key={part} variant="detail" dense style={{ fontFamily: HANJA_FONT, color: colors[element].text }}>
+              {hanja}
+            </Text>
+          );
+        })}
+      </Text>
+      <Text variant="micro" tone="muted" dense center>
+        {lunar.leap ? `${t.calendar.leap} ${lunarDate}` : lunarDate}
+      </Text>
+      {term && (
+        <Text variant="micro" tone="accent" dense>
+          {t.calendar.termMark(termName(t, term))}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+export function MonthGrid({
+  days,
+  chosen,
+  holidays,
+}: {
+  days: CalendarDay[];
+  chosen: string;
+  holidays: Map<string, string[]>;
+}) {
+  const t = useWords();
+  const styles = useStyles();
+  return (
+    <View style={styles.grid}>
+      {t.calendar.weekdays.map((name) => (
+        <Text key={name} variant="caption" tone="muted" center dense style={styles.weekday}>
+          {name}
+        </Text>
+      ))}
+      <View style={{ width: `${(days[0]?.weekday ?? 0) * DAY_PERCENT}%` }} />
+      {days.map((day, index) => (
+        <DayCell key={index} day={day} chosen={day.date === chosen} holidays={holidays.get(day.date)} />
+      ))}
+    </View>
+  );
+}
+
+/** Just under a seventh, so that rounding never pushes Saturday to the next line. */
+const DAY_PERCENT = 14.28;
+
+const useStyles = themedStyles(({ colors }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -14 },
+  weekday: { width: `${DAY_PERCENT}%`, paddingBottom: space.xs },
+  cell: {
+    width: `${DAY_PERCENT}%`,
+    minHeight: 64,
+    alignItems: 'center',
+    paddingVertical: 2,
+    borderRadius: radius.sm,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  today: { backgroundColor: colors.field },
+  chosen: { borderColor: colors.accent },
+  holiday: {
+    position: 'absolute',
+    top: 4,
+    right: 4,
+    width: 5,
+    height: 5,
+    borderRadius: radius.pill,
+    backgroundColor: colors.danger,
+  },
+}));

@@ -1,0 +1,93 @@
+import { type CalendarDay, FIRST_YEAR, LAST_YEAR } from '@saju/engine';
+import { useState } from 'react';
+import { PillarTiles } from '@/components/chart/PillarTiles';
+import { Panel } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
+import { Scroll } from '@/components/ui/Scroll';
+import { Sheet } from '@/components/ui/Sheet';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { Touchable } from '@/components/ui/Touchable';
+import { Icon } from '@/components/ui/Icon';
+import { tidy, twoDigits } from '@/lib/parse/typed';
+import { chooseDay } from '@/store/calendar';
+import { useWords } from '@/store/preferences';
+
+const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
+
+const inRange = (year: number) => Number.isInteger(year) && year >= FIRST_YEAR && year <= LAST_YEAR;
+const showMonth = (year: number, month: number) => chooseDay(`${year}-${twoDigits(month)}-01`);
+
+function JumpSheet({ from, onClose }: { from: number; onClose: () => void }) {
+  const t = useWords();
+  const [year, setYear] = useState(from);
+  const [tried, setTried] = useState(false);
+  const jump = (month: number) => {
+    if (!inRange(year)) return setTried(true);
+    showMonth(year, month);
+    onClose();
+  };
+  return (
+    <Sheet title={t.calendar.jump} onClose={onClose}>
+      <Scroll>
+        <TextField
+          label={t.calendar.year}
+          inputMode="numeric"
+          selectTextOnFocus
+          defaultValue={String(from)}
+          onChangeText={(text) => setYear(Number(tidy(text).replace(/년$/, '')))}
+          error={tried && !inRange(year) ? t.calendar.badYear : undefined}
+        />
+        <Row wrap>
+          {MONTHS.map((month) => (
+            <Chip key={month} label={t.common.monthName(month)} onPress={() => jump(month)} />
+          ))}
+        </Row>
+      </Scroll>
+    </Sheet>
+  );
+}
+
+/** The month, the ways to another, and the year and month pillars of the chosen day. */
+export function MonthHeader({ year, month, day }: { year: number; month: number; day: CalendarDay }) {
+  const t = useWords();
+  const [jumping, setJumping] = useState(false);
+  const step = (by: number) => {
+    const months = year * 12 + month - 1 + by;
+    const to = Math.floor(months / 12);
+    return { disabled: !inRange(to), onPress: () => showMonth(to, (months % 12) + 1) };
+  };
+  return (
+    <Panel testID="month-header" style={{ paddingHorizontal: 12, paddingTop: 8, gap: 4 }}>
+      <Row spread>
+        <IconButton icon="chevron-back" label={t.calendar.previous} {...step(-1)} />
+        <Touchable
+          aria-label={`${t.calendar.jump}: ${t.calendar.month(year, month)}`}
+          onPress={() => setJumping(true)}
+          style={{ flexShrink: 1, justifyContent: 'center' }}
+        >
+          <Row gap="xs">
+            <Text variant="title" center dense>
+              {t.calendar.month(year, month)}
+            </Text>
+            <Icon name="chevron-down" size={16} />
+          </Row>
+        </Touchable>
+        <IconButton icon="chevron-forward" label={t.calendar.next} {...step(1)} />
+      </Row>
+      <Row wrap gap="lg" style={{ justifyContent: 'center', rowGap: 4 }}>
+        {(['month', 'year'] as const).map((position) => (
+          <Row key={position}>
+            <Text variant="caption" tone="secondary" dense>
+              {t.vocabulary.pillars[position]}
+            </Text>
+            <PillarTiles across position={position} pillar={day.pillars[position]} size={30} />
+          </Row>
+        ))}
+      </Row>
+      {jumping && <JumpSheet from={year} onClose={() => setJumping(false)} />}
+    </Panel>
+  );
+}

@@ -1,0 +1,51 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ThemeProvider, useTheme } from '@/components/ui/theme';
+import { Toasts } from '@/components/ui/Toasts';
+import { describePage } from '@/lib/page';
+import { COLUMN_WIDTH, TRANSITION_MS } from '@/lib/tokens';
+import { useWords } from '@/store/preferences';
+import { queryClient } from '@/store/queries';
+
+function Column({ children }: { children: ReactNode }) {
+  const t = useWords();
+  const { scheme, colors } = useTheme();
+  useEffect(() => void setBackgroundColorAsync(colors.page), [colors]);
+  useEffect(() => describePage(t, scheme), [t, scheme]);
+  return (
+    <View style={[styles.window, { backgroundColor: colors.page }]}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <View style={styles.column}>{children}</View>
+      <Toasts />
+    </View>
+  );
+}
+
+/** What every screen stands in: the theme, the query cache, notices, and a centred column on wide screens. */
+export function Frame({ children }: { children: ReactNode }) {
+  return (
+    <ThemeProvider>
+      <QueryClientProvider client={queryClient}>
+        <Column>{children}</Column>
+      </QueryClientProvider>
+    </ThemeProvider>
+  );
+}
+
+export function useStackOptions() {
+  const { colors } = useTheme();
+  return {
+    headerShown: false,
+    animation: 'slide_from_right',
+    animationDuration: TRANSITION_MS,
+    contentStyle: { backgroundColor: colors.page },
+  } as const;
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, alignItems: 'center' },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH },
+});

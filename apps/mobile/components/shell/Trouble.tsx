@@ -1,0 +1,39 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { Scroll } from '@/components/ui/Scroll';
+import { restart } from '@/lib/page';
+import { problemText } from '@/store/action';
+import { closePractice } from '@/store/open-practice';
+import { useWords } from '@/store/preferences';
+
+/** In place of a screen that crashed. An open editor has written its draft by then. */
+export function Crashed({ retry }: ErrorBoundaryProps) {
+  const t = useWords();
+  return (
+    <Screen>
+      <Scroll>
+        <EmptyState icon="warning-outline" title={t.common.crashed} detail={t.common.crashedDetail}>
+          <Button label={t.common.retry} onPress={retry} />
+          <Button kind="secondary" label={t.common.toClients} onPress={restart} />
+        </EmptyState>
+      </Scroll>
+    </Screen>
+  );
+}
+
+/** In place of the whole app, when the account's database will not open. Signing out leaves the file as it is. */
+export function CannotOpen({ failure }: { failure: unknown }) {
+  const t = useWords();
+  return (
+    <Screen>
+      <Scroll>
+        <EmptyState icon="lock-closed-outline" title={t.storage.cannotOpen} detail={problemText(t, failure)}>
+          <Button label={t.common.retry} onPress={restart} />
+          <Button kind="quiet" label={t.signIn.otherEmail} onPress={closePractice} />
+        </EmptyState>
+      </Scroll>
+    </Screen>
+  );
+}

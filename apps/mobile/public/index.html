@@ -1,0 +1,44 @@
+<!doctype html>
+<html lang="ko">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      /* Korean text breaks between words. */
+      * {
+        word-break: keep-all;
+      }
+      #rising {
+        animation: rise 260ms ease-out;
+      }
+      @keyframes rise {
+        from {
+          transform: translateY(100%);
+        }
+      }
+      @media (prefers-reduced-motion) {
+        #rising {
+          animation: none;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
