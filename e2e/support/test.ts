@@ -1,0 +1,33 @@
+import { randomUUID } from 'node:crypto';
+import { test as base, expect } from '@playwright/test';
+import { PHONE } from './device';
+import { Phone } from './phone';
+import { startServer } from './server';
+
+export { expect };
+
+export const test = base.extend({
+  server: [
+    async ({}, provide) => {
+      const server = await startServer();
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  /** A device with an email of its own. An uncaught error in the app fails the test. */
+  phone: async ({ page, context, server }, provide) => {
+    const errors = [];
+    context.on('weberror', (error) => errors.push(error.error().message));
+    await provide(new Phone(page, server, `${randomUUID().slice(0, 8)}@example.com`));
+    expect(errors).toEqual([]);
+  },
+
+  /** A second device of the same practitioner. */
+  other: async ({ browser, server, phone }, provide) => {
+    const context = await browser.newContext(PHONE);
+    await provide(new Phone(await context.newPage(), server, phone.email));
+    await context.close();
+  },
+});

@@ -1,0 +1,56 @@
+// What every command shares: running programs, and installing with nothing but Node and npm.
+import { spawnSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+export const ROOT = fileURLToPath(new URL('..', import.meta.url));
+export const APP = join(ROOT, 'apps/mobile');
+export const EXPO = join(APP, 'node_modules/expo/bin/cli');
+
+Object.assign(process.env, {
+  PATH: join(ROOT, 'node_modules/.bin') + delimiter + process.env.PATH,
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  TURBO_TELEMETRY_DISABLED: '1',
+  TURBO_NO_UPDATE_NOTIFIER: '1',
+});
+
+/** Runs a program to its end. If it fails, so does this command. */
+export function run(program, args, { cwd = ROOT, env } = {}) {
+  const { status, error } = spawnSync(program, args, { cwd, stdio: 'inherit', env: { ...process.env, ...env } });
+  if (error) console.error(`${program} could not be run: ${error.message}`);
+  if (status !== 0) process.exit(status ?? 1);
+}
+
+/** Does something once for each state of the lockfile. */
+function once(name, work) {
+  const stamp = join(ROOT, 'node_modules', `.${name}`);
+  const lockfile = createHash('sha256')
+    .update(readFileSync(join(ROOT, 'pnpm-lock.yaml')))
+    .digest('hex');
+  if (existsSync(stamp) && readFileSync(stamp, 'utf8') === lockfile) return;
+  work();
+  writeFileSync(stamp, lockfile);
+}
+
+/** The tests' SQLite may need a C++ compiler, so it is built only `forTests`. */
+export function install({ forTests = false } = {}) {
+  const { packageManager } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
+  once('installed', () => {
+    run('npx', ['--yes', packageManager, 'install', '--frozen-lockfile', '--ignore-scripts'], { env: { CI: 'true' } });
+    run('pnpm', ['rebuild', 'bun']);
+  });
+  if (forTests) once('built-for-tests', () => run('pnpm', ['rebuild', '--recursive', '--pending']));
+}
+
+/** Bundles the app for `web`, `ios` or `android`. Without `apiUrl`, the web app calls the server that serves it. */
+export function exportApp(platform, folder, apiUrl = '') {
+  // Hermes's compiler ships for x64 Linux only; elsewhere the bundles stay JavaScript.
+  const noCompiler = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+  run('node', [EXPO, 'export', '--platform', platform, '--output-dir', folder, ...noCompiler], {
+    cwd: APP,
+    env: { EXPO_PUBLIC_API_URL: apiUrl },
+  });
+}
