@@ -26,7 +26,8 @@ async function contentsOf(settings) {
   }
   const db = await databaseOf(settings);
   const tables = await db.introspection.getTables();
-  return JSON.stringify(await Promise.all(tables.map(({ name }) => db.selectFrom(name).selectAll().execute())));
+  const rows = await Promise.all(tables.map(({ name }) => db.selectFrom(name).selectAll().execute()));
+  return rows.flat().flatMap(Object.values).join();
 }
 
 describe.each(STORES)('on %s', (store) => {
@@ -72,7 +73,7 @@ describe.each(STORES)('on %s', (store) => {
     const phone = await signIn(api);
     const failQuotingNote = {
       SQLite: sql`create trigger fail before insert on records begin select raise(abort, new.change); end`,
-      PostgreSQL: sql`alter table records add check (change::integer > 0)`,
+      PostgreSQL: sql`alter table records add check (encode(change, 'escape')::integer > 0)`,
     };
     await failQuotingNote[store].execute(await databaseOf(settings));
 

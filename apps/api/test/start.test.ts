@@ -7,8 +7,8 @@ import { openStore } from '../src/db/open';
 import { checkSafeToServe, readEnv } from '../src/env';
 import { outcome, phoneOf, post, signIn } from './support/api';
 import { edited, newClient, newSession } from './support/samples';
-import { launch, MAIN, serve, spawnServer } from './support/servers';
-import { cleanUp, newFolder, newStore, STORES } from './support/stores';
+import { buildBundle, launch, serve, spawnServer } from './support/servers';
+import { cleanUp, newStore, STORES } from './support/stores';
 
 afterEach(cleanUp);
 
@@ -44,8 +44,7 @@ test('a port in use ends the server with one line', async () => {
 });
 
 test('the bundle runs outside the checkout, and reads NODE_ENV when it runs', async () => {
-  const bundle = join(newFolder(), 'server.js');
-  await Bun.$`${process.execPath} build ${MAIN} --target=bun --minify --outfile=${bundle}`.quiet();
+  const bundle = await buildBundle();
   for (const store of STORES) {
     const api = await spawnServer(await newStore(store), bundle);
     const phone = await signIn(api);

@@ -1,4 +1,4 @@
-import type { ColumnDefinitionBuilder, Kysely } from 'kysely';
+import { PostgresAdapter, sql, type ColumnDefinitionBuilder, type Kysely } from 'kysely';
 import { Migrator, type Migration } from 'kysely/migration';
 import { OperatorError } from '../common/operator-error';
 import type { Db } from './schema';
@@ -6,7 +6,8 @@ import type { Db } from './schema';
 const required = (column: ColumnDefinitionBuilder) => column.notNull();
 const primary = (column: ColumnDefinitionBuilder) => column.notNull().primaryKey();
 
-async function createTables({ schema }: Kysely<unknown>) {
+async function createTables(db: Kysely<unknown>) {
+  const { schema } = db;
   const statements = [
     schema.createTable('settings').addColumn('name', 'text', primary).addColumn('value', 'text', required),
     schema
@@ -22,17 +23,14 @@ async function createTables({ schema }: Kysely<unknown>) {
     schema.createTable('deletedAccounts').addColumn('id', 'text', primary),
     schema
       .createTable('records')
+      .addColumn('id', 'text', primary)
       .addColumn('accountId', 'text', required)
-      .addColumn('key', 'text', required)
       .addColumn('stampMs', 'bigint', required)
-      .addColumn('keptClientId', 'text')
+      .addColumn('keptClient', 'text')
       .addColumn('bytes', 'integer', required)
-      .addColumn('change', 'text', required)
-      // Only the stamp index starts with the account. A planner without statistics would otherwise answer a
-      // look-up by key from it, reading the whole account for each push.
-      .addPrimaryKeyConstraint('recordsByKey', ['key', 'accountId']),
+      .addColumn('change', 'bytea', required),
     schema.createIndex('recordsByStamp').on('records').columns(['accountId', 'stampMs', 'bytes']),
-    schema.createIndex('recordsByClient').on('records').columns(['keptClientId', 'accountId']),
+    schema.createIndex('recordsByClient').on('records').column('keptClient'),
     schema
       .createTable('codes')
       .addColumn('emailHash', 'text', primary)
@@ -61,6 +59,9 @@ async function createTables({ schema }: Kysely<unknown>) {
     schema.createIndex('refreshTokensBySignIn').on('refreshTokens').column('signInId'),
   ];
   for (const statement of statements) await statement.execute();
+  // By default PostgreSQL compresses a row past 2 kB and moves it to a side table, and an ordinary note is that long.
+  if (db.getExecutor().adapter instanceof PostgresAdapter)
+    await sql`alter table records set (toast_tuple_target = 8160)`.execute(db);
 }
 
 /** A released migration never changes: add the next one. */

@@ -1,20 +1,22 @@
 import type { Practitioner } from '@saju/records';
 import type { Kysely } from 'kysely';
 
-/** Only text and whole numbers, which both stores hand back alike. Times are milliseconds since 1970. */
+/** Only text, bytes and whole numbers, which both stores hand back alike. Times are milliseconds since 1970. */
 export type Tables = {
   settings: { name: 'epoch' | 'secret'; value: string };
   accounts: Practitioner & { lastStampMs: number };
   /** Tells a phone that its account was deleted from one that a restored backup merely lacks. */
   deletedAccounts: { id: string };
-  /** `change` is the JSON that a pull returns. `keptClientId` is set for a live session only. */
   records: {
+    /** The account's id and the record's key. */
+    id: string;
     accountId: string;
-    key: string;
     stampMs: number;
-    keptClientId: string | null;
+    /** For a live session only: the account's id and the client's. */
+    keptClient: string | null;
     bytes: number;
-    change: string;
+    /** The JSON that a pull returns, in UTF-8. */
+    change: Uint8Array;
   };
   codes: { emailHash: string; codeHash: string; expiresMs: number; attempts: number };
   codeRequests: { emailHash: string; addressHash: string; atMs: number };

@@ -41,6 +41,8 @@ export function connectSqlite(path: string): Store {
   // Readable by its owner alone. SQLite gives the log the same mode.
   closeSync(openSync(path, 'a', 0o600));
   const file = new Database(path);
+  // A page of the default size holds one ordinary note and wastes the rest.
+  file.run('pragma page_size = 8192; pragma wal_autocheckpoint = 4000');
   // A phone forgets what was acknowledged, so a commit must outlive a power cut: hence `synchronous = full`.
   file.run(`${BUSY_TIMEOUT}; pragma journal_mode = wal; pragma synchronous = full;
     pragma secure_delete = on; pragma foreign_keys = on`);

@@ -4,7 +4,7 @@ import { startServer } from '../../src/server';
 import { overHttp } from './api';
 import { atCleanUp, newFolder, type Settings } from './stores';
 
-export const MAIN = join(import.meta.dir, '../../src/main.ts');
+const MAIN = join(import.meta.dir, '../../src/main.ts');
 
 /** A server in this process, whose codes are caught instead of sent. */
 export async function serve(settings: Settings, now = Date.now) {
@@ -67,4 +67,11 @@ export async function spawnServer(settings: Settings, program = MAIN) {
     handle: overHttp(url),
     lastCode: (email: string) => running.lineAfter(`Sign-in code for ${email}: `),
   };
+}
+
+/** The API as it ships: one file, outside the checkout. */
+export async function buildBundle(): Promise<string> {
+  const bundle = join(newFolder(), 'server.js');
+  await Bun.$`${process.execPath} build ${MAIN} --target=bun --minify --outfile=${bundle}`.quiet();
+  return bundle;
 }

@@ -1,30 +1,26 @@
-import { sql } from 'kysely';
 import type { Db } from '../../db/schema';
 
 /** Sign-ins and codes are left out: a backup must not bring a revoked token back. */
-const KEY_COLUMNS = { deletedAccounts: ['id'], accounts: ['id'], records: ['key', 'accountId'] } as const;
+const TABLES = ['deletedAccounts', 'accounts', 'records'] as const;
 const BATCH_ROWS = 200;
 
-async function copyTable(from: Db, to: Db, table: keyof typeof KEY_COLUMNS) {
-  const columns = KEY_COLUMNS[table];
-  const key = sql.join(columns.map((column) => sql.ref(column)));
-  let after = columns.map((): unknown => '');
-  for (;;) {
+async function copyTable(from: Db, to: Db, table: (typeof TABLES)[number]) {
+  for (let after = ''; ;) {
     const rows = await from
       .selectFrom(table)
       .selectAll()
-      .where(sql<boolean>`(${key}) > (${sql.join(after)})`)
-      .orderBy(key)
+      .where('id', '>', after)
+      .orderBy('id')
       .limit(BATCH_ROWS)
       .execute();
-    const last: Record<string, unknown> | undefined = rows.at(-1);
+    const last = rows.at(-1);
     if (!last) return;
     await to
       .insertInto(table)
       .values(rows)
       .onConflict((conflict) => conflict.doNothing())
       .execute();
-    after = columns.map((column) => last[column]);
+    after = last.id;
   }
 }
 
@@ -32,7 +28,7 @@ async function copyTable(from: Db, to: Db, table: keyof typeof KEY_COLUMNS) {
 export async function replaceData(from: Db, to: Db) {
   await to.deleteFrom('accounts').execute();
   await to.deleteFrom('records').execute();
-  for (const table of ['deletedAccounts', 'accounts', 'records'] as const) await copyTable(from, to, table);
+  for (const table of TABLES) await copyTable(from, to, table);
 
   const deleted = to.selectFrom('deletedAccounts').select('id');
   await to.deleteFrom('accounts').where('id', 'in', deleted).execute();

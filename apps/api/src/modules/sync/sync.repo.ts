@@ -2,7 +2,14 @@ import type { Change } from '@saju/records';
 import { clientKeptBy, type MergeSource, type Stored } from '@saju/records/server';
 import type { Db } from '../../db/schema';
 
-const recordsOf = (db: Db, accountId: string) => db.selectFrom('records').where('accountId', '=', accountId);
+const utf8 = new TextDecoder();
+
+/**
+ * Look-ups name the account inside the id. Given it as a condition of its own, PostgreSQL takes a fast-growing account
+ * for a small one, and reads all of it through the stamp index on every push.
+ */
+const within = (accountId: string, name: string) => `${accountId}/${name}`;
+const nameOf = (scoped: string) => scoped.slice(scoped.indexOf('/') + 1);
 
 /**
  * Locks the account until the transaction ends, so that stamps become visible in their order and a reader misses
@@ -19,18 +26,24 @@ export async function lockAccount(tx: Db, accountId: string): Promise<MergeSourc
   return {
     lastStampMs: account.lastStampMs,
     async read(keys) {
-      const rows = await recordsOf(tx, accountId)
-        .select(['key', 'stampMs', 'change'])
-        .where('key', 'in', keys)
-        .execute();
-      return rows.map((row) => ({ ...row, change: JSON.parse(row.change) as Change }));
+      const ids = keys.map((key) => within(accountId, key));
+      const rows = await tx.selectFrom('records').select(['id', 'stampMs', 'change']).where('id', 'in', ids).execute();
+      return rows.map(({ id, stampMs, change }) => ({
+        key: nameOf(id),
+        stampMs,
+        change: JSON.parse(utf8.decode(change)) as Change,
+      }));
     },
-    liveSessionsOf: (clientIds) =>
-      recordsOf(tx, accountId)
-        .select(['key', 'keptClientId as clientId'])
-        .where('keptClientId', 'in', clientIds)
-        .$narrowType<{ clientId: string }>()
-        .execute(),
+    async liveSessionsOf(clientIds) {
+      const clients = clientIds.map((id) => within(accountId, id));
+      const rows = await tx
+        .selectFrom('records')
+        .select(['id', 'keptClient'])
+        .where('keptClient', 'in', clients)
+        .$narrowType<{ keptClient: string }>()
+        .execute();
+      return rows.map(({ id, keptClient }) => ({ key: nameOf(id), clientId: nameOf(keptClient) }));
+    },
   };
 }
 
@@ -38,23 +51,18 @@ export async function writeRecords(tx: Db, accountId: string, rows: Stored[]) {
   const last = rows.at(-1);
   if (!last) return;
   const values = rows.map(({ key, stampMs, change }) => {
-    const json = JSON.stringify(change);
-    return {
-      accountId,
-      key,
-      stampMs,
-      keptClientId: clientKeptBy(change),
-      bytes: Buffer.byteLength(json),
-      change: json,
-    };
+    const json = Buffer.from(JSON.stringify(change));
+    const clientId = clientKeptBy(change);
+    const keptClient = clientId && within(accountId, clientId);
+    return { id: within(accountId, key), accountId, stampMs, keptClient, bytes: json.length, change: json };
   });
   await tx
     .insertInto('records')
     .values(values)
     .onConflict((conflict) =>
-      conflict.columns(['key', 'accountId']).doUpdateSet(({ ref }) => ({
+      conflict.column('id').doUpdateSet(({ ref }) => ({
         stampMs: ref('excluded.stampMs'),
-        keptClientId: ref('excluded.keptClientId'),
+        keptClient: ref('excluded.keptClient'),
         bytes: ref('excluded.bytes'),
         change: ref('excluded.change'),
       })),
@@ -64,14 +72,14 @@ export async function writeRecords(tx: Db, accountId: string, rows: Stored[]) {
 }
 
 const recordsAfter = (db: Db, accountId: string, sinceMs: number) =>
-  recordsOf(db, accountId).where('stampMs', '>', sinceMs).orderBy('stampMs');
+  db.selectFrom('records').where('accountId', '=', accountId).where('stampMs', '>', sinceMs).orderBy('stampMs');
 
 /** Sizes alone, so that a page of long notes is cut before any text is loaded. */
 export function sizesAfter(db: Db, accountId: string, sinceMs: number, limit: number) {
   return recordsAfter(db, accountId, sinceMs).select(['stampMs', 'bytes']).limit(limit).execute();
 }
 
-export async function changesBetween(db: Db, accountId: string, sinceMs: number, untilMs: number): Promise<string[]> {
+export async function changesBetween(db: Db, accountId: string, sinceMs: number, untilMs: number) {
   const rows = await recordsAfter(db, accountId, sinceMs).select('change').where('stampMs', '<=', untilMs).execute();
   return rows.map(({ change }) => change);
 }

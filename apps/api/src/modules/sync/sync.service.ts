@@ -6,6 +6,8 @@ import { refusalFor } from '../account/account.service';
 import type { Caller } from '../auth/auth.service';
 import * as repo from './sync.repo';
 
+const COMMA = Buffer.from(',');
+
 export function createSyncService({ db, scrub, now }: Context) {
   return {
     async push({ accountId, epoch }: Caller, request: UncheckedPush): Promise<PushResponse> {
@@ -24,8 +26,8 @@ export function createSyncService({ db, scrub, now }: Context) {
       return { epoch, rejected };
     },
 
-    /** A `PullResponse` as JSON text: the stored changes are joined without being parsed. */
-    async pull({ accountId, epoch }: Caller, query: PullQuery): Promise<string> {
+    /** A `PullResponse` as JSON in UTF-8: the stored changes are joined without being decoded. */
+    async pull({ accountId, epoch }: Caller, query: PullQuery) {
       checkEpoch(query.epoch, epoch);
       const sinceMs = sinceMsOf(query);
       const sizes = await repo.sizesAfter(db, accountId, sinceMs, SYNC_LIMITS.batchRecords + 1);
@@ -33,7 +35,11 @@ export function createSyncService({ db, scrub, now }: Context) {
       // A row that changes between the two queries moves past this page, and comes with a later one.
       const last = page.at(-1);
       const changes = last ? await repo.changesBetween(db, accountId, sinceMs, last.stampMs) : [];
-      return `{"changes":[${changes.join(',')}],${JSON.stringify({ epoch, ...position }).slice(1)}`;
+      return Buffer.concat([
+        Buffer.from('{"changes":['),
+        ...changes.flatMap((change) => [COMMA, change]).slice(1),
+        Buffer.from(`],${JSON.stringify({ epoch, ...position }).slice(1)}`),
+      ]);
     },
   };
 }
