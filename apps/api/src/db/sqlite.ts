@@ -41,11 +41,11 @@ export function connectSqlite(path: string): Store {
   // Readable by its owner alone. SQLite gives the log the same mode.
   closeSync(openSync(path, 'a', 0o600));
   const file = new Database(path);
+  file.run(BUSY_TIMEOUT);
   // A page of the default size holds one ordinary note and wastes the rest.
   file.run('pragma page_size = 8192; pragma wal_autocheckpoint = 4000');
   // A phone forgets what was acknowledged, so a commit must outlive a power cut: hence `synchronous = full`.
-  file.run(`${BUSY_TIMEOUT}; pragma journal_mode = wal; pragma synchronous = full;
-    pragma secure_delete = on; pragma foreign_keys = on`);
+  file.run('pragma journal_mode = wal; pragma synchronous = full; pragma secure_delete = on; pragma foreign_keys = on');
   const db = new Kysely<Tables>({ dialect: new BunSqliteDialect({ database: forKysely(file) }) });
   return {
     db,
