@@ -1,4 +1,4 @@
-import { calculateChart, type Chart, pillarHanja, POSITIONS, verifyChart } from '@saju/engine';
+import { calculateChart, type Chart, type Pillar, pillarHanja, POSITIONS, verifyChart } from '@saju/engine';
 import type { Client, Session } from '@saju/records';
 import { birthOf } from '@/lib/chart/birth';
 import { agesText, lunarText, solarText } from '@/lib/chart/birth-text';
@@ -36,13 +36,13 @@ function fileNameOf(t: Words, name: string, date: string): string {
   return `${plain || t.chart.title}_${date}`;
 }
 
+const hanja = (pillar: Pillar) => markup`<span class="hanja">${pillarHanja(pillar)}</span>`;
+
 function uncertainMonth(t: Words, chart: Chart) {
   const doubt = monthCandidates(t, chart);
   if (!doubt) return undefined;
-  const sides = doubt.candidates.map(
-    ({ title, year, month }) => `${title}: ${pillarHanja(month)} ${pillarHanja(year)}`,
-  );
-  return markup`<p class="caution"><b>${t.chart.monthUncertain}</b> · ${doubt.explanation} ${dotted(...sides)}</p>`;
+  const sides = doubt.candidates.map(({ title, year, month }) => markup` · ${title}: ${hanja(month)} ${hanja(year)}`);
+  return markup`<p class="caution"><b>${t.chart.monthUncertain}</b>${sides}<br>${doubt.explanation}</p>`;
 }
 
 function sessionSection(t: Words, session: Session, choices: SheetChoices) {
@@ -66,7 +66,7 @@ export function chartSheet({ client, session, displayName, now, ...choices }: Sh
 
   const inWords = POSITIONS.flatMap((position) => {
     const pillar = chart.pillars[position];
-    return pillar ? markup`<span class="hanja">${pillarHanja(pillar)}</span>${t.sheet.afterPillar[position]} ` : [];
+    return pillar ? markup`${hanja(pillar)}${t.sheet.afterPillar[position]} ` : [];
   });
   const birthLines = [
     dotted(t.chart.genders[client.gender], agesText(t, client.solarBirthDate, today)),

@@ -42,7 +42,7 @@ export function natalSection(t: Words, pillars: Pillars, withStages: boolean): M
   return markup`<div><table class="pillars ${t.language}">${[
     row(({ title }) => markup`<small><b>${title}</b></small>`),
     row((column) => god(column, 'stem') ?? markup`<b>${t.chart.unknown}</b>`),
-    PARTS.map((part) => row((column) => tile(character(column, part), 60))),
+    PARTS.map((part) => row((column) => tile(character(column, part), 68))),
     row((column) => god(column, 'branch')),
     row(({ reading }) => markup`${reading?.hidden.map(hiddenStem)}`),
     withStages && row(({ reading }) => markup`<small>${reading?.stage}</small>`),
@@ -61,7 +61,7 @@ const luckRow = (t: Words, columns: LuckColumn[]) =>
   markup`<div class="luck">${columns.map(
     ({ label, detail, pillar, current }) =>
       markup`<div class="${current && 'current'}"><b>${label}</b> <small>${detail}</small>${PARTS.map((part) =>
-        tile(characterOf(t, part, pillar[part]), 28),
+        tile(characterOf(t, part, pillar[part]), 32),
       )}<p>${pillarReading(t, pillar)}</p></div>`,
   )}</div>`;
 

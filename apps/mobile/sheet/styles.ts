@@ -15,7 +15,7 @@ html { -webkit-text-size-adjust: 100%; background: #fff; }
 body { color: ${text}; font: 12px/1.4 -apple-system, 'Apple SD Gothic Neo', 'Noto Sans CJK KR', 'Malgun Gothic', sans-serif;
   word-break: keep-all; overflow-wrap: anywhere; }
 @media screen { body { padding: ${A4.marginPt}pt; } }
-main { min-height: 895px; }
+main { min-height: 910px; }
 svg { display: block; margin: 0 auto; }
 b { font-weight: 700; }
 small { font-size: 10px; color: ${muted}; }
@@ -27,17 +27,17 @@ header .birth { max-width: 62%; text-align: right; color: ${secondary}; line-hei
 h1 { font-size: 28px; line-height: 1.25; }
 h1.long { font-size: 17px; }
 .caution { margin-top: 6px; padding: 3px 10px; border: 1px solid ${muted}; border-radius: 8px; font-size: 11px; }
-.natal { display: flex; justify-content: center; align-items: center; gap: 20px; margin-top: 10px; }
-.natal > div { width: 440px; }
+.natal { display: flex; justify-content: center; align-items: center; gap: 16px; margin-top: 14px; }
+.natal > div { flex: 0 1 490px; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 .pillars td { padding: 1px 0; text-align: center; }
 .pillars.en td { font-size: 10px; }
 .counts { display: flex; justify-content: space-around; margin-top: 4px; padding-top: 6px; border-top: 1px solid ${line}; }
 .counts span { display: flex; align-items: center; gap: 5px; }
-.ledger { width: 225px; table-layout: auto; font-size: 11px; }
+.ledger { flex: none; width: 225px; table-layout: auto; font-size: 11px; }
 .ledger td { padding: 5px 0; border-bottom: 1px solid ${line}; }
 .ledger td + td { padding-left: 6px; text-align: right; white-space: nowrap; font-weight: 700; }
-h2 { display: flex; justify-content: space-between; align-items: baseline; gap: 16px; margin: 9px 0 5px; padding-bottom: 3px;
+h2 { display: flex; justify-content: space-between; align-items: baseline; gap: 16px; margin: 14px 0 6px; padding-bottom: 3px;
   border-bottom: 1px solid ${line}; font-size: 14px; break-after: avoid; }
 h2 small { flex: none; font-size: 11px; }
 .luck { display: flex; break-inside: avoid; }

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useId, useLayoutEffect } from 'react';
+import { useEffect, useId } from 'react';
 import { getClient } from '@/db/clients';
 import type { Database } from '@/db/database';
 import { getDraft } from '@/db/drafts';
@@ -13,7 +13,7 @@ import type { OpenedSession } from './session-editor';
  */
 function useForEditing<Result>(read: (db: Database) => Promise<Result>) {
   const { db, sync } = usePractice();
-  useLayoutEffect(() => sync.hold(), [sync]);
+  useEffect(() => sync.hold(), [sync]);
   return useQuery({ queryKey: [[], 'editing', useId()], queryFn: () => read(db), gcTime: 0 });
 }
 

@@ -31,7 +31,6 @@ export function useSessionEditor({ id, client, session, draft }: OpenedSession) 
   const form = useForm({
     defaultValues: { ...first, ...draft?.fields },
     resolver: zodResolver(sessionFormSchema(t)),
-    mode: 'onChange',
   });
   const [draftKept, setDraftKept] = useState(draft !== null);
   const [failure, setFailure] = useState<unknown>();
@@ -61,24 +60,6 @@ export function useSessionEditor({ id, client, session, draft }: OpenedSession) 
     }
   }
 
-  const onChange = useEffectEvent(() => {
-    timer.current ??= setTimeout(
-      () => void writeDraft().then((written) => written && setFailure(undefined)),
-      DRAFT_DELAY_MS,
-    );
-  });
-  const flush = useEffectEvent(() => void (timer.current && writeDraft()));
-
-  useEffect(() => {
-    const stopWatching = form.subscribe({ formState: { values: true }, callback: () => onChange() });
-    const background = AppState.addEventListener('change', () => flush());
-    return () => {
-      stopWatching();
-      background.remove();
-      flush();
-    };
-  }, [form]);
-
   async function save(): Promise<Outcome> {
     const valid = await form.trigger();
     const fields = form.getValues();
@@ -106,6 +87,27 @@ export function useSessionEditor({ id, client, session, draft }: OpenedSession) 
     await deleteSession(db, id);
     removed.current = true;
   }
+
+  const onChange = useEffectEvent(() => {
+    timer.current ??= setTimeout(
+      () => void writeDraft().then((written) => written && setFailure(undefined)),
+      DRAFT_DELAY_MS,
+    );
+  });
+  const flush = useEffectEvent(() => void (timer.current && writeDraft()));
+  // A browser's Back button takes the editor away without asking it.
+  const onGone = useEffectEvent(() => void (removed.current || save()));
+
+  useEffect(() => {
+    const stopWatching = form.subscribe({ formState: { values: true }, callback: () => onChange() });
+    const background = AppState.addEventListener('change', () => flush());
+    return () => {
+      stopWatching();
+      background.remove();
+      flush();
+      onGone();
+    };
+  }, [form]);
 
   return { form, draftKept, failure, save, remove };
 }

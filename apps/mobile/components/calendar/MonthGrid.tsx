@@ -1,4 +1,4 @@
-import { type CalendarDay, pillarHanja } from '@saju/engine';
+import type { CalendarDay } from '@saju/engine';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { themedStyles, useTheme } from '@/components/ui/theme';
@@ -6,7 +6,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { termName } from '@/lib/chart/cautions';
 import { characterOf, PARTS } from '@/lib/chart/characters';
 import { ELEMENT_COLORS } from '@/lib/chart/tile';
-import { dotted } from '@/lib/format';
+
 import { HANJA_FONT, radius, space } from '@/lib/tokens';
 import { chooseDay } from '@/store/calendar';
 import { useToday } from '@/store/clock';
@@ -22,15 +22,6 @@ function DayCell({ day, chosen, holidays }: { day: CalendarDay; chosen: boolean;
   return (
     <Touchable
       testID={`day-${date}`}
-      aria-label={dotted(
-        date,
-        isToday && t.common.today,
-        `${t.chart.lunar} ${lunarDate}`,
-        lunar.leap && t.chart.leap,
-        pillarHanja(pillars.day),
-        term && termName(t, term),
-        ...(holidays ?? []).map(t.calendar.holiday),
-      )}
       aria-expanded={chosen}
       onPress={() => chooseDay(date)}
       style={[styles.cell, isToday && styles.today, chosen && styles.chosen]}
@@ -38,7 +29,14 @@ function DayCell({ day, chosen, holidays }: { day: CalendarDay; chosen: boolean;
       <Text variant="strong" dense tone={holidays || weekday === 0 ? 'danger' : weekday === 6 ? 'accent' : 'text'}>
         {+date.slice(8)}
       </Text>
-      {holidays && <View testID="holiday" style={styles.holiday} />}
+      {holidays && (
+        <View
+          testID="holiday"
+          role="img"
+          aria-label={holidays.map(t.calendar.holiday).join(', ')}
+          style={styles.holiday}
+        />
+      )}
       <Text variant="label" dense>
         {PARTS.map((part) => {
           const { hanja, element } = characterOf(t, part, pillars.day[part]);

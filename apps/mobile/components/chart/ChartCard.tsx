@@ -105,7 +105,7 @@ function Listed({ columns, size }: { columns: NatalColumn[]; size: number }) {
 export function ChartCard({ pillars }: { pillars: Pillars }) {
   const t = useWords();
   const { width, scale, large } = useTheme();
-  const size = Math.min(Math.round(62 * scale), Math.floor((width - 2 * space.md) / 4) - 4);
+  const size = Math.min(Math.round(58 * scale), Math.floor((width - 2 * space.md) / 4) - 4);
   const Layout = large ? Listed : Grid;
   return (
     <Card testID="chart" style={styles.card}>
@@ -117,6 +117,6 @@ export function ChartCard({ pillars }: { pillars: Pillars }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 10, paddingHorizontal: space.sm, paddingVertical: space.md },
+  card: { gap: space.sm, paddingHorizontal: space.sm, paddingVertical: 10 },
   cell: { flex: 1, alignItems: 'center' },
 });

@@ -1,6 +1,6 @@
 import { calculateChart, otherCandidate, pillarHanja } from '@saju/engine';
 import type { Client } from '@saju/records';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { Segmented } from '@/components/ui/Segmented';
 import { Column } from '@/components/ui/Stack';
@@ -12,8 +12,8 @@ import { ChartCard } from './ChartCard';
 import { LuckSection } from './LuckSection';
 import { Relations } from './Relations';
 
-/** A client's whole chart. Where the month is uncertain, either candidate can be looked at. */
-export function ChartView({ client }: { client: Client }) {
+/** A client's whole chart. Where the month is uncertain, either candidate can be looked at. `children` follow the luck cycles. */
+export function ChartView({ client, children }: { client: Client; children?: ReactNode }) {
   const t = useWords();
   const birth = birthOf(client);
   const stored = calculateChart(birth);
@@ -23,7 +23,7 @@ export function ChartView({ client }: { client: Client }) {
   const doubt = monthCandidates(t, stored);
 
   return (
-    <Column>
+    <Column gap="sm">
       {timeCautions(t, birth, stored).map((caution) => (
         <Notice key={caution} kind="caution" text={caution} />
       ))}
@@ -43,6 +43,7 @@ export function ChartView({ client }: { client: Client }) {
       )}
       <ChartCard pillars={chart.pillars} />
       <LuckSection key={chart.instantUtc} chart={chart} gender={client.gender} />
+      {children}
       <Relations pillars={chart.pillars} />
     </Column>
   );

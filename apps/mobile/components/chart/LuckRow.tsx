@@ -1,12 +1,12 @@
-import { pillarHanja, type Pillars } from '@saju/engine';
+import type { Pillars } from '@saju/engine';
 import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { fontOf, themedStyles, useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
-import { pillarReading } from '@/lib/chart/characters';
+
 import { againstDayStem, type LuckColumn } from '@/lib/chart/columns';
-import { dotted } from '@/lib/format';
+
 import { radius, space, TOUCH_TARGET } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import { PillarTiles } from './PillarTiles';
@@ -56,15 +56,6 @@ export function LuckRow({ title, columns, natal, selected, onSelect, testID }: P
             key={key}
             accessible
             role={onSelect ? 'button' : 'group'}
-            aria-label={dotted(
-              label,
-              detail,
-              pillarHanja(pillar),
-              pillarReading(t, pillar),
-              stemGod,
-              branchGod,
-              current && t.chart.current,
-            )}
             {...(onSelect && { onPress: () => onSelect(key), 'aria-expanded': key === selected })}
             onLayout={
               key === opensAt?.key
@@ -88,7 +79,7 @@ export function LuckRow({ title, columns, natal, selected, onSelect, testID }: P
             <Text variant="micro" tone="secondary" center style={godRoom}>
               {stacked(stemGod)}
             </Text>
-            <PillarTiles pillar={pillar} size={Math.round(32 * Math.min(scale, 1.6))} />
+            <PillarTiles current={current} pillar={pillar} size={Math.round(32 * Math.min(scale, 1.6))} />
             <Text variant="micro" tone="secondary" center>
               {stacked(branchGod)}
             </Text>
@@ -105,9 +96,9 @@ const useStyles = themedStyles(({ colors }) => ({
   cell: {
     minWidth: TOUCH_TARGET,
     alignItems: 'center',
-    gap: 2,
+    gap: 1,
     paddingHorizontal: 4,
-    paddingVertical: space.xs,
+    paddingVertical: 2,
     borderRadius: radius.field,
     borderWidth: 2,
     borderColor: 'transparent',

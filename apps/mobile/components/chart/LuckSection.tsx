@@ -1,60 +1,64 @@
 import { type Chart, currentCycle, type Gender, luckCycles } from '@saju/engine';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { SectionTitle } from '@/components/ui/Header';
+import { Opened } from '@/components/ui/Scroll';
 import { Column } from '@/components/ui/Stack';
-import { cycleAt, cycleCaption, cycleColumns, luckCaption, monthColumns, yearColumns } from '@/lib/chart/columns';
+import { cycleCaption, cycleColumns, luckCaption, monthColumns, yearColumns } from '@/lib/chart/columns';
+import { space } from '@/lib/tokens';
 import { useNow } from '@/store/clock';
 import { useWords } from '@/store/preferences';
 import { LuckRow } from './LuckRow';
 
-/** Ten cycles, the years of the chosen cycle and the months of the chosen year. It opens on today's. */
+/** Ten cycles. A tap on one opens its years, and a tap on a year its months. */
 export function LuckSection({ chart, gender }: { chart: Chart; gender: Gender }) {
   const t = useWords();
   const now = useNow();
-  const [chosen, setChosen] = useState<{ cycle?: number; year?: number }>({});
-  // Years and months lie below the first screen, and are drawn just after it.
-  const showsAll = useDeferredValue(true, false);
-
+  const [chosen, setChosen] = useState<{ cycle: number; year?: number }>();
   const luck = luckCycles(chart, gender);
-  const cycle = chosen.cycle === undefined ? cycleAt(luck, now) : luck.cycles[chosen.cycle];
-  const years = yearColumns(luck, cycle, now);
-  const year = chosen.year ?? years.find(({ current }) => current)?.key;
+  const current = currentCycle(luck, now);
+  const cycle = chosen && luck.cycles[chosen.cycle];
   const natal = chart.pillars;
 
+  // A small child's present lies before the first cycle, so no tap could reach it.
+  const isChild = luck.cycles.every(({ startUtc }) => now < startUtc);
+  const years = cycle || isChild ? yearColumns(luck, cycle, now) : [];
+  const year = chosen?.year ?? years.find((each) => each.current)?.key;
+
   return (
-    <Column gap="sm">
+    <Column gap="xs">
       <SectionTitle title={t.chart.luck} detail={luckCaption(t, luck)} />
       <LuckRow
         testID="cycles"
         title={t.chart.luck}
         natal={natal}
-        columns={cycleColumns(luck, currentCycle(luck, now))}
+        columns={cycleColumns(luck, current)}
         selected={cycle?.index}
-        onSelect={(index) => setChosen({ cycle: index })}
+        onSelect={(index) => setChosen(index === cycle?.index ? undefined : { cycle: index })}
       />
-      <SectionTitle title={t.chart.years} detail={cycleCaption(t, luck, cycle)} />
-      {showsAll && (
-        <LuckRow
-          key={cycle?.index}
-          testID="years"
-          title={t.chart.years}
-          natal={natal}
-          columns={years}
-          selected={year}
-          onSelect={(picked) => setChosen({ ...chosen, year: picked })}
-        />
-      )}
-      {showsAll && year !== undefined && (
-        <>
-          <SectionTitle title={t.chart.months(year)} />
+      {years.length > 0 && (
+        <Opened key={cycle?.index} asked={chosen !== undefined} style={{ gap: space.xs }}>
+          <SectionTitle title={t.chart.years} detail={cycleCaption(t, luck, cycle)} />
           <LuckRow
-            key={year}
-            testID="months"
-            title={t.chart.months(year)}
+            testID="years"
+            title={t.chart.years}
             natal={natal}
-            columns={monthColumns(t, year, now)}
+            columns={years}
+            selected={year}
+            onSelect={(picked) => setChosen({ cycle: cycle?.index ?? -1, year: picked })}
           />
-        </>
+          {year !== undefined && (
+            <>
+              <SectionTitle title={t.chart.months(year)} />
+              <LuckRow
+                key={year}
+                testID="months"
+                title={t.chart.months(year)}
+                natal={natal}
+                columns={monthColumns(t, year, now)}
+              />
+            </>
+          )}
+        </Opened>
       )}
     </Column>
   );

@@ -14,9 +14,11 @@ interface Props {
   across?: boolean;
   /** Ringed, as differing from another chart. */
   marked?: boolean;
+  /** Today's, in a row of luck. */
+  current?: boolean;
 }
 
-export function PillarTiles({ pillar, size, position, across, marked }: Props) {
+export function PillarTiles({ pillar, size, position, across, marked, current }: Props) {
   const t = useWords();
   const styles = useStyles();
   const characters = PARTS.map((part) => pillar && characterOf(t, part, pillar[part]));
@@ -29,7 +31,7 @@ export function PillarTiles({ pillar, size, position, across, marked }: Props) {
     <View
       accessible
       role="img"
-      aria-label={[...spoken, ...(marked ? [t.verify.differs] : [])].join('; ')}
+      aria-label={[...spoken, marked && t.verify.differs, current && t.chart.current].filter(Boolean).join('; ')}
       testID={position && `pillar-${position}`}
       style={[styles.pillar, across && styles.across]}
     >

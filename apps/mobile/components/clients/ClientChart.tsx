@@ -1,7 +1,9 @@
 import type { Client } from '@saju/records';
+import { useState } from 'react';
 import { ChartView } from '@/components/chart/ChartView';
 import { Verification } from '@/components/chart/Verification';
 import { SessionCard } from '@/components/sessions/SessionCard';
+import { Opened } from '@/components/ui/Scroll';
 import { Toggle } from '@/components/ui/Toggle';
 import { birthOf } from '@/lib/chart/birth';
 import { placeName } from '@/lib/places';
@@ -14,21 +16,30 @@ function LatestSession({ client }: { client: Client }) {
   return latest ? <SessionCard session={latest} lead={t.sessions.latest} pillars={client.pillars} /> : null;
 }
 
-/** The Chart section of a client. */
-export function ClientChart({ client }: { client: Client }) {
+function VerificationMode({ client }: { client: Client }) {
   const t = useWords();
   const verifying = usePreferences(({ verificationMode }) => verificationMode);
+  const [toggled, setToggled] = useState(false);
+  const change = (verificationMode: boolean) => {
+    setToggled(true);
+    usePreferences.setState({ verificationMode });
+  };
+  return (
+    <Opened asked={toggled && verifying}>
+      <Toggle variant="heading" label={t.verify.mode} value={verifying} onChange={change} />
+      {verifying && <Verification birth={birthOf(client)} place={placeName(t, client.placeId)} />}
+    </Opened>
+  );
+}
+
+/** The Chart section of a client. */
+export function ClientChart({ client }: { client: Client }) {
   return (
     <>
-      <ChartView client={client} />
+      <ChartView client={client}>
+        <VerificationMode client={client} />
+      </ChartView>
       <LatestSession client={client} />
-      <Toggle
-        variant="heading"
-        label={t.verify.mode}
-        value={verifying}
-        onChange={(verificationMode) => usePreferences.setState({ verificationMode })}
-      />
-      {verifying && <Verification birth={birthOf(client)} place={placeName(t, client.placeId)} />}
     </>
   );
 }

@@ -18,6 +18,8 @@ import { ClientHero } from './ClientHero';
 
 type Section = 'chart' | 'sessions' | 'groups';
 
+const NAME_HEIGHT = 30;
+
 const counted = (title: string, count = 0) => (count ? `${title} ${count}` : title);
 
 function SectionTabs({
@@ -50,10 +52,19 @@ function SectionTabs({
 export function ClientDetail({ client }: { client: Client }) {
   const t = useWords();
   const [section, setSection] = useState<Section>('chart');
+  const [scrolled, setScrolled] = useState(false);
+  const onOffset = (offset: number) => setScrolled(offset > NAME_HEIGHT);
   const top = (
     <Column gap="sm" style={{ paddingBottom: section === 'sessions' ? space.xs : 0 }}>
       <ClientHero client={client} />
-      <SectionTabs clientId={client.id} section={section} onChange={setSection} />
+      <SectionTabs
+        clientId={client.id}
+        section={section}
+        onChange={(next) => {
+          setSection(next);
+          setScrolled(false);
+        }}
+      />
     </Column>
   );
   return (
@@ -67,11 +78,11 @@ export function ClientDetail({ client }: { client: Client }) {
         />
       }
     >
-      <ClientHeader client={client} />
+      <ClientHeader client={client} named={scrolled} />
       {section === 'sessions' ? (
-        <SessionHistory client={client} header={top} />
+        <SessionHistory client={client} header={top} onOffset={onOffset} />
       ) : (
-        <Scroll style={{ paddingTop: 0, gap: space.sm }}>
+        <Scroll key={section} onOffset={onOffset} style={{ paddingTop: 0, gap: space.sm }}>
           {top}
           {section === 'chart' ? <ClientChart client={client} /> : <ClientGroups client={client} />}
         </Scroll>

@@ -13,8 +13,8 @@ import { useDb } from '@/store/practice';
 import { useWords } from '@/store/preferences';
 import { useSessionCount } from '@/store/records';
 
-/** Back, and all that can be done with a client. */
-export function ClientHeader({ client: { id, name } }: { client: Client }) {
+/** Back, and all that can be done with a client. It is `named` once the hero has scrolled away. */
+export function ClientHeader({ client: { id, name }, named }: { client: Client; named: boolean }) {
   const t = useWords();
   const db = useDb();
   const { colors } = useTheme();
@@ -23,7 +23,7 @@ export function ClientHeader({ client: { id, name } }: { client: Client }) {
   const [open, setOpen] = useState(false);
   return (
     <View style={{ paddingTop: top, backgroundColor: colors.soft[0] }}>
-      <Header>
+      <Header title={named ? name : undefined}>
         <IconButton icon="document-text-outline" label={t.sheet.export} onPress={() => router.push(`/sheet/${id}`)} />
         <IconButton icon="ellipsis-horizontal" label={t.clients.actions} onPress={() => setOpen(true)} />
       </Header>

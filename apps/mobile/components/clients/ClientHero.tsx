@@ -23,7 +23,6 @@ export function ClientHero({ client }: { client: Client }) {
   const { colors, large, width } = useTheme();
   const today = useToday();
   const lines = [
-    dotted(t.chart.genders[client.gender], agesText(t, client.solarBirthDate, today)),
     dotted(solarText(t, client), placeName(t, client.placeId)),
     dotted(lunarText(t, client), correctionText(t, calculateChart(birthOf(client)), client.solarBirthDate)),
   ];
@@ -33,9 +32,14 @@ export function ClientHero({ client }: { client: Client }) {
       <Row gap="md">
         {!large && width > 330 && <Avatar hero name={client.name} />}
         <Column fill gap="none">
-          <Text role="heading" variant="headline">
-            {client.name}
-          </Text>
+          <Row wrap style={styles.who}>
+            <Text role="heading" variant="headline">
+              {client.name}
+            </Text>
+            <Text variant="detail" tone="secondary">
+              {dotted(t.chart.genders[client.gender], agesText(t, client.solarBirthDate, today))}
+            </Text>
+          </Row>
           <Text variant="detail" tone="secondary">
             {lines.join('\n')}
           </Text>
@@ -64,5 +68,6 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radius.sheet,
     borderBottomRightRadius: radius.sheet,
   },
+  who: { alignItems: 'baseline', rowGap: 0 },
   phone: { paddingHorizontal: space.xs },
 });

@@ -77,6 +77,6 @@ const useStyles = themedStyles(({ colors, large }) => ({
     marginHorizontal: large ? 0 : -space.sm,
   },
   heading: { flex: 1, paddingVertical: space.xs },
-  cell: { flex: large ? undefined : 1, justifyContent: 'center', paddingVertical: space.xs, borderRadius: radius.xs },
+  cell: { flex: large ? undefined : 1, justifyContent: 'center', padding: space.xs, borderRadius: radius.xs },
   found: { backgroundColor: colors.tint },
 }));

@@ -39,14 +39,14 @@ export const ChartStrip = memo(function ChartStrip({ client }: { client: Client 
   const cycle = currentCycle(luckCycles(chart, client.gender), now);
   return (
     <>
-      <Touchable aria-label={t.sessions.wholeChart} testID="chart-strip" onPress={() => setOpen(true)}>
+      <Touchable testID="chart-strip" onPress={() => setOpen(true)}>
         <Panel style={styles.panel}>
           <Row spread>
             <MiniChart pillars={chart.pillars} size={size} />
             <Row>
               {cycle && <Current title={t.chart.luckShort} pillar={cycle.pillar} />}
               <Current title={t.chart.yearShort} pillar={sajuMonthAt(now).year} />
-              <Icon name="chevron-down" />
+              <Icon name="chevron-down" label={t.sessions.wholeChart} />
             </Row>
           </Row>
           {chart.monthUncertain && (

@@ -10,6 +10,7 @@ import { SessionCard } from './SessionCard';
 interface Props {
   client: Client;
   header?: ReactElement;
+  onOffset?: (top: number) => void;
   /** Leaves out the session that is open. */
   except?: string;
   /** In place of opening the editor. */
@@ -17,7 +18,7 @@ interface Props {
 }
 
 /** A client's sessions, newest first. */
-export function SessionHistory({ client, header, except, onPick }: Props) {
+export function SessionHistory({ client, header, onOffset, except, onPick }: Props) {
   const t = useWords();
   const sessions = useSessionList(client.id);
   return (
@@ -25,6 +26,7 @@ export function SessionHistory({ client, header, except, onPick }: Props) {
       items={sessions.data?.filter(({ id }) => id !== except) ?? []}
       onEnd={sessions.loadMore}
       header={header}
+      onOffset={onOffset}
       empty={
         sessions.data ? (
           <EmptyState

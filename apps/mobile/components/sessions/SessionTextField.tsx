@@ -4,7 +4,7 @@ import { type Control, useController } from 'react-hook-form';
 import { Pressable, ScrollView, View } from 'react-native';
 import { Field, useFieldStyles } from '@/components/ui/Field';
 import { Marked } from '@/components/ui/Marked';
-import { useReveal } from '@/components/ui/Scroll';
+import { Opened } from '@/components/ui/Scroll';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { lengthProblem, withCommas } from '@/lib/format';
@@ -38,33 +38,34 @@ function AtMatch({
 }) {
   const t = useWords();
   const styles = useFieldStyles();
-  const reveal = useReveal();
-  const field = useRef<View>(null);
+
   const scroller = useRef<ScrollView>(null);
   const cut = breakBefore(text, match);
   return (
-    <Field ref={field} label={label} aside={t.sessions.tapToEdit}>
-      <View style={[styles.box, { height, alignItems: 'stretch' }]} onLayout={() => reveal(field.current)}>
-        <ScrollView ref={scroller} nestedScrollEnabled>
-          <Pressable
-            role="button"
-            onPress={onEdit}
-            style={{ minHeight: height - space.xs, paddingHorizontal: space.lg, paddingVertical: space.md }}
-          >
-            {cut > 0 && <Text variant="prose">{text.slice(0, cut).replace(/\n$/, '')}</Text>}
-            <View
-              onLayout={({ nativeEvent: { layout } }) =>
-                scroller.current?.scrollTo({ y: layout.y - height / 5, animated: false })
-              }
+    <Opened asked>
+      <Field label={label} aside={t.sessions.tapToEdit}>
+        <View style={[styles.box, { height, alignItems: 'stretch' }]}>
+          <ScrollView ref={scroller} nestedScrollEnabled>
+            <Pressable
+              role="button"
+              onPress={onEdit}
+              style={{ minHeight: height - space.xs, paddingHorizontal: space.lg, paddingVertical: space.md }}
             >
-              <Text variant="prose">
-                <Marked text={text.slice(cut)} ranges={[{ start: match.start - cut, end: match.end - cut }]} />
-              </Text>
-            </View>
-          </Pressable>
-        </ScrollView>
-      </View>
-    </Field>
+              {cut > 0 && <Text variant="prose">{text.slice(0, cut).replace(/\n$/, '')}</Text>}
+              <View
+                onLayout={({ nativeEvent: { layout } }) =>
+                  scroller.current?.scrollTo({ y: layout.y - height / 5, animated: false })
+                }
+              >
+                <Text variant="prose">
+                  <Marked text={text.slice(cut)} ranges={[{ start: match.start - cut, end: match.end - cut }]} />
+                </Text>
+              </View>
+            </Pressable>
+          </ScrollView>
+        </View>
+      </Field>
+    </Opened>
   );
 }
 

@@ -25,11 +25,11 @@ export function Field({
   hint,
   aside,
   children,
-  ref,
-}: FieldProps & { children: ReactNode; ref?: Ref<View> }) {
+  ...view
+}: FieldProps & { children: ReactNode; ref?: Ref<View>; onLayout?: () => void }) {
   const styles = useFieldStyles();
   return (
-    <View ref={ref} collapsable={false} style={styles.field}>
+    <View {...view} collapsable={false} style={styles.field}>
       {!hideLabel && (
         <Row spread wrap>
           <Text variant="label" tone="muted">

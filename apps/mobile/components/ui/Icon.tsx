@@ -4,7 +4,21 @@ import { useTheme } from './theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-/** Decoration only: whatever holds an icon carries the label. */
-export function Icon({ name, size = 20, tone = 'text' }: { name: IconName; size?: number; tone?: Tone }) {
-  return <Ionicons aria-hidden name={name} size={size} color={useTheme().colors[tone]} />;
+interface Props {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+  /** Without it the icon is decoration, and a screen reader passes over it. */
+  label?: string;
+}
+
+export function Icon({ name, size = 20, tone = 'text', label }: Props) {
+  return (
+    <Ionicons
+      {...(label ? { role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
+      name={name}
+      size={size}
+      color={useTheme().colors[tone]}
+    />
+  );
 }

@@ -9,9 +9,10 @@ interface Props<Item> {
   /** Rows of one kind are recycled for each other. */
   kindOf?: (item: Item) => string;
   header?: ReactElement;
-  footer?: ReactElement;
+
   empty?: ReactElement;
   onEnd?: () => void;
+  onOffset?: (top: number) => void;
   /** The list goes back to its top when this changes. */
   restartOn?: string;
 }
@@ -26,9 +27,10 @@ export function List<Item extends { id: string }>({
   row,
   kindOf,
   header,
-  footer,
+
   empty,
   onEnd,
+  onOffset,
   restartOn,
 }: Props<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
@@ -41,7 +43,7 @@ export function List<Item extends { id: string }>({
       keyExtractor={idOf}
       getItemType={kindOf}
       ListHeaderComponent={header}
-      ListFooterComponent={footer}
+      onScroll={onOffset && (({ nativeEvent }) => onOffset(nativeEvent.contentOffset.y))}
       ListEmptyComponent={empty}
       onEndReached={onEnd}
       onEndReachedThreshold={1}

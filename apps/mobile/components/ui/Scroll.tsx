@@ -1,40 +1,42 @@
 import { createContext, type ReactNode, use, useRef, useState } from 'react';
-import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { ScrollView, type StyleProp, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { space } from '@/lib/tokens';
 
-/** A field names itself here while it has the focus, and null when it loses it. */
-export const RevealContext = createContext<(field: View | null) => void>(() => {});
+interface Revealer {
+  /** Scrolls just far enough to show a view, its top first. */
+  show(view: View | null): void;
+  /** Shows a view now and whenever the room changes, until it is given null. For the field being typed in. */
+  follow(view: View | null): void;
+}
 
-export const useReveal = () => use(RevealContext);
+export const NOT_SCROLLING: Revealer = { show() {}, follow() {} };
+export const RevealContext = createContext(NOT_SCROLLING);
+export const useRevealer = () => use(RevealContext);
 
 interface Props {
   children: ReactNode;
   onHeight?: (height: number) => void;
+  onOffset?: (top: number) => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The scrolling body of a screen or sheet. It keeps the field being typed in clear of the keyboard. */
-export function Scroll({ children, onHeight, style }: Props) {
+export function Scroll({ children, onHeight, onOffset, style }: Props) {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const viewport = useRef({ top: 0, height: 0 });
-  const focused = useRef<View | null>(null);
+  const followed = useRef<View | null>(null);
 
-  const [{ show, reveal }] = useState(() => {
-    /** Scrolls just far enough to show a view, its top first. */
-    const show = (view: View | null) => {
+  const [revealer] = useState((): Revealer => {
+    function show(view: View | null) {
       if (!content.current) return;
       view?.measureLayout(content.current, (_x, top, _width, height) => {
         const lowest = top + height + space.sm - viewport.current.height;
         const y = Math.max(0, Math.min(top - space.xs, Math.max(viewport.current.top, lowest)));
         if (y !== viewport.current.top) scroller.current?.scrollTo({ y, animated: false });
       });
-    };
-    const reveal = (field: View | null) => {
-      focused.current = field;
-      show(field);
-    };
-    return { show, reveal };
+    }
+    return { show, follow: (view) => show((followed.current = view)) };
   });
 
   return (
@@ -42,19 +44,28 @@ export function Scroll({ children, onHeight, style }: Props) {
       ref={scroller}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={32}
-      onScroll={(event) => (viewport.current.top = event.nativeEvent.contentOffset.y)}
-      onContentSizeChange={() => show(focused.current)}
+      onScroll={({ nativeEvent: { contentOffset } }) => {
+        viewport.current.top = contentOffset.y;
+        onOffset?.(contentOffset.y);
+      }}
       onLayout={({ nativeEvent: { layout } }) => {
         viewport.current.height = layout.height;
         onHeight?.(layout.height);
-        show(focused.current);
+        revealer.show(followed.current);
       }}
     >
       <View ref={content} collapsable={false} style={[styles.content, style]}>
-        <RevealContext value={reveal}>{children}</RevealContext>
+        <RevealContext value={revealer}>{children}</RevealContext>
       </View>
     </ScrollView>
   );
+}
+
+/** Something that a tap has opened. It scrolls into view, if `asked`, as it appears or grows. */
+export function Opened({ asked, ...props }: ViewProps & { asked: boolean }) {
+  const view = useRef<View>(null);
+  const { show } = useRevealer();
+  return <View ref={view} collapsable={false} onLayout={() => asked && show(view.current)} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -5,7 +5,7 @@ import { COLUMN_WIDTH, radius, space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import { IconButton } from './IconButton';
 import { Rise } from './Rise';
-import { RevealContext } from './Scroll';
+import { NOT_SCROLLING, RevealContext } from './Scroll';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { themedStyles } from './theme';
@@ -17,8 +17,6 @@ interface Props {
   /** Takes the whole height, for a list that is searched. */
   tall?: boolean;
 }
-
-const revealNothing = () => {};
 
 /**
  * A bottom sheet, shown for as long as it is rendered. iOS cannot present one while another is leaving,
@@ -40,7 +38,7 @@ export function Sheet({ title, onClose, children, tall }: Props) {
             <IconButton icon="close" label={t.common.close} onPress={onClose} />
           </Row>
           <View style={tall ? styles.tall : styles.body}>
-            <RevealContext value={revealNothing}>{children}</RevealContext>
+            <RevealContext value={NOT_SCROLLING}>{children}</RevealContext>
           </View>
         </Rise>
       </KeyboardAvoidingView>

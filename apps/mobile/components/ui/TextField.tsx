@@ -2,7 +2,7 @@ import { type ReactNode, type Ref, useRef, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { space } from '@/lib/tokens';
 import { Field, type FieldProps, useFieldStyles } from './Field';
-import { useReveal } from './Scroll';
+import { useRevealer } from './Scroll';
 import { fontOf, themedStyles, useTheme } from './theme';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'value' | 'maxLength' | 'style'> {
@@ -41,11 +41,11 @@ export function TextField({
   const box = useFieldStyles();
   const styles = useStyles();
   const { colors, scheme } = useTheme();
-  const reveal = useReveal();
+  const { show, follow } = useRevealer();
   const field = useRef<View>(null);
   const [focused, setFocused] = useState(false);
   return (
-    <Field ref={field} {...{ label, hideLabel, error, hint, aside }}>
+    <Field ref={field} onLayout={() => focused && show(field.current)} {...{ label, hideLabel, error, hint, aside }}>
       <View style={[box.box, focused && box.focused, !!error && box.invalid]}>
         {leading && <View style={styles.leading}>{leading}</View>}
         <OwnedInput
@@ -58,12 +58,12 @@ export function TextField({
           placeholderTextColor={colors.muted}
           onFocus={(event) => {
             setFocused(true);
-            reveal(field.current);
+            follow(field.current);
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setFocused(false);
-            reveal(null);
+            follow(null);
             onBlur?.(event);
           }}
           style={[

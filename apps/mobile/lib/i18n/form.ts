@@ -108,7 +108,7 @@ export const form = {
       `That is over 15° from ${place} (${longitude}). Check east and west, or choose a nearer city.`,
   ),
   tags: both('메모 태그', 'Memo tags'),
-  tagsExample: both('소개, 전화 상담', 'referral, by phone'),
+  tagsExample: both('예: 소개, 전화 상담', 'e.g. referral, by phone'),
   addTag: both('태그 추가', 'Add tag'),
   phone: both('전화번호 (선택)', 'Phone (optional)'),
   previewEmpty: both('생년월일을 입력하면 명식이 바로 나타납니다.', 'Enter a birth date and the chart appears here.'),
