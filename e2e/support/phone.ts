@@ -6,7 +6,7 @@ const POSITIONS = ['year', 'month', 'day', 'hour'];
 /** One device: a browser context, and the things that a practitioner does with it. */
 export class Phone {
   constructor(page, server, email) {
-    Object.assign(this, { page, server, email });
+    Object.assign(this, { page, server, email, errors: [] });
   }
 
   /** The screen in front. Those behind it stay in the page, hidden. */
@@ -93,6 +93,13 @@ export class Phone {
     await this.field('Note').fill(note);
     await this.tap('Save');
     await this.button('New session').waitFor();
+  }
+
+  async deleteFrom(menu) {
+    await this.tap(menu);
+    await this.tap('Delete');
+    await this.button('Cancel').waitFor();
+    await this.tap('Delete');
   }
 
   async syncNow() {

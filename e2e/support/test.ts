@@ -18,10 +18,10 @@ export const test = base.extend({
 
   /** A device with an email of its own. An uncaught error in the app fails the test. */
   phone: async ({ page, context, server }, provide) => {
-    const errors = [];
-    context.on('weberror', (error) => errors.push(error.error().message));
-    await provide(new Phone(page, server, `${randomUUID().slice(0, 8)}@example.com`));
-    expect(errors).toEqual([]);
+    const phone = new Phone(page, server, `${randomUUID().slice(0, 8)}@example.com`);
+    context.on('weberror', (error) => phone.errors.push(error.error().message));
+    await provide(phone);
+    expect(phone.errors).toEqual([]);
   },
 
   /** A second device of the same practitioner. */

@@ -72,7 +72,8 @@ export async function tour(phone, language, visit) {
   await phone.tap(t.form.discard);
 
   await phone.openClient('성춘향');
-  await seen('client', inScreen('months'));
+  await seen('client', inScreen('session'));
+  await inScreen('cycles').getByRole('button', { name: t.chart.current }).click();
   await scrolledTo('luck', inScreen('cycles'));
   await phone.toggle(t.verify.mode);
   await scrolledTo('verification', phone.screen.getByRole('switch'));

@@ -1,0 +1,101 @@
+import { client, session } from './support/records';
+import { expect, test } from './support/test';
+
+test('sign-in: a first launch without a network says that it needs one', async ({ phone, context }) => {
+  await phone.open();
+  await phone.field('Email').waitFor();
+  await context.setOffline(true);
+  await expect(phone.screen).toContainText('Sign-in needs a connection');
+});
+
+test('sign-in: a bad address and a wrong code are explained, and the right code still works', async ({
+  phone,
+  page,
+}) => {
+  await phone.open();
+  await phone.field('Email').fill('nobody');
+  await phone.tap('Send code');
+  await expect(phone.screen.getByRole('alert')).toHaveText('Enter an address such as name@example.com.');
+
+  const sent = phone.server.nextCode(phone.email);
+  await phone.field('Email').fill(` ${phone.email.toUpperCase()} `);
+  await phone.tap('Send code');
+  const code = await sent;
+  await expect(page.getByTestId('otp_input_0')).toBeFocused();
+  await page.keyboard.type(code === '000000' ? '111111' : '000000', { delay: 30 });
+  await expect(phone.screen.getByRole('alert')).toContainText('That code is not right');
+  await page.keyboard.type('99', { delay: 30 });
+  for (let press = 0; press < 4; press++) await page.keyboard.press('Backspace');
+  await page.keyboard.type(code, { delay: 30 });
+  await expect(phone.button('0 / 30')).toBeVisible();
+});
+
+test('more: display name, default birthplace, language and theme are kept', async ({ phone, page }) => {
+  const account = await phone.signIn();
+  await phone.tab('More');
+  await phone.row(/Display name/);
+  await phone.field('Display name').fill('광한루 명리 상담소');
+  await phone.tap('Save');
+  await phone.row(/Default birthplace/);
+  await phone.field('Search').fill('부산');
+  await phone.choose(/^Busan/);
+  await phone.row(/Theme/);
+  await phone.choose('Dark');
+  await phone.row(/Language/);
+  await phone.choose('한국어');
+  await expect
+    .poll(() => account.call('GET', '/account'))
+    .toMatchObject({ displayName: '광한루 명리 상담소', defaultPlaceId: 'busan' });
+
+  await phone.open();
+  await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(9, 9, 11)');
+  await phone.tap('명식 추가');
+  await expect(phone.button('출생지: 부산')).toBeVisible();
+});
+
+test('clients: deleting asks first, and frees the slot', async ({ phone }) => {
+  const chunhyang = client('성춘향');
+  await phone.signIn(chunhyang, session(chunhyang, '이사', '글'));
+  await phone.openClient('성춘향');
+  await phone.tap('Client actions');
+  await phone.tap('Delete');
+  await expect(phone.sheet).toContainText('The chart, 1 session and any group memberships are erased');
+  await phone.tap('Cancel');
+  await expect(phone.screen.getByTestId('chart')).toBeVisible();
+  await phone.deleteFrom('Client actions');
+  await expect(phone.button('0 / 30')).toBeVisible();
+});
+
+test('bad days: a second tab is told why it cannot open, and opens once the first is closed', async ({
+  phone,
+  context,
+}) => {
+  await phone.signIn(client('성춘향'));
+  const first = phone.page;
+  phone.page = await context.newPage();
+  await phone.open();
+  await expect(phone.screen).toContainText('The app is open in another tab');
+  await first.close();
+  await phone.tap('Try again');
+  await expect(phone.screen.getByTestId('client')).toContainText('성춘향');
+});
+
+test('bad days: a screen that crashes says so, and the records are still there', async ({ phone }) => {
+  // The chart of a place that only a later release knows cannot be calculated.
+  const unknown = client('미래');
+  unknown.record.placeId = 'atlantis';
+  await phone.signIn(unknown, client('성춘향'));
+  await phone.openClient('미래');
+  await expect(phone.screen).toContainText('This screen could not be shown');
+  await phone.tap('Go to Clients');
+  await expect(phone.screen.getByTestId('client')).toHaveCount(2);
+});
+
+test('bad days: an address that names nothing leads back to Clients', async ({ phone }) => {
+  await phone.signIn();
+  for (const path of ['/client/nobody', '/nowhere']) {
+    await phone.open(path);
+    await phone.tap('Go to Clients');
+    await expect(phone.button('0 / 30')).toBeVisible();
+  }
+});
