@@ -13,13 +13,20 @@ import { unreliablePhone } from '@/test/unreliable-phone';
 const RUNS = Number(process.env.SYNC_RUNS ?? 100);
 const SEED = Number(process.env.SYNC_SEED ?? 1);
 
+// A phone's moves, by weight. Those with several steps reach states that chance alone would seldom put together.
 // prettier-ignore
 const WEIGHTS = {
-  addClient: 1, editClient: 2, deleteClient: 2, changeGroups: 2, changeProfile: 1,
-  addNote: 3, editNote: 10, deleteNote: 2, tickFollowUp: 2,
-  openNew: 1, openOld: 3, type: 3, save: 3, discard: 1, resumeDraft: 1,
-  sync: 14, syncUpToPage: 5, step: 8, lose: 3, deliverStray: 2, toggleOffline: 1, expireTokens: 1, spoil: 2, retrySetAside: 1,
-  setClock: 3, restart: 1, dieWhileTyping: 2, signOutOrRestore: 2, backUp: 1,
+  addClient: 1, editClient: 2, deleteClient: 1, changeGroups: 2, changeProfile: 1,
+  addNote: 2, editNote: 5, deleteNote: 1, tickFollowUp: 2,
+  openNew: 1, openOld: 1, type: 1, save: 4, discard: 1, resumeDraft: 1,
+  sync: 10, step: 8, lose: 3, deliverStray: 2, expireTokens: 1, spoil: 1, retrySetAside: 2,
+  setClock: 3, restart: 1, signOutOrRestore: 2, backUp: 1, goOffline: 1, goOnline: 4,
+  'editNote sync': 8,
+  'editNote step step lose': 2,
+  'openOld type restart sync': 1,
+  'sync editNote spoil sync': 3,
+  'sync editNote spoil sync signOutOrRestore': 1,
+  'syncUpToPage openOld sync save': 3,
 };
 
 const scenarios = fc.record({
@@ -32,7 +39,7 @@ const scenarios = fc.record({
       fc.oneof(...Object.entries(WEIGHTS).map(([name, weight]) => ({ arbitrary: fc.constant(name), weight }))),
       fc.nat(23),
     ),
-    { maxLength: 120, size: 'max' },
+    { maxLength: 80, size: 'max' },
   ),
 });
 
@@ -54,13 +61,10 @@ async function play({ restores, pageRecords, moves }) {
   let backup = fake.backup();
 
   const phones = [await unreliablePhone(world), await unreliablePhone(world), await unreliablePhone(world)];
-  const users = phones.map((phone, index) => ({
+  const users = phones.map((phone) => ({
     ...practitionerActions(phone, ledger),
     ...phone.network,
     deliverStray: (choice) => world.strays.splice(choice % world.strays.length, 1)[0]?.(),
-    async dieWhileTyping(choice) {
-      for (const name of ['openOld', 'type', 'restart']) await users[index][name](choice);
-    },
     expireTokens: fake.expireAccessTokens,
     backUp: () => (backup = fake.backup()),
     signOutOrRestore: () => (restores ? fake.restore(backup) : phone.network.signOutAndIn()),
@@ -70,13 +74,13 @@ async function play({ restores, pageRecords, moves }) {
   await users[0].addNote(0);
   for (const user of users) await user.sync();
 
-  for (const [who, name, choice] of moves) {
+  for (const [who, steps, choice] of moves) {
     clock.ms += choice % 3;
-    await users[who][name](choice);
+    for (const step of steps.split(' ')) await users[who][step](choice);
   }
 
   for (const [index, user] of users.entries()) {
-    phones[index].isOffline = false;
+    user.goOnline();
     await user.lose();
     await user.save();
     while ((await listDrafts(phones[index].db)).length > 0) await user.editNote(0);

@@ -22,6 +22,8 @@ export async function unreliablePhone({ fake, clock, newId, strays }) {
       now: () => clock.ms + phone.skewMs,
       newId,
     });
+    // No power is cut here, and waiting for the disk would take most of the time.
+    await phone.db.turn((sql) => sql.exec('PRAGMA synchronous = OFF'));
     phone.editor = null;
     const hooks = { isFormOpen: () => phone.editor !== null, isStopped: () => false, onProgress() {} };
     syncOnce = createCycle({ db: phone.db, api: account.api, ...hooks });
@@ -81,7 +83,8 @@ export async function unreliablePhone({ fake, clock, newId, strays }) {
       const changes = held.reply ? [] : (held.request.body?.changes ?? []);
       if (changes.length > 0) changes[choice % changes.length].record.updatedAt = 'spoiled';
     },
-    toggleOffline: () => (phone.isOffline = !phone.isOffline),
+    goOffline: () => (phone.isOffline = true),
+    goOnline: () => (phone.isOffline = false),
     setClock: (choice) => (phone.skewMs = [0, 1, -1, 5000, -5000, 86_400_000, -86_400_000, 3e10][choice % 8]),
     async restart() {
       await network.lose();
