@@ -8,7 +8,7 @@ type Statement = {
 };
 
 /** The part of an expo-sqlite database that the app uses. */
-export type SqliteFile = {
+type SqliteFile = {
   execAsync(source: string): Promise<void>;
   prepareAsync(source: string): Promise<Statement>;
   closeAsync(): Promise<void>;

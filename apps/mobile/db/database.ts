@@ -8,7 +8,7 @@ export type DataKind = RecordKind | 'draft' | 'profile' | 'holiday';
  * `save`: the practitioner's doing, after which a sync is due (discarding a draft counts, since it frees the pull).
  * `pull`: the server's. `device`: a draft was written or a cache renewed, and there is nothing to send.
  */
-export type Origin = 'save' | 'pull' | 'device';
+type Origin = 'save' | 'pull' | 'device';
 
 /** A commit. A kind is also named when only its derived fields or its visibility changed. */
 export type DbChange = { kinds: DataKind[]; origin: Origin };

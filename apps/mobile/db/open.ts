@@ -6,7 +6,7 @@ import { MIGRATIONS } from './migrations';
 import { createPairIndex } from './search/pair-index';
 import { writeState } from './state';
 
-export type OpenOptions = Omit<Identity, 'accountId'> & {
+type OpenOptions = Omit<Identity, 'accountId'> & {
   /** In the app, `storage` of `@/db/storage`. */
   storage: Storage;
   /** Names the account, and is the profile of a database that is new. */

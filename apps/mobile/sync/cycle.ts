@@ -8,7 +8,7 @@ import { purge } from '@/db/sync/purge';
 import type { AccountApi } from '@/lib/api/account-api';
 import { failedWith } from '@/lib/api/failure';
 
-export type CycleOptions = {
+type CycleOptions = {
   db: Database;
   api: AccountApi;
   isFormOpen(): boolean;

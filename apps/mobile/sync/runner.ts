@@ -4,7 +4,7 @@ import type { AccountApi } from '@/lib/api/account-api';
 import { createCycle } from './cycle';
 import { isRetried, stateAfter, type SyncState, type SyncStatus } from './status';
 
-export type SyncOptions = { db: Database; api: AccountApi; onStatus(status: SyncStatus): void };
+type SyncOptions = { db: Database; api: AccountApi; onStatus(status: SyncStatus): void };
 
 export type Sync = {
   /**

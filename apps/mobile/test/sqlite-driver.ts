@@ -18,7 +18,7 @@ export function expoSqliteOn(connect, directory) {
         closeAsync: async () => void db.close(),
         async prepareAsync(source) {
           const statement = db.prepare(source);
-          const reads = /^\s*(SELECT|WITH|EXPLAIN)\b/.test(source);
+          const reads = /^\s*(SELECT|WITH|EXPLAIN)\b/i.test(source);
           return {
             async executeAsync(params) {
               const rows = reads ? statement.all(unprefixed(params)) : [];

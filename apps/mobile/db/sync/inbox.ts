@@ -6,7 +6,7 @@ import { readState, writeState } from '../state';
 import { idOf, RECORD_KINDS, writeDeletions, writeRecords, type Records } from '../tables';
 
 /** Why no page may be applied now. */
-export type Obstacle = 'unsent' | 'draft' | 'form';
+type Obstacle = 'unsent' | 'draft' | 'form';
 
 /**
  * The cursor tells the server which versions this device's next saves have seen. It must not move while there is text

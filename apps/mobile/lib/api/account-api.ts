@@ -14,7 +14,7 @@ import type { z } from 'zod';
 import { ApiFailure, failedWith } from './failure';
 import { createHttp, okSchema, type Server } from './http';
 
-export type AccountApiOptions = Server & {
+type AccountApiOptions = Server & {
   /** The account of the database that asks. The server refuses a token of any other. */
   accountId: string;
   /** Null when signed out. */
