@@ -51,7 +51,7 @@ test('check 5: verification mode removes daylight saving, reaches 08:22 and show
   await phone.addClient({ date: '1987-07-15', time: '10:00' });
   await phone.toggle('Verification mode');
   await expect(phone.screen.getByTestId('ledger')).toHaveText(
-    /10:00:00.*Daylight saving1987-05-10 – 1987-10-11−60m.*135°E−32m 5s.*Equation of time−5m 50s.*08:22:05/,
+    /10:00:00.*Daylight saving1987-05-10 – 1987-10-11−60 min.*135°E−32 min 5 s.*Equation of time−5 min 50 s.*08:22:05/,
   );
   await phone.expectPillars('solar-chart', '丁卯 丁未 乙丑 庚辰');
   await phone.expectPillars('clock-chart', '丁卯 丁未 乙丑 辛巳');

@@ -67,7 +67,7 @@ test('chart: a birth within two minutes of a term says so with verification off'
   await show(phone, '2000-02-04', '21:42');
   await expect(phone.screen).toContainText('Within two minutes of Start of Spring (2000-02-04 21:40:');
   await phone.toggle('Verification mode');
-  await expect(part(phone, 'verification')).toContainText(/Term start 1m \d+s earlier/);
+  await expect(part(phone, 'verification')).toContainText(/Term start 1 min \d+ s earlier/);
 });
 
 test('chart: a birth within two minutes of another hour says so with verification off', async ({ phone }) => {

@@ -56,7 +56,7 @@ test('chart: a named hour is typed or chosen, and taken as given', async ({ phon
   await phone.fillChart({ date: '1987-05-10', time: '자시' });
   await phone.tap('Save');
   await expect(errors(phone)).toContainText('comes twice a day');
-  await phone.tap('Choose a named hour');
+  await phone.tap('Named hour');
   await phone.choose('Late 子 hour · 23–24');
   await phone.expectPillars('preview', /丁亥 庚子$/);
   await phone.field('Birth time').fill('인시');

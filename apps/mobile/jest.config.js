@@ -9,6 +9,7 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
+  setupFilesAfterEnv: ['<rootDir>/test/phone/setup.ts'],
 });
 
 module.exports = {

@@ -13,7 +13,7 @@ import { useWords } from '@/store/preferences';
 /** The chart of what has been typed so far, with the date in both calendars. */
 export function BirthPreview({ preview }: { preview?: Preview }) {
   const t = useWords();
-  const size = useTheme().width < 330 ? 26 : 32;
+  const size = useTheme().narrow ? 26 : 32;
   if (!preview) {
     return (
       <Panel testID="preview" style={styles.panel}>

@@ -10,7 +10,7 @@ import { Field } from '@/components/ui/Field';
 import { FieldPair } from '@/components/ui/FieldPair';
 import { goBack, Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
-import { Gutter, Screen } from '@/components/ui/Screen';
+import { Pinned, Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
 import { Segmented } from '@/components/ui/Segmented';
 import { Sheet } from '@/components/ui/Sheet';
@@ -62,9 +62,9 @@ export function ChartForm({ start, edited }: { start: ClientFormValues; edited?:
       }
     >
       <Header title={edited ? t.form.edit : t.form.add} />
-      <Gutter>
+      <Pinned>
         <BirthPreview preview={form.preview} />
-      </Gutter>
+      </Pinned>
       <Scroll>
         <FieldPair share={t.language === 'ko' ? 0.62 : 0.52}>
           <TextField label={t.form.name} autoFocus={!edited} autoCorrect={false} {...form.textField('name', 'date')} />

@@ -20,7 +20,7 @@ import { useWords } from '@/store/preferences';
 /** Who the client is and when they were born. It runs from edge to edge, under the screen's header. */
 export function ClientHero({ client }: { client: Client }) {
   const t = useWords();
-  const { colors, large, width } = useTheme();
+  const { colors, large, narrow } = useTheme();
   const today = useToday();
   const lines = [
     dotted(solarText(t, client), placeName(t, client.placeId)),
@@ -30,7 +30,7 @@ export function ClientHero({ client }: { client: Client }) {
   return (
     <LinearGradient colors={colors.soft} style={styles.hero} testID="hero">
       <Row gap="md">
-        {!large && width > 330 && <Avatar hero name={client.name} />}
+        {!large && !narrow && <Avatar hero name={client.name} />}
         <Column fill gap="none">
           <Row wrap style={styles.who}>
             <Text role="heading" variant="headline">

@@ -26,7 +26,7 @@ interface Props {
 export function ClientItem({ client, showsVisit, reason, onPress }: Props) {
   const t = useWords();
   const styles = useStyles();
-  const { large } = useTheme();
+  const { large, narrow } = useTheme();
   const { id, name, gender, solarBirthDate, calendarInput, dayPillar, hasNamesake, lastConsultedAt } = client;
   const age = ages(solarBirthDate, useToday());
   const visit = lastConsultedAt ? t.clients.lastVisit(localDate(lastConsultedAt)) : t.clients.noVisit;
@@ -34,7 +34,7 @@ export function ClientItem({ client, showsVisit, reason, onPress }: Props) {
   const extra = dotted(asGiven, reason !== asGiven && reason, (hasNamesake || showsVisit) && visit);
   return (
     <Touchable testID="client" onPress={onPress ?? (() => router.push(`/client/${id}`))} style={styles.row}>
-      {!large && <Avatar name={name} />}
+      {!large && !narrow && <Avatar name={name} />}
       <Column fill gap="none">
         <Text variant="heading" numberOfLines={2}>
           {name}

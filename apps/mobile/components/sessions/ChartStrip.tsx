@@ -33,7 +33,7 @@ function Current({ title, pillar }: { title: string; pillar: Pillar }) {
 export const ChartStrip = memo(function ChartStrip({ client }: { client: Client }) {
   const t = useWords();
   const now = useNow();
-  const size = useTheme().width < 330 ? 27 : 32;
+  const size = useTheme().narrow ? 27 : 32;
   const [open, setOpen] = useState(false);
   const chart = calculateChart(birthOf(client));
   const cycle = currentCycle(luckCycles(chart, client.gender), now);

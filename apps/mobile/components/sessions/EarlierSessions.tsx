@@ -70,6 +70,6 @@ export function PreviousSession({ client, except, onRead }: Props & { onRead: (i
   const t = useWords();
   const previous = useSessionList(client.id).data?.find(({ id }) => id !== except);
   return previous ? (
-    <SessionCard session={previous} lead={t.sessions.latest} onPress={() => onRead(previous.id)} />
+    <SessionCard session={previous} lead={t.sessions.previous} onPress={() => onRead(previous.id)} />
   ) : null;
 }

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { goBack, Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
-import { Gutter, Screen } from '@/components/ui/Screen';
+import { Pinned, Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
 import { toast } from '@/components/ui/Toasts';
 import { useLeaveGuard } from '@/components/ui/use-leave-guard';
@@ -65,9 +65,9 @@ export function SessionEditor({ opened, match }: { opened: OpenedSession; match?
           onPress={() => setSheet({ name: 'actions' })}
         />
       </Header>
-      <Gutter>
+      <Pinned>
         <ChartStrip client={client} />
-      </Gutter>
+      </Pinned>
       <Scroll onHeight={setViewport}>
         {session?.conflictCopy && <Notice text={t.sessions.conflictDetail} />}
         <PillarsAsRead asRead={session?.pillarsAsRead ?? null} now={client.pillars} />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/lib/tokens';
@@ -14,14 +14,24 @@ interface Props {
   tab?: boolean;
 }
 
+/** Less room than this above the footer: a small phone with its keyboard up. */
+const CRAMPED_HEIGHT = 260;
+const CrampedContext = createContext(false);
+
 export function Screen({ children, footer, hero, tab }: Props) {
   const insets = useSafeAreaInsets();
   const { colors } = useTheme();
+  const [cramped, setCramped] = useState(false);
   return (
     <View role="main" style={[styles.fill, { backgroundColor: colors.page, paddingBottom: tab ? 0 : insets.bottom }]}>
       {/* Android is edge to edge and does not resize for the keyboard, so both phones need the padding. */}
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: hero ? 0 : insets.top }]}>
-        <View style={styles.fill}>{children}</View>
+        <View
+          style={styles.fill}
+          onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setCramped(layout.height < CRAMPED_HEIGHT)}
+        >
+          <CrampedContext value={cramped}>{children}</CrampedContext>
+        </View>
         {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>
@@ -31,6 +41,11 @@ export function Screen({ children, footer, hero, tab }: Props) {
 /** Side margins, for what stands outside a screen's scrolling body. */
 export function Gutter({ children }: { children: ReactNode }) {
   return <View style={styles.gutter}>{children}</View>;
+}
+
+/** Stays in view above the scrolling body, unless that would leave no room to type in. */
+export function Pinned({ children }: { children: ReactNode }) {
+  return use(CrampedContext) ? null : <Gutter>{children}</Gutter>;
 }
 
 const styles = StyleSheet.create({

@@ -20,6 +20,8 @@ export interface Theme {
   scale: number;
   /** Text is large enough that things which share a line should take one each. */
   large: boolean;
+  /** A phone as narrow as 320 points. */
+  narrow: boolean;
   /** The width between a screen's side margins. */
   width: number;
 }
@@ -29,6 +31,7 @@ const ThemeContext = createContext<Theme>({
   colors: palettes.light,
   scale: 1,
   large: false,
+  narrow: false,
   width: 0,
 });
 
@@ -39,7 +42,7 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   const scale = Math.min(Math.max(useTextScale(), 1), MAX_TEXT_SCALE);
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * space.gutter;
   const theme = useMemo(
-    () => ({ scheme, colors: palettes[scheme], scale, large: scale > 1.25, width }),
+    () => ({ scheme, colors: palettes[scheme], scale, large: scale > 1.25, narrow: width < 320, width }),
     [scheme, scale, width],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;

@@ -9,8 +9,8 @@ export const chart = {
   leap: both('윤달', 'leap'),
   genders: both({ M: '남', F: '여' }, { M: 'Male', F: 'Female' }),
   age: both(
-    (years: number) => `만 ${years}세`,
-    (years) => `age ${years}`,
+    (years: number) => `만\u00a0${years}세`,
+    (years) => `age\u00a0${years}`,
   ),
   ages: both(
     (international: number, korean: number) => `만 ${international}세 · 세는나이 ${korean}세`,

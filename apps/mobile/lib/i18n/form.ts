@@ -89,7 +89,7 @@ export const form = {
   time: both('태어난 시각', 'Birth time'),
   timeMissing: both('시각을 입력하거나 ‘모름’을 켜 주세요.', 'Enter a time, or switch on Unknown.'),
   timeUnknown: both('모름', 'Unknown'),
-  namedHour: both('시진으로 고르기', 'Choose a named hour'),
+  namedHour: both('시진 고르기', 'Named hour'),
   whichRepeat: both(
     '이날은 시계를 되돌려 이 시각이 두 번 있었습니다.',
     'The clocks went back that day, so this time occurred twice.',

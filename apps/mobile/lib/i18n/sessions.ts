@@ -11,6 +11,7 @@ export const sessions = {
   empty: both('아직 상담 기록이 없습니다', 'No sessions yet'),
   emptyDetail: both('‘새 상담’을 눌러 첫 기록을 남겨 보세요.', 'Tap New session to write the first.'),
   latest: both('최근 상담', 'Latest session'),
+  previous: both('지난 상담', 'Earlier'),
   earlier: both('지난 상담', 'Earlier sessions'),
   all: both('전체 목록', 'All sessions'),
   when: both('일시', 'Date and time'),

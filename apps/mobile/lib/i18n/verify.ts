@@ -21,7 +21,7 @@ export const verify = {
   ),
   units: both(
     { day: '일', hour: '시간', minute: '분', second: '초' },
-    { day: 'd', hour: 'h', minute: 'm', second: 's' },
+    { day: ' d', hour: ' h', minute: ' min', second: ' s' },
   ),
   startsAfter: both(
     (what: string, distance: string) => `${distance} 뒤 ${what}`,

@@ -1,0 +1,38 @@
+// The part of expo-file-system that the export uses, and expo-print's way of naming its file, on a temporary folder.
+import { randomUUID } from 'node:crypto';
+import { existsSync, mkdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { dirname, join } from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+
+class Entry {
+  constructor(base, ...names) {
+    this.path = join(base.path ?? fileURLToPath(base), ...names);
+  }
+  get uri() {
+    return pathToFileURL(this.path).href;
+  }
+  get exists() {
+    return existsSync(this.path);
+  }
+  get parentDirectory() {
+    return new Entry({ path: dirname(this.path) });
+  }
+  delete() {
+    rmSync(this.path, { recursive: true });
+  }
+  async move({ path }) {
+    renameSync(this.path, path);
+    this.path = path;
+  }
+}
+
+export { Entry as Directory, Entry as File };
+export const Paths = { cache: new Entry({ path: tmpdir() }, `saju-cache-${randomUUID()}`) };
+
+export async function printToFile({ html }) {
+  const file = new Entry(Paths.cache, 'Print', `${randomUUID()}.pdf`);
+  mkdirSync(dirname(file.path), { recursive: true });
+  writeFileSync(file.path, html);
+  return { uri: file.uri, numberOfPages: 1 };
+}
