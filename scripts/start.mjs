@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { APP, EXPO, install, ROOT } from './workspace.mjs';
+import { APP, BUN, EXPO, install, ROOT } from './workspace.mjs';
 
 const API_PORT = Number(process.env.PORT ?? 4000);
 const APP_PORT = 8081;
@@ -48,7 +48,7 @@ install();
 await Promise.all([API_PORT, APP_PORT].map(requireFree));
 
 const host = forPhone ? lanAddress() : '127.0.0.1';
-const api = spawn('bun', ['apps/api/src/main.ts'], {
+const api = spawn(BUN, ['apps/api/src/main.ts'], {
   cwd: ROOT,
   stdio: ['ignore', 'inherit', 'inherit'],
   env: { ...process.env, PORT: API_PORT, HOST: host, PRINT_CODES_ON_LAN: forPhone },

@@ -7,11 +7,14 @@ import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 export const APP = join(ROOT, 'apps/mobile');
+// The program itself: a signal sent to its wrapper in .bin would not reach it.
+export const BUN = join(ROOT, 'node_modules/bun/bin/bun.exe');
 export const EXPO = join(APP, 'node_modules/expo/bin/cli');
 
 Object.assign(process.env, {
   PATH: join(ROOT, 'node_modules/.bin') + delimiter + process.env.PATH,
-  EXPO_OFFLINE: '1',
+  BUN,
+ EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   TURBO_TELEMETRY_DISABLED: '1',
   TURBO_NO_UPDATE_NOTIFIER: '1',

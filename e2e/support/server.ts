@@ -11,8 +11,8 @@ const MAIN = join(__dirname, '../../apps/api/src/main.ts');
 export async function startServer() {
   const dataDir = mkdtempSync(join(tmpdir(), 'saju-e2e-'));
   const limits = { CODE_RESEND_SECONDS: '0', CODES_PER_EMAIL_HOURLY: '1000', CODES_PER_ADDRESS_HOURLY: '100000' };
-  const child = spawn('bun', [MAIN], {
-    env: { PATH: process.env.PATH, WEB_DIR: process.env.WEB_DIR, PORT: '0', DATA_DIR: dataDir, ...limits },
+  const child = spawn(process.env.BUN, [MAIN], {
+    env: {  WEB_DIR: process.env.WEB_DIR, PORT: '0', DATA_DIR: dataDir, ...limits },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const lines = createInterface(child.stdout);
