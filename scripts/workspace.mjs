@@ -14,7 +14,7 @@ export const EXPO = join(APP, 'node_modules/expo/bin/cli');
 Object.assign(process.env, {
   PATH: join(ROOT, 'node_modules/.bin') + delimiter + process.env.PATH,
   BUN,
- EXPO_OFFLINE: '1',
+  EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   TURBO_TELEMETRY_DISABLED: '1',
   TURBO_NO_UPDATE_NOTIFIER: '1',

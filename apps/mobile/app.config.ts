@@ -36,6 +36,7 @@ const config: ExpoConfig = {
     ].map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: './assets/icon.png' },
+  experiments: { reactCompiler: true },
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-sqlite',

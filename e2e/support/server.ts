@@ -12,7 +12,7 @@ export async function startServer() {
   const dataDir = mkdtempSync(join(tmpdir(), 'saju-e2e-'));
   const limits = { CODE_RESEND_SECONDS: '0', CODES_PER_EMAIL_HOURLY: '1000', CODES_PER_ADDRESS_HOURLY: '100000' };
   const child = spawn(process.env.BUN, [MAIN], {
-    env: {  WEB_DIR: process.env.WEB_DIR, PORT: '0', DATA_DIR: dataDir, ...limits },
+    env: { WEB_DIR: process.env.WEB_DIR, PORT: '0', DATA_DIR: dataDir, ...limits },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const lines = createInterface(child.stdout);

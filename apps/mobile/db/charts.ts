@@ -1,33 +1,14 @@
-import { calculateChart, placeById, SajuError, toLunar, trueSolarTime, type Birth } from '@saju/engine';
+import { calculateChart, SajuError, trueSolarTime } from '@saju/engine';
 import type { Client } from '@saju/records';
-import { twoDigits } from '@/lib/parse/typed';
+import { birthOf, lunarFields, type BirthFields } from '@/lib/chart/birth';
 import type { Database, Transaction } from './database';
 import { readState, writeState } from './state';
 import { readRecords, writeRecords } from './tables';
 
-/** The birth as recorded. The lunar date, true solar time and pillars stored beside it are its cache. */
-export type BirthFields = Pick<
-  Client,
-  'solarBirthDate' | 'birthTime' | 'namedHour' | 'repeatedHour' | 'placeId' | 'longitude'
->;
-
-/** The engine's input. For a place that only a newer release knows, the engine then throws `unknownZone`. */
-export function birthOf(client: BirthFields): Birth {
-  return {
-    date: client.solarBirthDate,
-    time: client.birthTime,
-    namedHour: client.namedHour,
-    repeatedHour: client.repeatedHour,
-    place: { longitude: client.longitude, timeZone: placeById(client.placeId)?.timeZone ?? client.placeId },
-  };
-}
-
 export function chartFieldsOf(birth: BirthFields) {
   const chart = calculateChart(birthOf(birth));
-  const lunar = toLunar(birth.solarBirthDate);
   return {
-    lunarBirthDate: `${lunar.year}-${twoDigits(lunar.month)}-${twoDigits(lunar.day)}`,
-    lunarLeap: lunar.leap,
+    ...lunarFields(birth.solarBirthDate),
     timeUnknown: chart.precision === 'unknown',
     correctedBirthAt: trueSolarTime(chart),
     pillars: chart.pillars,

@@ -1,5 +1,6 @@
 import { toStoredText, type Client } from '@saju/records';
-import { chartFieldsOf, type BirthFields } from './charts';
+import type { BirthFields } from '@/lib/chart/birth';
+import { chartFieldsOf } from './charts';
 import type { Sql } from './connection';
 import type { Database } from './database';
 import { DbFailure } from './failure';

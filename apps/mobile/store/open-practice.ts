@@ -3,11 +3,12 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
-import { refreshCharts } from '@/db/charts';
+
 import type { Database } from '@/db/database';
 import { openDatabase } from '@/db/open';
 import { getProfile } from '@/db/profile';
 import { storage } from '@/db/storage';
+import { startUpkeep } from '@/db/upkeep';
 import { createAccountApi } from '@/lib/api/account-api';
 import { createPublicApi } from '@/lib/api/public-api';
 import { localBilling } from '@/lib/billing';
@@ -60,12 +61,13 @@ function start(db: Database, practitioner: Practitioner) {
     tickClock();
     void sync.request();
   });
+  const stopUpkeep = startUpkeep(db, Constants.expoConfig?.version ?? '');
   const clock = setInterval(tickClock, CLOCK_TICK_MS);
   const launch = setTimeout(() => {
-    // None of these is needed to go on working, and each is tried again at the next launch.
+    // Neither is needed to go on working, and both are tried again at the next launch.
     void Promise.allSettled([
       sync.request(),
-      refreshCharts(db, Constants.expoConfig?.version ?? ''),
+
       localBilling(db.accountId)
         .getStatus()
         .then((status) => recordPlan(db, status)),
@@ -74,6 +76,7 @@ function start(db: Database, practitioner: Practitioner) {
 
   stopWatching = () => {
     sync.stop();
+    stopUpkeep();
     unsubscribe();
     network.remove();
     foreground.remove();

@@ -5,6 +5,7 @@ import { getProfile, saveProfile } from '@/db/profile';
 import { type BillingStatus, FREE_CLIENTS, isPro } from '@/lib/billing';
 import { useNow } from './clock';
 import { useProfile } from './practice';
+import { rememberClient } from './records';
 
 export const useIsPro = () => isPro(useProfile(), useNow());
 
@@ -18,7 +19,7 @@ export async function recordPlan(db: Database, { plan, expiresAt }: BillingStatu
 export async function saveWithinPlan(db: Database, client: ClientInput): Promise<boolean> {
   const cap = isPro(await getProfile(db), Date.now()) ? undefined : FREE_CLIENTS;
   try {
-    await saveClient(db, client, { cap });
+    rememberClient(await saveClient(db, client, { cap }));
     return true;
   } catch (error) {
     if (error instanceof DbFailure && error.code === 'clientCap') return false;

@@ -27,7 +27,7 @@ interface Options {
   keepLast?: boolean;
 }
 
-type Key = [kinds: DataKind[], name: string, ...values: unknown[]];
+export type Key = [kinds: DataKind[], name: string, ...values: unknown[]];
 
 export function useRead<Result>(queryKey: Key, read: (db: Database) => Promise<Result>, { keepLast }: Options = {}) {
   const db = useDb();

@@ -1,4 +1,4 @@
-import type { SortPref } from '@saju/records';
+import type { Client, SortPref } from '@saju/records';
 import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 import { findSameClients, listClients } from '@/db/client-list';
@@ -12,14 +12,19 @@ import { countFollowUps, countSessions, listFollowUps, listSessions, listSession
 import { getSession } from '@/db/sessions';
 import { localDate } from '@/lib/format';
 import { useToday } from './clock';
-import { usePages, useRead } from './queries';
+import { type Key, queryClient, usePages, useRead } from './queries';
 
 export const useClientList = (sort: SortPref) =>
   usePages([['client', 'session'], 'clients', sort], (db, page) => listClients(db, sort, page), { keepLast: true });
 
 export const useClientCount = () => useRead([['client'], 'client count'], countClients);
 
-export const useClient = (id: string) => useRead([['client'], 'client', id], (db) => getClient(db, id));
+const clientKey = (id: string): Key => [['client'], 'client', id];
+
+export const useClient = (id: string) => useRead(clientKey(id), (db) => getClient(db, id));
+
+/** A client that was just saved is shown without being read back. */
+export const rememberClient = (client: Client) => queryClient.setQueryData(clientKey(client.id), client);
 
 export const useClients = (ids: string[]) =>
   useRead([['client'], 'chosen clients', ids], (db) => getClients(db, ids), { keepLast: true });

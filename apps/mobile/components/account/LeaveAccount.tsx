@@ -15,6 +15,7 @@ export function LeaveAccount() {
   const practice = usePractice();
   const { email } = practice.profile;
   const unsent = useSyncStatus(({ status }) => !status || status.pending + status.setAside + status.drafts > 0);
+  const deleted = useSyncStatus(({ status }) => status?.state === 'accountDeleted');
   const [open, setOpen] = useState<'signOut' | 'delete'>();
   const [typed, setTyped] = useState('');
   const close = () => {
@@ -25,6 +26,8 @@ export function LeaveAccount() {
     void practice.sync.request();
     setOpen('signOut');
   };
+  // The records of a deleted account may be the last copy: only its own notice offers to erase them.
+  if (deleted) return null;
   return (
     <>
       <ListCard>

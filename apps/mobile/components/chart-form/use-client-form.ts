@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import type { TextInput } from 'react-native';
 import { clientFormSchema, type ClientFormValues, readClientForm } from '@/lib/chart/client-form';
 import { useNow } from '@/store/clock';
@@ -18,7 +18,7 @@ export function useClientForm(defaultValues: ClientFormValues) {
   const inputs = useRef<Partial<Record<TextName, TextInput | null>>>({});
   const [revisions, setRevisions] = useState<Partial<Record<TextName, number>>>({});
   const [left, setLeft] = useState<TextName[]>([]);
-  const { isSubmitted, isDirty } = form.formState;
+  const { isSubmitted, isDirty } = useFormState({ control: form.control });
 
   const set = (changes: Partial<ClientFormValues>) => {
     for (const [name, value] of Object.entries(changes))

@@ -13,7 +13,9 @@ interface Props {
   onPick?: (id: string) => void;
 }
 
-export function GroupRows({ groups, onPick = (id) => router.push(`/group/${id}`) }: Props) {
+const openGroup = (id: string) => router.push(`/group/${id}`);
+
+export function GroupRows({ groups, onPick = openGroup }: Props) {
   const t = useWords();
   if (groups.length === 0)
     return <EmptyState icon="people-circle-outline" title={t.groups.empty} detail={t.groups.emptyDetail} />;

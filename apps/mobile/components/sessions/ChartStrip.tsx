@@ -1,6 +1,6 @@
 import { calculateChart, currentCycle, luckCycles, type Pillar, sajuMonthAt } from '@saju/engine';
 import type { Client } from '@saju/records';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ChartView } from '@/components/chart/ChartView';
 import { MiniChart } from '@/components/chart/MiniChart';
@@ -30,7 +30,7 @@ function Current({ title, pillar }: { title: string; pillar: Pillar }) {
 }
 
 /** The chart with the current cycle and year, small enough to stay above the keyboard. It opens to the whole chart. */
-export const ChartStrip = memo(function ChartStrip({ client }: { client: Client }) {
+export function ChartStrip({ client }: { client: Client }) {
   const t = useWords();
   const now = useNow();
   const size = useTheme().narrow ? 27 : 32;
@@ -65,6 +65,6 @@ export const ChartStrip = memo(function ChartStrip({ client }: { client: Client 
       )}
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({ panel: { paddingVertical: space.sm }, current: { alignItems: 'center' } });
