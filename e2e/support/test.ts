@@ -8,6 +8,7 @@ export { expect };
 
 export const test = base.extend({
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from this pattern.
     async ({}, provide) => {
       const server = await startServer();
       await provide(server);
