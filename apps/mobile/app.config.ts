@@ -3,6 +3,9 @@ import { version } from './package.json';
 
 const ID = 'app.saju.log';
 
+/** Only a development build, pointed at a machine on the LAN, may speak plain HTTP. */
+const isOnLan = process.env.EXPO_PUBLIC_API_URL?.startsWith('http://') ?? false;
+
 const config: ExpoConfig = {
   name: 'Saju Log',
   slug: 'saju-log',
@@ -19,7 +22,7 @@ const config: ExpoConfig = {
     bundleIdentifier: ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } },
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: isOnLan } },
   },
   android: {
     package: ID,
@@ -40,6 +43,7 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-sqlite',
+    // Its backup rules also keep the database out of Android's phone-to-phone transfer.
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: ['ko', 'en'] }],
     [

@@ -55,7 +55,12 @@ function start(db: Database, practitioner: Practitioner) {
     if (kinds.includes('profile'))
       void getProfile(db).then((profile) => useAccount.setState({ practitioner: profile }));
   });
-  const network = addNetworkStateListener(({ isConnected }) => void (isConnected && sync.request()));
+  // Android also reports each change of bandwidth, which is no reconnection.
+  let wasConnected = false;
+  const network = addNetworkStateListener(({ isConnected = false }) => {
+    if (isConnected && !wasConnected) void sync.request();
+    wasConnected = isConnected;
+  });
   const foreground = AppState.addEventListener('change', (state) => {
     if (state !== 'active') return;
     tickClock();

@@ -32,7 +32,7 @@ export function EmailStep({ firstEmail, onSent }: { firstEmail: string; onSent: 
         label={t.signIn.email}
         hint={t.signIn.emailHint}
         error={tried && !email ? t.signIn.badEmail : undefined}
-        defaultValue={firstEmail}
+        text={typed}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

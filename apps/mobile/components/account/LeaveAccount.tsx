@@ -57,6 +57,7 @@ export function LeaveAccount() {
                 inputMode="email"
                 autoCapitalize="none"
                 autoCorrect={false}
+                text={typed}
                 onChangeText={setTyped}
               />
             </Confirm>

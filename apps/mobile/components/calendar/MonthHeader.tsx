@@ -22,7 +22,8 @@ const showMonth = (year: number, month: number) => chooseDay(`${year}-${twoDigit
 
 function JumpSheet({ from, onClose }: { from: number; onClose: () => void }) {
   const t = useWords();
-  const [year, setYear] = useState(from);
+  const [typed, setTyped] = useState(String(from));
+  const year = Number(tidy(typed).replace(/년$/, ''));
   const [tried, setTried] = useState(false);
   const jump = (month: number) => {
     if (!inRange(year)) return setTried(true);
@@ -36,8 +37,8 @@ function JumpSheet({ from, onClose }: { from: number; onClose: () => void }) {
           label={t.calendar.year}
           inputMode="numeric"
           selectTextOnFocus
-          defaultValue={String(from)}
-          onChangeText={(text) => setYear(Number(tidy(text).replace(/년$/, '')))}
+          text={typed}
+          onChangeText={setTyped}
           error={tried && !inRange(year) ? t.calendar.badYear : undefined}
         />
         <Row wrap>

@@ -23,9 +23,14 @@ export function PlaceFields({ form }: { form: ClientForm }) {
   const far = Math.abs((parseLongitude(longitude) ?? usual) - usual) > FAR_DEGREES;
   return (
     <>
+      {/* A number pad has neither a minus nor a W. */}
       <FieldPair>
         <ChoiceField label={t.form.place} value={name} onPress={() => setChoosing(true)} />
-        <TextField label={t.form.longitude} inputMode="decimal" {...form.textField('longitude')} />
+        <TextField
+          label={t.form.longitude}
+          inputMode={usual < 0 ? 'text' : 'decimal'}
+          {...form.textField('longitude')}
+        />
       </FieldPair>
       {far && <Notice kind="caution" text={t.form.longitudeFar(name, degrees(usual))} />}
       {choosing && (

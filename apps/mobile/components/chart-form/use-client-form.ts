@@ -47,7 +47,7 @@ export function useClientForm(defaultValues: ClientFormValues) {
     },
     textField: (name: TextName, next?: TextName) => ({
       ref: (input: TextInput | null) => void (inputs.current[name] = input),
-      defaultValue: values[name],
+      text: values[name],
       revision: revisions[name],
       error: errorOf(name),
       onChangeText: (text: string) => set({ [name]: text }),

@@ -28,7 +28,7 @@ function useTyped(first: string) {
     setText(picked);
     setRevision(revision + 1);
   };
-  return { text, field: { defaultValue: text, revision, onChangeText: setText, onPick } };
+  return { text, field: { text, revision, onChangeText: setText, onPick } };
 }
 
 function WhenForm({ at, onDone }: { at: string; onDone: (at: string) => void }) {

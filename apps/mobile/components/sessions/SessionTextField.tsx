@@ -94,7 +94,7 @@ export function SessionTextField({ control, name, height, hint, match }: Props) 
       {...{ label, height, hint }}
       aside={height ? `${withCommas(countCodePoints(field.value.normalize('NFC')))} / ${withCommas(limit)}` : undefined}
       error={lengthProblem(t, field.value, limit)}
-      defaultValue={field.value}
+      text={field.value}
       onChangeText={field.onChange}
       autoFocus={match !== undefined}
       selection={caret}

@@ -5,16 +5,17 @@ import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemeProvider, useTheme } from '@/components/ui/theme';
 import { Toasts } from '@/components/ui/Toasts';
-import { describePage } from '@/lib/page';
+import { matchHost } from '@/lib/host';
 import { COLUMN_WIDTH, TRANSITION_MS } from '@/lib/tokens';
-import { useWords } from '@/store/preferences';
+import { usePreferences, useWords } from '@/store/preferences';
 import { queryClient } from '@/store/queries';
 
 function Column({ children }: { children: ReactNode }) {
   const t = useWords();
   const { scheme, colors } = useTheme();
+  const chosen = usePreferences((preferences) => preferences.scheme);
   useEffect(() => void setBackgroundColorAsync(colors.page), [colors]);
-  useEffect(() => describePage(t, scheme), [t, scheme]);
+  useEffect(() => matchHost(t, chosen), [t, chosen]);
   return (
     <View style={[styles.window, { backgroundColor: colors.page }]}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />

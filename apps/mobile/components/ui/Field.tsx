@@ -6,6 +6,7 @@ import { Row } from './Stack';
 import { Text } from './Text';
 import { themedStyles } from './theme';
 import { Touchable } from './Touchable';
+import { useAnnounce } from './use-announce';
 
 export interface FieldProps {
   label: string;
@@ -28,6 +29,7 @@ export function Field({
   ...view
 }: FieldProps & { children: ReactNode; ref?: Ref<View>; onLayout?: () => void }) {
   const styles = useFieldStyles();
+  useAnnounce(error);
   return (
     <View {...view} collapsable={false} style={styles.field}>
       {!hideLabel && (

@@ -34,7 +34,7 @@ export function NameForm({ label, hint, name = '', limit, optional, onSave }: Pr
         autoFocus
         label={label}
         hint={hint}
-        defaultValue={name}
+        text={typed}
         onChangeText={setTyped}
         onSubmitEditing={submit}
         returnKeyType="done"

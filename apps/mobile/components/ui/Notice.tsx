@@ -5,6 +5,7 @@ import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { themedStyles } from './theme';
+import { useAnnounce } from './use-announce';
 
 const LOOKS = {
   info: { icon: 'information-circle-outline', tone: 'accent' },
@@ -20,6 +21,7 @@ interface Props {
 
 export function Notice({ text, kind = 'info', children }: Props) {
   const styles = useStyles();
+  useAnnounce(kind === 'error' ? text : undefined);
   const { icon, tone } = LOOKS[kind];
   return (
     <View role={kind === 'error' ? 'alert' : undefined} style={[styles.notice, styles[kind]]}>

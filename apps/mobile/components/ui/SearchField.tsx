@@ -26,7 +26,7 @@ export function SearchField({ label, placeholder, query, onChange }: Props) {
       label={label}
       hideLabel
       placeholder={placeholder}
-      defaultValue={query}
+      text={query}
       onChangeText={onChange}
       autoCapitalize="none"
       autoCorrect={false}

@@ -1,23 +1,31 @@
 import { type ReactNode, type Ref, useRef, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { space } from '@/lib/tokens';
+import { useWords } from '@/store/preferences';
 import { Field, type FieldProps, useFieldStyles } from './Field';
 import { useRevealer } from './Scroll';
 import { fontOf, themedStyles, useTheme } from './theme';
 
-export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'value' | 'maxLength' | 'style'> {
+export interface TextFieldProps
+  extends FieldProps, Omit<TextInputProps, 'value' | 'defaultValue' | 'maxLength' | 'style'> {
+  /** What has been typed so far. */
+  text: string;
   leading?: ReactNode;
   trailing?: ReactNode;
   /** Makes it a text area of this height, which scrolls inside itself. */
   height?: number;
-  /** A new value starts the input afresh from `defaultValue`. */
+  /** A new value starts the input afresh from `text`. */
   revision?: number | string;
   ref?: Ref<TextInput>;
 }
 
-function OwnedInput({ defaultValue, ...props }: TextInputProps & { ref?: Ref<TextInput> }) {
-  const [firstText] = useState(defaultValue);
-  return <TextInput defaultValue={firstText} {...props} />;
+/** When its colour or font size changes, a phone's input goes back to its `defaultValue`: that must then be the text. */
+function OwnedInput({ text, ...props }: TextInputProps & { text: string; ref?: Ref<TextInput> }) {
+  const { scheme, scale } = useTheme();
+  const look = `${scheme} ${scale}`;
+  const [given, setGiven] = useState({ look, text });
+  if (given.look !== look) setGiven({ look, text });
+  return <TextInput defaultValue={given.text} {...props} />;
 }
 
 /**
@@ -38,6 +46,7 @@ export function TextField({
   onBlur,
   ...input
 }: TextFieldProps) {
+  const t = useWords();
   const box = useFieldStyles();
   const styles = useStyles();
   const { colors, scheme } = useTheme();
@@ -54,6 +63,7 @@ export function TextField({
           allowFontScaling={false}
           autoComplete="off"
           keyboardAppearance={scheme}
+          inputAccessoryViewButtonLabel={input.returnKeyType === 'next' ? t.common.next : t.common.done}
           multiline={height !== undefined}
           placeholderTextColor={colors.muted}
           onFocus={(event) => {

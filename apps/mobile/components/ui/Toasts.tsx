@@ -4,9 +4,11 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { radius, space } from '@/lib/tokens';
 import { Text } from './Text';
 import { themedStyles } from './theme';
+import { useAnnounce } from './use-announce';
 
 function Message({ text }: { text?: string }) {
   const styles = useStyles();
+  useAnnounce(text);
   return text ? (
     <View role="status" style={styles.toast}>
       <Text variant="strong" tone="page" center>

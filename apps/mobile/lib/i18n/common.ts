@@ -9,6 +9,7 @@ export const common = {
   cancel: both('취소', 'Cancel'),
   clear: both('지우기', 'Clear'),
   done: both('완료', 'Done'),
+  next: both('다음', 'Next'),
   save: both('저장', 'Save'),
   edit: both('수정', 'Edit'),
   delete: both('삭제', 'Delete'),

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
+import { usePreferences } from '@/store/preferences';
 import { goOffline, labelled, launch, quit, see, signInAndAddClient, tap, type, world } from './app';
 
 const pillars = () =>
@@ -47,6 +48,15 @@ test('the system’s Back saves a session, which then syncs; tokens are in the s
   const { refreshToken } = JSON.parse([...SecureStore.items.values()].at(-1));
   expect(refreshToken).toEqual(expect.any(String));
   expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain(refreshToken);
+});
+
+test('a note is never written back while it is typed, and survives a change of theme', async () => {
+  await signInAndAddClient();
+  await tap('New session');
+  await type('Note', '해가 지는 동안');
+  expect((await labelled('Note')).props).toMatchObject({ defaultValue: '' });
+  act(() => usePreferences.setState({ scheme: 'dark' }));
+  expect((await labelled('Note')).props).toMatchObject({ defaultValue: '해가 지는 동안' });
 });
 
 test('the date picker reaches back to 1900 and works in UTC', async () => {
