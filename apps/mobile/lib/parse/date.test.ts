@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { dateCandidates, parseDate } from './date';
+import { dateCandidates, parseDate, withYear } from './date';
 
 const TODAY = '2027-01-06';
 
@@ -50,8 +50,13 @@ test.each([
   ['1'.repeat(100_000), 'format'],
 ])('refusal %# names its cause', (text, problem) => expect(parseDate(text, TODAY)).toEqual({ problem }));
 
+test.each(['3/15', '0315', '3월 15일', '270315'])('in 2027, %s is 15 March', (text) =>
+  expect(parseDate(withYear(text, 2027), '2099-12-31').value).toBe('2027-03-15'),
+);
+
 test('search tries both centuries', () => {
   expect(dateCandidates('880314')).toEqual(['2088-03-14', '1988-03-14']);
+  expect(dateCandidates('음력 1960-06-15')).toEqual(['1960-06-15']);
   expect(dateCandidates('이사')).toEqual([]);
 });
 

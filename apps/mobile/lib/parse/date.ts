@@ -63,5 +63,11 @@ export function parseDate(text: string, latest: string): Parsed<string, DateProb
 
 /** For search: both centuries of a two-digit year, and nothing for text that is no date. */
 export function dateCandidates(text: string): string[] {
-  return readings(text).value ?? [];
+  return readings(text.replace(/^\s*(음력|양력|lunar|solar)/i, '')).value ?? [];
+}
+
+/** Puts a year before a month and day typed alone ("3/15", "0315", "3월 15일"). Other text is left as it is. */
+export function withYear(text: string, year: number): string {
+  const groups = tidy(text.slice(0, LONGEST_TYPED_VALUE)).split(SEPARATORS).filter(Boolean);
+  return /^(\d{1,2}-\d{1,2}|\d{4})$/.test(groups.join('-')) ? [year, ...groups].join('-') : text;
 }

@@ -40,6 +40,7 @@ test.each([
   ['24:00', 'midnight'],
   ['밤 12시 반', 'midnight'],
   ['10:3', 'format'],
+  ['15-17', 'format'],
   ['14300', 'format'],
   ['오전 2:30 pm', 'format'],
 ])('"%s" is refused as %s', (text, problem) => expect(parseTime(text)).toEqual({ problem }));

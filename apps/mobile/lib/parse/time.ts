@@ -3,7 +3,8 @@ import { LONGEST_TYPED_VALUE, type Parsed, tidy, twoDigits } from './typed';
 export type TimeProblem = 'empty' | 'format' | 'hour' | 'minute' | 'midnight' | 'whichRatHour';
 
 const PERIOD = 'am|pm|새벽|아침|낮|저녁|밤';
-const CLOCK = String.raw`(\d{1,2})(?:(?:[:;.h-]| |시 ?|時 ?)(\d{1,2}|반)(?:분|分|:\d\d)?|시|時)?`;
+// A hyphen is no separator: 15-17 is a span of hours, not 15:17.
+const CLOCK = String.raw`(\d{1,2})(?:(?:[:;.h]| |시 ?|時 ?)(\d{1,2}|반)(?:분|分|:\d\d)?|시|時)?`;
 const TIME = new RegExp(`^(?:(${PERIOD}) ?)?${CLOCK}(?: ?(${PERIOD}))?$`);
 
 /** The hours that each word for a part of the day can stand with, on the 24-hour clock. */
@@ -25,7 +26,7 @@ export function parseTime(text: string): Parsed<string, TimeProblem> {
     .replace('오전', 'am')
     .replace('오후', 'pm')
     .replace('정오', '12:00')
-    .replace(/ ?([:;.시분時分-]) ?/g, '$1')
+    .replace(/ ?([:;.시분時分]) ?/g, '$1')
     .replace(/(^|\D)(\d{1,2})(\d\d)(?!\d)/, '$1$2:$3');
   if (!plain) return { problem: 'empty' };
   if (plain === '자정') return { problem: 'midnight' };
@@ -33,7 +34,7 @@ export function parseTime(text: string): Parsed<string, TimeProblem> {
   const [, before, hourText, minuteText = '0', after] = TIME.exec(plain) ?? [];
   if (!hourText || (before && after)) return { problem: 'format' };
   // "10:3" is half typed; only words ("10시 3분") make a single digit mean three minutes.
-  if (/\d[:;. h-]\d(?!\d)/.test(plain)) return { problem: 'format' };
+  if (/\d[:;. h]\d(?!\d)/.test(plain)) return { problem: 'format' };
   const minute = minuteText === '반' ? 30 : +minuteText;
   if (minute > 59) return { problem: 'minute' };
 
