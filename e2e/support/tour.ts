@@ -2,7 +2,7 @@
 import { wordsIn } from '../../apps/mobile/lib/i18n';
 import { client, daysFromNow, group, session } from './records';
 
-export function samplePractice() {
+function samplePractice() {
   const chunhyang = client('성춘향', '1987-07-15', '10:00');
   const gildong = client('홍길동', '1962-11-03', '06:20', { gender: 'M', calendarInput: 'lunar' });
   const mongnyong = client('이몽룡', '1990-05-05', '12:00', { gender: 'M' });

@@ -12,6 +12,12 @@ export function shortDate(t: Words, date: string): string {
   return date.startsWith(today().slice(0, 4)) ? t.common.monthDay(+date.slice(5, 7), +date.slice(8)) : date;
 }
 
+/** `HH:MM` on the twelve-hour clock, so that 230 typed for the afternoon is noticed. */
+export function twelveHourTime(t: Words, time: string): string {
+  const hour = +time.slice(0, 2);
+  return t.entry.twelveHour(hour >= 12, `${hour % 12 || 12}${time.slice(2)}`);
+}
+
 export const withCommas = (count: number) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 
 /** The parts that are there, on one line. */

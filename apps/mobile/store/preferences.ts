@@ -23,5 +23,4 @@ export const usePreferences = create<Preferences>()(
 const deviceLanguage: Language = getLocales()[0].languageCode === 'ko' ? 'ko' : 'en';
 const languageOf = ({ language }: Preferences) => (language === 'system' ? deviceLanguage : language);
 
-export const useLanguage = (): Language => usePreferences(languageOf);
-export const useWords = (): Words => wordsIn(useLanguage());
+export const useWords = (): Words => wordsIn(usePreferences(languageOf));

@@ -57,5 +57,3 @@ export function usePages<Item>(
     loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()),
   };
 }
-
-export type Pages<Item> = ReturnType<typeof usePages<Item>>;

@@ -111,5 +111,3 @@ export function useSessionEditor({ id, client, session, draft }: OpenedSession) 
 
   return { form, draftKept, failure, save, remove };
 }
-
-export type SessionEditorState = ReturnType<typeof useSessionEditor>;

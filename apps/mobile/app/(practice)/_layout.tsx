@@ -19,7 +19,11 @@ export default function PracticeLayout() {
   if (!open) return null;
   return (
     <PracticeContext key={open.db.accountId} value={open}>
-      <Stack screenOptions={options} />
+      <Stack screenOptions={options}>
+        <Stack.Screen name="(tabs)" />
+        {/* One editor a session: a second, opened on the same text, would overwrite what the first saved. */}
+        <Stack.Screen name="session/[id]" dangerouslySingular />
+      </Stack>
     </PracticeContext>
   );
 }

@@ -58,7 +58,7 @@ export function MonthHeader({ year, month, day }: { year: number; month: number;
   const step = (by: number) => {
     const months = year * 12 + month - 1 + by;
     const to = Math.floor(months / 12);
-    return { disabled: !inRange(to), onPress: () => showMonth(to, (months % 12) + 1) };
+    return { repeats: true, disabled: !inRange(to), onPress: () => showMonth(to, (months % 12) + 1) };
   };
   return (
     <Panel testID="month-header" style={{ paddingHorizontal: 12, paddingTop: 8, gap: 4 }}>

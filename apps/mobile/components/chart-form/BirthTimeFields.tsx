@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
 import { Toggle } from '@/components/ui/Toggle';
 import { Chip } from '@/components/ui/Chip';
-import type { Words } from '@/lib/i18n';
+import { twelveHourTime } from '@/lib/format';
 import { namedHourText } from '@/lib/parse/time';
 import { twoDigits } from '@/lib/parse/typed';
 import { useWords } from '@/store/preferences';
@@ -16,15 +16,10 @@ import type { ClientForm } from './use-client-form';
 
 const spanOf = (hour: number) => `${twoDigits(Math.max(2 * hour - 1, 0))}–${twoDigits(Math.min(2 * hour + 1, 24))}`;
 
-/** Spelt out on the twelve-hour clock, so that 230 typed for the afternoon is noticed. */
-function spelledOut(t: Words, time: string): string {
-  const hour = +time.slice(0, 2);
-  return t.entry.twelveHour(hour >= 12, `${hour % 12 || 12}${time.slice(2)}`);
-}
-
 export function BirthTimeFields({ form }: { form: ClientForm }) {
   const t = useWords();
   const [naming, setNaming] = useState(false);
+  const [putAside, setPutAside] = useState('');
   const { timeUnknown, repeatedHour } = form.values;
   const { birthTime = null, namedHour = null } = form.preview?.fields ?? {};
   const enter = (time: string) => {
@@ -43,7 +38,7 @@ export function BirthTimeFields({ form }: { form: ClientForm }) {
         {...form.textField('time')}
         {...(timeUnknown && { placeholder: t.chart.timeUnknown })}
         onChangeText={(time) => form.set({ time, timeUnknown: false })}
-        aside={birthTime ? spelledOut(t, birthTime) : namedHour === null ? undefined : spanOf(namedHour)}
+        aside={birthTime ? twelveHourTime(t, birthTime) : namedHour === null ? undefined : spanOf(namedHour)}
       />
       <Row spread wrap>
         <Chip label={t.form.namedHour} onPress={() => setNaming(true)} />
@@ -51,7 +46,8 @@ export function BirthTimeFields({ form }: { form: ClientForm }) {
           label={t.form.timeUnknown}
           value={timeUnknown}
           onChange={(unknown) => {
-            form.replace('time', '');
+            if (unknown) setPutAside(form.values.time);
+            form.replace('time', unknown ? '' : putAside);
             form.set({ timeUnknown: unknown });
           }}
         />

@@ -79,6 +79,7 @@ export function ChartForm({ start, edited }: { start: ClientFormValues; edited?:
             />
           </Field>
         </FieldPair>
+        {edited && form.values.gender !== edited.gender && <Notice kind="caution" text={t.form.genderChanged} />}
         <BirthDateFields form={form} />
         <BirthTimeFields form={form} />
         <DuplicateNotice id={id} name={form.values.name} solarBirthDate={form.preview?.fields.solarBirthDate} />

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { ClientGroups } from '@/components/groups/ClientGroups';
+import { DraftOffers } from '@/components/sessions/DraftOffers';
 import { SessionHistory } from '@/components/sessions/SessionHistory';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -57,6 +58,7 @@ export function ClientDetail({ client }: { client: Client }) {
   const top = (
     <Column gap="sm" style={{ paddingBottom: section === 'sessions' ? space.xs : 0 }}>
       <ClientHero client={client} />
+      <DraftOffers of={client.id} />
       <SectionTabs
         clientId={client.id}
         section={section}

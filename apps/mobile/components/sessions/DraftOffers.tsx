@@ -12,11 +12,11 @@ import { useDb } from '@/store/practice';
 import { useWords } from '@/store/preferences';
 import { useDrafts } from '@/store/records';
 
-/** Each note that was left unfinished, until it is continued or discarded. */
-export function DraftOffers() {
+/** Each note that was left unfinished, until it is continued or discarded: all of them, or those `of` one client. */
+export function DraftOffers({ of }: { of?: string }) {
   const t = useWords();
   const db = useDb();
-  const drafts = useDrafts().data ?? [];
+  const drafts = useDrafts().data?.filter(({ clientId }) => !of || clientId === of) ?? [];
   const [discarding, setDiscarding] = useState<string>();
   const close = () => setDiscarding(undefined);
   return (
@@ -25,6 +25,9 @@ export function DraftOffers() {
         <Notice key={sessionId} kind="caution" text={t.sessions.draftTitle}>
           <Text variant="detail" numberOfLines={2}>
             {dotted(clientName, fields.topic, fields.note?.slice(0, 120).replace(/\s+/g, ' '))}
+          </Text>
+          <Text variant="caption" tone="secondary">
+            {t.sessions.draftHoldsSync}
           </Text>
           <Row>
             <Button fill kind="quiet" label={t.sessions.discardDraft} onPress={() => setDiscarding(sessionId)} />

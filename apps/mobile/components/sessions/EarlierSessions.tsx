@@ -66,9 +66,14 @@ export function EarlierSessionsSheet({
   );
 }
 
-export function PreviousSession({ client, except, onRead }: Props & { onRead: (id: string) => void }) {
+export function PreviousSession({
+  client,
+  except,
+  before,
+  onRead,
+}: Props & { before: string | undefined; onRead: (id: string) => void }) {
   const t = useWords();
-  const previous = useSessionList(client.id).data?.find(({ id }) => id !== except);
+  const previous = useSessionList(client.id).data?.find(({ id, at }) => id !== except && (!before || at < before));
   return previous ? (
     <SessionCard session={previous} lead={t.sessions.previous} onPress={() => onRead(previous.id)} />
   ) : null;

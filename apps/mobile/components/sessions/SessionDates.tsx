@@ -12,7 +12,8 @@ import { Scroll } from '@/components/ui/Scroll';
 import { Sheet } from '@/components/ui/Sheet';
 import { Row } from '@/components/ui/Stack';
 import { readDate } from '@/lib/chart/birth-entry';
-import { localDate, localTime, shortDate } from '@/lib/format';
+import { localDate, localTime, shortDate, twelveHourTime } from '@/lib/format';
+import { withYear } from '@/lib/parse/date';
 import { parseTime } from '@/lib/parse/time';
 import type { SessionFormValues } from '@/lib/session-form';
 import { useToday } from '@/store/clock';
@@ -36,8 +37,13 @@ function WhenForm({ at, onDone }: { at: string; onDone: (at: string) => void }) 
   const typedDate = useTyped(localDate(at));
   const typedTime = useTyped(localTime(at));
   const [tried, setTried] = useState(false);
+  const today = useToday();
   // Old paper notes are entered with past dates and appointments with near ones, so 99 is 1999 and 28 is 2028.
-  const date = readDate(t, typedDate.text, localDate(add(parseISO(useToday()), { years: 10 })));
+  const date = readDate(
+    t,
+    withYear(typedDate.text, +today.slice(0, 4)),
+    localDate(add(parseISO(today), { years: 10 })),
+  );
   const time = parseTime(typedTime.text);
   const done = () =>
     date.value && time.value ? onDone(parseISO(`${date.value}T${time.value}`).toISOString()) : setTried(true);
@@ -48,6 +54,7 @@ function WhenForm({ at, onDone }: { at: string; onDone: (at: string) => void }) 
         label={t.sessions.date}
         pickFrom={date.value ?? localDate(at)}
         error={tried ? date.problem : undefined}
+        onSubmitEditing={done}
         {...typedDate.field}
       />
       <TypedField
@@ -55,6 +62,8 @@ function WhenForm({ at, onDone }: { at: string; onDone: (at: string) => void }) 
         label={t.sessions.time}
         pickFrom={time.value ?? localTime(at)}
         error={tried && time.problem ? t.entry.timeProblems[time.problem] : undefined}
+        aside={time.value && twelveHourTime(t, time.value)}
+        onSubmitEditing={done}
         {...typedTime.field}
       />
       <Button label={t.common.done} onPress={done} />
@@ -66,7 +75,10 @@ function FollowUpForm({ at, followUp, onDone }: { at: string; followUp: string; 
   const t = useWords();
   const typed = useTyped(followUp);
   const [tried, setTried] = useState(false);
-  const date = readDate(t, typed.text, `${LAST_YEAR}-12-31`);
+  // A follow-up lies ahead of both the session and today. A month and day alone mean the next such date.
+  const from = [localDate(at), useToday()].reduce((one, other) => (one > other ? one : other));
+  const inYear = (ahead: number) => readDate(t, withYear(typed.text, +from.slice(0, 4) + ahead), `${LAST_YEAR}-12-31`);
+  const date = inYear((inYear(0).value ?? from) < from ? 1 : 0);
   const done = () => (date.value || !typed.text.trim() ? onDone(date.value ?? '') : setTried(true));
   return (
     <Scroll>
@@ -75,7 +87,7 @@ function FollowUpForm({ at, followUp, onDone }: { at: string; followUp: string; 
           <Chip
             key={name}
             label={t.sessions.followUpIn[name]}
-            onPress={() => onDone(localDate(add(at, SHORTCUTS[name])))}
+            onPress={() => onDone(localDate(add(parseISO(from), SHORTCUTS[name])))}
           />
         ))}
         {followUp ? <Chip label={t.common.none} onPress={() => onDone('')} /> : null}
@@ -83,8 +95,10 @@ function FollowUpForm({ at, followUp, onDone }: { at: string; followUp: string; 
       <TypedField
         mode="date"
         label={t.sessions.date}
-        pickFrom={date.value ?? localDate(at)}
+        pickFrom={date.value ?? from}
         error={tried ? date.problem : undefined}
+        aside={date.value}
+        onSubmitEditing={done}
         {...typed.field}
       />
       <Button label={t.common.done} onPress={done} />

@@ -74,7 +74,12 @@ export function SessionEditor({ opened, match }: { opened: OpenedSession; match?
         <SessionDates control={control} />
         <SessionTextField control={control} name="topic" />
         <SessionTextField control={control} name="note" height={height} match={matchIn('note')} />
-        <PreviousSession client={client} except={id} onRead={(first) => setSheet({ name: 'earlier', first })} />
+        <PreviousSession
+          before={session?.at}
+          client={client}
+          except={id}
+          onRead={(first) => setSheet({ name: 'earlier', first })}
+        />
         <SessionTextField
           control={control}
           name="clientText"

@@ -18,7 +18,7 @@ export function Header({ title, status, children }: { title?: string; status?: s
   const t = useWords();
   return (
     <Row style={styles.bar}>
-      <IconButton icon="chevron-back" label={t.common.back} onPress={goBack} />
+      <IconButton repeats icon="chevron-back" label={t.common.back} onPress={goBack} />
       <View style={styles.title}>
         {title ? (
           <Text role="heading" variant="heading" center dense numberOfLines={status ? 1 : 2}>

@@ -10,12 +10,13 @@ interface Props {
   /** Without its ring, for use inside a field or a row. */
   bare?: boolean;
   disabled?: boolean;
+  repeats?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, bare, disabled }: Props) {
+export function IconButton({ icon, label, onPress, bare, ...touch }: Props) {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} onPress={onPress} disabled={disabled} style={[styles.button, !bare && styles.ring]}>
+    <Touchable aria-label={label} onPress={onPress} {...touch} style={[styles.button, !bare && styles.ring]}>
       <Icon name={icon} />
     </Touchable>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { isSecondTap } from '@/lib/second-tap';
 import { COLUMN_WIDTH, radius, space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import { IconButton } from './IconButton';
@@ -29,7 +30,12 @@ export function Sheet({ title, onClose, children, tall }: Props) {
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={(event) => isSecondTap(event) || onClose()}
+          style={StyleSheet.absoluteFill}
+        />
         <Rise style={[styles.sheet, tall && styles.tall, { paddingBottom: insets.bottom }]}>
           <Row spread style={styles.header}>
             <Text role="heading" variant="title" numberOfLines={3}>

@@ -1,15 +1,19 @@
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { isSecondTap } from '@/lib/second-tap';
 import { TOUCH_TARGET } from '@/lib/tokens';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** Every tap counts, however quick. Otherwise a double tap is one tap. */
+  repeats?: boolean;
 }
 
 /** Everything that can be tapped: tall enough for a thumb, and dimmed while pressed. */
-export function Touchable({ style, ...props }: TouchableProps) {
+export function Touchable({ style, repeats, onPress, ...props }: Props) {
   return (
     <Pressable
       role="button"
+      onPress={(event) => (!isSecondTap(event) || repeats) && onPress?.(event)}
       style={({ pressed }) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]}
       {...props}
     />

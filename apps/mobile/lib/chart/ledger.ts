@@ -27,7 +27,7 @@ export function distance(t: Words, seconds: number): string {
 }
 
 /** A correction, to the second: "−32분 5초". */
-export function correction(t: Words, seconds: number): string {
+function correction(t: Words, seconds: number): string {
   const size = Math.abs(seconds);
   const sign = seconds < 0 ? '−' : seconds > 0 ? '+' : '';
   const { minute, second } = t.verify.units;
@@ -40,8 +40,8 @@ export const degrees = (longitude: number) => `${+Math.abs(longitude).toFixed(3)
 export function solarTimeLine(t: Words, chart: Chart, clockDate: string): string | undefined {
   const [date, time] = trueSolarTime(chart)?.split('T') ?? [];
   if (!date || !time) return undefined;
-  const otherDay = date === clockDate ? '' : ` ${t.chart.otherDay[date < clockDate ? 'before' : 'after']}`;
-  return `${t.chart.trueSolarTime} ${time.slice(0, 5)}${otherDay}`;
+  const otherDay = date !== clockDate && (date < clockDate ? 'dayBefore' : 'dayAfter');
+  return `${t.chart.trueSolarTime} ${otherDay ? t.chart[otherDay](time.slice(0, 5)) : time.slice(0, 5)}`;
 }
 
 export interface LedgerLine {
@@ -81,6 +81,7 @@ export function ledgerLines(t: Words, ledger: Ledger, place: string): LedgerLine
 /** The correction applied, in a few words: "진태양시 08:22 (−98분)". */
 export function correctionText(t: Words, chart: Chart, clockDate: string): string | undefined {
   if (!chart.correction) return chart.precision === 'named' ? t.chart.namedAsGiven : undefined;
-  const minutes = Math.round(chart.correction.totalSeconds / 60);
+  // Rounded down like the time beside it, so that the two agree.
+  const minutes = Math.floor(chart.correction.totalSeconds / 60);
   return `${solarTimeLine(t, chart, clockDate)} (${correction(t, minutes * 60)})`;
 }

@@ -9,7 +9,7 @@ export const signIn = {
   sendCode: both('코드 받기', 'Send code'),
   code: both('인증 코드', 'Sign-in code'),
   sentTo: both(
-    (email: string) => `${email}(으)로 보낸 6자리 코드를 입력해 주세요.`,
+    (email: string) => `${email} 주소로 보낸 6자리 코드를 입력해 주세요.`,
     (email) => `Enter the six-digit code sent to ${email}.`,
   ),
   haveCode: both('이미 받은 코드 입력하기', 'I already have a code'),

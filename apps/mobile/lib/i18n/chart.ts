@@ -17,7 +17,14 @@ export const chart = {
     (international, korean) => `International age ${international} · Korean age ${korean}`,
   ),
   trueSolarTime: both('진태양시', 'True solar time'),
-  otherDay: both({ before: '전날', after: '다음 날' }, { before: 'the day before', after: 'the next day' }),
+  dayBefore: both(
+    (time: string) => `전날 ${time}`,
+    (time) => `${time} the day before`,
+  ),
+  dayAfter: both(
+    (time: string) => `다음 날 ${time}`,
+    (time) => `${time} the next day`,
+  ),
   daylightSavingApplied: both('서머타임 반영', 'Daylight saving removed'),
   namedAsGiven: both('시진으로 입력, 보정 없음', 'named hour, not corrected'),
   hiddenStems: both('지장간', 'Hidden stems'),

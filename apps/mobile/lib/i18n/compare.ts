@@ -1,4 +1,5 @@
 import type { MemberRelation } from '@saju/records';
+import { josa } from 'es-hangul';
 import { both, plural } from './table';
 
 export const groups = {
@@ -46,7 +47,7 @@ export const compare = {
   dayStems: both('일간의 관계', 'Day stems'),
   neither: both('합·충 없음', 'Neither combine nor clash'),
   godTo: both(
-    (from: string, to: string) => `${to}에게 ${from}`,
+    (from: string, to: string) => `${to}에게 ${josa(from, '은/는')}`,
     (from, to) => `${from} to ${to}`,
   ),
   branches: both('지지의 합과 충', 'Branch combines and clashes'),

@@ -10,10 +10,10 @@ export const entry = {
     {
       empty: '날짜를 입력해 주세요.',
       format: '연, 월, 일 순서로 입력해 주세요. 예: 870715, 1987-07-15',
-      sevenDigits: '숫자 7자리로는 월과 일을 가를 수 없습니다. 19870715처럼 8자리로 입력해 주세요.',
+      sevenDigits: '숫자 7자리로는 월과 일을 구분할 수 없습니다. 19870715처럼 8자리로 입력해 주세요.',
       dayMonthOrder: '어느 쪽이 월인지 알 수 없습니다. 연, 월, 일 순서로 입력해 주세요.',
       month: '월은 1부터 12까지입니다.',
-      day: '일은 1부터 31까지입니다.',
+      day: '그 달에 없는 날입니다.',
     },
     {
       empty: 'Enter a date.',
@@ -21,14 +21,14 @@ export const entry = {
       sevenDigits: 'Seven digits can be split in two ways. Use eight, as in 19870715.',
       dayMonthOrder: 'Either number could be the month. Enter year, month, then day.',
       month: 'The month must be 1 to 12.',
-      day: 'The day must be 1 to 31.',
+      day: 'The month has no such day.',
     },
   ),
   timeProblems: both<Record<TimeProblem, string>>(
     {
       empty: '시각을 입력해 주세요.',
       format: '1430, 14:30, 오후 2:30처럼 입력해 주세요.',
-      hour: '그런 시는 없습니다. 0시부터 23시까지 입력해 주세요.',
+      hour: '0시부터 23시까지 입력해 주세요.',
       minute: '분은 0부터 59까지입니다.',
       midnight: '자정은 어느 날짜인지 알 수 없습니다. 새로 시작되는 날짜에 00시로 입력해 주세요.',
       whichRatHour: '자시는 하루에 두 번입니다. 조자시(00–01)나 야자시(23–24)를 골라 주세요.',
@@ -43,7 +43,7 @@ export const entry = {
     },
   ),
   noSuchDate: both(
-    (date: string) => `${date}은(는) 없는 날짜입니다.`,
+    (date: string) => `없는 날짜입니다: ${date}`,
     (date) => `There is no date ${date}.`,
   ),
   noLeapMonth: both(
@@ -82,6 +82,7 @@ export const form = {
     '성별을 골라 주세요. 대운의 방향이 달라집니다.',
     'Choose a gender. It sets the direction of luck.',
   ),
+  genderChanged: both('성별을 바꾸면 대운의 방향이 반대가 됩니다.', 'Changing the gender reverses the luck cycles.'),
   calendar: both('양력·음력', 'Calendar'),
   leapMonth: both('윤달', 'Leap month'),
   date: both('생년월일', 'Birth date'),

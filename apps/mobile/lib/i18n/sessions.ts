@@ -42,7 +42,7 @@ export const sessions = {
   deleted: both('상담을 삭제했습니다', 'Session deleted'),
   conflictCopy: both('충돌 사본', 'Conflict copy'),
   conflictDetail: both(
-    '충돌 사본입니다. 두 기기에서 같은 상담을 고쳐, 밀려난 글을 따로 보관했습니다.',
+    '충돌 사본입니다. 두 기기에서 같은 상담을 고쳐, 덮어쓰인 글을 따로 보관했습니다.',
     'This is a conflict copy. Two devices changed one session, and the replaced text was kept here.',
   ),
   birthCorrected: both(
@@ -50,6 +50,10 @@ export const sessions = {
     'The birth was corrected after this session. It was read with:',
   ),
   draftTitle: both('쓰던 상담 기록이 있습니다', 'You have an unfinished note'),
+  draftHoldsSync: both(
+    '마치거나 버릴 때까지 다른 기기의 변경을 받지 않습니다.',
+    'Changes from your other devices wait until it is finished or discarded.',
+  ),
   continueDraft: both('이어 쓰기', 'Continue'),
   discardDraft: both('버리기', 'Discard'),
   discardDraftTitle: both('임시 저장본을 버릴까요?', 'Discard this draft?'),

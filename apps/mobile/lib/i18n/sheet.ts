@@ -13,7 +13,7 @@ export const sheet = {
   language: both('문서 언어', 'Language of the sheet'),
   stages: both('12운성', 'Twelve stages'),
   ledger: both('시간 보정 내역', 'Verification ledger'),
-  addName: both('문서에 실을 상담소 이름 정하기', 'Set the display name for the sheet'),
+  addName: both('문서에 실을 표시 이름 정하기', 'Set the display name for the sheet'),
   share: both('공유', 'Share'),
   print: both('인쇄', 'Print'),
   failed: both(

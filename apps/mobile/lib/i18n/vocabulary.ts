@@ -21,6 +21,7 @@ export const vocabulary = {
     { year: 'year', month: 'month', day: 'day', hour: 'hour' },
   ),
   parts: both({ stem: '간', branch: '지' }, { stem: ' stem', branch: ' branch' }),
+  afterPositions: both({ stem: '', branch: '지' }, { stem: '', branch: '' }),
   dayMaster: both('일간', 'Day master'),
   gods: both<Record<TenGod, string>>(
     {

@@ -19,9 +19,12 @@ export const see = (text) => screen.findByText(text, {}, PATIENT);
 export const labelled = (label) => screen.findByLabelText(label, {}, PATIENT);
 export const type = async (label, text) => fireEventAsync.changeText(await labelled(label), text);
 
-export async function tap(name, role = 'button') {
+let clock = 0;
+
+/** Every tap lands on the same spot, a `pause` after the last. */
+export async function tap(name, role = 'button', pause = 1000) {
   const found = await screen.findAllByRole(role, { name }, PATIENT);
-  await fireEventAsync.press(found.at(-1));
+  await fireEventAsync.press(found.at(-1), { nativeEvent: { timestamp: (clock += pause), pageX: 0, pageY: 0 } });
 }
 
 export const launch = () => renderRouter(join(__dirname, '../../app'));

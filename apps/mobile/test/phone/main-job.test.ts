@@ -50,12 +50,13 @@ test('the system’s Back saves a session, which then syncs; tokens are in the s
   expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain(refreshToken);
 });
 
-test('a note is never written back while it is typed, and survives a change of theme', async () => {
+test('the editor outlasts a double tap, is never written back into, and keeps its text through a change of theme', async () => {
   await signInAndAddClient();
   await tap('New session');
+  await tap('Save', 'button', 150);
   await type('Note', '해가 지는 동안');
   expect((await labelled('Note')).props).toMatchObject({ defaultValue: '' });
-  act(() => usePreferences.setState({ scheme: 'dark' }));
+  await act(async () => usePreferences.setState({ scheme: 'dark' }));
   expect((await labelled('Note')).props).toMatchObject({ defaultValue: '해가 지는 동안' });
 });
 
