@@ -64,10 +64,11 @@ const app = spawn('node', [EXPO, 'start', '--port', APP_PORT, ...(forPhone ? ['-
   },
 });
 
-// Whichever way this command ends, both end with it; and it ends with either of them.
+// Whichever way this command ends, both end with it.
 process.on('exit', () => [api, app].forEach((child) => child.kill()));
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit(0));
-for (const child of [api, app]) child.on('exit', (code) => process.exit(code ?? 0));
+app.on('exit', (code) => process.exit(code ?? 0));
+api.on('exit', () => console.log('The API has stopped. The app works on offline; restart this command to sync again.'));
 
 if (!forPhone) {
   console.log('Bundling the app…');

@@ -44,6 +44,8 @@ export function connectSqlite(path: string): Store {
   file.run(BUSY_TIMEOUT);
   // A page of the default size holds one ordinary note and wastes the rest.
   file.run('pragma page_size = 8192; pragma wal_autocheckpoint = 4000');
+  // The journal of a many-row insert would otherwise go to a temporary file: slower, and notes outside the database.
+  file.run('pragma temp_store = memory');
   // A phone forgets what was acknowledged, so a commit must outlive a power cut: hence `synchronous = full`.
   file.run('pragma journal_mode = wal; pragma synchronous = full; pragma secure_delete = on; pragma foreign_keys = on');
   const db = new Kysely<Tables>({ dialect: new BunSqliteDialect({ database: forKysely(file) }) });
