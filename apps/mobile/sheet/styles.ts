@@ -12,7 +12,7 @@ export const STYLES = new Markup(`
 @page { size: A4; margin: ${A4.marginPt}pt; }
 * { box-sizing: border-box; margin: 0; }
 html { -webkit-text-size-adjust: 100%; background: #fff; }
-body { color: ${text}; font: 12px/1.4 -apple-system, 'Apple SD Gothic Neo', 'Noto Sans CJK KR', 'Malgun Gothic', sans-serif;
+body { padding: 0 1px; color: ${text}; font: 12px/1.4 -apple-system, 'Apple SD Gothic Neo', 'Noto Sans CJK KR', 'Malgun Gothic', sans-serif;
   word-break: keep-all; overflow-wrap: anywhere; }
 @media screen { body { padding: ${A4.marginPt}pt; } }
 main { min-height: 910px; }
