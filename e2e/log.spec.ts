@@ -102,7 +102,10 @@ test('log: a full disk is shown, and the text is kept and saved once there is ro
   await phone.field('Note').fill('공간이 없어도');
   await phone.tap('Save');
   await expect(phone.screen.getByRole('alert')).toContainText(/Not saved. Your text is still here.*storage/);
+  await phone.button('Leave without saving').waitFor();
   await phone.tap('Back');
+  // Long enough for Back to have tried to save, and to have left if it were going to.
+  await page.waitForTimeout(2000);
   await expect(phone.field('Note')).toHaveValue('공간이 없어도');
 
   await sqlite.evaluate(() => void (self.FileSystemSyncAccessHandle.prototype.write = self.write));
