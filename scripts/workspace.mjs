@@ -45,7 +45,7 @@ export function install({ forTests = false } = {}) {
     run('npx', ['--yes', packageManager, 'install', '--frozen-lockfile', '--ignore-scripts'], { env: { CI: 'true' } });
     run('pnpm', ['rebuild', 'bun']);
   });
-  if (forTests) once('built-for-tests', () => run('pnpm', ['--filter', '@saju/mobile', 'rebuild', 'better-sqlite3']));
+  if (forTests) once('built-for-tests', () => run('pnpm', ['rebuild', '--recursive', 'better-sqlite3']));
 }
 
 /** Bundles the app for `web`, `ios` or `android`. Without `apiUrl`, the web app calls the server that serves it. */
