@@ -1,7 +1,7 @@
 // What every command shares: running programs, and installing with nothing but Node and npm.
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, realpathSync, writeFileSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -41,11 +41,13 @@ function once(name, work) {
 /** The tests' SQLite may need a C++ compiler, so it is built only `forTests`. */
 export function install({ forTests = false } = {}) {
   const { packageManager } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
+  // Each package's own script is run: `pnpm rebuild` would also rewrite the commands in .bin, without the paths jest needs.
+  const build = (folder, script) => run('npm', ['run', script], { cwd: realpathSync(folder) });
   once('installed', () => {
     run('npx', ['--yes', packageManager, 'install', '--frozen-lockfile', '--ignore-scripts'], { env: { CI: 'true' } });
-    run('pnpm', ['rebuild', 'bun']);
+    if (spawnSync(BUN, ['--version']).status !== 0) build(join(ROOT, 'node_modules/bun'), 'postinstall');
   });
-  if (forTests) once('built-for-tests', () => run('pnpm', ['rebuild', '--recursive', 'better-sqlite3']));
+  if (forTests) once('built-for-tests', () => build(join(APP, 'node_modules/better-sqlite3'), 'install'));
 }
 
 /** Bundles the app for `web`, `ios` or `android`. Without `apiUrl`, the web app calls the server that serves it. */
