@@ -16,8 +16,10 @@ async function rewrite(phone, note) {
 /** Whether any of the browser's database files holds this text. */
 const isStored = (phone, text) =>
   phone.page.evaluate(async (wanted) => {
+    // A file that changes while it is being read has to be read again.
+    const read = async (entry) => (await entry.getFile()).text().catch(() => read(entry));
     async function holds(entry) {
-      if (entry.kind === 'file') return (await (await entry.getFile()).text()).includes(wanted);
+      if (entry.kind === 'file') return (await read(entry)).includes(wanted);
       for await (const child of entry.values()) if (await holds(child)) return true;
       return false;
     }
