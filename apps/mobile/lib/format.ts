@@ -23,8 +23,11 @@ export const withCommas = (count: number) => String(count).replace(/\B(?=(\d{3})
 /** The parts that are there, on one line. */
 export const dotted = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');
 
-/** What to say of text past its limit, counted as it would be stored. */
+/** The characters that count against a limit: code points, once composed. */
+export const storedLength = (text: string) => countCodePoints(text.normalize('NFC'));
+
+/** What to say of text past its limit. */
 export function lengthProblem(t: Words, text: string, limit: number): string | undefined {
-  const over = text.length <= limit ? 0 : countCodePoints(text.normalize('NFC')) - limit;
+  const over = text.length <= limit ? 0 : storedLength(text) - limit;
   return over > 0 ? t.common.tooLong(withCommas(limit), withCommas(over)) : undefined;
 }

@@ -1,7 +1,7 @@
 import { DbFailure } from '@/db/failure';
 import type { SyncProgress } from '@/db/sync/progress';
 import { needsSignIn } from '@/lib/api/account-api';
-import { failedWith } from '@/lib/api/failure';
+import { failedWith, isUnreachable } from '@/lib/api/failure';
 
 export type SyncState =
   | 'idle'
@@ -21,7 +21,7 @@ export type SyncStatus = SyncProgress & { state: SyncState };
 export function stateAfter(error: unknown): SyncState {
   if (failedWith(error, 'account_deleted')) return 'accountDeleted';
   if (needsSignIn(error)) return 'needsSignIn';
-  if (failedWith(error, 'offline', 'timeout')) return 'offline';
+  if (isUnreachable(error)) return 'offline';
   return error instanceof DbFailure && error.code === 'diskFull' ? 'diskFull' : 'failed';
 }
 

@@ -33,7 +33,7 @@ export function newStorage({ hasFts5 = true } = {}) {
 }
 
 /** Ends every connection, as the death of the app would. What was committed stays. */
-export function dropConnections() {
+function dropConnections() {
   for (const connection of connections) connection.close();
   connections.clear();
 }

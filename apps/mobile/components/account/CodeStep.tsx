@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { themedStyles, useTheme } from '@/components/ui/theme';
 import { toast } from '@/components/ui/Toasts';
-import { failedWith } from '@/lib/api/failure';
+import { isUnreachable } from '@/lib/api/failure';
 import { radius } from '@/lib/tokens';
 import { useAction } from '@/store/action';
 import { publicApi } from '@/store/open-practice';
@@ -62,9 +62,7 @@ export function CodeStep({ email, onOtherEmail }: { email: string; onOtherEmail:
         containerStyle={styles.cells}
         textInputStyle={styles.cell}
       />
-      {send.problem && (
-        <Notice kind="error" text={failedWith(send.error, 'offline', 'timeout') ? t.signIn.offline : send.problem} />
-      )}
+      {send.problem && <Notice kind="error" text={isUnreachable(send.error) ? t.signIn.offline : send.problem} />}
       <Button kind="secondary" label={t.signIn.resend} onPress={() => send.run()} busy={send.busy} />
       <Button kind="quiet" label={t.signIn.otherEmail} onPress={onOtherEmail} />
     </>

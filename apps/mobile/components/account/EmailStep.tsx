@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
-import { failedWith } from '@/lib/api/failure';
+import { failedWith, isUnreachable } from '@/lib/api/failure';
 import { SERVER_ADDRESS } from '@/lib/server-address';
 import { useAction } from '@/store/action';
 import { publicApi } from '@/store/open-practice';
@@ -24,8 +24,7 @@ export function EmailStep({ firstEmail, onSent }: { firstEmail: string; onSent: 
   });
 
   if (!SERVER_ADDRESS) return <Notice kind="error" text={t.signIn.noAddress} />;
-  const problem =
-    isConnected === false || failedWith(request.error, 'offline', 'timeout') ? t.signIn.offline : request.problem;
+  const problem = isConnected === false || isUnreachable(request.error) ? t.signIn.offline : request.problem;
   return (
     <>
       <TextField

@@ -4,6 +4,7 @@ import { Confirm } from '@/components/ui/Confirm';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
+import { holdsUnsent } from '@/db/sync/progress';
 import { useSyncStatus } from '@/store/account';
 import { usePractice } from '@/store/practice';
 import { useWords } from '@/store/preferences';
@@ -14,7 +15,7 @@ export function LeaveAccount() {
   const t = useWords();
   const practice = usePractice();
   const { email } = practice.profile;
-  const unsent = useSyncStatus(({ status }) => !status || status.pending + status.setAside + status.drafts > 0);
+  const unsent = useSyncStatus(({ status }) => !status || holdsUnsent(status));
   const deleted = useSyncStatus(({ status }) => status?.state === 'accountDeleted');
   const [open, setOpen] = useState<'signOut' | 'delete'>();
   const [typed, setTyped] = useState('');

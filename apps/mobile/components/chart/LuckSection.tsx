@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { SectionTitle } from '@/components/ui/Header';
 import { Opened } from '@/components/ui/Scroll';
 import { Column } from '@/components/ui/Stack';
-import { cycleCaption, cycleColumns, luckCaption, monthColumns, yearColumns } from '@/lib/chart/columns';
+import { cycleAt, cycleCaption, cycleColumns, luckCaption, monthColumns, yearColumns } from '@/lib/chart/columns';
 import { space } from '@/lib/tokens';
 import { useNow } from '@/store/clock';
 import { useWords } from '@/store/preferences';
@@ -20,7 +20,7 @@ export function LuckSection({ chart, gender }: { chart: Chart; gender: Gender })
   const natal = chart.pillars;
 
   // A small child's present lies before the first cycle, so no tap could reach it.
-  const isChild = luck.cycles.every(({ startUtc }) => now < startUtc);
+  const isChild = cycleAt(luck, now) === undefined;
   const years = cycle || isChild ? yearColumns(luck, cycle, now) : [];
   const year = chosen?.year ?? years.find((each) => each.current)?.key;
 

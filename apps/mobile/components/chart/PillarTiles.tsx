@@ -2,6 +2,7 @@ import type { Pillar, Position } from '@saju/engine';
 import { View } from 'react-native';
 import { themedStyles } from '@/components/ui/theme';
 import { characterOf, PARTS } from '@/lib/chart/characters';
+import { tileShape } from '@/lib/chart/tile';
 import { useWords } from '@/store/preferences';
 import { Tile } from './Tile';
 
@@ -38,7 +39,7 @@ export function PillarTiles({ pillar, size, position, across, marked, current }:
       {characters.map((character, index) => (
         <Tile key={index} character={character} size={size} />
       ))}
-      {marked && <View style={[styles.ring, { borderRadius: size * 0.26 + 4 }]} />}
+      {marked && <View style={[styles.ring, { borderRadius: tileShape(size).corner + 4 }]} />}
     </View>
   );
 }

@@ -30,7 +30,6 @@ export function readProgress(db: Database): Promise<SyncProgress> {
 }
 
 /** Whether this device holds anything that the server does not. If so, signing out must keep the database. */
-export async function hasUnsent(db: Database): Promise<boolean> {
-  const { pending, setAside, drafts } = await readProgress(db);
-  return pending + setAside + drafts > 0;
-}
+export const holdsUnsent = ({ pending, setAside, drafts }: SyncProgress) => pending + setAside + drafts > 0;
+
+export const hasUnsent = (db: Database): Promise<boolean> => readProgress(db).then(holdsUnsent);

@@ -32,3 +32,6 @@ export function failureOf({ code, response }: AxiosError): ApiFailure {
 
 export const failedWith = (error: unknown, ...codes: ApiFailureCode[]): error is ApiFailure =>
   error instanceof ApiFailure && codes.includes(error.code);
+
+/** No answer, or none in time. */
+export const isUnreachable = (error: unknown) => failedWith(error, 'offline', 'timeout');

@@ -69,7 +69,7 @@ export const cycleColumns = ({ cycles }: Luck, current: LuckCycle | null): LuckC
     }))
     .reverse();
 
-/** The cycle whose years are shown first: the running one, none before the first, and the last after the tenth. */
+/** The latest cycle to have begun: the running one, none before the first, and the last after the tenth. */
 export const cycleAt = ({ cycles }: Luck, now: number): LuckCycle | undefined =>
   cycles.filter((cycle) => cycle.startUtc <= now).pop();
 
