@@ -59,7 +59,7 @@ test('clients: deleting asks first, and frees the slot', async ({ phone }) => {
   await phone.openClient('성춘향');
   await phone.tap('Client actions');
   await phone.tap('Delete');
-  await expect(phone.sheet).toContainText('The chart, 1 session and any group memberships are erased');
+  await expect(phone.drawer).toContainText('The chart, 1 session and any group memberships are erased');
   await phone.tap('Cancel');
   await expect(phone.screen.getByTestId('chart')).toBeVisible();
   await phone.deleteFrom('Client actions');

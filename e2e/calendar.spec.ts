@@ -64,7 +64,7 @@ test('calendar: it runs from 1900 to 2100, and Today comes back', async ({ phone
   await jump(phone, 1900, 'Jan');
   await expect(phone.button('Previous month')).toBeDisabled();
   await jump(phone, 2101, 'Dec');
-  await expect(phone.sheet.getByRole('alert')).toHaveText('Enter a year from 1900 to 2100.');
+  await expect(phone.drawer.getByRole('alert')).toHaveText('Enter a year from 1900 to 2100.');
   await phone.field('Year').fill('2100');
   await phone.tap('Dec');
   await expect(phone.button('Next month')).toBeDisabled();

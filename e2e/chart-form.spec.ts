@@ -81,7 +81,7 @@ test('chart: a place is found in either language, and its longitude can be adjus
   await phone.fillChart({ date: '2024-02-04', time: '10:00' });
   await phone.tap('Birthplace: Seoul');
   await phone.field('Search').fill('고성군');
-  await expect(phone.sheet.getByRole('radio')).toHaveCount(2);
+  await expect(phone.drawer.getByRole('radio')).toHaveCount(2);
   await phone.field('Search').fill('뉴욕');
   await phone.choose(/New York/);
   await phone.expectPillars('preview', '甲辰 丙寅 戊戌 丁巳');

@@ -7,7 +7,7 @@ const horse = client('말띠', '1990-06-28', null);
 
 async function pick(phone, name) {
   await phone.field('Search').fill(name);
-  await phone.sheet.getByTestId('client').filter({ hasText: name }).click();
+  await phone.drawer.getByTestId('client').filter({ hasText: name }).click();
 }
 
 test('check 9: members born in 子 and 午 years show a year-branch clash', async ({ phone }) => {
@@ -37,7 +37,7 @@ test('groups: a client joins from their detail; the group is renamed, left and d
   await phone.tap('Add to a group');
   await phone.tap('New group');
   await phone.tap('Save');
-  await expect(phone.sheet.getByRole('alert')).toHaveText('Enter a name.');
+  await expect(phone.drawer.getByRole('alert')).toHaveText('Enter a name.');
   await phone.field('Group name').fill('동창');
   await phone.tap('Save');
   await phone.choose('Friend');

@@ -40,7 +40,7 @@ test('log: going to the background writes the draft without waiting', async ({ p
   await expect(phone.screen).toContainText('Draft kept');
   await phone.killAndRelaunch();
   await phone.tap('Discard');
-  await phone.sheet.getByRole('button', { name: 'Discard' }).click();
+  await phone.drawer.getByRole('button', { name: 'Discard' }).click();
   await expect(phone.screen).not.toContainText('전화가 와서');
 });
 
@@ -151,11 +151,11 @@ test('log: the chart stays above the keyboard, and earlier sessions are read in 
     await expect(shown).toBeInViewport({ ratio: 1 });
   }
   await phone.row(/Show the whole chart/);
-  await expect(phone.sheet.getByTestId('cycles')).toContainText('辛亥');
+  await expect(phone.drawer.getByTestId('cycles')).toContainText('辛亥');
   await phone.tap('Close');
   await phone.tap('Earlier sessions');
-  await phone.sheet.getByTestId('session').click();
-  await expect(phone.sheet).toContainText('마지막 줄');
+  await phone.drawer.getByTestId('session').click();
+  await expect(phone.drawer).toContainText('마지막 줄');
   await phone.tap('Close');
   await expect(phone.field('Note')).toHaveValue('쓰는 중');
 });

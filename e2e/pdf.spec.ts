@@ -21,7 +21,7 @@ async function preview(phone, of, ...sessions) {
   await phone.tap('Export PDF');
   if (sessions.length === 0) return;
   await phone.tap('Session: No session');
-  await phone.sheet.getByTestId('session').filter({ hasText: sessions[0].record.topic }).click();
+  await phone.drawer.getByTestId('session').filter({ hasText: sessions[0].record.topic }).click();
   await expect(shown(phone)).toContainText(sessions[0].record.topic);
 }
 

@@ -111,7 +111,7 @@ test('sync: signing out keeps unsent work for the next sign-in, and otherwise re
   const signOut = async (warning) => {
     await phone.tab('More');
     await phone.row(/Sign out/);
-    await expect(phone.sheet).toContainText(warning);
+    await expect(phone.drawer).toContainText(warning);
     await phone.tap('Sign out');
     await phone.field('Email').waitFor();
   };
@@ -160,7 +160,7 @@ test('sync: deleting the account erases it, and the other phone asks before eras
   await expect(other.screen).toContainText('This account was deleted');
   await expect(other.screen.getByTestId('client')).toBeVisible();
   await other.tap('Erase from this device');
-  await other.sheet.getByRole('button', { name: 'Erase from this device' }).click();
+  await other.drawer.getByRole('button', { name: 'Erase from this device' }).click();
   await other.enterCode();
   await expect(other.button('0 / 30')).toBeVisible();
 });

@@ -47,7 +47,8 @@ export function install({ forTests = false } = {}) {
     run('npx', ['--yes', packageManager, 'install', '--frozen-lockfile', '--ignore-scripts'], { env: { CI: 'true' } });
     if (spawnSync(BUN, ['--version']).status !== 0) build(join(ROOT, 'node_modules/bun'), 'postinstall');
   });
-  if (forTests) once('built-for-tests', () => build(join(APP, 'node_modules/better-sqlite3'), 'install'));
+  const sqlite = join(APP, 'node_modules/better-sqlite3');
+  if (forTests && !existsSync(join(sqlite, 'build/Release/better_sqlite3.node'))) build(sqlite, 'install');
 }
 
 /** Bundles the app for `web`, `ios` or `android`. Without `apiUrl`, the web app calls the server that serves it. */

@@ -14,7 +14,7 @@ export class Phone {
     return this.page.getByRole('main');
   }
 
-  get sheet() {
+  get drawer() {
     return this.page.getByRole('dialog').last();
   }
 

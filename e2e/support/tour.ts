@@ -65,7 +65,7 @@ export async function tour(phone, language, visit) {
   await phone.field(t.form.time).fill('1000');
   await seen('add-chart', inScreen('pillar-hour'));
   await phone.row(`${t.form.place}:`);
-  await seen('places', phone.sheet.getByRole('radio'));
+  await seen('places', phone.drawer.getByRole('radio'));
   await phone.tap(t.common.close);
   await back();
   await seen('discard', phone.button(t.form.discard));
@@ -111,7 +111,7 @@ export async function tour(phone, language, visit) {
   for (const name of ['성춘향', '심청']) {
     await phone.tap(t.clients.choose);
     await phone.field(t.search.title).fill(name);
-    await phone.sheet.getByTestId('client').filter({ hasText: name }).click();
+    await phone.drawer.getByTestId('client').filter({ hasText: name }).click();
   }
   await seen('compatibility', inScreen('day-stems'));
 }

@@ -6,7 +6,7 @@ import { Frame, useStackOptions } from '@/components/shell/Frame';
 import { Crashed } from '@/components/shell/Trouble';
 import { HANJA_FONT } from '@/lib/tokens';
 import { useAccount } from '@/store/account';
-import { restoreSession } from '@/store/sign-in';
+import { restoreSignIn } from '@/store/sign-in';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -31,7 +31,7 @@ export default function RootLayout() {
   const [fontsLoaded, fontError] = useFonts(FONTS);
   const [restored, setRestored] = useState(false);
   const ready = restored && (fontsLoaded || fontError !== null);
-  useEffect(() => void restoreSession().finally(() => setRestored(true)), []);
+  useEffect(() => void restoreSignIn().finally(() => setRestored(true)), []);
   useEffect(() => void (ready && SplashScreen.hideAsync()), [ready]);
   return <Frame>{ready && <Routes />}</Frame>;
 }

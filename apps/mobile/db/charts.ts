@@ -1,19 +1,8 @@
-import { calculateChart, SajuError, trueSolarTime } from '@saju/engine';
-import type { Client } from '@saju/records';
-import { birthOf, lunarFields, type BirthFields } from '@/lib/chart/birth';
+import { SajuError } from '@saju/engine';
+import { chartFieldsOf, type Client } from '@saju/records';
 import type { Database, Transaction } from './database';
 import { readState, writeState } from './state';
 import { readRecords, writeRecords } from './tables';
-
-export function chartFieldsOf(birth: BirthFields) {
-  const chart = calculateChart(birthOf(birth));
-  return {
-    ...lunarFields(birth.solarBirthDate),
-    timeUnknown: chart.precision === 'unknown',
-    correctedBirthAt: trueSolarTime(chart),
-    pillars: chart.pillars,
-  };
-}
 
 /** The client with this release's chart. A birth that this release cannot calculate keeps the one it came with. */
 export function withFreshChart(client: Client): Client {

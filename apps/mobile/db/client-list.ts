@@ -21,7 +21,7 @@ export const CLIENT_ROW = `
   nullif(clients.lastConsultedAt, '') AS lastConsultedAt,
   EXISTS (
     SELECT 1 FROM clients AS other
-    WHERE other.nameKey = clients.nameKey AND other.id <> clients.id AND other.deletedAt IS NULL
+    WHERE other.nameKey = clients.nameKey AND other.id <> clients.id AND other.shown
   ) AS hasNamesake`;
 
 export const CLIENT_ORDERS: Record<SortPref, Order> = {
@@ -35,7 +35,7 @@ export const CLIENT_ORDERS: Record<SortPref, Order> = {
 export async function listClients(db: Database, sort: SortPref, page: PageRequest = {}): Promise<Page<ClientRow>> {
   const { cursorColumn, pastCursor, orderAndLimit, params } = paging(CLIENT_ORDERS[sort], page);
   const rows = await db.all<Record<string, unknown>>(
-    `SELECT ${CLIENT_ROW}, ${cursorColumn} FROM clients WHERE deletedAt IS NULL AND ${pastCursor} ${orderAndLimit}`,
+    `SELECT ${CLIENT_ROW}, ${cursorColumn} FROM clients WHERE shown AND ${pastCursor} ${orderAndLimit}`,
     params,
   );
   return pageOf<ClientRow>(decode(rows), page);
@@ -49,7 +49,7 @@ export async function findSameClients(
   return decode(
     await db.all(
       `SELECT ${CLIENT_ROW} FROM clients
-       WHERE deletedAt IS NULL AND nameKey = $nameKey AND solarBirthDate = $solarBirthDate AND id <> $id`,
+       WHERE shown AND nameKey = $nameKey AND solarBirthDate = $solarBirthDate AND id <> $id`,
       { id, nameKey: foldName(name), solarBirthDate },
     ),
   );

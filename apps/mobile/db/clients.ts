@@ -1,6 +1,5 @@
-import { toStoredText, type Client } from '@saju/records';
-import type { BirthFields } from '@/lib/chart/birth';
-import { chartFieldsOf } from './charts';
+import { toStoredText, type Client, BirthFields } from '@saju/records';
+import { chartFieldsOf } from '@saju/records';
 import type { Sql } from './connection';
 import type { Database } from './database';
 import { DbFailure } from './failure';
@@ -20,8 +19,10 @@ export function saveClient(db: Database, input: ClientInput, { cap }: { cap?: nu
     const isAdded = stored?.deletedAt !== null;
     if (isAdded && cap !== undefined && (await countClients(tx)) >= cap) throw new DbFailure('clientCap');
     const content = {
+      ...{ timeZone: null, school: null, termChoice: null, standingNote: '', binnedAt: null },
+      ...stored,
       ...input,
-      ...chartFieldsOf(input),
+      ...chartFieldsOf({ ...stored, ...input }),
       ownerId: tx.accountId,
       name: toStoredText(input.name).trim(),
       memo: toStoredText(input.memo),
@@ -44,7 +45,7 @@ export async function getClient(db: Database, id: string): Promise<Client | null
 export async function countClients(db: Pick<Sql, 'all'>): Promise<number> {
   // An unfiltered count only adds up an index's pages; the deleted, which are few, have an index of their own.
   const [row] = await db.all<{ count: number }>(
-    `SELECT (SELECT count(*) FROM clients) - (SELECT count(*) FROM clients WHERE deletedAt IS NOT NULL) AS count`,
+    `SELECT (SELECT count(*) FROM clients) - (SELECT count(*) FROM clients WHERE NOT shown) AS count`,
   );
   return row?.count ?? 0;
 }

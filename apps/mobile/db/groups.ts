@@ -8,7 +8,7 @@ export type GroupRow = Pick<Group, 'id' | 'name'> & { memberCount: number };
 const GROUP_ROW = `
   groups.id, groups.name,
   (SELECT count(*) FROM members AS member CROSS JOIN clients ON clients.id = member.clientId
-   WHERE member.groupId = groups.id AND member.deletedAt IS NULL AND clients.deletedAt IS NULL) AS memberCount`;
+   WHERE member.groupId = groups.id AND member.deletedAt IS NULL AND clients.shown) AS memberCount`;
 
 const BY_NAME = 'ORDER BY groups.name COLLATE NOCASE, groups.id';
 
@@ -16,7 +16,12 @@ const BY_NAME = 'ORDER BY groups.name COLLATE NOCASE, groups.id';
 export function saveGroup(db: Database, { id, name }: Pick<Group, 'id' | 'name'>): Promise<Group> {
   return db.write('save', async (tx) => {
     const [stored] = await readRecords(tx, 'group', [id]);
-    return saveRecord(tx, 'group', { id, ownerId: tx.accountId, name: toStoredText(name).trim() }, stored);
+    return saveRecord(
+      tx,
+      'group',
+      { id, ownerId: tx.accountId, binnedAt: null, name: toStoredText(name).trim() },
+      stored,
+    );
   });
 }
 
@@ -34,7 +39,7 @@ export function deleteGroup(db: Database, id: string): Promise<void> {
 }
 
 export function listGroups(db: Database): Promise<GroupRow[]> {
-  return db.all(`SELECT ${GROUP_ROW} FROM groups WHERE deletedAt IS NULL ${BY_NAME}`);
+  return db.all(`SELECT ${GROUP_ROW} FROM groups WHERE shown ${BY_NAME}`);
 }
 
 export function listGroupsOfClient(
@@ -43,7 +48,7 @@ export function listGroupsOfClient(
 ): Promise<(GroupRow & { relation: MemberRelation })[]> {
   return db.all(
     `SELECT ${GROUP_ROW}, relation FROM members CROSS JOIN groups ON groups.id = groupId
-     WHERE clientId = $clientId AND members.deletedAt IS NULL AND groups.deletedAt IS NULL ${BY_NAME}`,
+     WHERE clientId = $clientId AND members.deletedAt IS NULL AND groups.shown ${BY_NAME}`,
     { clientId },
   );
 }

@@ -14,7 +14,7 @@ export function setMember(db: Database, member: MemberKey & { relation: MemberRe
   return db.write('save', async (tx) => {
     const parents = await tx.first(
       `SELECT 1 FROM groups, clients
-       WHERE groups.id = $groupId AND clients.id = $clientId AND groups.deletedAt IS NULL AND clients.deletedAt IS NULL`,
+       WHERE groups.id = $groupId AND clients.id = $clientId AND groups.shown AND clients.shown`,
       { groupId: member.groupId, clientId: member.clientId },
     );
     if (!parents) throw new DbFailure('gone');
@@ -31,7 +31,7 @@ export function removeMember(db: Database, member: MemberKey): Promise<void> {
 export async function listMembers(db: Database, groupId: string): Promise<Member[]> {
   const rows = await db.all<Pick<GroupMember, 'clientId' | 'relation'>>(
     `SELECT clientId, relation FROM members CROSS JOIN groups ON groups.id = groupId
-     WHERE groupId = $groupId AND members.deletedAt IS NULL AND groups.deletedAt IS NULL
+     WHERE groupId = $groupId AND members.deletedAt IS NULL AND groups.shown
      ORDER BY members.createdAt, clientId`,
     { groupId },
   );

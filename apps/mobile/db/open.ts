@@ -35,7 +35,8 @@ async function prepare(sql: Sql, { storage, practitioner }: OpenOptions) {
 
   if (version < MIGRATIONS.length) {
     await inTransaction(sql, async () => {
-      await sql.exec(`${MIGRATIONS.slice(version).join('\n')} PRAGMA user_version = ${MIGRATIONS.length};`);
+      for (const step of MIGRATIONS.slice(version).flat()) await step(sql);
+      await sql.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
       if (version === 0) await writeState(sql, { profile: practitioner });
     });
   }

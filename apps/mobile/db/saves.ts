@@ -83,7 +83,7 @@ export async function deleteRecords(
     await tx.all(
       `SELECT id, versions.updatedAt, editIds, json_object(${MARKER_IDS[kind]}, 'createdAt', createdAt) AS marker
        FROM ${TABLES[kind].name} CROSS JOIN versions USING (id)
-       WHERE ${column} = $value AND deletedAt IS NULL AND kind = $kind`,
+       WHERE ${column} = $value AND ${kind === 'member' ? 'deletedAt IS NULL' : 'shown'} AND kind = $kind`,
       params,
     ),
   );

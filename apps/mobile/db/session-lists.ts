@@ -18,7 +18,7 @@ export const NEWEST_FIRST: Order = { columns: ['at', 'seq'], direction: 'DESC' }
 /** CROSS JOIN makes SQLite walk the sessions' index, and look each client up. */
 export const SHOWN_SESSIONS = `
   sessions CROSS JOIN clients ON clients.id = clientId
-  WHERE sessions.deletedAt IS NULL AND clients.deletedAt IS NULL`;
+  WHERE sessions.shown AND clients.shown`;
 
 const SUMMARY = `
   sessions.id, clientId, name AS clientName, at, topic, followUp, followUpDone, conflictCopy, pillarsAsRead,

@@ -30,6 +30,7 @@ export function saveSession(db: Database, input: SessionInput, shownClient?: Cli
     const content = {
       ...input,
       ownerId: tx.accountId,
+      binnedAt: null,
       topic: toStoredText(input.topic),
       note: toStoredText(input.note),
       clientText: toStoredText(input.clientText),

@@ -10,9 +10,9 @@ import {
   type Session,
 } from '@saju/records';
 import type { z } from 'zod';
-import { foldName, foldText, lowerAscii } from '@/lib/search/fold';
 import type { Sql } from './connection';
 import type { DataKind, Transaction } from './database';
+import { CLIENT_KEYS, SESSION_KEYS } from './search/keys';
 
 export type Records = { client: Client; session: Session; group: Group; member: GroupMember };
 
@@ -22,7 +22,7 @@ type Table<Item> = {
   /** The record's own fields. The owner is the database's account, and is not stored. */
   columns: string[];
   /** Columns worked out from the record. */
-  derived: Record<string, (record: Item) => string | null>;
+  derived: Record<string, (record: Item) => string | number | null>;
   /** The kinds whose queries can give another answer after a write. */
   affects: DataKind[];
 };
@@ -34,30 +34,19 @@ export const memberId = ({ groupId, clientId }: { groupId: string; clientId: str
 export const idOf = (record: { id: string } | { groupId: string; clientId: string }) =>
   'id' in record ? record.id : memberId(record);
 
-/** Null for nearly every Korean note, which so is stored once. */
-function foldedSession({ topic, note, clientText }: Session): string | null {
-  const text = `${topic}\n${note}\n${clientText}`;
-  const folded = foldText(text);
-  return folded === lowerAscii(text) ? null : folded;
-}
-
 export const TABLES: { [Kind in RecordKind]: Table<Records[Kind]> } = {
   client: {
     name: 'clients',
     schema: clientSchema,
     columns: columnsOf(clientSchema),
-    derived: {
-      nameKey: ({ name }) => foldName(name),
-      memoKey: ({ memo }) => foldText(memo),
-      phoneKey: ({ phone }) => foldText(phone).replace(/\D/g, ''),
-    },
+    derived: CLIENT_KEYS,
     affects: ['client', 'session', 'member'],
   },
   session: {
     name: 'sessions',
     schema: sessionSchema,
     columns: columnsOf(sessionSchema),
-    derived: { folded: foldedSession },
+    derived: SESSION_KEYS,
     affects: ['session', 'client'],
   },
   group: {
@@ -80,7 +69,17 @@ export const TABLES: { [Kind in RecordKind]: Table<Records[Kind]> } = {
 export const RECORD_KINDS = ['session', 'member', 'group', 'client'] as const;
 
 const FLAG_COLUMNS = ['lunarLeap', 'timeUnknown', 'followUpDone', 'conflictCopy', 'hasNamesake', 'missedPulls'];
-const JSON_COLUMNS = ['pillars', 'pillarsAsRead', 'dayPillar', 'fields', 'names', 'editIds', 'marker'];
+const JSON_COLUMNS = [
+  'pillars',
+  'school',
+  'termChoice',
+  'pillarsAsRead',
+  'dayPillar',
+  'fields',
+  'names',
+  'editIds',
+  'marker',
+];
 
 /** Turns the columns that SQLite holds as 0 and 1, or as JSON text, back into values. */
 export function decode<Item>(rows: Record<string, unknown>[]): Item[] {

@@ -1,5 +1,5 @@
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32, max: 40 } as const;
-export const radius = { xs: 8, sm: 12, field: 16, panel: 20, card: 24, sheet: 28, pill: 999 } as const;
+export const radius = { xs: 8, sm: 12, field: 16, panel: 20, card: 24, drawer: 28, pill: 999 } as const;
 
 /** The smallest thing a thumb is asked to hit. */
 export const TOUCH_TARGET = 44;

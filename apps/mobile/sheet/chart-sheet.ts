@@ -1,12 +1,12 @@
 import { calculateChart, type Chart, type Pillar, pillarHanja, POSITIONS, verifyChart } from '@saju/engine';
 import type { Client, Session } from '@saju/records';
-import { birthOf } from '@/lib/chart/birth';
+import { birthOf } from '@saju/records';
 import { agesText, lunarText, solarText } from '@/lib/chart/birth-text';
 import { monthCandidates, timeCautions } from '@/lib/chart/cautions';
 import { correctionLines, correctionText, ledgerLines } from '@/lib/chart/ledger';
 import { dotted, localDate } from '@/lib/format';
 import { type Language, type Words, wordsIn } from '@/lib/i18n';
-import { A4, type Sheet } from '@/lib/paper';
+import { A4, type Sheet } from '@/lib/platform/paper';
 import { placeName } from '@/lib/places';
 import { markup } from './markup';
 import { heading, ledgerSection, luckSection, natalSection } from './sections';

@@ -1,4 +1,4 @@
-import { A4 } from '@/lib/paper';
+import { A4 } from '@/lib/platform/paper';
 import { HANJA_FONT, palettes } from '@/lib/tokens';
 import { HANJA_FONT_BASE64 } from './hanja-font.generated';
 import { Markup } from './markup';

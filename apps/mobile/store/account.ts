@@ -17,6 +17,7 @@ interface Account {
 
 export const useAccount = create<Account>()(
   persist((): Account => ({ practitioner: null, expired: false, practice: null, failure: null }), {
+    // Phones already hold the sign-in under this key. Everywhere else a session is a consultation.
     name: 'session',
     storage: createJSONStorage(() => AsyncStorage),
     partialize: ({ practitioner }) => ({ practitioner }),

@@ -2,10 +2,10 @@ import { type ClientInput, saveClient } from '@/db/clients';
 import type { Database } from '@/db/database';
 import { DbFailure } from '@/db/failure';
 import { getProfile, saveProfile } from '@/db/profile';
-import { type BillingStatus, FREE_CLIENTS, isPro } from '@/lib/billing';
+import { type BillingStatus, FREE_CLIENTS, isPro } from '@/lib/platform/billing';
 import { useNow } from './clock';
 import { useProfile } from './practice';
-import { rememberClient } from './records';
+import { rememberClient } from './clients';
 
 export const useIsPro = () => isPro(useProfile(), useNow());
 

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { AppState } from 'react-native';
 import { discardDraft, type Draft, putDraft } from '@/db/drafts';
 import { deleteSession, saveSession } from '@/db/sessions';
-import { sameSessionForm, sessionFormOf, sessionFormSchema } from '@/lib/session-form';
+import { sameSessionForm, sessionFormOf, sessionFormSchema } from '@/lib/forms/session-form';
 import { useDb } from './practice';
 import { useWords } from './preferences';
 

@@ -2,14 +2,14 @@ import type { Database } from '@/db/database';
 import { eraseDatabase } from '@/db/open';
 import { storage } from '@/db/storage';
 import { hasUnsent } from '@/db/sync/progress';
-import { clearExports } from '@/lib/export-pdf';
+import { clearExports } from '@/lib/platform/export-pdf';
 import { useAccount } from './account';
 import { closePractice, openPractice, publicApi, tokensOf } from './open-practice';
 import type { Practice } from './practice';
 import { usePreferences } from './preferences';
 
 /** Reads what the last run left, and opens that account without the network. */
-export async function restoreSession(): Promise<void> {
+export async function restoreSignIn(): Promise<void> {
   await Promise.all([usePreferences.persist.rehydrate(), useAccount.persist.rehydrate()]);
   const { practitioner, practice } = useAccount.getState();
   if (practitioner && !practice) await openPractice(practitioner);

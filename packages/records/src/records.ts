@@ -13,9 +13,19 @@ export const pillarsSchema = z.object({
   hour: pillarSchema.optional(),
 });
 
-const placeIdSchema = limitedText(80).min(1);
+/** How a chart's day, hour and starting age are reckoned. */
+export const schoolSchema = z.strictObject({
+  correction: z.enum(['trueSolar', 'longitude', 'flat30', 'clock']),
+  ratHour: z.enum(['nextDay', 'sameDay']),
+  startingAge: z.enum(['exact', 'wholeDays']),
+});
+
+export const placeIdSchema = limitedText(80).min(1);
 
 const lifetime = { createdAt: instantSchema, updatedAt: instantSchema, deletedAt: instantSchema.nullable() };
+
+/** When the record was moved to the bin. A client's sessions and memberships are hidden with it. */
+const binnedAt = instantSchema.nullable().default(null);
 
 export const clientSchema = z.object({
   id: z.uuid(),
@@ -35,12 +45,24 @@ export const clientSchema = z.object({
   repeatedHour: z.enum(['first', 'second']).nullable(),
   placeId: placeIdSchema,
   longitude: z.number().min(-180).max(180),
+  /** The birthplace's IANA zone, so that a release which lacks the place can still draw the chart. Null: the place's. */
+  timeZone: limitedText(80).nullable().default(null),
+  /** Null is the default school: true solar time, the day turning at 23:00, the exact starting age. */
+  school: schoolSchema.nullable().default(null),
+  /** The side of a term that the practitioner settled on. It holds only while the birth is on that date. */
+  termChoice: z
+    .object({ side: z.enum(['before', 'after']), solarBirthDate: z.iso.date() })
+    .nullable()
+    .default(null),
   /** True solar time, `1987-07-15T08:22:05`: a sundial's reading, not an instant. A cache, like `pillars`. */
   correctedBirthAt: z.iso.datetime({ local: true }).nullable(),
   pillars: pillarsSchema,
   /** Memo tags, one a line. */
   memo: limitedText(TEXT_LIMITS.memo),
   phone: limitedText(TEXT_LIMITS.phone),
+  /** Private, and about the client rather than one visit. */
+  standingNote: limitedText(TEXT_LIMITS.note).default(''),
+  binnedAt,
   ...lifetime,
 });
 
@@ -57,6 +79,7 @@ export const sessionSchema = z.object({
   pillarsAsRead: pillarsSchema.nullable(),
   /** Set on the copy that keeps the losing text when two devices edited one session. */
   conflictCopy: z.boolean(),
+  binnedAt,
   ...lifetime,
 });
 
@@ -64,10 +87,11 @@ export const groupSchema = z.object({
   id: z.uuid(),
   ownerId: z.uuid(),
   name: limitedText(TEXT_LIMITS.groupName).min(1),
+  binnedAt,
   ...lifetime,
 });
 
-export const MEMBER_RELATIONS = ['parent', 'child', 'spouse', 'sibling', 'friend', 'other'] as const;
+export const MEMBER_RELATIONS = ['self', 'parent', 'child', 'spouse', 'sibling', 'friend', 'other'] as const;
 
 export const groupMemberSchema = z.object({
   groupId: z.uuid(),
@@ -76,22 +100,8 @@ export const groupMemberSchema = z.object({
   ...lifetime,
 });
 
-export const SORT_PREFS = ['name', 'recent', 'birth', 'created'] as const;
-
-export const practitionerSchema = z.object({
-  id: z.uuid(),
-  email: z.email(),
-  displayName: limitedText(TEXT_LIMITS.displayName),
-  defaultPlaceId: placeIdSchema,
-  sortPref: z.enum(SORT_PREFS),
-  plan: z.enum(['free', 'pro']),
-  planExpiresAt: instantSchema.nullable(),
-});
-
 export type Client = z.infer<typeof clientSchema>;
 export type Session = z.infer<typeof sessionSchema>;
 export type Group = z.infer<typeof groupSchema>;
 export type GroupMember = z.infer<typeof groupMemberSchema>;
 export type MemberRelation = GroupMember['relation'];
-export type Practitioner = z.infer<typeof practitionerSchema>;
-export type SortPref = Practitioner['sortPref'];

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { changeSchema, type Change } from './changes';
-import { instantSchema, practitionerSchema } from './records';
+import { practitionerSchema } from './practitioner';
+import { instantSchema } from './records';
 
 /** Sent beside the bearer token: the id of the account whose database is asking. A mismatch is refused. */
 export const ACCOUNT_HEADER = 'x-account-id';

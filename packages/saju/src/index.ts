@@ -4,7 +4,7 @@ export { leapMonthOf, toLunar, toSolar, type LunarDate } from './calendar/lunar'
 export { sajuMonthAt, solarTerms, type SajuMonth, type SolarTerm } from './calendar/solar-terms';
 export { calculateChart, otherCandidate, trueSolarTime } from './chart/chart';
 export type { Convention, ConventionReading, OtherReading } from './chart/conventions';
-export type { Birth, Chart, Uncertainty } from './chart/types';
+export type { Birth, Chart, School, Uncertainty } from './chart/types';
 export { verifyChart, type HourSpan, type Ledger, type Verification } from './chart/verification';
 export { SajuError, type SajuErrorCode, type SajuProblem } from './errors';
 export { DEFAULT_PLACE_ID, placeById, PLACES, type Place } from './places';

@@ -7,9 +7,9 @@ import { Header } from '@/components/ui/Header';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
-import { Sheet } from '@/components/ui/Sheet';
+import { Drawer } from '@/components/ui/Drawer';
 import { useWords } from '@/store/preferences';
-import { useGroups } from '@/store/records';
+import { useGroups } from '@/store/groups';
 
 export default function GroupsScreen() {
   const t = useWords();
@@ -22,14 +22,14 @@ export default function GroupsScreen() {
         <Loaded from={groups}>{(all) => <GroupRows groups={all} />}</Loaded>
       </Scroll>
       {naming && (
-        <Sheet title={t.groups.add} onClose={() => setNaming(false)}>
+        <Drawer title={t.groups.add} onClose={() => setNaming(false)}>
           <GroupNameForm
             onSaved={(id) => {
               setNaming(false);
               router.push(`/group/${id}`);
             }}
           />
-        </Sheet>
+        </Drawer>
       )}
     </Screen>
   );

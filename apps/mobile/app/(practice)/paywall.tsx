@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
 import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/Toasts';
-import { FREE_CLIENTS, localBilling, type PlanId } from '@/lib/billing';
+import { FREE_CLIENTS, localBilling, type PlanId } from '@/lib/platform/billing';
 import { radius, space } from '@/lib/tokens';
 import { useAction } from '@/store/action';
 import { recordPlan } from '@/store/plan';
@@ -46,7 +46,7 @@ export default function PaywallScreen() {
     >
       <Header title={t.billing.title} status={standing} />
       <Scroll>
-        <Gradient kind="strong" style={{ gap: space.sm, padding: space.xl, borderRadius: radius.sheet }}>
+        <Gradient kind="strong" style={{ gap: space.sm, padding: space.xl, borderRadius: radius.drawer }}>
           <Text role="heading" aria-level={2} variant="headline" tone="onPrimary">
             {t.billing.headline}
           </Text>

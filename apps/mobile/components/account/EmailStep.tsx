@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import { failedWith, isUnreachable } from '@/lib/api/failure';
-import { SERVER_ADDRESS } from '@/lib/server-address';
+import { SERVER_ADDRESS } from '@/lib/platform/server-address';
 import { useAction } from '@/store/action';
 import { publicApi } from '@/store/open-practice';
 import { useWords } from '@/store/preferences';

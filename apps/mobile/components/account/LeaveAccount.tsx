@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ListCard } from '@/components/ui/Card';
 import { Confirm } from '@/components/ui/Confirm';
 import { MenuRow } from '@/components/ui/MenuRow';
-import { Sheet } from '@/components/ui/Sheet';
+import { Drawer } from '@/components/ui/Drawer';
 import { TextField } from '@/components/ui/TextField';
 import { holdsUnsent } from '@/db/sync/progress';
 import { useSyncStatus } from '@/store/account';
@@ -36,7 +36,7 @@ export function LeaveAccount() {
         <MenuRow danger icon="trash-outline" title={t.account.delete} onPress={() => setOpen('delete')} />
       </ListCard>
       {open && (
-        <Sheet title={t.account[open]} onClose={close}>
+        <Drawer title={t.account[open]} onClose={close}>
           {open === 'signOut' ? (
             <Confirm
               detail={unsent ? t.account.signOutUnsent : t.account.signOutClean}
@@ -63,7 +63,7 @@ export function LeaveAccount() {
               />
             </Confirm>
           )}
-        </Sheet>
+        </Drawer>
       )}
     </>
   );

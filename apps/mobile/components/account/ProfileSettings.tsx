@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { PlaceSheet } from '@/components/entry/PlaceSheet';
+import { PlaceDrawer } from '@/components/entry/PlaceDrawer';
 import { ListCard } from '@/components/ui/Card';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Scroll } from '@/components/ui/Scroll';
-import { Sheet } from '@/components/ui/Sheet';
+import { Drawer } from '@/components/ui/Drawer';
 import { LANGUAGES } from '@/lib/i18n';
 import { placeName } from '@/lib/places';
 import { useProfile } from '@/store/practice';
@@ -22,7 +22,7 @@ interface ChoicesProps<Value extends string> {
 
 function Choices<Value extends string>({ title, values, labels, chosen, onChoose, onClose }: ChoicesProps<Value>) {
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Drawer title={title} onClose={onClose}>
       <Scroll style={{ gap: 0 }}>
         {values.map((value) => (
           <MenuRow
@@ -36,7 +36,7 @@ function Choices<Value extends string>({ title, values, labels, chosen, onChoose
           />
         ))}
       </Scroll>
-    </Sheet>
+    </Drawer>
   );
 }
 
@@ -77,12 +77,12 @@ export function ProfileSettings() {
         />
       </ListCard>
       {open === 'name' && (
-        <Sheet title={words.displayName} onClose={close}>
+        <Drawer title={words.displayName} onClose={close}>
           <DisplayNameForm onSaved={close} />
-        </Sheet>
+        </Drawer>
       )}
       {open === 'place' && (
-        <PlaceSheet
+        <PlaceDrawer
           title={words.defaultPlace}
           chosenId={defaultPlaceId}
           onClose={close}

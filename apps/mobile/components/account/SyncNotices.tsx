@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Confirm } from '@/components/ui/Confirm';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Notice } from '@/components/ui/Notice';
-import { Sheet } from '@/components/ui/Sheet';
+import { Drawer } from '@/components/ui/Drawer';
 import { listSetAside, type SetAside } from '@/db/sync/set-aside';
 import { dotted, withCommas } from '@/lib/format';
 import { useAccount, useSyncStatus } from '@/store/account';
@@ -44,14 +44,14 @@ function DeletedNotice() {
     <Notice kind="error" text={t.sync.accountDeleted}>
       <Button kind="quiet" label={t.sync.erase} onPress={() => setAsking(true)} />
       {asking && (
-        <Sheet title={t.sync.erase} onClose={close}>
+        <Drawer title={t.sync.erase} onClose={close}>
           <Confirm
             detail={t.sync.eraseDetail}
             action={t.sync.erase}
             onConfirm={() => eraseFromDevice(practice)}
             onCancel={close}
           />
-        </Sheet>
+        </Drawer>
       )}
     </Notice>
   );

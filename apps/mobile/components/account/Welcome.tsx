@@ -30,6 +30,6 @@ export function Welcome() {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.xs, marginVertical: space.md, padding: space.xl, borderRadius: radius.sheet },
+  card: { gap: space.xs, marginVertical: space.md, padding: space.xl, borderRadius: radius.drawer },
   emblem: { marginBottom: space.lg },
 });

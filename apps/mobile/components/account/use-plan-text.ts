@@ -1,4 +1,4 @@
-import { FREE_CLIENTS } from '@/lib/billing';
+import { FREE_CLIENTS } from '@/lib/platform/billing';
 import { localDate } from '@/lib/format';
 import { useNow } from '@/store/clock';
 import { useIsPro } from '@/store/plan';

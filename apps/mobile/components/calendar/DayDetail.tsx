@@ -8,12 +8,12 @@ import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { lunarFields } from '@/lib/chart/birth';
+import { lunarFields } from '@saju/records';
 import { lunarText } from '@/lib/chart/birth-text';
 import { termName } from '@/lib/chart/cautions';
 import { dotted, localTime } from '@/lib/format';
 import { useWords } from '@/store/preferences';
-import { useSessionsOn } from '@/store/records';
+import { useSessionsOn } from '@/store/calendar';
 
 export function DayDetail({
   day: { date, pillars, term, beforeTerm },

@@ -5,13 +5,13 @@ import { Panel } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Scroll } from '@/components/ui/Scroll';
-import { Sheet } from '@/components/ui/Sheet';
+import { Drawer } from '@/components/ui/Drawer';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { Touchable } from '@/components/ui/Touchable';
 import { Icon } from '@/components/ui/Icon';
-import { tidy, twoDigits } from '@/lib/parse/typed';
+import { tidy, twoDigits } from '@saju/intake/typed';
 import { chooseDay } from '@/store/calendar';
 import { useWords } from '@/store/preferences';
 
@@ -20,7 +20,7 @@ const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 const inRange = (year: number) => Number.isInteger(year) && year >= FIRST_YEAR && year <= LAST_YEAR;
 const showMonth = (year: number, month: number) => chooseDay(`${year}-${twoDigits(month)}-01`);
 
-function JumpSheet({ from, onClose }: { from: number; onClose: () => void }) {
+function JumpDrawer({ from, onClose }: { from: number; onClose: () => void }) {
   const t = useWords();
   const [typed, setTyped] = useState(String(from));
   const year = Number(tidy(typed).replace(/년$/, ''));
@@ -31,7 +31,7 @@ function JumpSheet({ from, onClose }: { from: number; onClose: () => void }) {
     onClose();
   };
   return (
-    <Sheet title={t.calendar.jump} onClose={onClose}>
+    <Drawer title={t.calendar.jump} onClose={onClose}>
       <Scroll>
         <TextField
           label={t.calendar.year}
@@ -47,7 +47,7 @@ function JumpSheet({ from, onClose }: { from: number; onClose: () => void }) {
           ))}
         </Row>
       </Scroll>
-    </Sheet>
+    </Drawer>
   );
 }
 
@@ -88,7 +88,7 @@ export function MonthHeader({ year, month, day }: { year: number; month: number;
           </Row>
         ))}
       </Row>
-      {jumping && <JumpSheet from={year} onClose={() => setJumping(false)} />}
+      {jumping && <JumpDrawer from={year} onClose={() => setJumping(false)} />}
     </Panel>
   );
 }

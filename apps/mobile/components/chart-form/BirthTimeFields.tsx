@@ -4,13 +4,12 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { Notice } from '@/components/ui/Notice';
 import { Scroll } from '@/components/ui/Scroll';
 import { Segmented } from '@/components/ui/Segmented';
-import { Sheet } from '@/components/ui/Sheet';
+import { Drawer } from '@/components/ui/Drawer';
 import { Column, Row } from '@/components/ui/Stack';
 import { Toggle } from '@/components/ui/Toggle';
 import { Chip } from '@/components/ui/Chip';
 import { twelveHourTime } from '@/lib/format';
-import { namedHourText } from '@/lib/parse/time';
-import { twoDigits } from '@/lib/parse/typed';
+import { namedHourText, twoDigits } from '@saju/intake/typed';
 import { useWords } from '@/store/preferences';
 import type { ClientForm } from './use-client-form';
 
@@ -64,7 +63,7 @@ export function BirthTimeFields({ form }: { form: ClientForm }) {
         </Notice>
       )}
       {naming && (
-        <Sheet title={t.form.namedHour} onClose={() => setNaming(false)}>
+        <Drawer title={t.form.namedHour} onClose={() => setNaming(false)}>
           <Scroll style={{ gap: 0 }}>
             {t.vocabulary.namedHours.map((name, hour) => (
               <MenuRow
@@ -75,7 +74,7 @@ export function BirthTimeFields({ form }: { form: ClientForm }) {
               />
             ))}
           </Scroll>
-        </Sheet>
+        </Drawer>
       )}
     </Column>
   );

@@ -13,10 +13,10 @@ import { Notice } from '@/components/ui/Notice';
 import { Pinned, Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
 import { Segmented } from '@/components/ui/Segmented';
-import { Sheet } from '@/components/ui/Sheet';
+import { Drawer } from '@/components/ui/Drawer';
 import { TextField } from '@/components/ui/TextField';
 import { useLeaveGuard } from '@/components/ui/use-leave-guard';
-import type { ClientFormValues } from '@/lib/chart/client-form';
+import type { ClientFormValues } from '@/lib/forms/client-form';
 import { useAction } from '@/store/action';
 import { saveWithinPlan } from '@/store/plan';
 import { useDb } from '@/store/practice';
@@ -96,14 +96,14 @@ export function ChartForm({ start, edited }: { start: ClientFormValues; edited?:
         <TextField label={t.form.phone} inputMode="tel" {...form.textField('phone')} />
       </Scroll>
       {leaving && (
-        <Sheet title={t.form.discardTitle} onClose={() => setLeaving(undefined)}>
+        <Drawer title={t.form.discardTitle} onClose={() => setLeaving(undefined)}>
           <Confirm
             detail={t.form.discardDetail}
             action={t.form.discard}
             onConfirm={leaving.proceed}
             onCancel={() => setLeaving(undefined)}
           />
-        </Sheet>
+        </Drawer>
       )}
     </Screen>
   );

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useWords } from '@/store/preferences';
-import { useSameClients } from '@/store/records';
+import { useSameClients } from '@/store/client-lists';
 
 export function DuplicateNotice({ id, name, solarBirthDate }: { id: string; name: string; solarBirthDate?: string }) {
   const t = useWords();

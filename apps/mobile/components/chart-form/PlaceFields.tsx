@@ -1,12 +1,12 @@
 import { placeById } from '@saju/engine';
 import { useState } from 'react';
-import { PlaceSheet } from '@/components/entry/PlaceSheet';
+import { PlaceDrawer } from '@/components/entry/PlaceDrawer';
 import { ChoiceField } from '@/components/ui/Field';
 import { FieldPair } from '@/components/ui/FieldPair';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import { degrees } from '@/lib/chart/ledger';
-import { parseLongitude } from '@/lib/parse/longitude';
+import { parseLongitude } from '@saju/intake/typed';
 import { placeName } from '@/lib/places';
 import { useWords } from '@/store/preferences';
 import type { ClientForm } from './use-client-form';
@@ -34,7 +34,7 @@ export function PlaceFields({ form }: { form: ClientForm }) {
       </FieldPair>
       {far && <Notice kind="caution" text={t.form.longitudeFar(name, degrees(usual))} />}
       {choosing && (
-        <PlaceSheet
+        <PlaceDrawer
           title={t.form.place}
           chosenId={placeId}
           onClose={() => setChoosing(false)}

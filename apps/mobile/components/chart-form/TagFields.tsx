@@ -2,7 +2,7 @@ import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
-import { withTags } from '@/lib/chart/client-form';
+import { withTags } from '@/lib/forms/client-form';
 import { useWords } from '@/store/preferences';
 import type { ClientForm } from './use-client-form';
 

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 import type { TextInput } from 'react-native';
-import { clientFormSchema, type ClientFormValues, readClientForm } from '@/lib/chart/client-form';
+import { clientFormSchema, type ClientFormValues, readClientForm } from '@/lib/forms/client-form';
 import { useNow } from '@/store/clock';
 import { useWords } from '@/store/preferences';
 

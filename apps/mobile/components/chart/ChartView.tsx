@@ -5,7 +5,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Segmented } from '@/components/ui/Segmented';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { birthOf } from '@/lib/chart/birth';
+import { birthOf } from '@saju/records';
 import { monthCandidates, timeCautions } from '@/lib/chart/cautions';
 import { useWords } from '@/store/preferences';
 import { ChartCard } from './ChartCard';

@@ -5,10 +5,10 @@ import { Verification } from '@/components/chart/Verification';
 import { SessionCard } from '@/components/sessions/SessionCard';
 import { Opened } from '@/components/ui/Scroll';
 import { Toggle } from '@/components/ui/Toggle';
-import { birthOf } from '@/lib/chart/birth';
+import { birthOf } from '@saju/records';
 import { placeName } from '@/lib/places';
 import { usePreferences, useWords } from '@/store/preferences';
-import { useSessionList } from '@/store/records';
+import { useSessionList } from '@/store/sessions';
 
 function LatestSession({ client }: { client: Client }) {
   const t = useWords();

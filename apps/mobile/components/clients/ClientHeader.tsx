@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ActionsSheet } from '@/components/ui/ActionsSheet';
+import { ActionsDrawer } from '@/components/ui/ActionsDrawer';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { useTheme } from '@/components/ui/theme';
@@ -11,7 +11,7 @@ import { toast } from '@/components/ui/Toasts';
 import { deleteClient } from '@/db/clients';
 import { useDb } from '@/store/practice';
 import { useWords } from '@/store/preferences';
-import { useSessionCount } from '@/store/records';
+import { useSessionCount } from '@/store/sessions';
 
 /** Back, and all that can be done with a client. It is `named` once the hero has scrolled away. */
 export function ClientHeader({ client: { id, name }, named }: { client: Client; named: boolean }) {
@@ -28,7 +28,7 @@ export function ClientHeader({ client: { id, name }, named }: { client: Client; 
         <IconButton icon="ellipsis-horizontal" label={t.clients.actions} onPress={() => setOpen(true)} />
       </Header>
       {open && (
-        <ActionsSheet
+        <ActionsDrawer
           title={name}
           onClose={() => setOpen(false)}
           actions={[

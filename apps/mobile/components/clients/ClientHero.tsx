@@ -7,9 +7,9 @@ import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
-import { birthOf } from '@/lib/chart/birth';
+import { birthOf } from '@saju/records';
 import { agesText, lunarText, solarText } from '@/lib/chart/birth-text';
-import { tagsOf } from '@/lib/chart/client-form';
+import { tagsOf } from '@/lib/forms/client-form';
 import { correctionText } from '@/lib/chart/ledger';
 import { dotted } from '@/lib/format';
 import { placeName } from '@/lib/places';
@@ -65,8 +65,8 @@ const styles = StyleSheet.create({
     marginHorizontal: -space.gutter,
     paddingHorizontal: space.gutter,
     paddingBottom: space.md,
-    borderBottomLeftRadius: radius.sheet,
-    borderBottomRightRadius: radius.sheet,
+    borderBottomLeftRadius: radius.drawer,
+    borderBottomRightRadius: radius.drawer,
   },
   who: { alignItems: 'baseline', rowGap: 0 },
   phone: { paddingHorizontal: space.xs },

@@ -6,10 +6,11 @@ import { Gutter } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import type { ClientRow } from '@/db/client-list';
 import { useWords } from '@/store/preferences';
-import { useClientList, useClientSearch } from '@/store/records';
+import { useClientList } from '@/store/client-lists';
+import { useClientSearch } from '@/store/search';
 import { ClientItem } from './ClientItem';
 
-/** The body of a tall sheet in which one client is chosen, from those not yet `taken`. */
+/** The body of a tall drawer in which one client is chosen, from those not yet `taken`. */
 export function ClientPicker({ taken, onPick }: { taken: string[]; onPick: (client: ClientRow) => void }) {
   const t = useWords();
   const [query, setQuery] = useState('');

@@ -7,9 +7,9 @@ import { Header } from '@/components/ui/Header';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
-import { Sheet } from '@/components/ui/Sheet';
+import { Drawer } from '@/components/ui/Drawer';
 import { useWords } from '@/store/preferences';
-import { useClients } from '@/store/records';
+import { useClients } from '@/store/clients';
 import { AlignedCharts } from './AlignedCharts';
 
 interface Props {
@@ -44,7 +44,7 @@ export function CompareScreen({ title, prompt, most, first, children }: Props) {
         {one && other ? children?.(one, other) : <EmptyState icon="git-compare-outline" title={prompt} />}
       </Scroll>
       {choosing && (
-        <Sheet tall title={t.clients.choose} onClose={() => setChoosing(false)}>
+        <Drawer tall title={t.clients.choose} onClose={() => setChoosing(false)}>
           <ClientPicker
             taken={ids}
             onPick={({ id }) => {
@@ -52,7 +52,7 @@ export function CompareScreen({ title, prompt, most, first, children }: Props) {
               setChoosing(false);
             }}
           />
-        </Sheet>
+        </Drawer>
       )}
     </Screen>
   );

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Scroll } from '@/components/ui/Scroll';
-import { Sheet } from '@/components/ui/Sheet';
+import { Drawer } from '@/components/ui/Drawer';
 import { useTheme } from '@/components/ui/theme';
 import { useWords } from '@/store/preferences';
 import { pickedText, PICKER_ICONS, pickerOptions, type PickerProps } from './picker';
 
-/** On iOS the picker is a view, shown here in a sheet. */
+/** On iOS the picker is a view, shown here in a drawer. */
 export function PickerButton({ mode, label, value, onPick }: PickerProps) {
   const t = useWords();
   const { scheme } = useTheme();
@@ -18,7 +18,7 @@ export function PickerButton({ mode, label, value, onPick }: PickerProps) {
     <>
       <IconButton bare icon={PICKER_ICONS[mode]} label={label} onPress={() => setTurnedTo(value)} />
       {turnedTo && (
-        <Sheet title={label} onClose={close}>
+        <Drawer title={label} onClose={close}>
           <Scroll>
             <DateTimePicker
               {...pickerOptions(mode, turnedTo)}
@@ -36,7 +36,7 @@ export function PickerButton({ mode, label, value, onPick }: PickerProps) {
               }}
             />
           </Scroll>
-        </Sheet>
+        </Drawer>
       )}
     </>
   );

@@ -3,21 +3,21 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Loaded } from '@/components/ui/Loaded';
 import { Scroll } from '@/components/ui/Scroll';
-import { Sheet } from '@/components/ui/Sheet';
+import { Drawer } from '@/components/ui/Drawer';
 import { useWords } from '@/store/preferences';
-import { useGroups, useGroupsOf } from '@/store/records';
+import { useGroups, useGroupsOf } from '@/store/groups';
 import { GroupNameForm } from './GroupNameForm';
 import { GroupRows } from './GroupRows';
 import { RelationForm } from './RelationForm';
 
 /** Choose a group or name a new one, then choose the relation. */
-function JoinSheet({ client, joined, onClose }: { client: Client; joined: string[]; onClose: () => void }) {
+function JoinDrawer({ client, joined, onClose }: { client: Client; joined: string[]; onClose: () => void }) {
   const t = useWords();
   const others = useGroups().data?.filter(({ id }) => !joined.includes(id)) ?? [];
   const [naming, setNaming] = useState(false);
   const [groupId, setGroupId] = useState<string>();
   return (
-    <Sheet title={groupId ? t.groups.relationOf(client.name) : t.groups.addTo} onClose={onClose}>
+    <Drawer title={groupId ? t.groups.relationOf(client.name) : t.groups.addTo} onClose={onClose}>
       {groupId ? (
         <RelationForm groupId={groupId} clientId={client.id} onDone={onClose} />
       ) : naming ? (
@@ -28,7 +28,7 @@ function JoinSheet({ client, joined, onClose }: { client: Client; joined: string
           <Button kind="secondary" icon="add" label={t.groups.add} onPress={() => setNaming(true)} />
         </Scroll>
       )}
-    </Sheet>
+    </Drawer>
   );
 }
 
@@ -43,7 +43,7 @@ export function ClientGroups({ client }: { client: Client }) {
           <GroupRows groups={groups} />
           <Button kind="secondary" icon="add" label={t.groups.addTo} onPress={() => setJoining(true)} />
           {joining && (
-            <JoinSheet client={client} joined={groups.map(({ id }) => id)} onClose={() => setJoining(false)} />
+            <JoinDrawer client={client} joined={groups.map(({ id }) => id)} onClose={() => setJoining(false)} />
           )}
         </>
       )}

@@ -2,7 +2,7 @@ import type { Group, MemberRelation } from '@saju/records';
 import { useState } from 'react';
 import { MiniChart } from '@/components/chart/MiniChart';
 import { ClientPicker } from '@/components/clients/ClientPicker';
-import { ActionsSheet } from '@/components/ui/ActionsSheet';
+import { ActionsDrawer } from '@/components/ui/ActionsDrawer';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { goBack, Header, SectionTitle } from '@/components/ui/Header';
@@ -10,7 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { List } from '@/components/ui/List';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Screen } from '@/components/ui/Screen';
-import { Sheet } from '@/components/ui/Sheet';
+import { Drawer } from '@/components/ui/Drawer';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { deleteGroup } from '@/db/groups';
@@ -65,7 +65,7 @@ export function GroupDetail({ group }: { group: Group & { members: Member[] } })
       </Header>
       <List items={pairsOf(clients)} header={header} row={({ one, other }) => <PairRow one={one} other={other} />} />
       {open === 'actions' ? (
-        <ActionsSheet
+        <ActionsDrawer
           title={name}
           onClose={close}
           actions={[
@@ -78,7 +78,7 @@ export function GroupDetail({ group }: { group: Group & { members: Member[] } })
           }}
         />
       ) : open ? (
-        <Sheet
+        <Drawer
           tall={open === 'pick'}
           title={open === 'pick' ? t.clients.choose : t.groups.relationOf(open.client.name)}
           onClose={close}
@@ -88,7 +88,7 @@ export function GroupDetail({ group }: { group: Group & { members: Member[] } })
           ) : (
             <RelationForm groupId={id} clientId={open.client.id} relation={open.relation} onDone={close} />
           )}
-        </Sheet>
+        </Drawer>
       ) : null}
     </Screen>
   );

@@ -16,7 +16,7 @@ interface Props {
   onDone: () => void;
 }
 
-/** The body of a sheet that puts a client in a group under a relation, or takes them out. */
+/** The body of a drawer that puts a client in a group under a relation, or takes them out. */
 export function RelationForm({ groupId, clientId, relation, onDone }: Props) {
   const t = useWords();
   const db = useDb();

@@ -12,12 +12,12 @@ import { Text } from '@/components/ui/Text';
 import type { ClientHit } from '@/db/search/clients';
 import type { SessionHit } from '@/db/search/sessions';
 import { lunarText } from '@/lib/chart/birth-text';
-import { tagsOf } from '@/lib/chart/client-form';
+import { tagsOf } from '@/lib/forms/client-form';
 import { dotted, localDate } from '@/lib/format';
 import type { Words } from '@/lib/i18n';
 import { space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
-import { useClientSearch, useSessionSearch } from '@/store/records';
+import { useClientSearch, useSessionSearch } from '@/store/search';
 
 /** Clients shown before "Show more", so that sessions are never far down; and how many each press adds. */
 const FIRST_CLIENTS = 4;

@@ -8,12 +8,12 @@ import { PillarTiles } from '@/components/chart/PillarTiles';
 import { Panel } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Scroll } from '@/components/ui/Scroll';
-import { Sheet } from '@/components/ui/Sheet';
+import { Drawer } from '@/components/ui/Drawer';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
-import { birthOf } from '@/lib/chart/birth';
+import { birthOf } from '@saju/records';
 import { space } from '@/lib/tokens';
 import { useNow } from '@/store/clock';
 import { useWords } from '@/store/preferences';
@@ -57,11 +57,11 @@ export function ChartStrip({ client }: { client: Client }) {
         </Panel>
       </Touchable>
       {open && (
-        <Sheet title={client.name} onClose={() => setOpen(false)}>
+        <Drawer title={client.name} onClose={() => setOpen(false)}>
           <Scroll>
             <ChartView client={client} />
           </Scroll>
-        </Sheet>
+        </Drawer>
       )}
     </>
   );

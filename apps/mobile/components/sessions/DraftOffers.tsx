@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Confirm } from '@/components/ui/Confirm';
 import { Notice } from '@/components/ui/Notice';
-import { Sheet } from '@/components/ui/Sheet';
+import { Drawer } from '@/components/ui/Drawer';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { discardDraft } from '@/db/drafts';
 import { dotted } from '@/lib/format';
 import { useDb } from '@/store/practice';
 import { useWords } from '@/store/preferences';
-import { useDrafts } from '@/store/records';
+import { useDrafts } from '@/store/sessions';
 
 /** Each note that was left unfinished, until it is continued or discarded: all of them, or those `of` one client. */
 export function DraftOffers({ of }: { of?: string }) {
@@ -40,14 +40,14 @@ export function DraftOffers({ of }: { of?: string }) {
         </Notice>
       ))}
       {discarding && (
-        <Sheet title={t.sessions.discardDraftTitle} onClose={close}>
+        <Drawer title={t.sessions.discardDraftTitle} onClose={close}>
           <Confirm
             detail={t.sessions.discardDraftDetail}
             action={t.sessions.discardDraft}
             onConfirm={() => discardDraft(db, discarding).then(close)}
             onCancel={close}
           />
-        </Sheet>
+        </Drawer>
       )}
     </>
   );

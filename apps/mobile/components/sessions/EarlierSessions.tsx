@@ -4,11 +4,11 @@ import { Button } from '@/components/ui/Button';
 import { SectionTitle } from '@/components/ui/Header';
 import { Loaded } from '@/components/ui/Loaded';
 import { Scroll } from '@/components/ui/Scroll';
-import { Sheet } from '@/components/ui/Sheet';
+import { Drawer } from '@/components/ui/Drawer';
 import { Text } from '@/components/ui/Text';
 import { localDate } from '@/lib/format';
 import { useWords } from '@/store/preferences';
-import { useSession, useSessionList } from '@/store/records';
+import { useSession, useSessionList } from '@/store/sessions';
 import { PillarsAsRead, SessionCard } from './SessionCard';
 import { SessionHistory } from './SessionHistory';
 
@@ -44,7 +44,7 @@ interface Props {
 }
 
 /** The client's other sessions, to read without leaving the editor. */
-export function EarlierSessionsSheet({
+export function EarlierSessionsDrawer({
   client,
   except,
   first,
@@ -53,7 +53,7 @@ export function EarlierSessionsSheet({
   const t = useWords();
   const [reading, setReading] = useState(first);
   return (
-    <Sheet tall title={t.sessions.earlier} onClose={onClose}>
+    <Drawer tall title={t.sessions.earlier} onClose={onClose}>
       {reading ? (
         <>
           <Reader id={reading} client={client} />
@@ -62,7 +62,7 @@ export function EarlierSessionsSheet({
       ) : (
         <SessionHistory client={client} except={except} onPick={setReading} />
       )}
-    </Sheet>
+    </Drawer>
   );
 }
 

@@ -20,7 +20,7 @@ import { useAction } from '@/store/action';
 import { useToday } from '@/store/clock';
 import { useDb } from '@/store/practice';
 import { useWords } from '@/store/preferences';
-import { useFollowUps } from '@/store/records';
+import { useFollowUps } from '@/store/sessions';
 import { SessionCard } from './SessionCard';
 
 const PAGE = 40;

@@ -9,13 +9,12 @@ import { Chip } from '@/components/ui/Chip';
 import { ChoiceField } from '@/components/ui/Field';
 import { FieldPair } from '@/components/ui/FieldPair';
 import { Scroll } from '@/components/ui/Scroll';
-import { Sheet } from '@/components/ui/Sheet';
+import { Drawer } from '@/components/ui/Drawer';
 import { Row } from '@/components/ui/Stack';
-import { readDate } from '@/lib/chart/birth-entry';
+import { readDate } from '@/lib/forms/birth-entry';
 import { localDate, localTime, shortDate, twelveHourTime } from '@/lib/format';
-import { withYear } from '@/lib/parse/date';
-import { parseTime } from '@/lib/parse/time';
-import type { SessionFormValues } from '@/lib/session-form';
+import { withYear, parseTime } from '@saju/intake/typed';
+import type { SessionFormValues } from '@/lib/forms/session-form';
 import { useToday } from '@/store/clock';
 import { useWords } from '@/store/preferences';
 
@@ -134,13 +133,13 @@ export function SessionDates({ control }: { control: Control<SessionFormValues> 
         />
       </FieldPair>
       {open && (
-        <Sheet title={t.sessions[open]} onClose={close}>
+        <Drawer title={t.sessions[open]} onClose={close}>
           {open === 'when' ? (
             <WhenForm at={at.value} onDone={finish(at.onChange)} />
           ) : (
             <FollowUpForm at={at.value} followUp={followUp.value} onDone={finish(followUp.onChange)} />
           )}
-        </Sheet>
+        </Drawer>
       )}
     </>
   );

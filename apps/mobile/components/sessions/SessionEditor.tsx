@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { ActionsSheet } from '@/components/ui/ActionsSheet';
+import { ActionsDrawer } from '@/components/ui/ActionsDrawer';
 import { Button } from '@/components/ui/Button';
 import { goBack, Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
@@ -14,7 +14,7 @@ import { problemText, useAction } from '@/store/action';
 import { useWords } from '@/store/preferences';
 import { type OpenedSession, useSessionEditor } from '@/store/session-editor';
 import { ChartStrip } from './ChartStrip';
-import { EarlierSessionsSheet, PreviousSession } from './EarlierSessions';
+import { EarlierSessionsDrawer, PreviousSession } from './EarlierSessions';
 import { PillarsAsRead } from './SessionCard';
 import { SessionDates } from './SessionDates';
 import { SessionTextField } from './SessionTextField';
@@ -27,7 +27,7 @@ export function SessionEditor({ opened, match }: { opened: OpenedSession; match?
   const { id, client, session } = opened;
   const editor = useSessionEditor(opened);
   const { control } = editor.form;
-  const [sheet, setSheet] = useState<{ name: 'actions' } | { name: 'earlier'; first?: string }>();
+  const [drawer, setDrawer] = useState<{ name: 'actions' } | { name: 'earlier'; first?: string }>();
   const [viewport, setViewport] = useState(Infinity);
   const [trapped, setTrapped] = useState(false);
   const height = Math.max(NOTE.shortest, Math.min(NOTE.tallest, viewport - NOTE.around));
@@ -58,11 +58,11 @@ export function SessionEditor({ opened, match }: { opened: OpenedSession; match?
       }
     >
       <Header title={t.sessions.with(client.name)} status={editor.draftKept ? t.sessions.draftKept : undefined}>
-        <IconButton icon="time-outline" label={t.sessions.earlier} onPress={() => setSheet({ name: 'earlier' })} />
+        <IconButton icon="time-outline" label={t.sessions.earlier} onPress={() => setDrawer({ name: 'earlier' })} />
         <IconButton
           icon="ellipsis-horizontal"
           label={t.sessions.actions}
-          onPress={() => setSheet({ name: 'actions' })}
+          onPress={() => setDrawer({ name: 'actions' })}
         />
       </Header>
       <Pinned>
@@ -78,7 +78,7 @@ export function SessionEditor({ opened, match }: { opened: OpenedSession; match?
           before={session?.at}
           client={client}
           except={id}
-          onRead={(first) => setSheet({ name: 'earlier', first })}
+          onRead={(first) => setDrawer({ name: 'earlier', first })}
         />
         <SessionTextField
           control={control}
@@ -88,13 +88,13 @@ export function SessionEditor({ opened, match }: { opened: OpenedSession; match?
           match={matchIn('clientText')}
         />
       </Scroll>
-      {sheet?.name === 'earlier' && (
-        <EarlierSessionsSheet client={client} except={id} first={sheet.first} onClose={() => setSheet(undefined)} />
+      {drawer?.name === 'earlier' && (
+        <EarlierSessionsDrawer client={client} except={id} first={drawer.first} onClose={() => setDrawer(undefined)} />
       )}
-      {sheet?.name === 'actions' && (
-        <ActionsSheet
+      {drawer?.name === 'actions' && (
+        <ActionsDrawer
           title={t.sessions.actions}
-          onClose={() => setSheet(undefined)}
+          onClose={() => setDrawer(undefined)}
           actions={[
             { icon: 'document-text-outline', title: t.sheet.export, onPress: () => finish.run(exportPdf, false) },
           ]}

@@ -4,7 +4,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { Pending } from '@/components/ui/Loaded';
 import { useWords } from '@/store/preferences';
-import { useSessionList } from '@/store/records';
+import { useSessionList } from '@/store/sessions';
 import { SessionCard } from './SessionCard';
 
 interface Props {

@@ -3,7 +3,7 @@ import { type Control, useController } from 'react-hook-form';
 import { TextField } from '@/components/ui/TextField';
 import { lengthProblem, storedLength, withCommas } from '@/lib/format';
 import type { Range } from '@/lib/search/highlight';
-import { SESSION_TEXT_LIMITS, type SessionFormValues, type SessionText } from '@/lib/session-form';
+import { SESSION_TEXT_LIMITS, type SessionFormValues, type SessionText } from '@/lib/forms/session-form';
 import { useWords } from '@/store/preferences';
 import { AtMatch } from './AtMatch';
 

@@ -7,7 +7,7 @@ import { ChoiceField, Field } from '@/components/ui/Field';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Scroll } from '@/components/ui/Scroll';
 import { Segmented } from '@/components/ui/Segmented';
-import { Sheet } from '@/components/ui/Sheet';
+import { Drawer } from '@/components/ui/Drawer';
 import { Column } from '@/components/ui/Stack';
 import { Toggle } from '@/components/ui/Toggle';
 import { dotted, localDate } from '@/lib/format';
@@ -63,18 +63,18 @@ export function SheetOptions({ client, session, choices, onSession, onChoose }: 
         <Button kind="quiet" icon="create-outline" label={t.sheet.addName} onPress={() => setOpen('name')} />
       )}
       {open === 'session' && (
-        <Sheet tall title={t.sheet.session} onClose={close}>
+        <Drawer tall title={t.sheet.session} onClose={close}>
           <SessionHistory
             client={client}
             onPick={pick}
             header={<MenuRow title={t.sheet.noSession} selected={!session} onPress={() => pick()} />}
           />
-        </Sheet>
+        </Drawer>
       )}
       {open === 'name' && (
-        <Sheet title={t.account.displayName} onClose={close}>
+        <Drawer title={t.account.displayName} onClose={close}>
           <DisplayNameForm onSaved={close} />
-        </Sheet>
+        </Drawer>
       )}
     </Scroll>
   );

@@ -7,14 +7,14 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
 import { themedStyles } from '@/components/ui/theme';
-import { printPdf, sharePdf } from '@/lib/export-pdf';
+import { printPdf, sharePdf } from '@/lib/platform/export-pdf';
 import { radius, space } from '@/lib/tokens';
 import { chartSheet, type SheetChoices } from '@/sheet/chart-sheet';
 import { useAction } from '@/store/action';
 import { useNow } from '@/store/clock';
 import { useProfile } from '@/store/practice';
 import { useWords } from '@/store/preferences';
-import { useSession } from '@/store/records';
+import { useSession } from '@/store/sessions';
 import { SheetOptions } from './SheetOptions';
 import { SheetView } from './SheetView';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { A4 } from '@/lib/paper';
+import { A4 } from '@/lib/platform/paper';
 
 /** The sheet's own HTML in a frame as wide as A4, scaled to fit. */
 export function SheetView({ html, label }: { html: string; label: string }) {

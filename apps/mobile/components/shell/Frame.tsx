@@ -5,7 +5,7 @@ import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemeProvider, useTheme } from '@/components/ui/theme';
 import { Toasts } from '@/components/ui/Toasts';
-import { matchHost } from '@/lib/host';
+import { matchHost } from '@/lib/platform/host';
 import { COLUMN_WIDTH, TRANSITION_MS } from '@/lib/tokens';
 import { usePreferences, useWords } from '@/store/preferences';
 import { queryClient } from '@/store/queries';

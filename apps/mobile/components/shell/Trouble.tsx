@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
-import { restart } from '@/lib/host';
+import { restart } from '@/lib/platform/host';
 import { problemText } from '@/store/action';
 import { closePractice } from '@/store/open-practice';
 import { useWords } from '@/store/preferences';

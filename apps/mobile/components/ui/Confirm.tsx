@@ -15,7 +15,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** The body of a sheet that asks before something is lost. */
+/** The body of a drawer that asks before something is lost. */
 export function Confirm({ detail, action, onConfirm, onCancel, disabled, children }: Props) {
   const t = useWords();
   const { run, busy, problem } = useAction(onConfirm);

@@ -65,7 +65,7 @@ interface ChoiceProps extends FieldProps {
   plain?: boolean;
 }
 
-/** Looks like a text field, and opens a sheet to choose from. */
+/** Looks like a text field, and opens a drawer to choose from. */
 export function ChoiceField({ value, onPress, plain, ...field }: ChoiceProps) {
   const styles = useFieldStyles();
   return (

@@ -15,7 +15,7 @@ interface Props {
   onSave: (name: string) => Promise<unknown>;
 }
 
-/** The body of a sheet that asks for one name. */
+/** The body of a drawer that asks for one name. */
 export function NameForm({ label, hint, name = '', limit, optional, onSave }: Props) {
   const t = useWords();
   const [typed, setTyped] = useState(name);

@@ -20,7 +20,7 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The scrolling body of a screen or sheet. It keeps the field being typed in clear of the keyboard. */
+/** The scrolling body of a screen or drawer. It keeps the field being typed in clear of the keyboard. */
 export function Scroll({ children, onHeight, onOffset, style }: Props) {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);

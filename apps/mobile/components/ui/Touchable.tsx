@@ -1,5 +1,5 @@
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { isSecondTap } from '@/lib/second-tap';
+import { isSecondTap } from '@/lib/platform/second-tap';
 import { TOUCH_TARGET } from '@/lib/tokens';
 
 interface Props extends Omit<PressableProps, 'style'> {

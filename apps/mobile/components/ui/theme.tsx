@@ -1,6 +1,6 @@
 import { createContext, type ReactNode, use, useMemo } from 'react';
 import { StyleSheet, type TextStyle, useColorScheme, useWindowDimensions } from 'react-native';
-import { useTextScale } from '@/lib/text-scale';
+import { useTextScale } from '@/lib/platform/text-scale';
 import {
   COLUMN_WIDTH,
   MAX_TEXT_SCALE,

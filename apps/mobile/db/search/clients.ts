@@ -1,4 +1,4 @@
-import { dateCandidates } from '@/lib/parse/date';
+import { dateCandidates } from '@saju/intake/typed';
 import { wordsOf } from '@/lib/search/fold';
 import { namePattern } from '@/lib/search/name-pattern';
 import { CLIENT_ORDERS, CLIENT_ROW, type ClientRow } from '../client-list';
@@ -45,7 +45,7 @@ export async function searchClients(
   const rows = await searchTurn(db, request, (sql) =>
     sql.all<Record<string, unknown>>(
       `SELECT ${CLIENT_ROW}, memo, phone, ${MATCHED} AS matched, ${cursorColumn} FROM clients
-       WHERE deletedAt IS NULL AND ${pastCursor} AND matched IS NOT NULL ${orderAndLimit}`,
+       WHERE shown AND ${pastCursor} AND matched IS NOT NULL ${orderAndLimit}`,
       {
         ...params,
         name: namePattern(query),

@@ -56,7 +56,7 @@ async function readMatches(sql: Sql, words: string[], page: PageRequest, among: 
 async function scanSlice(sql: Sql, words: string[], page: PageRequest) {
   const { pastCursor, orderAndLimit, params } = paging(NEWEST_FIRST, { after: page.after, limit: 0 });
   const last = await sql.first<{ at: string; seq: number }>(
-    `SELECT at, seq FROM sessions WHERE deletedAt IS NULL AND ${pastCursor} ${orderAndLimit} OFFSET ${SLICE - 1}`,
+    `SELECT at, seq FROM sessions WHERE shown AND ${pastCursor} ${orderAndLimit} OFFSET ${SLICE - 1}`,
     params,
   );
   const found = await readMatches(sql, words, page, '(at, seq) >= ($at, $seq)', last ?? { at: '', seq: 0 });

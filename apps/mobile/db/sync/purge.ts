@@ -7,7 +7,7 @@ import { RECORD_KINDS, TABLES } from '../tables';
 /** A deleted client stays for as long as a draft or a live session might bring it back. */
 const UNNEEDED_CLIENT = `
   AND id NOT IN (SELECT clientId FROM drafts)
-  AND NOT EXISTS (SELECT 1 FROM sessions WHERE clientId = clients.id AND sessions.deletedAt IS NULL)`;
+  AND NOT EXISTS (SELECT 1 FROM sessions WHERE clientId = clients.id AND sessions.shown)`;
 
 function purgeable(kind: RecordKind): string {
   const { name } = TABLES[kind];

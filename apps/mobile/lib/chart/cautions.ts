@@ -1,6 +1,6 @@
 import { type Birth, calculateChart, type Chart, type SolarTerm, verifyChart } from '@saju/engine';
 import type { Words } from '../i18n';
-import { type BirthFields, birthOf } from './birth';
+import { type BirthFields, birthOf } from '@saju/records';
 
 export const termName = (t: Words, term: SolarTerm) => t.vocabulary.terms[term.index] ?? '';
 export const termClock = ({ clock }: SolarTerm) => `${clock.date} ${clock.time}`;

@@ -26,8 +26,24 @@ export const groups = {
     (name) => `Relation of ${name}`,
   ),
   relations: both<Record<MemberRelation, string>>(
-    { parent: '부모', child: '자녀', spouse: '배우자', sibling: '형제자매', friend: '친구', other: '기타' },
-    { parent: 'Parent', child: 'Child', spouse: 'Spouse', sibling: 'Sibling', friend: 'Friend', other: 'Other' },
+    {
+      self: '본인',
+      parent: '부모',
+      child: '자녀',
+      spouse: '배우자',
+      sibling: '형제자매',
+      friend: '친구',
+      other: '기타',
+    },
+    {
+      self: 'Self',
+      parent: 'Parent',
+      child: 'Child',
+      spouse: 'Spouse',
+      sibling: 'Sibling',
+      friend: 'Friend',
+      other: 'Other',
+    },
   ),
   grid: both('합과 충', 'Combines and clashes'),
   needsTwo: both(

@@ -1,5 +1,4 @@
-import type { DateProblem } from '../parse/date';
-import type { TimeProblem } from '../parse/time';
+import type { DateProblem, TimeProblem } from '@saju/intake/typed';
 import { both } from './table';
 
 /** Typing a date, a time or a place. */

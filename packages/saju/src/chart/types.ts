@@ -4,6 +4,13 @@ import type { Instant } from '../time/civil';
 import type { Correction } from '../time/solar-time';
 import type { ClockStatus, RepeatedHour } from '../time/zones';
 
+/** A school of calculation. It moves only the day and hour, and the label of the starting age. */
+export interface School {
+  correction: 'trueSolar' | 'longitude' | 'flat30' | 'clock';
+  ratHour: 'nextDay' | 'sameDay';
+  startingAge: 'exact' | 'wholeDays';
+}
+
 export interface Birth {
   /** The solar date on the birthplace's clock, `YYYY-MM-DD`, from 1900 to 2100. */
   date: string;
@@ -15,6 +22,10 @@ export interface Birth {
   repeatedHour?: RepeatedHour | null;
   /** Degrees east, and the IANA name of a bundled zone. */
   place: { longitude: number; timeZone: string };
+  /** Whatever is left out follows the default school. */
+  school?: Partial<School> | null;
+  /** Where the month is uncertain, the side of the term to take. */
+  termSide?: Uncertainty['side'] | null;
 }
 
 /** A month-starting term falls within the day or the named hour, so the birth may lie on its other side. */

@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
 import { useProfile } from '@/store/practice';
 import { useWords } from '@/store/preferences';
-import { useClientList } from '@/store/records';
+import { useClientList } from '@/store/client-lists';
 
 const notices = (
   <Column gap="sm" style={{ paddingTop: 4 }}>

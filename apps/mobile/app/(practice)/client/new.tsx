@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { ChartForm } from '@/components/chart-form/ChartForm';
-import { blankForm } from '@/lib/chart/client-form';
+import { blankForm } from '@/lib/forms/client-form';
 import { useProfile } from '@/store/practice';
 
 export default function AddChartScreen() {

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { SessionEditor } from '@/components/sessions/SessionEditor';
 import { LoadedScreen } from '@/components/ui/Loaded';
-import type { SessionText } from '@/lib/session-form';
+import type { SessionText } from '@/lib/forms/session-form';
 import { useSessionForEditing } from '@/store/editing';
 
 /** `client` is given for a new session; `field`, `start` and `end` by a search result. */

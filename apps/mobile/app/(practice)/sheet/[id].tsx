@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { SheetPreview } from '@/components/sheet/SheetPreview';
 import { LoadedScreen } from '@/components/ui/Loaded';
-import { useClient } from '@/store/records';
+import { useClient } from '@/store/clients';
 
 export default function SheetScreen() {
   const { id, session } = useLocalSearchParams<{ id: string; session?: string }>();

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { ChartForm } from '@/components/chart-form/ChartForm';
 import { LoadedScreen } from '@/components/ui/Loaded';
-import { formOf } from '@/lib/chart/client-form';
+import { formOf } from '@/lib/forms/client-form';
 import { useClientForEditing } from '@/store/editing';
 import { useWords } from '@/store/preferences';
 

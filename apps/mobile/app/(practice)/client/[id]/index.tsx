@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { ClientDetail } from '@/components/clients/ClientDetail';
 import { LoadedScreen } from '@/components/ui/Loaded';
-import { useClient } from '@/store/records';
+import { useClient } from '@/store/clients';
 
 export default function ClientScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();

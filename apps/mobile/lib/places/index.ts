@@ -1,7 +1,7 @@
 import { type Place, placeById, PLACES } from '@saju/engine';
 import { getChoseong } from 'es-hangul';
-import type { Words } from './i18n';
-import { tidy } from './parse/typed';
+import type { Words } from '../i18n';
+import { tidy } from '@saju/intake/typed';
 
 export const regionName = (t: Words, place: Place) => (t.language === 'ko' ? place.regionKo : place.regionEn);
 

@@ -1,7 +1,7 @@
 import { reloadAppAsync } from 'expo';
 import { Appearance } from 'react-native';
-import type { Words } from './i18n';
-import type { Scheme } from './tokens';
+import type { Words } from '../i18n';
+import type { Scheme } from '../tokens';
 
 /** Makes the system's own dialogs (picker, share, print) follow the theme chosen in the app. */
 export function matchHost(_words: Words, scheme: Scheme | 'system'): void {

@@ -4,7 +4,7 @@ const refreshLastConsulted = (clientId: string) => `
   ) WHERE id = ${clientId};`;
 
 // There are no foreign keys: a pull may bring a session before its client. Queries hide what has no live parent.
-const FIRST = `
+export const FIRST = `
 CREATE TABLE clients (
   id TEXT PRIMARY KEY,
   createdAt TEXT NOT NULL,
@@ -123,6 +123,3 @@ CREATE TABLE state (
   value TEXT NOT NULL
 ) STRICT, WITHOUT ROWID;
 `;
-
-/** Migration n takes `user_version` from n - 1 to n. A released one is never edited: add the next. */
-export const MIGRATIONS = [FIRST];

@@ -4,9 +4,9 @@ import { Confirm } from './Confirm';
 import type { IconName } from './Icon';
 import { MenuRow } from './MenuRow';
 import { Scroll } from './Scroll';
-import { Sheet } from './Sheet';
+import { Drawer } from './Drawer';
 
-/** Either closes the sheet and does something, or puts a form in it. */
+/** Either closes the drawer and does something, or puts a form in it. */
 type Action = { icon: IconName; title: string } & ({ onPress: () => void } | { form: ReactNode });
 
 interface Props {
@@ -18,7 +18,7 @@ interface Props {
 }
 
 /** What can be done with a record. */
-export function ActionsSheet({ title, onClose, actions, deletion }: Props) {
+export function ActionsDrawer({ title, onClose, actions, deletion }: Props) {
   const t = useWords();
   const [step, setStep] = useState<{ title: string; form: ReactNode }>();
   const choose = (action: Action) => {
@@ -32,7 +32,7 @@ export function ActionsSheet({ title, onClose, actions, deletion }: Props) {
       form: <Confirm detail={deletion.detail} action={t.common.delete} onConfirm={deletion.run} onCancel={onClose} />,
     });
   return (
-    <Sheet title={step?.title ?? title} onClose={onClose}>
+    <Drawer title={step?.title ?? title} onClose={onClose}>
       {step?.form ?? (
         <Scroll style={{ gap: 0 }}>
           {actions.map((action) => (
@@ -41,6 +41,6 @@ export function ActionsSheet({ title, onClose, actions, deletion }: Props) {
           <MenuRow danger icon="trash-outline" title={t.common.delete} onPress={askFirst} />
         </Scroll>
       )}
-    </Sheet>
+    </Drawer>
   );
 }

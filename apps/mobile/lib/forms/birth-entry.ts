@@ -3,11 +3,9 @@ import { calculateChart, type Chart, FIRST_YEAR, placeById, SajuError, toLunar, 
 import type { Client } from '@saju/records';
 import { localDate } from '../format';
 import type { Words } from '../i18n';
-import { parseDate } from '../parse/date';
-import { parseLongitude } from '../parse/longitude';
-import { parseNamedHour, parseTime } from '../parse/time';
-import type { Parsed } from '../parse/typed';
-import { birthOf, lunarFields } from './birth';
+import { parseDate, parseLongitude, parseNamedHour, parseTime } from '@saju/intake/typed';
+import type { Parsed } from '@saju/intake/typed';
+import { birthOf, lunarFields } from '@saju/records';
 
 export interface BirthEntry {
   calendar: Client['calendarInput'];

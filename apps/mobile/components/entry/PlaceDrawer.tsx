@@ -5,7 +5,7 @@ import { List } from '@/components/ui/List';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Gutter } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
-import { Sheet } from '@/components/ui/Sheet';
+import { Drawer } from '@/components/ui/Drawer';
 import { degrees } from '@/lib/chart/ledger';
 import { dotted } from '@/lib/format';
 import { findPlaces, regionName } from '@/lib/places';
@@ -18,12 +18,12 @@ interface Props {
   onClose: () => void;
 }
 
-export function PlaceSheet({ title, chosenId, onPick, onClose }: Props) {
+export function PlaceDrawer({ title, chosenId, onPick, onClose }: Props) {
   const t = useWords();
   const [query, setQuery] = useState('');
   const places = useMemo(() => findPlaces(query), [query]);
   return (
-    <Sheet tall title={title} onClose={onClose}>
+    <Drawer tall title={title} onClose={onClose}>
       <Gutter>
         <SearchField label={t.search.title} placeholder={t.entry.findPlace} query={query} onChange={setQuery} />
       </Gutter>
@@ -43,6 +43,6 @@ export function PlaceSheet({ title, chosenId, onPick, onClose }: Props) {
           />
         )}
       />
-    </Sheet>
+    </Drawer>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { isSecondTap } from '@/lib/second-tap';
+import { isSecondTap } from '@/lib/platform/second-tap';
 import { COLUMN_WIDTH, radius, space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import { IconButton } from './IconButton';
@@ -20,10 +20,10 @@ interface Props {
 }
 
 /**
- * A bottom sheet, shown for as long as it is rendered. iOS cannot present one while another is leaving,
- * so a sheet that leads to a question changes its own content.
+ * A panel that rises from the bottom, shown for as long as it is rendered. iOS cannot present one while another is leaving,
+ * so a drawer that leads to a question changes its own content.
  */
-export function Sheet({ title, onClose, children, tall }: Props) {
+export function Drawer({ title, onClose, children, tall }: Props) {
   const t = useWords();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -36,7 +36,7 @@ export function Sheet({ title, onClose, children, tall }: Props) {
           onPress={(event) => isSecondTap(event) || onClose()}
           style={StyleSheet.absoluteFill}
         />
-        <Rise style={[styles.sheet, tall && styles.tall, { paddingBottom: insets.bottom }]}>
+        <Rise style={[styles.drawer, tall && styles.tall, { paddingBottom: insets.bottom }]}>
           <Row spread style={styles.header}>
             <Text role="heading" variant="title" numberOfLines={3}>
               {title}
@@ -54,12 +54,12 @@ export function Sheet({ title, onClose, children, tall }: Props) {
 
 const useStyles = themedStyles(({ colors }) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.scrim },
-  sheet: {
+  drawer: {
     width: '100%',
     maxWidth: COLUMN_WIDTH,
     flexShrink: 1,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
+    borderTopLeftRadius: radius.drawer,
+    borderTopRightRadius: radius.drawer,
     borderWidth: 1,
     borderBottomWidth: 0,
     borderColor: colors.line,

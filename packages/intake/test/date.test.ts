@@ -1,5 +1,6 @@
+import { expect, test } from 'bun:test';
 import fc from 'fast-check';
-import { dateCandidates, parseDate, withYear } from './date';
+import { dateCandidates, parseDate, withYear } from '../src/typed';
 
 const TODAY = '2027-01-06';
 

@@ -3,9 +3,9 @@ import { type Client, TEXT_LIMITS } from '@saju/records';
 import { z } from 'zod';
 import { lengthProblem } from '../format';
 import type { Words } from '../i18n';
-import { namedHourText } from '../parse/time';
+import { namedHourText } from '@saju/intake/typed';
 import { type BirthEntry, readBirth } from './birth-entry';
-import { degrees } from './ledger';
+import { degrees } from '../chart/ledger';
 
 export interface ClientFormValues extends BirthEntry {
   name: string;

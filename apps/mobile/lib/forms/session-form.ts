@@ -1,7 +1,7 @@
 import { type Session, TEXT_LIMITS } from '@saju/records';
 import { z } from 'zod';
-import { lengthProblem } from './format';
-import type { Words } from './i18n';
+import { lengthProblem } from '../format';
+import type { Words } from '../i18n';
 
 /** The editor's fields, which are also what a draft holds. `followUp` is empty when there is none. */
 export type SessionFormValues = Record<'at' | 'topic' | 'note' | 'clientText' | 'followUp', string>;

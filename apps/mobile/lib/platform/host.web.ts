@@ -1,5 +1,5 @@
-import type { Words } from './i18n';
-import type { Scheme } from './tokens';
+import type { Words } from '../i18n';
+import type { Scheme } from '../tokens';
 
 /** Tells the browser the app's name, language and theme. */
 export function matchHost(t: Words, scheme: Scheme | 'system'): void {

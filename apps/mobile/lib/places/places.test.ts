@@ -1,6 +1,6 @@
-import { wordsIn } from './i18n';
-import { parseLongitude } from './parse/longitude';
-import { findPlaces, placeName } from './places';
+import { wordsIn } from '../i18n';
+import { parseLongitude } from '@saju/intake/typed';
+import { findPlaces, placeName } from '.';
 
 test.each([
   ['Busan', ['부산', '부산광역시', 'BUSAN', '부산 해운대']],

@@ -1,5 +1,6 @@
+import { expect, test } from 'bun:test';
 import fc from 'fast-check';
-import { parseNamedHour, parseTime } from './time';
+import { parseNamedHour, parseTime } from '../src/typed';
 
 test.each([
   '14:30',

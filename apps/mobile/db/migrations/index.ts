@@ -1,0 +1,12 @@
+import type { Sql } from '../connection';
+import { FIRST } from './first';
+import { addEarlierTexts } from './second-earlier-texts';
+import { addImports } from './second-imports';
+import { addListKeys } from './second-lists';
+import { addRecordFields } from './second-records';
+
+/** Migration n takes `user_version` from n - 1 to n, through its steps. A released one is never edited: add the next. */
+export const MIGRATIONS: ((sql: Sql) => Promise<void>)[][] = [
+  [(sql) => sql.exec(FIRST)],
+  [addRecordFields, addListKeys, addEarlierTexts, addImports],
+];

@@ -1,0 +1,4 @@
+export * from './date';
+export * from './longitude';
+export * from './time';
+export * from './typed';
