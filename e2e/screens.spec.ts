@@ -1,9 +1,15 @@
 // Every screen, in both languages and themes, from a small phone with large text to a tablet.
 // With SCREENSHOTS set to a folder, a picture of each is left there.
+import { readdirSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { wordsIn } from '../apps/mobile/lib/i18n';
+import { samplePractice } from './support/sample-practice';
 import { expect, test } from './support/test';
-import { tour } from './support/tour';
 
 const AXE = require.resolve('axe-core/axe.min.js');
+
+// Each file of tour/ walks one area's screens, starting from Clients. It may export more `records` for the sample practice.
+const TOURS = readdirSync(join(__dirname, 'tour')).map((file) => basename(file, '.ts'));
 
 const VIEWS = [
   { language: 'ko', colorScheme: 'light', width: 390, height: 844, textScale: 1 },
@@ -41,16 +47,41 @@ for (const { language, colorScheme, width, height, textScale } of VIEWS) {
       deviceScaleFactor: process.env.SCREENSHOTS ? 2 : 1,
     });
 
-    test(`screens: ${view} has no text off screen and nothing serious for axe`, async ({ phone, page }) => {
-      test.slow();
-      await page.addInitScript({ path: AXE });
-      const browser = await page.context().newCDPSession(page);
-      await browser.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
-      await tour(phone, language, async (name) => {
-        if (process.env.SCREENSHOTS) await page.screenshot({ path: `${process.env.SCREENSHOTS}/${view}/${name}.png` });
-        expect.soft(await page.evaluate(textOffScreen), name).toEqual([]);
-        expect.soft(await page.evaluate(seriousFindings), name).toEqual([]);
+    for (const area of TOURS) {
+      test(`screens: ${area} in ${view} has no text off screen and nothing serious for axe`, async ({
+        phone,
+        page,
+      }) => {
+        test.slow();
+        await page.addInitScript({ path: AXE });
+        const browser = await page.context().newCDPSession(page);
+        await browser.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
+        const t = wordsIn(language);
+        async function check(name) {
+          if (process.env.SCREENSHOTS)
+            await page.screenshot({ path: `${process.env.SCREENSHOTS}/${view}/${name}.png` });
+          expect.soft(await page.evaluate(textOffScreen), name).toEqual([]);
+          expect.soft(await page.evaluate(seriousFindings), name).toEqual([]);
+        }
+        async function seen(name, locator) {
+          await locator.first().waitFor();
+          await page.waitForFunction(() => document.getAnimations().length === 0);
+          await check(name);
+        }
+        const { tour, records, beforeSignIn } = require(`./tour/${area}`);
+        await beforeSignIn?.({ phone, t, seen });
+        const account = await phone.signIn(samplePractice(), records?.() ?? []);
+        await tour({
+          phone,
+          account,
+          t,
+          seen,
+          scrolledTo: (name, locator) =>
+            locator.evaluate((element) => element.scrollIntoView()).then(() => check(name)),
+          inScreen: (testId) => phone.screen.getByTestId(testId),
+          back: () => phone.tap(t.common.back),
+        });
       });
-    });
+    }
   });
 }

@@ -1,0 +1,17 @@
+export async function tour({ phone, t, seen, inScreen, back }) {
+  await phone.tab(t.calendar.title);
+  await seen('calendar', inScreen('holiday').or(inScreen('session')));
+  await phone.tab(t.account.more);
+  await phone.tap(t.groups.title);
+  await phone.row('춘향이네');
+  await seen('group', phone.button(t.groups.addMember));
+  await back();
+  await back();
+  await phone.tap(t.compare.compatibility);
+  for (const name of ['성춘향', '심청']) {
+    await phone.tap(t.clients.choose);
+    await phone.field(t.search.title).fill(name);
+    await phone.drawer.getByTestId('client').filter({ hasText: name }).click();
+  }
+  await seen('compatibility', inScreen('day-stems'));
+}
