@@ -1,6 +1,6 @@
 import {
   accountPatchSchema,
-  practitionerSchema,
+  receivedProfileSchema,
   toStoredText,
   type AccountPatch,
   type Practitioner,
@@ -12,25 +12,25 @@ import { readState, writeState } from './state';
 const differences = (patch: AccountPatch, from: AccountPatch = {}): AccountPatch =>
   Object.fromEntries(
     Object.entries(patch).filter(
-      ([field, value]) => value !== undefined && value !== from[field as keyof AccountPatch],
+      ([field, value]) =>
+        value !== undefined && JSON.stringify(value) !== JSON.stringify(from[field as keyof AccountPatch]),
     ),
   );
+
+const oneLine = (text?: string) => text && toStoredText(text).replace(/\s+/g, ' ').trim();
 
 /** The practitioner as the server last gave it, under the changes that are still unsent. */
 export async function getProfile(db: Database): Promise<Practitioner> {
   const { profile, profilePatch } = await readState(db);
-  return checked(practitionerSchema, { ...profile, ...profilePatch });
+  return checked(receivedProfileSchema, { ...profile, ...profilePatch });
 }
 
 /** Saves the given fields here, and queues those that changed for the server. */
 export function saveProfile(db: Database, fields: AccountPatch): Promise<void> {
   return db.write('save', async (tx) => {
     const { profile, profilePatch } = await readState(tx);
-    const displayName = fields.displayName && toStoredText(fields.displayName).trim();
-    const changes = differences(checked(accountPatchSchema, { ...fields, displayName }), {
-      ...profile,
-      ...profilePatch,
-    });
+    const typed = { displayName: oneLine(fields.displayName), contactLine: oneLine(fields.contactLine) };
+    const changes = differences(checked(accountPatchSchema, { ...fields, ...typed }), { ...profile, ...profilePatch });
     if (Object.keys(changes).length === 0) return;
     await writeState(tx, { profilePatch: { ...profilePatch, ...changes } });
     tx.changed('profile');

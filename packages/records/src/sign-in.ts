@@ -1,4 +1,3 @@
-import type { AccountPatch } from './routes';
 import { CODE_RESEND_SECONDS } from './routes';
 import { Refusal } from './refusal';
 
@@ -9,14 +8,6 @@ const CODE_ATTEMPTS = 5;
 
 export type CodeLimits = { resendSeconds: number; perEmailHourly: number; perAddressHourly: number };
 export const CODE_LIMITS: CodeLimits = { resendSeconds: CODE_RESEND_SECONDS, perEmailHourly: 5, perAddressHourly: 30 };
-
-export const NEW_PROFILE: Required<AccountPatch> = {
-  displayName: '',
-  defaultPlaceId: 'seoul',
-  sortPref: 'name',
-  plan: 'free',
-  planExpiresAt: null,
-};
 
 /** Refuses a new code, given when the earlier ones were asked for, oldest first. */
 export function checkCodeLimits(asked: { byEmail: number[]; byAddress: number[] }, nowMs: number, limits: CodeLimits) {

@@ -9,6 +9,7 @@ export const TEXT_LIMITS = {
   note: 20_000,
   groupName: 30,
   displayName: 40,
+  contactLine: 80,
 } as const;
 
 const SURROGATE_PAIRS = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;

@@ -64,8 +64,20 @@ async function createTables(db: Kysely<unknown>) {
     await sql`alter table records set (toast_tuple_target = 8160)`.execute(db);
 }
 
+async function addSettings(db: Kysely<unknown>) {
+  const accounts = db.schema.alterTable('accounts');
+  const statements = [
+    accounts.addColumn('contactLine', 'text', (column) => column.notNull().defaultTo('')),
+    accounts.addColumn('defaultSchool', 'text', (column) => column.notNull().defaultTo('null')),
+  ];
+  for (const statement of statements) await statement.execute();
+}
+
 /** A released migration never changes: add the next one. */
-const MIGRATIONS: Record<string, Migration> = { '001-tables': { up: createTables } };
+const MIGRATIONS: Record<string, Migration> = {
+  '001-tables': { up: createTables },
+  '002-shared-server': { up: addSettings },
+};
 
 export async function migrate(db: Db): Promise<void> {
   const { error } = await new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } }).migrateToLatest();

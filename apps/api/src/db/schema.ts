@@ -4,7 +4,11 @@ import type { Kysely } from 'kysely';
 /** Only text, bytes and whole numbers, which both stores hand back alike. Times are milliseconds since 1970. */
 export type Tables = {
   settings: { name: 'epoch' | 'secret'; value: string };
-  accounts: Practitioner & { lastStampMs: number };
+  accounts: Omit<Practitioner, 'defaultSchool'> & {
+    /** As JSON. */
+    defaultSchool: string;
+    lastStampMs: number;
+  };
   /** Tells a phone that its account was deleted from one that a restored backup merely lacks. */
   deletedAccounts: { id: string };
   records: {

@@ -15,12 +15,29 @@ export function accountContract(api) {
     expect((await patch({ planExpiresAt: null })).body.planExpiresAt).toBeNull();
   });
 
-  test.each([{ sortPref: 'age' }, { displayName: 'a'.repeat(41) }, { displayName: 'a\0' }, { defaultPlaceId: 'a\0' }])(
-    'the patch %j is refused',
-    async (body) => {
-      expect(await outcome((await signIn(api)).send('PATCH', '/account', { body }))).toBe('400 invalid_request');
-    },
-  );
+  test('the contact line and the default school are kept until they are named again', async () => {
+    const phone = await signIn(api);
+    const patch = async (body) => (await phone.send('PATCH', '/account', { body })).body;
+    expect(phone.practitioner).toMatchObject({ contactLine: '', defaultSchool: null });
+    const settings = {
+      contactLine: '010-1234-5678 · 종로구',
+      defaultSchool: { correction: 'flat30', ratHour: 'sameDay', startingAge: 'wholeDays' },
+    };
+    await patch(settings);
+    expect(await patch({ sortPref: 'birth' })).toMatchObject(settings);
+    expect(await patch({ defaultSchool: null })).toMatchObject({ ...settings, defaultSchool: null });
+  });
+
+  test.each([
+    { sortPref: 'age' },
+    { defaultSchool: { correction: 'clock' } },
+    { contactLine: 'a'.repeat(81) },
+    { displayName: 'a'.repeat(41) },
+    { displayName: 'a\0' },
+    { defaultPlaceId: 'a\0' },
+  ])('the patch %j is refused', async (body) => {
+    expect(await outcome((await signIn(api)).send('PATCH', '/account', { body }))).toBe('400 invalid_request');
+  });
 
   test('deleting ends every token, and the same email then starts an empty account with a new id', async () => {
     const [phone, neighbour] = [await signIn(api), await signIn(api)];

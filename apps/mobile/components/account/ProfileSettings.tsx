@@ -8,7 +8,7 @@ import { LANGUAGES } from '@/lib/i18n';
 import { placeName } from '@/lib/places';
 import { useProfile } from '@/store/practice';
 import { usePreferences, useWords } from '@/store/preferences';
-import { DisplayNameForm } from './DisplayNameForm';
+import { ProfileTextForm } from './ProfileTextForm';
 import { useSaveProfile } from './use-save-profile';
 
 interface ChoicesProps<Value extends string> {
@@ -43,10 +43,10 @@ function Choices<Value extends string>({ title, values, labels, chosen, onChoose
 export function ProfileSettings() {
   const t = useWords();
   const words = t.account;
-  const { displayName, defaultPlaceId } = useProfile();
+  const { displayName, contactLine, defaultPlaceId } = useProfile();
   const saveProfile = useSaveProfile();
   const { language, scheme } = usePreferences();
-  const [open, setOpen] = useState<'name' | 'place' | 'language' | 'theme'>();
+  const [open, setOpen] = useState<'displayName' | 'contactLine' | 'place' | 'language' | 'theme'>();
   const close = () => setOpen(undefined);
   return (
     <>
@@ -55,7 +55,13 @@ export function ProfileSettings() {
           icon="person-outline"
           title={words.displayName}
           detail={displayName || words.notSet}
-          onPress={() => setOpen('name')}
+          onPress={() => setOpen('displayName')}
+        />
+        <MenuRow
+          icon="call-outline"
+          title={words.contactLine}
+          detail={contactLine || words.notSet}
+          onPress={() => setOpen('contactLine')}
         />
         <MenuRow
           icon="location-outline"
@@ -76,9 +82,9 @@ export function ProfileSettings() {
           onPress={() => setOpen('theme')}
         />
       </ListCard>
-      {open === 'name' && (
-        <Drawer title={words.displayName} onClose={close}>
-          <DisplayNameForm onSaved={close} />
+      {(open === 'displayName' || open === 'contactLine') && (
+        <Drawer title={words[open]} onClose={close}>
+          <ProfileTextForm field={open} onSaved={close} />
         </Drawer>
       )}
       {open === 'place' && (

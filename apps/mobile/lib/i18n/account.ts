@@ -37,8 +37,13 @@ export const signIn = {
 
 export const account = {
   more: both('더보기', 'More'),
-  displayName: both('표시 이름', 'Display name'),
+  displayName: both('상호·상담가명', 'Display name'),
   displayNameHint: both('PDF 아래쪽에 실립니다.', 'It is printed at the foot of the PDF.'),
+  contactLine: both('연락처 한 줄', 'Contact line'),
+  contactLineHint: both(
+    '전화번호나 주소 등. PDF 아래쪽에 실립니다.',
+    'A phone number or an address, printed at the foot of the PDF.',
+  ),
   notSet: both('정하지 않음', 'Not set'),
   defaultPlace: both('기본 출생지', 'Default birthplace'),
   language: both('언어', 'Language'),

@@ -1,28 +1,32 @@
 import { practitionerSchema, type AccountPatch, type Practitioner } from '@saju/records';
-import type { Db } from '../../db/schema';
+import type { Db, Tables } from '../../db/schema';
 
 const PROFILE = practitionerSchema.keyof().options;
 
-export function findAccount(db: Db, by: 'id' | 'email', value: string): Promise<Practitioner | undefined> {
-  return db.selectFrom('accounts').select(PROFILE).where(by, '=', value).executeTakeFirst();
+const practitionerOf = (row?: Pick<Tables['accounts'], keyof Practitioner>): Practitioner | undefined =>
+  row && { ...row, defaultSchool: JSON.parse(row.defaultSchool) };
+
+export async function findAccount(db: Db, by: 'id' | 'email', value: string) {
+  return practitionerOf(await db.selectFrom('accounts').select(PROFILE).where(by, '=', value).executeTakeFirst());
 }
 
 export async function addAccount(db: Db, practitioner: Practitioner) {
   await db
     .insertInto('accounts')
-    .values({ ...practitioner, lastStampMs: 0 })
+    .values({ ...practitioner, defaultSchool: JSON.stringify(practitioner.defaultSchool), lastStampMs: 0 })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
 
-export function updateAccount(db: Db, id: string, patch: AccountPatch): Promise<Practitioner | undefined> {
+export async function updateAccount(db: Db, id: string, patch: AccountPatch) {
   // Setting the id to itself keeps an empty patch valid SQL.
-  return db
+  const row = await db
     .updateTable('accounts')
-    .set({ ...patch, id })
+    .set({ ...patch, defaultSchool: JSON.stringify(patch.defaultSchool), id })
     .where('id', '=', id)
     .returning(PROFILE)
     .executeTakeFirst();
+  return practitionerOf(row);
 }
 
 /** The account row goes first: it is the lock that a push holds, so no push can add rows afterwards. */

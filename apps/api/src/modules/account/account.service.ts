@@ -1,5 +1,5 @@
-import type { AccountPatch, Practitioner } from '@saju/records';
-import { NEW_PROFILE, Refusal } from '@saju/records/server';
+import { NEW_PROFILE, type AccountPatch, type Practitioner } from '@saju/records';
+import { Refusal } from '@saju/records/server';
 import { v4 as uuidFrom } from 'uuid';
 import type { Context } from '../../common/context';
 import type { Db } from '../../db/schema';
