@@ -1,6 +1,6 @@
 import { expect, test } from 'bun:test';
 import fc from 'fast-check';
-import { parseNamedHour, parseTime } from '../src/typed';
+import { parseBirthTime, parseTime } from '../src/typed';
 
 test.each([
   '14:30',
@@ -31,6 +31,10 @@ test.each([
   ['밤 11시', '23:00'],
   ['새벽 3시', '03:00'],
   ['정오', '12:00'],
+  ['새벽 4시쯤', '04:00'],
+  ['오후 3시경', '15:00'],
+  ['21시생', '21:00'],
+  ['약 9시 20분 경 출생', '09:20'],
 ])('%s is %s', (text, time) => expect(parseTime(text).value).toBe(time));
 
 test.each([
@@ -46,12 +50,54 @@ test.each([
   ['오전 2:30 pm', 'format'],
 ])('"%s" is refused as %s', (text, problem) => expect(parseTime(text)).toEqual({ problem }));
 
-test('a named hour is read in Hangul or Hanja, and 자시 must say which end of the day', () => {
-  expect(['인시', ' 寅時', '조자시', '야자시', '해 시'].map((text) => parseNamedHour(text).value)).toEqual([
-    2, 2, 0, 12, 11,
-  ]);
-  expect(parseNamedHour('자시')).toEqual({ problem: 'whichRatHour' });
-  expect(parseNamedHour('10시')).toBeUndefined();
+test.each([
+  ['인시', 2],
+  [' 寅時', 2],
+  ['조자시', 0],
+  ['야자시', 12],
+  ['夜子時', 12],
+  ['해 시', 11],
+  ['미시 생', 7],
+  ['인시(寅時)', 2],
+  ['인(寅)시', 2],
+  ['축시 (01:00 - 02:59)', 1],
+  ['축시(丑時) 01:30~03:29', 1],
+  ['새벽 인시쯤', 2],
+  ['경진시', 4],
+  ['신시', 8],
+])('%s is the named hour %d', (text, namedHour) =>
+  expect(parseBirthTime(text)).toEqual({ value: { birthTime: null, namedHour } }),
+);
+
+test.each([
+  ['미시 14:10', '14:10'],
+  ['14:10 (미시)', '14:10'],
+  ['자시(23:40)', '23:40'],
+  ['미시 2시 10분', '14:10'],
+])('%s is the clock time %s', (text, birthTime) =>
+  expect(parseBirthTime(text)).toEqual({ value: { birthTime, namedHour: null } }),
+);
+
+test.each(['모름', '미상', '?', 'Unknown', '시간 모름', '(시 모름)', '不明', '-'])('%s is an unknown time', (text) =>
+  expect(parseBirthTime(text)).toEqual({ value: { birthTime: null, namedHour: null } }),
+);
+
+test.each([
+  ['자시', 'whichRatHour'],
+  ['자시(子時) 23:30~01:29', 'whichRatHour'],
+  ['인시(卯時)', 'twoHours'],
+  ['인시 또는 묘시', 'twoHours'],
+  ['인시 10:00', 'twoHours'],
+  ['인시 아님', 'format'],
+  ['오', 'format'],
+  ['', 'empty'],
+])('the birth time "%s" is refused as %s', (text, problem) => expect(parseBirthTime(text)).toEqual({ problem }));
+
+test('in a column of hours a name needs no 시', () => {
+  const read = (text) => parseBirthTime(text, { hourColumn: true });
+  expect(['오', '寅', '야자', '미(未)'].map((text) => read(text).value.namedHour)).toEqual([6, 2, 12, 7]);
+  expect(read('자').problem).toBe('whichRatHour');
+  expect(read('미상').value.namedHour).toBeNull();
 });
 
 test('every minute of the day comes back from each spelling', () => {

@@ -3,8 +3,8 @@ import { calculateChart, type Chart, FIRST_YEAR, placeById, SajuError, toLunar, 
 import type { Client } from '@saju/records';
 import { localDate } from '../format';
 import type { Words } from '../i18n';
-import { parseDate, parseLongitude, parseNamedHour, parseTime } from '@saju/intake/typed';
-import type { Parsed } from '@saju/intake/typed';
+import { parseBirthTime, parseDate, parseLongitude } from '@saju/intake/typed';
+import type { DayProblem, Parsed } from '@saju/intake/typed';
 import { birthOf, lunarFields } from '@saju/records';
 
 export interface BirthEntry {
@@ -18,7 +18,8 @@ export interface BirthEntry {
   longitude: string;
 }
 
-function calendarProblem(t: Words, { problem }: SajuError): string {
+/** Why text names no day, in words. */
+export function dayProblemText(t: Words, problem: DayProblem): string {
   switch (problem.code) {
     case 'noSuchSolarDate':
       return t.entry.noSuchDate(problem.date);
@@ -26,8 +27,14 @@ function calendarProblem(t: Words, { problem }: SajuError): string {
       return t.entry.noLunarDay(problem.monthLength);
     case 'noSuchLeapMonth':
       return `${t.entry.noLeapMonth(problem.month)}. ${t.entry.leapMonthIs(problem.year, problem.actualLeapMonth)}`;
-    default:
+    case 'noSuchLunarMonth':
+    case 'outOfRange':
+    case 'badTime':
+    case 'unknownZone':
+    case 'badLongitude':
       return t.entry.outOfRange;
+    default:
+      return t.entry.dateProblems[problem.code];
   }
 }
 
@@ -44,7 +51,7 @@ export function readDate(t: Words, text: string, latest: string, lunar?: { leap:
     toLunar(solar); // Throws for a day that the calendar lacks.
     return { value: solar, typedInFull: true };
   } catch (error) {
-    if (error instanceof SajuError) return { problem: calendarProblem(t, error), typedInFull: true };
+    if (error instanceof SajuError) return { problem: dayProblemText(t, error.problem), typedInFull: true };
     throw error;
   }
 }
@@ -54,9 +61,9 @@ const NO_TIME: BirthTime = { birthTime: null, namedHour: null };
 
 function readBirthTime(t: Words, { time, timeUnknown }: BirthEntry): Parsed<BirthTime, string> {
   if (timeUnknown) return { value: NO_TIME };
-  const { value, problem } = parseNamedHour(time) ?? parseTime(time);
+  const { value, problem } = parseBirthTime(time);
   if (problem) return { problem: problem === 'empty' ? t.form.timeMissing : t.entry.timeProblems[problem] };
-  return { value: typeof value === 'number' ? { ...NO_TIME, namedHour: value } : { ...NO_TIME, birthTime: value } };
+  return { value };
 }
 
 /** Without an exact time the chart stands for a span, which has begun this many hours before its middle. */

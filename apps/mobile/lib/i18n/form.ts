@@ -1,11 +1,11 @@
-import type { DateProblem, TimeProblem } from '@saju/intake/typed';
+import type { TimeProblem, WritingProblem } from '@saju/intake/typed';
 import { both } from './table';
 
 /** Typing a date, a time or a place. */
 export const entry = {
   pickDate: both('달력에서 고르기', 'Pick a date'),
   pickTime: both('시계에서 고르기', 'Pick a time'),
-  dateProblems: both<Record<DateProblem, string>>(
+  dateProblems: both<Record<WritingProblem, string>>(
     {
       empty: '날짜를 입력해 주세요.',
       format: '연, 월, 일 순서로 입력해 주세요. 예: 870715, 1987-07-15',
@@ -13,6 +13,10 @@ export const entry = {
       dayMonthOrder: '어느 쪽이 월인지 알 수 없습니다. 연, 월, 일 순서로 입력해 주세요.',
       month: '월은 1부터 12까지입니다.',
       day: '그 달에 없는 날입니다.',
+      noCalendar: '양력인지 음력인지 알 수 없습니다.',
+      twoCalendars: '양력과 음력(윤달)이 함께 적혀 있습니다. 하나만 남겨 주세요.',
+      twoDates: '날짜가 두 개 적혀 있습니다. 하나만 남겨 주세요.',
+      yearName: '연도와 간지가 서로 맞지 않습니다.',
     },
     {
       empty: 'Enter a date.',
@@ -21,6 +25,10 @@ export const entry = {
       dayMonthOrder: 'Either number could be the month. Enter year, month, then day.',
       month: 'The month must be 1 to 12.',
       day: 'The month has no such day.',
+      noCalendar: 'It does not say whether the date is solar or lunar.',
+      twoCalendars: 'It names more than one calendar. Keep one.',
+      twoDates: 'It holds two dates. Keep one.',
+      yearName: 'The year and its stem and branch do not agree.',
     },
   ),
   timeProblems: both<Record<TimeProblem, string>>(
@@ -31,6 +39,7 @@ export const entry = {
       minute: '분은 0부터 59까지입니다.',
       midnight: '자정은 어느 날짜인지 알 수 없습니다. 새로 시작되는 날짜에 00시로 입력해 주세요.',
       whichRatHour: '자시는 하루에 두 번입니다. 조자시(00–01)나 야자시(23–24)를 골라 주세요.',
+      twoHours: '서로 다른 시각이 함께 적혀 있습니다. 하나만 남겨 주세요.',
     },
     {
       empty: 'Enter a time.',
@@ -39,6 +48,7 @@ export const entry = {
       minute: 'Minutes run from 0 to 59.',
       midnight: 'Midnight could belong to either date. Enter hour 00 on the date that begins.',
       whichRatHour: 'The 子 hour comes twice a day. Choose the early (00–01) or the late one (23–24).',
+      twoHours: 'It names two different hours. Keep one.',
     },
   ),
   noSuchDate: both(

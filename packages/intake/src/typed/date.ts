@@ -25,7 +25,7 @@ function fromMonthName(groups: string[]): Parsed<Parts, DateProblem> {
 
 function split(text: string): Parsed<Parts, DateProblem> {
   if (text.length > LONGEST_TYPED_VALUE) return { problem: 'format' };
-  const plain = tidy(text).replace(/^['’]|생$/g, '');
+  const plain = tidy(text).replace(/^['’]| ?생$/g, '');
   if (!plain) return { problem: 'empty' };
   const groups = plain.split(SEPARATORS).filter(Boolean);
   if (/[a-z]/.test(plain)) return fromMonthName(groups);
@@ -44,7 +44,7 @@ function split(text: string): Parsed<Parts, DateProblem> {
 }
 
 /** Every `YYYY-MM-DD` that the text may mean, latest first. Whether the month has that day is the calendar's to say. */
-function readings(text: string): Parsed<string[], DateProblem> {
+export function dateReadings(text: string): Parsed<string[], DateProblem> {
   const parts = split(text);
   if (parts.problem) return parts;
   const [year, month, day] = parts.value;
@@ -56,15 +56,16 @@ function readings(text: string): Parsed<string[], DateProblem> {
 
 /** A typed solar or lunar date. A two-digit year takes the latest century that keeps it on or before `latest`. */
 export function parseDate(text: string, latest: string): Parsed<string, DateProblem> {
-  const dates = readings(text);
-  if (dates.problem) return dates;
-  return { value: dates.value.reduce((chosen, earlier) => (chosen <= latest ? chosen : earlier)) };
+  const dates = dateReadings(text);
+  return dates.problem ? dates : { value: latestUpTo(dates.value, latest) };
 }
 
-/** For search: both centuries of a two-digit year, and nothing for text that is no date. */
-export function dateCandidates(text: string): string[] {
-  return readings(text.replace(/^\s*(음력|양력|lunar|solar)/i, '')).value ?? [];
-}
+/** Of dates given latest first, the first that is not after `latest`, or else the earliest. */
+export const latestUpTo = (dates: string[], latest: string) =>
+  dates.reduce((chosen, earlier) => (chosen <= latest ? chosen : earlier));
+
+/** A spreadsheet drops the zeros that begin a number: 50314 was typed as 050314. Other text is left as it is. */
+export const withLeadingZeros = (text: string) => (/^\d{3,5}$/.test(tidy(text)) ? tidy(text).padStart(6, '0') : text);
 
 /** Puts a year before a month and day typed alone ("3/15", "0315", "3월 15일"). Other text is left as it is. */
 export function withYear(text: string, year: number): string {

@@ -1,6 +1,6 @@
 import { LONGEST_TYPED_VALUE, type Parsed, tidy, twoDigits } from './typed';
 
-export type TimeProblem = 'empty' | 'format' | 'hour' | 'minute' | 'midnight' | 'whichRatHour';
+export type TimeProblem = 'empty' | 'format' | 'hour' | 'minute' | 'midnight' | 'whichRatHour' | 'twoHours';
 
 const PERIOD = 'am|pm|새벽|아침|낮|저녁|밤';
 // A hyphen is no separator: 15-17 is a span of hours, not 15:17.
@@ -18,18 +18,27 @@ const PERIOD_HOURS: Record<string, number[]> = {
   밤: [18, 19, 20, 21, 22, 23, 0, 1, 2, 3, 4],
 };
 
+/** What may follow a time without changing it: 21시생, 4시쯤, 3시경에 태어남. */
+const AFTERWORDS = /(?: ?(?:출생|생|쯤|경|정도|무렵|즈음|정각|에|태어남))+\.?$/;
+
+export const withoutAfterwords = (text: string) =>
+  tidy(text)
+    .replace(/^\(([^()]*)\)$/, '$1')
+    .replace(/^(약|대략|about|around|at) ?/, '')
+    .replace(AFTERWORDS, '');
+
 /** A typed clock time as `HH:MM`. */
 export function parseTime(text: string): Parsed<string, TimeProblem> {
   if (text.length > LONGEST_TYPED_VALUE) return { problem: 'format' };
-  const plain = tidy(text)
+  const plain = withoutAfterwords(text)
     .replace(/([ap])\.? ?m\.?/, '$1m')
-    .replace('오전', 'am')
-    .replace('오후', 'pm')
-    .replace('정오', '12:00')
+    .replace(/오전|午前/, 'am')
+    .replace(/오후|午後/, 'pm')
+    .replace(/정오|noon/, '12:00')
     .replace(/ ?([:;.시분時分]) ?/g, '$1')
     .replace(/(^|\D)(\d{1,2})(\d\d)(?!\d)/, '$1$2:$3');
   if (!plain) return { problem: 'empty' };
-  if (plain === '자정') return { problem: 'midnight' };
+  if (plain === '자정' || plain === 'midnight') return { problem: 'midnight' };
 
   const [, before, hourText, minuteText = '0', after] = TIME.exec(plain) ?? [];
   if (!hourText || (before && after)) return { problem: 'format' };
@@ -48,18 +57,3 @@ export function parseTime(text: string): Parsed<string, TimeProblem> {
   if (hour === undefined || hour > 23) return { problem: 'hour' };
   return { value: `${twoDigits(hour)}:${twoDigits(minute)}` };
 }
-
-const HANGUL_HOURS = ['조자', ...'축인묘진사오미신유술해', '야자'];
-const HANJA_HOURS = ['朝子', ...'丑寅卯辰巳午未申酉戌亥', '夜子'];
-
-/** A named hour (인시, 寅時) as 0 to 12, or undefined for text that names none. 자시 alone could be either end of the day. */
-export function parseNamedHour(text: string): Parsed<number, TimeProblem> | undefined {
-  const name = /^(.{1,2}?) ?[시時]생?$/.exec(tidy(text.slice(0, LONGEST_TYPED_VALUE)))?.[1] ?? '';
-  if (name === '자' || name === '子') return { problem: 'whichRatHour' };
-  const hour = Math.max(HANGUL_HOURS.indexOf(name), HANJA_HOURS.indexOf(name));
-  return hour < 0 ? undefined : { value: hour };
-}
-
-/** What `parseNamedHour` reads back as `hour`. */
-export const namedHourText = (hour: number, hangul: boolean) =>
-  hangul ? `${HANGUL_HOURS[hour]}시` : `${HANJA_HOURS[hour]}時`;

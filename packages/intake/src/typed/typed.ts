@@ -15,3 +15,7 @@ export function tidy(text: string): string {
 }
 
 export const twoDigits = (value: number) => String(value).padStart(2, '0');
+
+/** In Hangul and then in Hanja. */
+export const STEMS = '갑을병정무기경신임계甲乙丙丁戊己庚辛壬癸';
+export const BRANCHES = '자축인묘진사오미신유술해子丑寅卯辰巳午未申酉戌亥';

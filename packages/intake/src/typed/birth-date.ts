@@ -1,0 +1,62 @@
+import { SajuError, type SajuProblem, toLunar, toSolar } from '@saju/engine';
+import { lunarFields } from '@saju/records';
+import type { Calendar, CalendarSaid } from './calendar';
+import { type CellProblem, splitCell } from './cell';
+import { type DateProblem, dateReadings, latestUpTo } from './date';
+import type { Parsed } from './typed';
+
+export type WritingProblem = DateProblem | CellProblem | 'noCalendar' | 'yearName';
+
+/** Why text names no day: how it is written, or what the calendar lacks, with the numbers that a message needs. */
+export type DayProblem = { code: WritingProblem } | SajuProblem;
+
+export interface BirthDate {
+  solarBirthDate: string;
+  calendarInput: Calendar;
+  leap: boolean;
+  /** `YYYY-MM-DD` in the calendar that it was written in. */
+  written: string;
+  /** What followed the date, for `parseBirthTime`; empty if nothing did. */
+  time: string;
+}
+
+/** The solar day of a `YYYY-MM-DD` date in either calendar, if there is one. */
+export function solarDay(date: string, lunar?: { leap: boolean }): Parsed<string, SajuProblem> {
+  const [year = 0, month = 0, day = 0] = date.split('-').map(Number);
+  try {
+    const solar = lunar ? toSolar({ year, month, day, ...lunar }) : date;
+    toLunar(solar); // Throws for a day that the calendar lacks.
+    return { value: solar };
+  } catch (error) {
+    if (error instanceof SajuError) return { problem: error.problem };
+    throw error;
+  }
+}
+
+/** A year's name lasts until 입춘 or 설 of the next. */
+function fitsYearBranch(date: string, branch: number): boolean {
+  const yearsSince = (+date.slice(0, 4) - 4 - branch) % 12;
+  return yearsSince === 0 || (yearsSince === 1 && date.slice(5) < '03') || (yearsSince === 11 && date.slice(5) > '12');
+}
+
+/**
+ * The day that a birth field or cell names. Its own calendar words come first, then `calendar` and `leap` as given
+ * beside it. A two-digit year reaches no further than the solar date `today`; a later day in full is not refused.
+ */
+export function readBirthDate(text: string, given: CalendarSaid & { today: string }): Parsed<BirthDate, DayProblem> {
+  const { value: cell, problem } = splitCell(text);
+  if (problem) return { problem: { code: problem } };
+  const { yearBranch, time } = cell;
+  const readings = dateReadings(cell.date);
+  if (readings.problem) return { problem: { code: readings.problem } };
+  const dates = readings.value.filter((date) => yearBranch === undefined || fitsYearBranch(date, yearBranch));
+  if (dates.length === 0) return { problem: { code: 'yearName' } };
+
+  const calendarInput = cell.calendar ?? given.calendar;
+  if (!calendarInput) return { problem: { code: 'noCalendar' } };
+  const lunar = calendarInput === 'lunar';
+  const leap = lunar && (cell.leap ?? given.leap ?? false);
+  const written = latestUpTo(dates, lunar ? lunarFields(given.today).lunarBirthDate : given.today);
+  const solar = solarDay(written, lunar ? { leap } : undefined);
+  return solar.problem ? solar : { value: { solarBirthDate: solar.value, calendarInput, leap, written, time } };
+}

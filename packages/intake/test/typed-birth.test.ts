@@ -1,0 +1,130 @@
+import { expect, test } from 'bun:test';
+import fc from 'fast-check';
+import { parseBirthTime, parseCalendar, readBirthDate } from '../src/typed';
+
+const today = '2027-01-06';
+const read = (text, given = {}) => readBirthDate(text, { today, ...given });
+
+test.each([
+  '양력 1987년 7월 15일',
+  '1987년 양력 7월 15일',
+  '1987년 7월 15일 (양력)',
+  '(양)1987.07.15',
+  '양력: 870715',
+  '19870715양',
+  '陽 1987年7月15日',
+  '+870715',
+  '1987-07-15(+)',
+  'Solar 15 July 1987',
+])('%s is solar whatever is given beside it', (text) =>
+  expect(read(text, { calendar: 'lunar', leap: true }).value).toEqual({
+    solarBirthDate: '1987-07-15',
+    calendarInput: 'solar',
+    leap: false,
+    written: '1987-07-15',
+    time: '',
+  }),
+);
+
+test.each(['1987년(정묘년) 7월 15일', '1987(丁卯) 7. 15.', '87년생 토끼띠 7월 15일', '1987. 7. 15. (수)'])(
+  '%s names no calendar',
+  (text) => {
+    expect(read(text, { calendar: 'solar' }).value).toMatchObject({ solarBirthDate: '1987-07-15', time: '' });
+    expect(read(text).problem).toEqual({ code: 'noCalendar' });
+  },
+);
+
+test.each([
+  '음력 87년 6월 20일 생',
+  '(음)1987.06.20',
+  '1987-06-20 음',
+  '1987.6.20(-)',
+  '1987-06-20 -',
+  '-870620',
+  '陰曆 1987.6.20',
+  '음력(평달) 1987.6.20',
+  '1987-06-20 lunar',
+])('%s is lunar 1987-06-20', (text) =>
+  expect(read(text, { calendar: 'solar' }).value).toEqual({
+    solarBirthDate: '1987-07-15',
+    calendarInput: 'lunar',
+    leap: false,
+    written: '1987-06-20',
+    time: '',
+  }),
+);
+
+test.each([
+  '1987년 윤6월 10일',
+  '1987. (윤) 6. 10',
+  '음력 1987년 6월 10일 (윤달)',
+  '1987년 6월(윤) 10일',
+  '(음,윤)870610',
+  'lunar leap 1987-06-10',
+])('%s is in the leap month', (text) =>
+  expect(read(text).value).toMatchObject({ solarBirthDate: '1987-08-04', calendarInput: 'lunar', leap: true }),
+);
+
+test.each([
+  ['1987-07-15 10:00', '1987-07-15', '10:00'],
+  ['1987-07-15T10:00:00', '1987-07-15', '10:00'],
+  ['198707151000', '1987-07-15', '10:00'],
+  ['8707151000', '1987-07-15', '10:00'],
+  ['870715 1000', '1987-07-15', '10:00'],
+  ['87 07 15 10', '1987-07-15', '10:00'],
+  ['2013.08.14 23시 54분', '2013-08-14', '23:54'],
+  ['1987. 7. 15. 오후 3시경', '1987-07-15', '15:00'],
+  ['1987년7월15일21시생', '1987-07-15', '21:00'],
+  ['1987년 7월 15일생, 새벽 4시쯤', '1987-07-15', '04:00'],
+  ['July 15, 1987 at 2:30 PM', '1987-07-15', '14:30'],
+  ['1987.7.15 (양) 10:00', '1987-07-15', '10:00'],
+  ['1987.7.15 (10:00)', '1987-07-15', '10:00'],
+  ['(양)2001.07.25 묘시(卯時)', '2001-07-25', 3],
+  ['1987-07-15 축시 (01:00 - 02:59)', '1987-07-15', 1],
+  ['양력 2013년 10월 12일 모름', '2013-10-12', null],
+])('%s is %s at %s', (text, date, time) => {
+  const { value } = read(text, { calendar: 'solar' });
+  const { birthTime, namedHour } = parseBirthTime(value.time).value;
+  expect([value.solarBirthDate, birthTime ?? namedHour]).toEqual([date, time]);
+});
+
+test.each([
+  ['양력 1987년 윤6월 10일', 'twoCalendars'],
+  ['1987.7.15 (음 6.20)', 'twoDates'],
+  ['870715 음력 6월 20일', 'twoDates'],
+  ['870715 (음 0620)', 'twoDates'],
+  ['870715-1', 'format'],
+  ['200101 10', 'format'],
+  ['2001011012', 'format'],
+  ['03/04/1990 10:00', 'dayMonthOrder'],
+  ['1987년(경오년) 7월 15일', 'yearName'],
+  ['1987-02-30', 'noSuchSolarDate'],
+  ['음 2025-05-30', 'noSuchLunarDay'],
+  ['윤 2023-01-01', 'noSuchLeapMonth'],
+  ['1899-12-31', 'outOfRange'],
+  ['음력', 'empty'],
+])('%s is refused as %s', (text, code) => expect(read(text, { calendar: 'solar' }).problem?.code).toBe(code));
+
+test("a two-digit year stops at today in its own calendar, unless the year's name says otherwise", () => {
+  expect(read('양 261220').value.written).toBe('2026-12-20');
+  expect(read('음 261220').value.written).toBe('1926-12-20');
+  expect(read('양 25년(을축년) 7월 15일').value.written).toBe('1925-07-15');
+  expect(read('양 1988년(정묘년) 1월 15일').value.written).toBe('1988-01-15');
+});
+
+test('a calendar cell', () => {
+  const kinds = (...cells) => [...new Set(cells.map((cell) => JSON.stringify(parseCalendar(cell))))];
+  expect(kinds('양', '양력', '陽', '+', 'Solar')).toEqual(['{"calendar":"solar","leap":false}']);
+  expect(kinds('음', '음력', '陰曆', '-', '−', 'LUNAR', '음(평)')).toEqual(['{"calendar":"lunar","leap":false}']);
+  expect(kinds('윤', '윤달', '음력(윤달)', '음/윤', '閏', 'lunar leap')).toEqual(['{"calendar":"lunar","leap":true}']);
+  expect(kinds('', '양/음', '양미경', '윤년', '평택')).toEqual([undefined]);
+});
+
+test('any text gives a day of the calendar or a reason', () => {
+  const unit = fc.constantFrom(...'01279-. ()년월일음양윤시:', '1987', '07', '정묘년', '인시');
+  const property = fc.property(fc.string({ unit, maxLength: 14 }), (text) => {
+    const { value, problem } = read(text, { calendar: 'solar' });
+    expect(value?.solarBirthDate ?? problem.code).toMatch(/^(\d{4}-\d\d-\d\d|[a-zA-Z]+)$/);
+  });
+  fc.assert(property, { seed: 5, numRuns: 3000 });
+});
