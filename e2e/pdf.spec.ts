@@ -4,7 +4,11 @@ import { client, session } from './support/records';
 import { expect, test } from './support/test';
 
 const SENTENCE = '3월쯤 분당으로 이사를 생각 중이며, 아이 전학 문제로 배우자와 의견이 다르다고 하셨습니다. ';
-const chunhyang = client('성춘향', '1987-07-15', '10:00', { memo: 'MEMOMARK', phone: '010-0000-7777' });
+const chunhyang = client('성춘향', '1987-07-15', '10:00', {
+  memo: 'MEMOMARK',
+  standingNote: 'STANDINGMARK',
+  phone: '010-0000-7777',
+});
 const squeezed = (text) => text.replace(/\s/g, '');
 
 test.beforeEach(({ context }) =>
@@ -22,6 +26,8 @@ async function preview(phone, of, ...sessions) {
   if (sessions.length === 0) return;
   await phone.tap('Session: No session');
   await phone.drawer.getByTestId('session').filter({ hasText: sessions[0].record.topic }).click();
+  await phone.toggle('Topic (private)');
+  await phone.toggle('Note (private)');
   await expect(shown(phone)).toContainText(sessions[0].record.topic);
 }
 
@@ -127,15 +133,15 @@ test('pdf: markup, quotes and emoji print as typed', async ({ phone }) => {
   expect(name).toMatch(/^script_A_B_script_[\d-]+$/);
 });
 
-test('pdf: only what was chosen is in the file', async ({ phone }) => {
+test('private: only what was chosen is in the file', async ({ phone }) => {
   await phone.signIn(
     chunhyang,
-    session(chunhyang, '이번 상담', 'NOTEMARK', { clientText: 'CLIENTMARK' }),
+    session(chunhyang, 'TOPICMARK', 'NOTEMARK', { clientText: 'CLIENTMARK' }),
     session(chunhyang, 'OTHERMARK', 'OTHERMARK', { at: '2020-01-01T00:00:00.000Z' }),
   );
   const marks = async () => {
     const { html } = await exported(phone);
-    return html.match(/(NOTE|CLIENT|OTHER|MEMO)MARK|0000-7777/g) ?? [];
+    return html.match(/(TOPIC|STANDING|NOTE|CLIENT|OTHER|MEMO)MARK|0000-7777/g) ?? [];
   };
   await phone.openClient('성춘향');
   await phone.tap('Export PDF');
@@ -147,7 +153,7 @@ test('pdf: only what was chosen is in the file', async ({ phone }) => {
   await phone.tap('Export PDF');
   await expect(shown(phone)).toContainText('CLIENTMARK');
   expect(await marks()).toEqual(['CLIENTMARK']);
-  await phone.toggle('Note');
+  await phone.toggle('Note (private)');
   expect(await marks()).toEqual(['CLIENTMARK', 'NOTEMARK']);
   await phone.toggle('Text for the client');
   expect(await marks()).toEqual(['NOTEMARK']);

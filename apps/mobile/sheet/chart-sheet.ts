@@ -16,6 +16,7 @@ import { STYLES } from './styles';
 export interface SheetChoices {
   language: Language;
   clientText: boolean;
+  topic: boolean;
   note: boolean;
   stages: boolean;
   ledger: boolean;
@@ -47,8 +48,9 @@ function uncertainMonth(t: Words, chart: Chart) {
 
 function sessionSection(t: Words, session: Session, choices: SheetChoices) {
   const texts = (['clientText', 'note'] as const).filter((name) => choices[name] && session[name].trim());
-  if (texts.length === 0) return undefined;
-  return markup`${heading(dotted(t.sheet.session, session.topic), localDate(session.at))}${texts.map(
+  const topic = choices.topic && session.topic;
+  if (texts.length === 0 && !topic) return undefined;
+  return markup`${heading(dotted(t.sheet.session, topic), localDate(session.at))}${texts.map(
     (name, index) =>
       markup`${index > 0 && markup`<h3>${t.sessions[name]}</h3>`}<p class="text">${session[name].trimEnd()}</p>`,
   )}`;

@@ -34,7 +34,7 @@ export function SheetOptions({ client, session, choices, onSession, onChoose }: 
     onSession(id);
     close();
   };
-  const toggle = (name: 'clientText' | 'note' | 'stages' | 'ledger', label: string) => (
+  const toggle = (name: 'clientText' | 'topic' | 'note' | 'stages' | 'ledger', label: string) => (
     <Toggle label={label} value={choices[name]} onChange={(value) => onChoose({ [name]: value })} />
   );
   return (
@@ -47,7 +47,8 @@ export function SheetOptions({ client, session, choices, onSession, onChoose }: 
           onPress={() => setOpen('session')}
         />
         {session?.clientText ? toggle('clientText', t.sessions.clientText) : null}
-        {session?.note ? toggle('note', t.sessions.note) : null}
+        {session?.topic ? toggle('topic', t.sheet.privateTopic) : null}
+        {session?.note ? toggle('note', t.sheet.privateNote) : null}
         {toggle('stages', t.sheet.stages)}
         {client.birthTime && toggle('ledger', t.sheet.ledger)}
       </Column>

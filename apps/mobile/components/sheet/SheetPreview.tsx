@@ -28,11 +28,12 @@ export function SheetPreview({ client, firstSession }: { client: Client; firstSe
   const { data } = useSession(sessionId);
   const session = data?.clientId === client.id ? data : null;
 
-  // The note is the practitioner's own: beside a text for the client, it starts off.
+  // The topic and the note are the practitioner's own, and start off at every export.
   const choices: SheetChoices = {
     language: t.language,
     clientText: true,
-    note: !session?.clientText.trim(),
+    topic: false,
+    note: false,
     stages: false,
     ledger: false,
     ...chosen,
@@ -83,7 +84,7 @@ export function SheetPreview({ client, firstSession }: { client: Client; firstSe
           onChoose={(changes) => setChosen({ ...chosen, ...changes })}
           onSession={(id) => {
             setSessionId(id);
-            setChosen(({ note: _note, clientText: _clientText, ...kept }) => kept);
+            setChosen(({ topic: _topic, note: _note, clientText: _clientText, ...kept }) => kept);
           }}
         />
       </View>

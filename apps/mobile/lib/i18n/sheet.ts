@@ -10,6 +10,8 @@ export const sheet = {
     { year: ' year', month: ' month', day: ' day', hour: ' hour' },
   ),
   noSession: both('상담 넣지 않음', 'No session'),
+  privateTopic: both('주제 (비공개)', 'Topic (private)'),
+  privateNote: both('상담 메모 (비공개)', 'Note (private)'),
   language: both('문서 언어', 'Language of the sheet'),
   stages: both('12운성', 'Twelve stages'),
   ledger: both('시간 보정 내역', 'Verification ledger'),

@@ -1,8 +1,8 @@
 // The part of expo-file-system that the export uses, and expo-print's way of naming its file, on a temporary folder.
 import { randomUUID } from 'node:crypto';
-import { existsSync, mkdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { dirname, join } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 class Entry {
@@ -17,6 +17,18 @@ class Entry {
   }
   get parentDirectory() {
     return new Entry({ path: dirname(this.path) });
+  }
+  get name() {
+    return basename(this.path);
+  }
+  create() {
+    mkdirSync(this.path, { recursive: true });
+  }
+  write(content, { encoding } = {}) {
+    writeFileSync(this.path, content, encoding);
+  }
+  async bytes() {
+    return new Uint8Array(readFileSync(this.path));
   }
   delete() {
     rmSync(this.path, { recursive: true });
