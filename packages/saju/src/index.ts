@@ -2,9 +2,18 @@ export { ages, type Ages } from './calendar/ages';
 export { calendarMonth, type CalendarDay } from './calendar/calendar-month';
 export { leapMonthOf, toLunar, toSolar, type LunarDate } from './calendar/lunar';
 export { sajuMonthAt, solarTerms, type SajuMonth, type SolarTerm } from './calendar/solar-terms';
-export { calculateChart, otherCandidate, trueSolarTime } from './chart/chart';
-export type { Convention, ConventionReading, OtherReading } from './chart/conventions';
-export type { Birth, Chart, School, Uncertainty } from './chart/types';
+export { calculateChart, otherCandidate, schoolTime, trueSolarTime } from './chart/chart';
+export {
+  CORRECTIONS,
+  DEFAULT_SCHOOL,
+  isSameSchool,
+  RAT_HOURS,
+  STARTING_AGES,
+  wholeSchool,
+  type School,
+} from './chart/school';
+export { schoolCharts, type SchoolChart } from './chart/school-charts';
+export type { Birth, Chart, Uncertainty } from './chart/types';
 export { verifyChart, type HourSpan, type Ledger, type Verification } from './chart/verification';
 export { SajuError, type SajuErrorCode, type SajuProblem } from './errors';
 export { DEFAULT_PLACE_ID, placeById, PLACES, type Place } from './places';
@@ -34,12 +43,27 @@ export { currentCycle, luckCycles, type Gender, type Luck, type LuckCycle } from
 export { cycleYears, yearMonths, yearsBeforeFirstCycle, type LuckMonth, type LuckYear } from './reading/luck-years';
 export {
   chartRelations,
+  isPeriod,
+  luckRelations,
+  PERIODS,
   RELATION_KINDS,
   relationsBetween,
+  type Period,
   type Relation,
   type RelationKind,
   type RelationsBetween,
 } from './reading/relations';
+export {
+  napeum,
+  samjae,
+  spiritStars,
+  STARS,
+  STARS_AMONG_TWELVE,
+  twelveSpirit,
+  type PillarStars,
+  type Samjae,
+  type Star,
+} from './reading/stars';
 export {
   BRANCH_HANJA,
   differingPositions,

@@ -26,8 +26,11 @@ const CYCLE: readonly Pillar[] = range(0, 59).map((step) => Object.freeze({ stem
 /** The pillar so many steps after 甲子. */
 const pillarAt = (steps: number) => CYCLE[mod(steps, 60)]!;
 
+/** Its place among the sixty, 0–59. */
+export const stepsFromFirst = ({ stem, branch }: Pillar) => mod(6 * stem - 5 * branch, 60);
+
 /** The pillar so many steps after another, or before it if negative. */
-export const stepPillar = ({ stem, branch }: Pillar, steps: number) => pillarAt(6 * stem - 5 * branch + steps);
+export const stepPillar = (pillar: Pillar, steps: number) => pillarAt(stepsFromFirst(pillar) + steps);
 
 // Years, months, days and hours each run through the sixty without a break. For months and hours, that is all
 // that the five-tiger and five-rat rules say. So each needs only one anchor.

@@ -110,13 +110,18 @@ describe('relations inside a chart', () => {
 });
 
 describe('relations between two charts', () => {
-  test('are the day stems, and combines and clashes over every pair of branches', () => {
+  test('are the day stems, and the branches over every pair of positions, day branches first', () => {
     const { dayStems, branches } = relationsBetween(pillars('甲子 丙寅 甲辰'), pillars('庚午 己卯 己丑 乙亥'));
     expect(words(dayStems)).toBe('stemCombine 甲己 day-day');
     expect(branches.map(words)).toEqual([
-      'branchClash 子午 year-year',
+      'break 丑辰 day-day',
       'branchCombine 子丑 year-day',
+      'harm 卯辰 day-month',
+      'wonjin 辰亥 day-hour',
+      'branchClash 子午 year-year',
+      'punishment 子卯 year-month',
       'branchCombine 寅亥 month-hour',
+      'break 寅亥 month-hour',
     ]);
   });
 

@@ -1,4 +1,4 @@
-import { type Birth, BRANCH_HANJA, calculateChart, verifyChart } from '@saju/engine';
+import { type Birth, BRANCH_HANJA, calculateChart, schoolCharts, verifyChart } from '@saju/engine';
 import { ListCard } from '@/components/ui/Card';
 import { SectionTitle } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
@@ -16,7 +16,8 @@ export function Verification({ birth, place }: { birth: Birth; place: string }) 
   const verification = verifyChart(birth);
   if (!verification) return <Notice text={t.verify.nothingCorrected} />;
 
-  const { ledger, clockChart, hourSpan, nearestTerm, otherConventions } = verification;
+  const { ledger, clockChart, hourSpan, nearestTerm } = verification;
+  const otherConventions = schoolCharts(birth).slice(1);
   const { secondsAfter, branchAcross } = hourSpan.nearestBoundary;
   const lines = ledgerLines(t, ledger, place);
   const hourName = (branch: number) => t.vocabulary.hourOf(BRANCH_HANJA.charAt(branch));
@@ -56,9 +57,9 @@ export function Verification({ birth, place }: { birth: Birth; place: string }) 
         <>
           <SectionTitle title={t.verify.otherConventions} detail={t.verify.displayOnly} />
           <ListCard>
-            {otherConventions.map(({ convention, timeUsed, pillars: theirs, differing }) => (
-              <ValueRow key={convention} title={t.verify.conventions[convention]} detail={timeUsed.replace('T', ' ')}>
-                <MiniChart testID={convention} pillars={theirs} size={28} marked={differing} />
+            {otherConventions.map(({ schools, pillars: theirs, differing }, index) => (
+              <ValueRow key={index} title={schools[0]?.timeUsed?.replace('T', ' ') ?? ''}>
+                <MiniChart pillars={theirs} size={28} marked={differing} />
               </ValueRow>
             ))}
           </ListCard>

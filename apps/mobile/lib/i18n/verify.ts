@@ -1,4 +1,3 @@
-import type { Convention } from '@saju/engine';
 import { both } from './table';
 
 export const verify = {
@@ -41,17 +40,5 @@ export const verify = {
   displayOnly: both(
     '참고용입니다. 저장된 명식은 바뀌지 않습니다.',
     'For reference only. The stored chart does not change.',
-  ),
-  conventions: both<Record<Convention, string>>(
-    {
-      flatThirtyMinutes: '일괄 −30분 보정',
-      longitudeOnly: '경도만 보정 (균시차 제외)',
-      dayTurnsAtMidnight: '야자시 (자정에 날이 바뀜)',
-    },
-    {
-      flatThirtyMinutes: 'A flat −30 minutes',
-      longitudeOnly: 'Longitude without the equation of time',
-      dayTurnsAtMidnight: 'The day turning at midnight',
-    },
   ),
 };

@@ -93,6 +93,7 @@ export const vocabulary = {
       break: '파',
       harm: '해',
       wonjin: '원진',
+      gwimun: '귀문관',
     },
     {
       stemCombine: 'stem combine',
@@ -107,6 +108,7 @@ export const vocabulary = {
       break: 'break',
       harm: 'harm',
       wonjin: 'wonjin',
+      gwimun: 'gwimun',
     },
   ),
   terms: both(

@@ -3,13 +3,7 @@ import type { Pillar, Pillars } from '../sexagenary';
 import type { Instant } from '../time/civil';
 import type { Correction } from '../time/solar-time';
 import type { ClockStatus, RepeatedHour } from '../time/zones';
-
-/** A school of calculation. It moves only the day and hour, and the label of the starting age. */
-export interface School {
-  correction: 'trueSolar' | 'longitude' | 'flat30' | 'clock';
-  ratHour: 'nextDay' | 'sameDay';
-  startingAge: 'exact' | 'wholeDays';
-}
+import type { School } from './school';
 
 export interface Birth {
   /** The solar date on the birthplace's clock, `YYYY-MM-DD`, from 1900 to 2100. */
@@ -39,6 +33,9 @@ export interface Uncertainty {
 
 export interface Chart {
   pillars: Pillars;
+  school: School;
+  /** The solar date on the birthplace's clock. */
+  date: string;
   precision: 'exact' | 'named' | 'unknown';
   /** The birth itself, or what stands for it: the middle of a named hour, or 12:00 on the clock. */
   instantUtc: Instant;
@@ -49,6 +46,8 @@ export interface Chart {
   correction: Correction | null;
   /** For `trueSolarTime`: the sundial's reading in milliseconds from its 1970-01-01 00:00. Not an instant. */
   sundialMs: number | null;
+  /** For `schoolTime`: the same of the time from which the school takes day and hour. */
+  dialMs: number | null;
   monthUncertain: boolean;
   /** The term in question is 입춘, so the year and the direction of luck are uncertain too. */
   yearUncertain: boolean;
@@ -59,4 +58,5 @@ export interface Chart {
 export interface ExactChart extends Chart {
   correction: Correction;
   sundialMs: number;
+  dialMs: number;
 }

@@ -1,11 +1,11 @@
 // Accounts for every second between the clock and the chart, and says how close the chart is to being another.
 import { describeTerm, nearestMonthTerm, type SolarTerm } from '../calendar/solar-terms';
 import { mod } from '../numbers';
-import { formatDial, HOUR_MS, SECOND_MS, toReading, type ClockReading } from '../time/civil';
+import { differingPositions, type Pillars, type Position } from '../sexagenary';
+import { DAY_MS, formatDial, HOUR_MS, SECOND_MS, toReading, type ClockReading } from '../time/civil';
 import type { Correction } from '../time/solar-time';
 import { clockAt, periodShowing, zoneNamed, type ClockPeriod, type Zone } from '../time/zones';
-import { exactChart } from './chart';
-import { clockReading, differingConventions, type ConventionReading, type OtherReading } from './conventions';
+import { exactChart, pillarsAt } from './chart';
 import type { Birth, ExactChart } from './types';
 
 /** `clock` plus the three corrections is `trueSolarTime`, to the second. */
@@ -19,7 +19,7 @@ export interface Ledger extends Correction {
   trueSolarTime: string;
 }
 
-/** The two hours of the birth's branch, on the birthplace's clock. */
+/** The two hours of the birth's branch in its school, on the birthplace's clock. */
 export interface HourSpan {
   branch: number;
   start: ClockReading;
@@ -31,7 +31,7 @@ export interface HourSpan {
     /** The birth less the boundary: negative if the birth came first. */
     secondsAfter: number;
     branchAcross: number;
-    /** It lies between 亥 and 子, where the day pillar turns too. */
+    /** It lies between 亥 and 子, and the school turns the day there. */
     turnsDay: boolean;
   };
 }
@@ -39,15 +39,15 @@ export interface HourSpan {
 export interface Verification {
   ledger: Ledger;
   /** The chart of the uncorrected clock time. Its `differing` is empty when the correction changes nothing. */
-  clockChart: OtherReading;
+  clockChart: { pillars: Pillars; differing: Position[] };
   hourSpan: HourSpan;
   /** The closest month-starting term. `secondsAfter` is the birth less the term: negative if the birth came first. */
   nearestTerm: SolarTerm & { secondsAfter: number };
   /** Within two minutes. */
   nearHourBoundary: boolean;
   nearTerm: boolean;
-  /** Only those that give other pillars. */
-  otherConventions: ConventionReading[];
+  /** The clock at the school's midnight, if the day turns then and the birth is within two minutes of it. */
+  nearMidnight: ClockReading | null;
 }
 
 const NEAR_SECONDS = 120;
@@ -67,12 +67,28 @@ function daylightSavingPeriod({ periods }: Zone, period: ClockPeriod): Ledger['d
   };
 }
 
-/** The span is measured with the birth's own equation of time, so that it agrees with the ledger. */
-function hourSpan({ instantUtc, sundialMs }: ExactChart, zone: Zone): HourSpan {
-  const branch = mod(Math.floor((sundialMs + HOUR_MS) / BRANCH_MS), 12);
-  const elapsedMs = mod(sundialMs + HOUR_MS, BRANCH_MS);
-  const start = clockAt(zone, instantUtc - elapsedMs);
-  const end = clockAt(zone, instantUtc - elapsedMs + BRANCH_MS);
+/** The clock so long after the birth by the school's time. It keeps the birth's equation of time, as the ledger does. */
+const clockAfter = ({ school, instantUtc, dialMs }: ExactChart, zone: Zone, ms: number) =>
+  school.correction === 'clock' ? toReading(dialMs + ms) : clockAt(zone, instantUtc + ms);
+
+function nearMidnight(chart: ExactChart, zone: Zone): ClockReading | null {
+  const untilMs = Math.round(chart.dialMs / DAY_MS) * DAY_MS - chart.dialMs;
+  const near = chart.school.ratHour === 'sameDay' && Math.abs(untilMs) <= NEAR_SECONDS * SECOND_MS;
+  return near ? clockAfter(chart, zone, untilMs) : null;
+}
+
+/** The clock at face value. For year and month it is taken as the zone's present standard time. */
+function clockChart(chart: ExactChart, clock: number, { periods }: Zone): Verification['clockChart'] {
+  const presentStandardMs = periods[periods.length - 1]!.standardSeconds * SECOND_MS;
+  const pillars = pillarsAt(clock - presentStandardMs, clock, chart.school);
+  return { pillars, differing: differingPositions(chart.pillars, pillars) };
+}
+
+function hourSpan(chart: ExactChart, zone: Zone): HourSpan {
+  const branch = mod(Math.floor((chart.dialMs + HOUR_MS) / BRANCH_MS), 12);
+  const elapsedMs = mod(chart.dialMs + HOUR_MS, BRANCH_MS);
+  const start = clockAfter(chart, zone, -elapsedMs);
+  const end = clockAfter(chart, zone, BRANCH_MS - elapsedMs);
   const early = elapsedMs < HOUR_MS;
   const branchAcross = mod(early ? branch - 1 : branch + 1, 12);
   return {
@@ -84,7 +100,7 @@ function hourSpan({ instantUtc, sundialMs }: ExactChart, zone: Zone): HourSpan {
       clock: early ? start : end,
       secondsAfter: (early ? elapsedMs : elapsedMs - BRANCH_MS) / SECOND_MS,
       branchAcross,
-      turnsDay: (early ? branch : branchAcross) === 0,
+      turnsDay: chart.school.ratHour === 'nextDay' && (early ? branch : branchAcross) === 0,
     },
   };
 }
@@ -106,11 +122,11 @@ export function verifyChart(birth: Birth): Verification | null {
       longitude: birth.place.longitude,
       trueSolarTime: formatDial(chart.sundialMs),
     },
-    clockChart: clockReading(chart, clock, zone),
+    clockChart: clockChart(chart, clock, zone),
     hourSpan: span,
     nearestTerm: { ...term, secondsAfter },
     nearHourBoundary: Math.abs(span.nearestBoundary.secondsAfter) <= NEAR_SECONDS,
     nearTerm: Math.abs(secondsAfter) <= NEAR_SECONDS,
-    otherConventions: differingConventions(chart),
+    nearMidnight: nearMidnight(chart, zone),
   };
 }

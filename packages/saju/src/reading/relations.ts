@@ -2,7 +2,7 @@
 import { BRANCH_HANJA, presentPillars, STEM_HANJA, type Pillar, type Pillars, type Position } from '../sexagenary';
 import { once } from '../tables/decode';
 
-/** 천간합 천간충 삼합 반합 방합 육합 충 삼형 형 파 해 원진, the order in which they are listed. */
+/** 천간합 천간충 삼합 반합 방합 육합 충 삼형 형 파 해 원진 귀문관, the order in which they are listed. */
 export const RELATION_KINDS = [
   'stemCombine',
   'stemClash',
@@ -16,14 +16,21 @@ export const RELATION_KINDS = [
   'break',
   'harm',
   'wonjin',
+  'gwimun',
 ] as const;
 export type RelationKind = (typeof RELATION_KINDS)[number];
 
-export interface Relation {
+/** 대운, 세운 and 월운. */
+export const PERIODS = ['cycle', 'annual', 'monthly'] as const;
+export type Period = (typeof PERIODS)[number];
+
+export const isPeriod = (at: Period | Position): at is Period => PERIODS.includes(at as Period);
+
+export interface Relation<At = Position> {
   kind: RelationKind;
   part: keyof Pillar;
-  /** Inside a chart, two or three from year to hour. Between charts, the first chart's and then the second's. */
-  positions: Position[];
+  /** Two or three: periods of luck first, then from year to hour. Between charts, the first's and then the second's. */
+  positions: At[];
   /** The stem or branch at each of `positions`. */
   characters: number[];
   /** The characters in their customary order, whatever their positions: `子午`, `申子辰`. */
@@ -33,7 +40,7 @@ export interface Relation {
 export interface RelationsBetween {
   /** A `stemCombine`, a `stemClash` or neither. */
   dayStems: Relation | null;
-  /** Each `branchCombine` and `branchClash`, over every pair of positions. */
+  /** Each 육합, 충, 형, 파, 해 and 원진 over every pair of positions: the two day branches first, then either of them. */
   branches: Relation[];
 }
 
@@ -50,6 +57,7 @@ const MEMBERS: Record<RelationKind, string> = {
   break: '子酉 丑辰 寅亥 卯午 巳申 未戌',
   harm: '子未 丑午 寅巳 卯辰 申亥 酉戌',
   wonjin: '子未 丑午 寅酉 卯申 辰亥 巳戌',
+  gwimun: '子酉 丑午 寅未 卯申 辰亥 巳戌',
 };
 
 /** A pair is not listed again beside the set of three that it belongs to. */
@@ -58,7 +66,12 @@ const WHOLE_OF: Partial<Record<RelationKind, RelationKind>> = {
   punishment: 'threePunishment',
 };
 
-type Placed = ReturnType<typeof presentPillars>[number];
+const BETWEEN_PEOPLE: RelationKind[] = ['branchCombine', 'branchClash', 'punishment', 'break', 'harm', 'wonjin'];
+
+interface Placed<At> {
+  position: At;
+  pillar: Pillar;
+}
 type Rule = Pick<Relation, 'kind' | 'hanja'>;
 
 const CHARACTERS = BRANCH_HANJA + STEM_HANJA;
@@ -77,36 +90,53 @@ const rulesByKey = once(() => {
   return rules;
 });
 
-function relationsOf(group: Placed[], part: keyof Pillar): Relation[] {
+export const holdsRelation = (kind: RelationKind, ...branches: number[]) =>
+  rulesByKey()
+    .get(keyOf(branches))
+    ?.some((rule) => rule.kind === kind) ?? false;
+
+function relationsOf<At>(group: Placed<At>[], part: keyof Pillar): Relation<At>[] {
   const characters = group.map(({ pillar }) => pillar[part]);
   const rules = rulesByKey().get(keyOf(characters, part === 'stem' ? BRANCH_HANJA.length : 0)) ?? [];
   return rules.map(({ kind, hanja }) => ({ kind, part, positions: group.map((p) => p.position), characters, hanja }));
 }
 
-function choose(placed: Placed[], count: number): Placed[][] {
+function choose<Item>(placed: Item[], count: number): Item[][] {
   if (count === 0) return [[]];
   return placed.flatMap((first, i) => choose(placed.slice(i + 1), count - 1).map((rest) => [first, ...rest]));
 }
 
-/** Every relation inside one chart, whether or not its pillars are neighbours. */
-export function chartRelations(pillars: Pillars): Relation[] {
-  const placed = presentPillars(pillars);
+function relationsAmong<At>(placed: Placed<At>[]): Relation<At>[] {
   const triples = choose(placed, 3).flatMap((group) => relationsOf(group, 'branch'));
   const pairs = choose(placed, 2).flatMap((group) => [...relationsOf(group, 'stem'), ...relationsOf(group, 'branch')]);
-  const isPartOfTriple = ({ kind, positions }: Relation) =>
+  const isPartOfTriple = ({ kind, positions }: Relation<At>) =>
     triples.some((whole) => whole.kind === WHOLE_OF[kind] && positions.every((at) => whole.positions.includes(at)));
   const found = [...triples, ...pairs.filter((pair) => !isPartOfTriple(pair))];
   return RELATION_KINDS.flatMap((kind) => found.filter((relation) => relation.kind === kind));
 }
 
-/** The combines and clashes between two people. An unknown hour takes no part. */
+/** Every relation inside one chart, whether or not its pillars are neighbours. */
+export const chartRelations = (pillars: Pillars): Relation[] => relationsAmong(presentPillars(pillars));
+
+/** Every relation that takes both a period of luck and a pillar of the chart, sets of three that luck completes included. */
+export function luckRelations(pillars: Pillars, luck: Partial<Record<Period, Pillar>>): Relation<Period | Position>[] {
+  const passing = PERIODS.flatMap((position) => {
+    const pillar = luck[position];
+    return pillar ? [{ position, pillar }] : [];
+  });
+  return relationsAmong<Period | Position>([...passing, ...presentPillars(pillars)]).filter(
+    ({ positions }) => positions.some(isPeriod) && !positions.every(isPeriod),
+  );
+}
+
+/** The relations between two people. An unknown hour takes no part. */
 export function relationsBetween(first: Pillars, second: Pillars): RelationsBetween {
-  const days = [first, second].map(({ day }): Placed => ({ position: 'day', pillar: day }));
+  const days = [first, second].map(({ day }): Placed<Position> => ({ position: 'day', pillar: day }));
   const theirs = presentPillars(second);
-  return {
-    dayStems: relationsOf(days, 'stem')[0] ?? null,
-    branches: presentPillars(first)
-      .flatMap((own) => theirs.flatMap((other) => relationsOf([own, other], 'branch')))
-      .filter(({ kind }) => kind === 'branchCombine' || kind === 'branchClash'),
-  };
+  const branches = presentPillars(first)
+    .flatMap((own) => theirs.flatMap((other) => relationsOf([own, other], 'branch')))
+    .filter(({ kind }) => BETWEEN_PEOPLE.includes(kind));
+  const withDays = (count: number) =>
+    branches.filter(({ positions }) => positions.filter((at) => at === 'day').length === count);
+  return { dayStems: relationsOf(days, 'stem')[0] ?? null, branches: [2, 1, 0].flatMap(withDays) };
 }
