@@ -1,4 +1,4 @@
-import { type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useWords } from '@/store/preferences';
 import { useAction } from '@/store/action';
 import { Button } from './Button';
@@ -6,25 +6,50 @@ import { Notice } from './Notice';
 import { Scroll } from './Scroll';
 import { Text } from './Text';
 
-interface Props {
+interface Choice {
   detail: string;
   action: string;
   onConfirm: () => Promise<unknown> | void;
+}
+
+interface Props extends Choice {
   onCancel: () => void;
   disabled?: boolean;
+  /** Nothing is lost by it, so its button is not red. */
+  harmless?: boolean;
+  /** A way that can be taken back, which is offered first. */
+  safer?: Choice;
   children?: ReactNode;
 }
 
-/** The body of a drawer that asks before something is lost. */
-export function Confirm({ detail, action, onConfirm, onCancel, disabled, children }: Props) {
+/** The body of a drawer that asks before something is lost or changed. */
+export function Confirm({ detail, action, onConfirm, onCancel, disabled, harmless, safer, children }: Props) {
   const t = useWords();
-  const { run, busy, problem } = useAction(onConfirm);
+  const [pressed, setPressed] = useState<string>();
+  const { run, busy, problem } = useAction((label: string, confirm: Choice['onConfirm']) => {
+    setPressed(label);
+    return confirm();
+  });
+  const button = (label: string, confirm: Choice['onConfirm'], kind: 'primary' | 'danger') => (
+    <Button
+      {...{ label, kind }}
+      onPress={() => run(label, confirm)}
+      busy={busy && pressed === label}
+      disabled={disabled || busy}
+    />
+  );
   return (
     <Scroll>
+      {safer && (
+        <>
+          <Text tone="secondary">{safer.detail}</Text>
+          {button(safer.action, safer.onConfirm, 'primary')}
+        </>
+      )}
       <Text tone="secondary">{detail}</Text>
       {children}
       {problem && <Notice kind="error" text={problem} />}
-      <Button kind="danger" label={action} onPress={run} busy={busy} disabled={disabled} />
+      {button(action, onConfirm, harmless ? 'primary' : 'danger')}
       <Button kind="secondary" label={t.common.cancel} onPress={onCancel} />
     </Scroll>
   );

@@ -1,5 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { MIGRATIONS } from '@/db/migrations';
 import { databaseName } from '@/db/open';
 import { useAccount } from '@/store/account';
 import { launch, quit, see, signInAndAddClient } from './app';
@@ -15,9 +16,9 @@ test('records from a newer version are left whole, with a message that says so',
     launch();
   }
 
-  await relaunchAsVersion(99);
+  await relaunchAsVersion(MIGRATIONS.length + 1);
   await see(/A newer version of the app saved these records/);
   expect(screen.queryByText('성춘향')).toBeNull();
-  await relaunchAsVersion(1);
+  await relaunchAsVersion(MIGRATIONS.length);
   expect(await see('성춘향')).toBeOnTheScreen();
 });
