@@ -1,6 +1,6 @@
 export async function tour({ phone, t, seen, inScreen, back }) {
   await phone.tab(t.calendar.title);
-  await seen('calendar', inScreen('holiday').or(inScreen('session')));
+  await seen('calendar', inScreen('dot'));
   await phone.tab(t.account.more);
   await phone.tap(t.groups.title);
   await phone.row('춘향이네');

@@ -6,6 +6,7 @@ import { Frame, useStackOptions } from '@/components/shell/Frame';
 import { Crashed } from '@/components/shell/Trouble';
 import { HANJA_FONT } from '@/lib/tokens';
 import { useAccount } from '@/store/account';
+import { fetchHolidaysAtSync } from '@/store/holidays';
 import { restoreSignIn } from '@/store/sign-in';
 
 void SplashScreen.preventAutoHideAsync();
@@ -33,6 +34,7 @@ export default function RootLayout() {
   const ready = restored && (fontsLoaded || fontError !== null);
   useEffect(() => void restoreSignIn().finally(() => setRestored(true)), []);
   useEffect(() => void (ready && SplashScreen.hideAsync()), [ready]);
+  useEffect(() => fetchHolidaysAtSync(), []);
   return <Frame>{ready && <Routes />}</Frame>;
 }
 

@@ -1,19 +1,45 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import type { Database } from '@/db/database';
 import { listHolidays, replaceHolidays } from '@/db/holidays';
+import { useAccount, useSyncStatus } from './account';
+import { useToday } from './clock';
 import { publicApi } from './open-practice';
 import { useDb } from './practice';
-import { useRead } from './queries';
+import { queryClient, useRead } from './queries';
 
 const ASK_AGAIN_MS = 24 * 3_600_000;
+const FETCHES = [[], 'fetch holidays'];
 
-/** A year's holidays by date, from the cache. The server is asked on the side; if it cannot be, the cache stands. */
-export function useHolidays(year: number): Map<string, string[]> {
-  const db = useDb();
-  useQuery({
-    queryKey: [[], 'fetch holidays', year],
-    queryFn: async () => replaceHolidays(db, year, await publicApi.holidays(year)).then(() => year),
+/** Caches a year's holidays, and gives how many the server has. */
+const fetching = (db: Database, year: number) =>
+  queryOptions({
+    queryKey: [...FETCHES, year],
+    queryFn: async () => {
+      const holidays = await publicApi.holidays(year);
+      await replaceHolidays(db, year, holidays);
+      return holidays.length;
+    },
     staleTime: ASK_AGAIN_MS,
+    gcTime: Infinity,
   });
-  const cached = useRead([['holiday'], 'holidays', year], () => listHolidays(db, `${year}-01-01`, `${year}-12-31`));
-  return new Map(cached.data?.map(({ date, names }) => [date, names]));
+
+/** After each sync, fetches this year, the next, and the one on show, unless they are fresh. Returns the way to stop. */
+export const fetchHolidaysAtSync = () =>
+  useSyncStatus.subscribe(({ status }, last) => {
+    const db = useAccount.getState().practice?.db;
+    if (!db || status?.state !== 'idle' || last.status?.state === 'idle') return;
+    const year = new Date().getFullYear();
+    void queryClient.refetchQueries({ queryKey: FETCHES, type: 'active', stale: true }, { cancelRefetch: false });
+    for (const each of [year, year + 1]) void queryClient.prefetchQuery(fetching(db, each));
+  });
+
+/** A year's holidays by date, from the cache, and why they are `missing` if they are. The server is asked on the side. */
+export function useHolidays(year: number) {
+  const db = useDb();
+  const isAhead = year > +useToday().slice(0, 4);
+  const asked = useQuery(fetching(db, year));
+  const { data } = useRead([['holiday'], 'holidays', year], () => listHolidays(db, `${year}-01-01`, `${year}-12-31`));
+  const noneKnown = isAhead ? 'unannounced' : 'unrecorded';
+  const missing = asked.data === 0 ? noneKnown : asked.isError && data?.length === 0 ? 'unfetched' : null;
+  return { byDate: new Map(data?.map(({ date, names }) => [date, names])), missing } as const;
 }

@@ -6,24 +6,29 @@ import { Touchable } from '@/components/ui/Touchable';
 import { termName } from '@/lib/chart/cautions';
 import { characterOf, PARTS } from '@/lib/chart/characters';
 import { ELEMENT_COLORS } from '@/lib/chart/tile';
-
 import { HANJA_FONT, radius, space } from '@/lib/tokens';
-import { chooseDay } from '@/store/calendar';
-import { useToday } from '@/store/clock';
+import { type DayCount, tapDay } from '@/store/calendar';
 import { useWords } from '@/store/preferences';
 
-function DayCell({ day, chosen, holidays }: { day: CalendarDay; chosen: boolean; holidays?: string[] }) {
+interface CellProps {
+  day: CalendarDay;
+  isToday: boolean;
+  chosen: boolean;
+  holidays?: string[];
+  count?: DayCount;
+}
+
+function DayCell({ day, isToday, chosen, holidays, count }: CellProps) {
   const t = useWords();
   const styles = useStyles();
   const colors = ELEMENT_COLORS[useTheme().scheme];
   const { date, weekday, lunar, pillars, term } = day;
-  const isToday = date === useToday();
   const lunarDate = `${lunar.month}.${lunar.day}`;
   return (
     <Touchable
       testID={`day-${date}`}
       aria-expanded={chosen}
-      onPress={() => chooseDay(date)}
+      onPress={() => tapDay(date)}
       style={[styles.cell, isToday && styles.today, chosen && styles.chosen]}
     >
       <Text variant="strong" dense tone={holidays || weekday === 0 ? 'danger' : weekday === 6 ? 'accent' : 'text'}>
@@ -35,6 +40,14 @@ function DayCell({ day, chosen, holidays }: { day: CalendarDay; chosen: boolean;
           role="img"
           aria-label={holidays.map(t.calendar.holiday).join(', ')}
           style={styles.holiday}
+        />
+      )}
+      {count && count.sessions + count.followUps > 0 && (
+        <View
+          testID="dot"
+          role="img"
+          aria-label={t.calendar.tally(count.sessions, count.followUps)}
+          style={styles.dot}
         />
       )}
       <Text variant="label" dense>
@@ -51,23 +64,24 @@ function DayCell({ day, chosen, holidays }: { day: CalendarDay; chosen: boolean;
         {lunar.leap ? `${t.calendar.leap} ${lunarDate}` : lunarDate}
       </Text>
       {term && (
-        <Text variant="micro" tone="accent" dense>
-          {t.calendar.termMark(termName(t, term))}
+        <Text variant="micro" tone="accent" dense center style={styles.term}>
+          {termName(t, term)}
         </Text>
       )}
     </Touchable>
   );
 }
 
-export function MonthGrid({
-  days,
-  chosen,
-  holidays,
-}: {
+interface Props {
   days: CalendarDay[];
-  chosen: string;
+  today: string;
+  tapped: string | null;
   holidays: Map<string, string[]>;
-}) {
+  /** One for each of `days`. */
+  counts?: DayCount[];
+}
+
+export function MonthGrid({ days, today, tapped, holidays, counts }: Props) {
   const t = useWords();
   const styles = useStyles();
   return (
@@ -79,7 +93,14 @@ export function MonthGrid({
       ))}
       <View style={{ width: `${(days[0]?.weekday ?? 0) * DAY_PERCENT}%` }} />
       {days.map((day, index) => (
-        <DayCell key={index} day={day} chosen={day.date === chosen} holidays={holidays.get(day.date)} />
+        <DayCell
+          key={index}
+          day={day}
+          isToday={day.date === today}
+          chosen={day.date === tapped}
+          holidays={holidays.get(day.date)}
+          count={counts?.[index]}
+        />
       ))}
     </View>
   );
@@ -102,13 +123,17 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   today: { backgroundColor: colors.field },
   chosen: { borderColor: colors.accent },
-  holiday: {
+  // A holiday is a bar, so that it cannot be taken for a session's dot.
+  holiday: { position: 'absolute', top: 0, width: 16, height: 2, backgroundColor: colors.danger },
+  dot: {
     position: 'absolute',
     top: 4,
-    right: 4,
-    width: 5,
-    height: 5,
+    right: 2,
+    width: 7,
+    height: 7,
     borderRadius: radius.pill,
-    backgroundColor: colors.danger,
+    backgroundColor: colors.accent,
   },
+  // An English name borrows room from the days beside it, which never hold a term.
+  term: { alignSelf: 'stretch', marginHorizontal: -space.sm },
 }));

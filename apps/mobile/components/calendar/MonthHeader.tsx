@@ -12,13 +12,13 @@ import { TextField } from '@/components/ui/TextField';
 import { Touchable } from '@/components/ui/Touchable';
 import { Icon } from '@/components/ui/Icon';
 import { tidy, twoDigits } from '@saju/intake/typed';
-import { chooseDay } from '@/store/calendar';
+import { showMonth } from '@/store/calendar';
 import { useWords } from '@/store/preferences';
 
 const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 
 const inRange = (year: number) => Number.isInteger(year) && year >= FIRST_YEAR && year <= LAST_YEAR;
-const showMonth = (year: number, month: number) => chooseDay(`${year}-${twoDigits(month)}-01`);
+const goTo = (year: number, month: number) => showMonth(`${year}-${twoDigits(month)}`);
 
 function JumpDrawer({ from, onClose }: { from: number; onClose: () => void }) {
   const t = useWords();
@@ -27,7 +27,7 @@ function JumpDrawer({ from, onClose }: { from: number; onClose: () => void }) {
   const [tried, setTried] = useState(false);
   const jump = (month: number) => {
     if (!inRange(year)) return setTried(true);
-    showMonth(year, month);
+    goTo(year, month);
     onClose();
   };
   return (
@@ -51,14 +51,22 @@ function JumpDrawer({ from, onClose }: { from: number; onClose: () => void }) {
   );
 }
 
-/** The month, the ways to another, and the year and month pillars of the chosen day. */
-export function MonthHeader({ year, month, day }: { year: number; month: number; day: CalendarDay }) {
+/** The month, the ways to another, and the year and month pillars. */
+export function MonthHeader({
+  year,
+  month,
+  pillars,
+}: {
+  year: number;
+  month: number;
+  pillars: CalendarDay['pillars'];
+}) {
   const t = useWords();
   const [jumping, setJumping] = useState(false);
   const step = (by: number) => {
     const months = year * 12 + month - 1 + by;
     const to = Math.floor(months / 12);
-    return { repeats: true, disabled: !inRange(to), onPress: () => showMonth(to, (months % 12) + 1) };
+    return { repeats: true, disabled: !inRange(to), onPress: () => goTo(to, (months % 12) + 1) };
   };
   return (
     <Panel testID="month-header" style={{ paddingHorizontal: 12, paddingTop: 8, gap: 4 }}>
@@ -84,7 +92,7 @@ export function MonthHeader({ year, month, day }: { year: number; month: number;
             <Text variant="caption" tone="secondary" dense>
               {t.vocabulary.pillars[position]}
             </Text>
-            <PillarTiles across position={position} pillar={day.pillars[position]} size={30} />
+            <PillarTiles across position={position} pillar={pillars[position]} size={30} />
           </Row>
         ))}
       </Row>

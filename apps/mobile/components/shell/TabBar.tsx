@@ -9,7 +9,7 @@ import { themedStyles, useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Words } from '@/lib/i18n';
 import { radius, space } from '@/lib/tokens';
-import { useCalendarDay } from '@/store/calendar';
+import { tappedDay } from '@/store/calendar';
 import { useWords } from '@/store/preferences';
 
 const TABS: { name: string; title: (t: Words) => string; icons: [idle: IconName, chosen: IconName] }[] = [
@@ -23,27 +23,29 @@ const BAR = 62;
 /** How far the swell around the centre button rises above the bar, and half its width. */
 const RISE = 20;
 const REACH = 62;
+/** How much of the swell stands above the button. */
+const RIM = 6;
 const CORNER = radius.panel;
 
-function outline(width: number, height: number, swells: boolean): string {
+function outline(width: number, height: number): string {
   const top = RISE + 0.5;
   const half = REACH / 2;
-  const swell = swells
-    ? `H${width / 2 - REACH} c${half} 0 ${half} ${-RISE} ${REACH} ${-RISE} s${half} ${RISE} ${REACH} ${RISE}`
-    : '';
+  const swell = `H${width / 2 - REACH} c${half} 0 ${half} ${-RISE} ${REACH} ${-RISE} s${half} ${RISE} ${REACH} ${RISE}`;
   return `M-1 ${height + 1} V${top + CORNER} Q-1 ${top} ${CORNER} ${top} ${swell} H${width - CORNER} Q${width + 1} ${top} ${width + 1} ${top + CORNER} V${height + 1} Z`;
 }
 
-/** Four tabs on a curved bar. On Clients and Calendar, "Add chart" rises from its middle. */
+function addChart() {
+  const date = tappedDay();
+  router.push(date ? `/client/new?date=${date}` : '/client/new');
+}
+
+/** Four tabs on a curved bar. "Add chart" rises from its middle, with the day that is tapped in Calendar. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const t = useWords();
   const styles = useStyles();
   const { colors, width } = useTheme();
   const current = state.routes[state.index]?.name;
-  const adds = current === 'index' || current === 'calendar';
   const height = RISE + BAR + insets.bottom;
-  const add = () =>
-    router.push(current === 'calendar' ? `/client/new?date=${useCalendarDay.getState().date}` : '/client/new');
 
   const tabs = TABS.map(({ name, title, icons }) => {
     const chosen = name === current;
@@ -68,7 +70,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     <View role="navigation" style={[styles.bar, { height, paddingBottom: insets.bottom }]}>
       <View style={styles.ground}>
         <Svg width={width + 2 * space.gutter} height={height}>
-          <Path d={outline(width + 2 * space.gutter, height, adds)} fill={colors.card} stroke={colors.line} />
+          <Path d={outline(width + 2 * space.gutter, height)} fill={colors.card} stroke={colors.line} />
         </Svg>
       </View>
       <View role="tablist" style={styles.tabs}>
@@ -76,27 +78,25 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         <View style={styles.tab} />
         {tabs.slice(2)}
       </View>
-      {adds && (
-        <Touchable onPress={add} style={styles.add}>
-          <Gradient kind="strong" style={styles.plus}>
-            <Icon name="add" size={30} tone="onPrimary" />
-          </Gradient>
-          <Text variant="micro" tone="muted" dense numberOfLines={1}>
-            {t.form.add}
-          </Text>
-        </Touchable>
-      )}
+      <Touchable onPress={addChart} style={styles.add}>
+        <Gradient kind="strong" style={styles.plus}>
+          <Icon name="add" size={30} tone="onPrimary" />
+        </Gradient>
+        <Text variant="micro" tone="muted" dense numberOfLines={1}>
+          {t.form.add}
+        </Text>
+      </Touchable>
     </View>
   );
 }
 
 const useStyles = themedStyles(() => ({
-  // The swell overlaps the screen above, which still takes the touches beside it.
-  bar: { marginTop: -RISE, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  // Only the rim overlaps the screen above, so that the button never lies over another.
+  bar: { marginTop: -RIM, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   ground: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   tabs: { height: BAR, flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', paddingTop: 10, gap: 2 },
   dot: { width: 4, height: 4, borderRadius: radius.pill },
-  add: { position: 'absolute', top: 6, alignSelf: 'center', alignItems: 'center', gap: 1 },
+  add: { position: 'absolute', top: RIM, alignSelf: 'center', alignItems: 'center', gap: 1 },
   plus: { width: 52, height: 52, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
 }));

@@ -1,4 +1,4 @@
-import { both } from './table';
+import { both, plural } from './table';
 
 const MONTHS = 'January February March April May June July August September October November December'.split(' ');
 
@@ -34,16 +34,30 @@ export const calendar = {
   year: both('연도', 'Year'),
   badYear: both('1900부터 2100까지 입력해 주세요.', 'Enter a year from 1900 to 2100.'),
   leap: both('윤', 'leap'),
-  /** A day's cell has room for a Korean term's name, but not for an English one. */
-  termMark: both(
-    (name: string) => name,
-    () => 'term',
-  ),
   untilThen: both(
     (pillars: string) => `그 전까지는 ${pillars}`,
     (pillars) => `until then ${pillars}`,
   ),
   noSessions: both('이날의 상담 기록이 없습니다.', 'No sessions on this day.'),
+  followUp: both('재상담', 'Follow-up'),
+  more: both('더 보기', 'Show more'),
+  wholeMonth: both('이달', 'This month'),
+  tally: both(
+    (sessions: number, followUps: number) => `상담 ${sessions}건 · 재상담 ${followUps}건`,
+    (sessions, followUps) => `${plural(sessions, 'session')} · ${plural(followUps, 'follow-up')}`,
+  ),
+  noHolidays: both(
+    {
+      unannounced: '공휴일이 아직 발표되지 않은 해입니다.',
+      unrecorded: '공휴일 자료가 없는 해입니다.',
+      unfetched: '공휴일은 인터넷에 연결되면 표시됩니다.',
+    },
+    {
+      unannounced: 'Holidays not yet announced for this year.',
+      unrecorded: 'No holidays on record for this year.',
+      unfetched: 'Holidays will appear once you are connected.',
+    },
+  ),
   /** The server names holidays in Korean. */
   holiday: both(
     (name: string) => name,

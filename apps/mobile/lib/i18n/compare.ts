@@ -19,6 +19,12 @@ export const groups = {
     (count) => plural(count, 'member'),
   ),
   addMember: both('구성원 추가', 'Add member'),
+  addFamily: both('가족 추가', 'Add family member'),
+  familyOf: both(
+    (name: string) => `${name} 가족`,
+    (name) => `${name}’s family`,
+  ),
+  relation: both('관계', 'Relation'),
   addTo: both('그룹에 추가', 'Add to a group'),
   removeMember: both('그룹에서 빼기', 'Remove from group'),
   relationOf: both(
