@@ -211,7 +211,7 @@ test('log: correcting a birth shows both charts, and an old session keeps the on
   await phone.tap('Save');
   await phone.expectPillars('chart', /辛巳$/);
   await sessions(phone).click();
-  await expect(phone.screen).toContainText('The birth was corrected after this session');
+  await expect(phone.screen).toContainText('The chart has changed since this session');
   await phone.expectPillars('as-read', '丁卯 丁未 乙丑 庚辰');
 });
 

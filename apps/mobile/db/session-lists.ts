@@ -41,6 +41,26 @@ export async function listSessions(
   return pageOf<SessionSummary>(decode(rows), page);
 }
 
+/** A client's last session before the instant `before`, other than `except`. */
+export async function findSessionBefore(db: Database, clientId: string, before: string, except = '') {
+  const rows = await db.all<Record<string, unknown>>(
+    `SELECT ${SUMMARY} FROM ${SHOWN_SESSIONS} AND clientId = $clientId AND at < $before AND sessions.id <> $except
+     ORDER BY at DESC, seq DESC LIMIT 1`,
+    { clientId, before, except },
+  );
+  return decode<SessionSummary>(rows)[0] ?? null;
+}
+
+/** Topics that the latest 300 sessions have more than once, the most used first. */
+export async function listFrequentTopics(db: Database, limit: number): Promise<string[]> {
+  const rows = await db.all<{ topic: string }>(
+    `SELECT topic FROM (SELECT trim(topic) AS topic, at FROM ${SHOWN_SESSIONS} ORDER BY at DESC LIMIT 300)
+     WHERE topic <> '' GROUP BY topic HAVING count(*) > 1 ORDER BY count(*) DESC, max(at) DESC LIMIT $limit`,
+    { limit },
+  );
+  return rows.map(({ topic }) => topic);
+}
+
 export async function countSessions(db: Database, clientId: string): Promise<number> {
   const [row] = await db.all<{ count: number }>(
     `SELECT count(*) AS count FROM ${SHOWN_SESSIONS} AND clientId = $clientId`,

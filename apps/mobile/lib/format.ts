@@ -31,3 +31,14 @@ export function lengthProblem(t: Words, text: string, limit: number): string | u
   const over = text.length <= limit ? 0 : storedLength(text) - limit;
   return over > 0 ? t.common.tooLong(withCommas(limit), withCommas(over)) : undefined;
 }
+
+/** The start of a user's text on one line, for a preview. `numberOfLines` alone would still lay out all of it. */
+export function firstWords(text: string, length = 120): string {
+  const characters = [
+    ...text
+      .slice(0, 4 * length)
+      .trim()
+      .replace(/\s+/g, ' '),
+  ];
+  return characters.slice(0, length).join('') + (characters.length > length ? '…' : '');
+}

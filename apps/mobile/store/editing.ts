@@ -1,3 +1,4 @@
+import type { Client } from '@saju/records';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useId } from 'react';
 import { getClient } from '@/db/clients';
@@ -27,3 +28,9 @@ export const useSessionForEditing = (id: string, newFor?: string) =>
     const client = clientId ? await getClient(db, clientId) : null;
     return client && { id, client, session, draft };
   });
+
+/** Gives the id of a new session. */
+export function useStartSession() {
+  const { db } = usePractice();
+  return (_client: Client) => db.newId();
+}

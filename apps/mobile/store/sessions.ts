@@ -1,17 +1,42 @@
 import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 import { listDrafts } from '@/db/drafts';
-import { countFollowUps, countSessions, listFollowUps, listSessions } from '@/db/session-lists';
+import { listEarlierTexts } from '@/db/earlier-texts';
+import {
+  countFollowUps,
+  countSessions,
+  findSessionBefore,
+  listFollowUps,
+  listFrequentTopics,
+  listSessions,
+} from '@/db/session-lists';
 import { getSession } from '@/db/sessions';
 import { localDate } from '@/lib/format';
 import { useToday } from './clock';
 import { usePages, useRead } from './queries';
+
+export type { EarlierText } from '@/db/earlier-texts';
+export type { SessionSummary } from '@/db/session-lists';
+
+const TOPICS_OFFERED = 8;
 
 export const useSessionList = (clientId: string) =>
   usePages([['session'], 'sessions', clientId], (db, page) => listSessions(db, clientId, page));
 
 export const useSessionCount = (clientId: string) =>
   useRead([['session'], 'session count', clientId], (db) => countSessions(db, clientId));
+
+export const useSessionBefore = (clientId: string, before: string, except?: string) =>
+  useRead(
+    [['session'], 'session before', clientId, before, except],
+    (db) => findSessionBefore(db, clientId, before, except),
+    { keepLast: true },
+  );
+
+export const useFrequentTopics = () => useRead([['session'], 'topics'], (db) => listFrequentTopics(db, TOPICS_OFFERED));
+
+export const useEarlierTexts = <Field extends string>(recordId: string) =>
+  useRead([['client', 'session'], 'earlier texts', recordId], (db) => listEarlierTexts<Field>(db, recordId));
 
 export const useSession = (id: string | undefined) =>
   useRead([['session'], 'session', id], async (db) => (id ? getSession(db, id) : null));

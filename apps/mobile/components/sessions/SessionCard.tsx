@@ -10,10 +10,12 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
-import type { SessionSummary } from '@/db/session-lists';
-import { dotted, localDate, shortDate } from '@/lib/format';
+import { dotted, firstWords, localDate, shortDate } from '@/lib/format';
+import { isPlanned } from '@/lib/forms/session-form';
 import { space } from '@/lib/tokens';
+import { useNow } from '@/store/clock';
 import { useWords } from '@/store/preferences';
+import type { SessionSummary } from '@/store/sessions';
 
 interface FrameProps {
   title: ReactNode;
@@ -55,7 +57,7 @@ export function PillarsAsRead({ asRead, now }: { asRead: Pillars | null; now: Pi
   const differing = asRead ? differingPositions(asRead, now) : [];
   if (!asRead || differing.length === 0) return null;
   return (
-    <Notice kind="caution" text={t.sessions.birthCorrected}>
+    <Notice kind="caution" text={t.sessions.chartChanged}>
       <MiniChart testID="as-read" pillars={asRead} size={26} marked={differing} />
     </Notice>
   );
@@ -75,17 +77,18 @@ interface Props {
 
 export function SessionCard({ session, lead, when, pillars, onPress }: Props) {
   const t = useWords();
+  const now = useNow();
   const { id, at, topic, firstLines, followUp, followUpDone, conflictCopy, pillarsAsRead } = session;
   return (
     <SessionFrame
       title={dotted(lead, topic || t.sessions.untitled)}
-      when={when ?? localDate(at)}
+      when={when ?? dotted(isPlanned(at, now) && t.sessions.planned, localDate(at))}
       conflictCopy={conflictCopy}
       onPress={onPress ?? (() => router.push(`/session/${id}`))}
     >
       {firstLines ? (
         <Text variant="detail" tone="secondary" numberOfLines={2}>
-          {firstLines.replace(/\s+/g, ' ')}
+          {firstWords(firstLines)}
         </Text>
       ) : null}
       {followUp && (

@@ -1,8 +1,11 @@
 import { type ReactNode, type Ref, useRef, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { type TextInput, type TextInputProps, View } from 'react-native';
+import type { Range } from '@/lib/search/highlight';
 import { space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import { Field, type FieldProps, useFieldStyles } from './Field';
+import { MatchedInput } from './MatchedInput';
+import { OwnedInput, type OwnedInputProps } from './OwnedInput';
 import { useRevealer } from './Scroll';
 import { fontOf, themedStyles, useTheme } from './theme';
 
@@ -14,18 +17,11 @@ export interface TextFieldProps
   trailing?: ReactNode;
   /** Makes it a text area of this height, which scrolls inside itself. */
   height?: number;
+  /** A text area opens scrolled to this, and highlights it until it is tapped. */
+  match?: Range;
   /** A new value starts the input afresh from `text`. */
   revision?: number | string;
   ref?: Ref<TextInput>;
-}
-
-/** When its colour or font size changes, a phone's input goes back to its `defaultValue`: that must then be the text. */
-function OwnedInput({ text, ...props }: TextInputProps & { text: string; ref?: Ref<TextInput> }) {
-  const { scheme, scale } = useTheme();
-  const look = `${scheme} ${scale}`;
-  const [given, setGiven] = useState({ look, text });
-  if (given.look !== look) setGiven({ look, text });
-  return <TextInput defaultValue={given.text} {...props} />;
 }
 
 /**
@@ -41,6 +37,7 @@ export function TextField({
   leading,
   trailing,
   height,
+  match,
   revision,
   onFocus,
   onBlur,
@@ -53,36 +50,44 @@ export function TextField({
   const { show, follow } = useRevealer();
   const field = useRef<View>(null);
   const [focused, setFocused] = useState(false);
+  const inputProps: OwnedInputProps = {
+    'aria-label': label,
+    allowFontScaling: false,
+    autoComplete: 'off',
+    keyboardAppearance: scheme,
+    inputAccessoryViewButtonLabel: input.returnKeyType === 'next' ? t.common.next : t.common.done,
+    multiline: height !== undefined,
+    placeholderTextColor: colors.muted,
+    onFocus(event) {
+      setFocused(true);
+      follow(field.current);
+      onFocus?.(event);
+    },
+    onBlur(event) {
+      setFocused(false);
+      follow(null);
+      onBlur?.(event);
+    },
+    ...input,
+  };
   return (
     <Field ref={field} onLayout={() => focused && show(field.current)} {...{ label, hideLabel, error, hint, aside }}>
       <View style={[box.box, focused && box.focused, !!error && box.invalid]}>
         {leading && <View style={styles.leading}>{leading}</View>}
-        <OwnedInput
-          key={revision}
-          aria-label={label}
-          allowFontScaling={false}
-          autoComplete="off"
-          keyboardAppearance={scheme}
-          inputAccessoryViewButtonLabel={input.returnKeyType === 'next' ? t.common.next : t.common.done}
-          multiline={height !== undefined}
-          placeholderTextColor={colors.muted}
-          onFocus={(event) => {
-            setFocused(true);
-            follow(field.current);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            follow(null);
-            onBlur?.(event);
-          }}
-          style={[
-            styles.input,
-            height === undefined ? styles.line : [styles.area, { height }],
-            !!trailing && styles.short,
-          ]}
-          {...input}
-        />
+        {match && height ? (
+          <MatchedInput key={revision} {...{ match, height }} {...inputProps} style={[styles.input, styles.area]} />
+        ) : (
+          <OwnedInput
+            key={revision}
+            {...inputProps}
+            style={[
+              styles.fill,
+              styles.input,
+              height === undefined ? styles.line : [styles.area, { height }],
+              !!trailing && styles.short,
+            ]}
+          />
+        )}
         {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
     </Field>
@@ -90,9 +95,8 @@ export function TextField({
 }
 
 const useStyles = themedStyles(({ colors, scale }) => ({
+  fill: { flex: 1, minWidth: 0 },
   input: {
-    flex: 1,
-    minWidth: 0,
     paddingHorizontal: space.lg,
     color: colors.text,
     outlineWidth: 0,

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { radius, space } from '@/lib/tokens';
@@ -20,8 +20,21 @@ function Message({ text }: { text?: string }) {
 
 const config: ToastConfig = { message: ({ text1, isVisible }) => <Message text={isVisible ? text1 : undefined} /> };
 
+/** The height of a screen's main button or of the tab bar with its raised button, and a margin. */
+const ABOVE_FOOTER = 92;
+
+/** Toasts rise just above the main button, far from the name and the chart, and let taps through. */
 export function Toasts() {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + 60} />;
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  // The library avoids the keyboard on iOS alone.
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
+      <View style={styles.room}>
+        <Toast config={config} position="bottom" bottomOffset={bottom + ABOVE_FOOTER} avoidKeyboard={false} />
+      </View>
+    </KeyboardAvoidingView>
+  );
 }
 
 export function toast(text: string) {
@@ -29,10 +42,13 @@ export function toast(text: string) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
+  layer: { pointerEvents: 'none', overflow: 'hidden' },
+  room: { flex: 1 },
   toast: {
+    pointerEvents: 'none',
     marginHorizontal: space.gutter,
     paddingHorizontal: space.gutter,
-    paddingVertical: space.md,
+    paddingVertical: space.sm,
     borderRadius: radius.panel,
     backgroundColor: colors.text,
   },

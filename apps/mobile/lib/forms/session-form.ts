@@ -9,6 +9,13 @@ export type SessionFormValues = Record<'at' | 'topic' | 'note' | 'clientText' | 
 export const SESSION_TEXT_LIMITS = { topic: TEXT_LIMITS.topic, note: TEXT_LIMITS.note, clientText: TEXT_LIMITS.note };
 export type SessionText = keyof typeof SESSION_TEXT_LIMITS;
 
+/** Covers the screens' clock, which moves once a minute, and another device's, which may run a little ahead. */
+const CLOCK_SLACK_MS = 5 * 60_000;
+
+/** A visit at or after this instant is planned: it has not happened yet. */
+export const plannedFrom = (now: number) => new Date(now + CLOCK_SLACK_MS).toISOString();
+export const isPlanned = (at: string, now: number) => at >= plannedFrom(now);
+
 export function sessionFormOf(session: Session | null, now: number): SessionFormValues {
   const { at = new Date(now).toISOString(), topic = '', note = '', clientText = '', followUp } = session ?? {};
   return { at, topic, note, clientText, followUp: followUp ?? '' };

@@ -11,6 +11,7 @@ export const sessions = {
   empty: both('아직 상담 기록이 없습니다', 'No sessions yet'),
   emptyDetail: both('‘새 상담’을 눌러 첫 기록을 남겨 보세요.', 'Tap New session to write the first.'),
   latest: both('최근 상담', 'Latest session'),
+  planned: both('예정', 'Planned'),
   previous: both('지난 상담', 'Earlier'),
   earlier: both('지난 상담', 'Earlier sessions'),
   all: both('전체 목록', 'All sessions'),
@@ -18,10 +19,10 @@ export const sessions = {
   date: both('날짜', 'Date'),
   time: both('시각', 'Time'),
   topic: both('주제', 'Topic'),
-  note: both('상담 내용', 'Note'),
+  note: both('상담 메모 (나만 보기)', 'Note'),
   clientText: both('고객에게 드릴 글', 'Text for the client'),
-  clientTextHint: both('PDF에 먼저 실리는 글입니다.', 'This is what the PDF offers first.'),
-  followUp: both('후속 상담', 'Follow-up'),
+  clientTextHint: both('고객용 PDF에 실립니다.', 'This goes on the client’s PDF.'),
+  followUp: both('재상담', 'Follow-up'),
   followUpIn: both(
     { week: '1주 뒤', month: '1개월 뒤', quarter: '3개월 뒤' },
     { week: 'In a week', month: 'In a month', quarter: 'In three months' },
@@ -45,9 +46,9 @@ export const sessions = {
     '충돌 사본입니다. 두 기기에서 같은 상담을 고쳐, 덮어쓰인 글을 따로 보관했습니다.',
     'This is a conflict copy. Two devices changed one session, and the replaced text was kept here.',
   ),
-  birthCorrected: both(
-    '이 상담 뒤에 명식이 수정되었습니다. 당시의 명식:',
-    'The birth was corrected after this session. It was read with:',
+  chartChanged: both(
+    '이 상담 뒤에 명식이 바뀌었습니다. 당시의 명식:',
+    'The chart has changed since this session. It was read with:',
   ),
   draftTitle: both('쓰던 상담 기록이 있습니다', 'You have an unfinished note'),
   draftHoldsSync: both(
@@ -55,26 +56,37 @@ export const sessions = {
     'Changes from your other devices wait until it is finished or discarded.',
   ),
   continueDraft: both('이어 쓰기', 'Continue'),
-  discardDraft: both('버리기', 'Discard'),
+  discardDraft: both('저장 안 함', 'Discard'),
   discardDraftTitle: both('임시 저장본을 버릴까요?', 'Discard this draft?'),
   discardDraftDetail: both(
     '저장하지 않은 글이 지워지며 되돌릴 수 없습니다.',
     'The unsaved text is erased. This cannot be undone.',
   ),
-  followUps: both('후속 상담', 'Follow-ups'),
+  followUps: both('재상담', 'Follow-ups'),
   followUpsDue: both(
-    (count: number) => `후속 상담 ${count}건`,
+    (count: number) => `재상담 ${count}건`,
     (count) => plural(count, 'follow-up'),
   ),
-  overdue: both('기한 지남', 'Overdue'),
+  overdue: both('예정일 지남', 'Overdue'),
   markDone: both(
-    (name: string) => `${name} 후속 상담 완료`,
+    (name: string) => `${name} 재상담 완료`,
     (name) => `Mark ${name} done`,
   ),
   markedDone: both(
-    (name: string) => `${name} 후속 상담을 완료로 표시했습니다.`,
+    (name: string) => `${name} 재상담을 완료로 표시했습니다.`,
     (name) => `${name} is marked done.`,
   ),
   undo: both('되돌리기', 'Undo'),
-  noFollowUps: both('이번 주에 남은 후속 상담이 없습니다', 'No follow-ups are due this week'),
+  noFollowUps: both('이번 주에 남은 재상담이 없습니다', 'No follow-ups are due this week'),
+};
+
+export const standingNote = {
+  title: both('간명 메모', 'Standing note'),
+  hint: both(
+    '격국, 용신, 가족 사항처럼 상담마다 볼 내용. 나만 봅니다.',
+    'Structure, useful god, family facts: what every session needs. Only you see it.',
+  ),
+  saved: both('간명 메모를 저장했습니다', 'Standing note saved'),
+  actions: both('간명 메모 메뉴', 'Standing note actions'),
+  empty: both('격국, 용신, 가족 사항', 'Structure, useful god, family facts'),
 };

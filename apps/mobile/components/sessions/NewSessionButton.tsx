@@ -1,0 +1,17 @@
+import type { Client } from '@saju/records';
+import { router } from 'expo-router';
+import { Button } from '@/components/ui/Button';
+import { useStartSession } from '@/store/editing';
+import { useWords } from '@/store/preferences';
+
+export function NewSessionButton({ client }: { client: Client }) {
+  const t = useWords();
+  const start = useStartSession();
+  return (
+    <Button
+      icon="create-outline"
+      label={t.sessions.add}
+      onPress={() => router.push(`/session/${start(client)}?client=${client.id}`)}
+    />
+  );
+}
