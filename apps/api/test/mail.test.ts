@@ -10,12 +10,14 @@ afterEach(cleanUp);
 /** A production server that sends through a real SMTP server, which offers no TLS. */
 async function withMailbox(settings) {
   const inbox = [];
+  const relay = { isDown: false };
   const smtp = new SMTPServer({
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
     onAuth: ({ username, password }, _, done) =>
       password === 'mail-password' ? done(null, { user: username }) : done(new Error(`${password} is wrong`)),
+    onRcptTo: (_, __, done) => done(relay.isDown ? new Error('Try again later') : undefined),
     async onData(stream, { envelope }, done) {
       inbox.push({ ...(await simpleParser(stream)), recipients: envelope.rcptTo.map(({ address }) => address) });
       done();
@@ -34,7 +36,7 @@ async function withMailbox(settings) {
     SMTP_FROM: '만세력 <codes@example.com>',
     ...settings,
   });
-  return { ...api, inbox, lastCode: () => /\d{6}/.exec(inbox.at(-1).text)[0] };
+  return { ...api, inbox, relay, lastCode: () => /\d{6}/.exec(inbox.at(-1).text)[0] };
 }
 
 test('the code arrives by email, in Korean and English, and is not printed', async () => {
@@ -58,4 +60,22 @@ test.each([
   const { output } = await api.kill('SIGTERM');
   expect(output).toContain(cause);
   expect(output).not.toContain('-password');
+});
+
+test('a code that could not be mailed starts no wait, and uses none of the hour’s five', async () => {
+  const api = await withMailbox({ SMTP_TLS: 'none' });
+  const ask = () => outcome(post(api, '/auth/request-code', { email: 'hana@example.com' }));
+  api.relay.isDown = true;
+  for (let count = 0; count < 6; count++) expect(await ask()).toBe('502 mail_failed');
+  api.relay.isDown = false;
+  expect([await ask(), await ask()]).toEqual(['200', '429 rate_limited']);
+});
+
+test('a code that could not be mailed leaves the one before it valid', async () => {
+  const api = await withMailbox({ SMTP_TLS: 'none', CODE_RESEND_SECONDS: '0' });
+  const email = 'hana@example.com';
+  await post(api, '/auth/request-code', { email });
+  api.relay.isDown = true;
+  expect(await outcome(post(api, '/auth/request-code', { email }))).toBe('502 mail_failed');
+  expect(await outcome(post(api, '/auth/verify', { email, code: api.lastCode() }))).toBe('200');
 });

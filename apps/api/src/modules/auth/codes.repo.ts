@@ -15,8 +15,21 @@ export async function requestTimes(db: Db, by: 'emailHash' | 'addressHash', hash
   return rows.map(({ atMs }) => atMs);
 }
 
-export async function saveCode(db: Db, request: Tables['codeRequests'], code: Tables['codes']) {
+export async function addRequest(db: Db, request: Tables['codeRequests']) {
   await db.insertInto('codeRequests').values(request).execute();
+}
+
+/** The request goes on counting against its address, which bounds the mail that one caller can have tried. */
+export async function excuseEmail(db: Db, { emailHash, atMs }: Tables['codeRequests']) {
+  await db
+    .updateTable('codeRequests')
+    .set({ emailHash: '' })
+    .where('emailHash', '=', emailHash)
+    .where('atMs', '=', atMs)
+    .execute();
+}
+
+export async function saveCode(db: Db, code: Tables['codes']) {
   await db
     .insertInto('codes')
     .values(code)

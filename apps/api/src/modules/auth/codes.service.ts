@@ -15,24 +15,31 @@ export function createCodeService({ db, env, secret, now }: Context, sendCode: S
     perAddressHourly: env.CODES_PER_ADDRESS_HOURLY,
   };
 
+  const admit = (emailHash: string, addressHash: string) =>
+    db.transaction().execute(async (tx) => {
+      await repo.lockCodeRequests(tx);
+      const request = { emailHash, addressHash, atMs: now() };
+      await repo.forgetCodesBefore(tx, request.atMs - HOUR_MS);
+      const byEmail = await repo.requestTimes(tx, 'emailHash', emailHash);
+      const byAddress = await repo.requestTimes(tx, 'addressHash', addressHash);
+      checkCodeLimits({ byEmail, byAddress }, request.atMs, limits);
+      await repo.addRequest(tx, request);
+      return request;
+    });
+
   return {
+    /** A code that could not be mailed starts no wait, and leaves the one before it valid. */
     async send(email: string, address: string): Promise<void> {
       const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-      const [emailHash, addressHash] = [hash('email', email), hash('address', address)];
-      await db.transaction().execute(async (tx) => {
-        await repo.lockCodeRequests(tx);
-        const atMs = now();
-        await repo.forgetCodesBefore(tx, atMs - HOUR_MS);
-        const byEmail = await repo.requestTimes(tx, 'emailHash', emailHash);
-        const byAddress = await repo.requestTimes(tx, 'addressHash', addressHash);
-        checkCodeLimits({ byEmail, byAddress }, atMs, limits);
-        await repo.saveCode(
-          tx,
-          { emailHash, addressHash, atMs },
-          { emailHash, codeHash: hash('code', `${email}:${code}`), expiresMs: atMs + CODE_LIFE_MS, attempts: 0 },
-        );
-      });
-      await sendCode(email, code);
+      const request = await admit(hash('email', email), hash('address', address));
+      try {
+        await sendCode(email, code);
+      } catch (error) {
+        await repo.excuseEmail(db, request);
+        throw error;
+      }
+      const codeHash = hash('code', `${email}:${code}`);
+      await repo.saveCode(db, { emailHash: request.emailHash, codeHash, expiresMs: now() + CODE_LIFE_MS, attempts: 0 });
     },
 
     async spend(email: string, code: string): Promise<void> {
