@@ -2,6 +2,7 @@ import { cors } from '@elysiajs/cors';
 import { ACCOUNT_HEADER } from '@saju/records';
 import { Refusal } from '@saju/records/server';
 import { Elysia } from 'elysia';
+import { compressedJson } from './common/compress';
 import type { Context } from './common/context';
 import { logFailure } from './common/log';
 import { accountRoutes } from './modules/account/account.routes';
@@ -11,23 +12,27 @@ import { createAuthService } from './modules/auth/auth.service';
 import { createCodeService } from './modules/auth/codes.service';
 import type { SendCode } from './modules/auth/mailer';
 import { healthRoutes } from './modules/health/health.routes';
+import { createHealthService } from './modules/health/health.service';
 import { holidayRoutes } from './modules/holidays/holidays.routes';
 import { syncRoutes } from './modules/sync/sync.routes';
 import { createSyncService } from './modules/sync/sync.service';
 import { webRoutes } from './modules/web/web.routes';
 
-/** Elysia's own answer would quote the error, and an error may quote a note. */
-function refusalOf(error: unknown, isUnknownRoute: boolean, place: string): Refusal {
-  if (error instanceof Refusal) return error;
-  if (isUnknownRoute) return new Refusal('not_found');
-  logFailure(place, error);
-  return new Refusal('internal');
-}
-
 export async function createApp(context: Context, sendCode: SendCode) {
   const { env, db } = context;
   const accounts = createAccountService(context);
   const auth = await createAuthService(context);
+  const health = createHealthService(db);
+  await accounts.finishErasing();
+
+  /** Elysia's own answer would quote the error, and an error may quote a note. */
+  function refusalOf(error: unknown, isUnknownRoute: boolean, place: string): Refusal {
+    if (error instanceof Refusal) return error;
+    if (isUnknownRoute) return new Refusal('not_found');
+    logFailure(place, error);
+    health.doubt();
+    return new Refusal('internal');
+  }
 
   return new Elysia()
     .headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' })
@@ -45,9 +50,12 @@ export async function createApp(context: Context, sendCode: SendCode) {
       const { body, ...init } = refusalOf(error, code === 'NOT_FOUND', `${request.method} ${route}`).reply;
       return Response.json(body, init);
     })
-    .use(healthRoutes(db))
+    .onAfterHandle(({ request, responseValue: value }) =>
+      value instanceof Response ? undefined : compressedJson(request, Buffer.from(JSON.stringify(value))),
+    )
+    .use(healthRoutes(health))
     .use(authRoutes(env, createCodeService(context, sendCode), auth, accounts))
-    .use(accountRoutes(auth.authenticate, accounts))
+    .use(accountRoutes(auth.asCaller, accounts))
     .use(syncRoutes(auth.authenticate, createSyncService(context)))
     .use(holidayRoutes())
     .use(env.WEB_DIR ? webRoutes(env.WEB_DIR) : new Elysia());

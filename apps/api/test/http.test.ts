@@ -81,6 +81,8 @@ describe('WEB_DIR', () => {
   const HASH = '0123456789abcdef0123456789abcdef';
   const SCRIPT = `_expo/static/js/web/entry-${HASH}.js`;
   const WASM = `assets/__node_modules/.pnpm/expo-sqlite@57+x/wa-sqlite.${HASH}.wasm`;
+  const LARGE = `large-${HASH}.js`;
+  const LARGE_TEXT = 'console.log("사주");'.repeat(1000);
   let get;
   beforeAll(async () => {
     const folder = newFolder();
@@ -88,6 +90,7 @@ describe('WEB_DIR', () => {
       mkdirSync(dirname(join(folder, 'web', name)), { recursive: true });
       writeFileSync(join(folder, 'web', name), name);
     }
+    writeFileSync(join(folder, 'web', LARGE), LARGE_TEXT);
     const { url } = await serve({ ...(await newStore()), WEB_DIR: join(folder, 'web') });
     get = (path, init) => fetch(url + path, init);
   });
@@ -114,6 +117,22 @@ describe('WEB_DIR', () => {
     expect(await response.text()).toBe(name);
     expect(response.headers.get('content-type')).toBe(type);
     expect(response.headers.get('cache-control')).toBe('public, max-age=31536000, immutable');
+  });
+
+  test.each([
+    ['gzip', 'gzip'],
+    ['gzip, deflate, br, zstd', 'zstd'],
+    ['zstd;q=0, gzip', 'gzip'],
+    ['br', null],
+    ['identity', null],
+  ])('a caller that accepts %j gets a script as %p', async (accepted, encoding) => {
+    const init = { headers: { 'accept-encoding': accepted } };
+    const sent = await get(`/${LARGE}`, { ...init, decompress: false });
+    expect(sent.headers.get('content-encoding')).toBe(encoding);
+    expect(sent.headers.get('vary')).toContain('accept-encoding');
+    expect(sent.headers.get('cross-origin-embedder-policy')).toBe('require-corp');
+    expect((await sent.bytes()).length < 1000).toBe(encoding !== null);
+    expect(await (await get(`/${LARGE}`, init)).text()).toBe(LARGE_TEXT);
   });
 
   test.each(['/missing.js', '/sync/missing', '/..%2fprivate.txt', '/%00', '/%E0%A4%A'])(

@@ -2,20 +2,13 @@ import { afterEach, describe, expect, test } from 'bun:test';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'kysely';
-import { openStore } from '../src/db/open';
-import { readEnv } from '../src/env';
+import { closeAccount } from '../src/modules/account/account.repo';
 import { post, signIn } from './support/api';
 import { deleted, edited, newClient, newSession } from './support/samples';
 import { serve, spawnServer } from './support/servers';
-import { atCleanUp, cleanUp, newStore, STORES } from './support/stores';
+import { cleanUp, databaseOf, newStore, STORES } from './support/stores';
 
 afterEach(cleanUp);
-
-async function databaseOf(settings) {
-  const { db } = await openStore(readEnv(settings));
-  atCleanUp(() => db.destroy());
-  return db;
-}
 
 /** Every byte of SQLite's files, or every row of PostgreSQL's tables. */
 async function contentsOf(settings) {
@@ -54,6 +47,19 @@ describe.each(STORES)('on %s', (store) => {
 
     await phone.send('DELETE', '/account');
     expect((await contentsOf(settings)).match(/lasting-text|@example\.com/g)).toBeNull();
+  });
+
+  test('an erasing that was cut short is finished at the next start', async () => {
+    const settings = await newStore(store);
+    const api = await serve(settings);
+    const [leaver, neighbour] = [await signIn(api), await signIn(api)];
+    await leaver.push(Array.from({ length: 450 }, () => newSession(newClient(), 'doomed-text')));
+    await neighbour.push([newSession(newClient(), 'lasting-text')]);
+    await api.stop();
+    await closeAccount(await databaseOf(settings), leaver.practitioner.id);
+
+    await spawnServer(settings);
+    expect((await contentsOf(settings)).match(/\w+-text/g).map((text) => text.slice(-12))).toEqual(['lasting-text']);
   });
 
   test('codes and tokens are not stored readably, nor is an email that only asked for a code', async () => {

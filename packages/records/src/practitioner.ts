@@ -47,3 +47,10 @@ export const receivedProfileSchema = practitionerSchema.extend({
 
 export type Practitioner = z.infer<typeof practitionerSchema>;
 export type SortPref = Practitioner['sortPref'];
+
+/** A subscription's end never moves back: a patch with an earlier one comes from a device that missed a purchase. */
+export function patchProfile(profile: Practitioner, patch: Partial<Practitioner>): Practitioner {
+  const patched = { ...profile, ...patch };
+  const { plan, planExpiresAt } = profile;
+  return (patched.planExpiresAt ?? '') < (planExpiresAt ?? '') ? { ...patched, plan, planExpiresAt } : patched;
+}

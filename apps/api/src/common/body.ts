@@ -5,7 +5,7 @@ import type { z } from 'zod';
 const utf8 = new TextDecoder('utf-8', { fatal: true });
 
 /** Routes read their own bodies, so that the token is checked first and no error quotes what was sent. */
-export async function readBody<Schema extends z.ZodType>(request: Request, schema: Schema): Promise<z.output<Schema>> {
+export async function receiveBody(request: Request): Promise<ArrayBuffer> {
   if (Number(request.headers.get('content-length')) > SYNC_LIMITS.bodyBytes) throw new Refusal('too_large');
   // Other types reach a server from any web page without a CORS preflight.
   if (!request.headers.get('content-type')?.toLowerCase().startsWith('application/json')) {
@@ -13,8 +13,14 @@ export async function readBody<Schema extends z.ZodType>(request: Request, schem
   }
   const bytes = await request.arrayBuffer();
   if (bytes.byteLength > SYNC_LIMITS.bodyBytes) throw new Refusal('too_large');
-  return parseRequest(schema, parseJson(bytes));
+  return bytes;
 }
+
+export const parseBody = <Schema extends z.ZodType>(bytes: ArrayBuffer, schema: Schema) =>
+  parseRequest(schema, parseJson(bytes));
+
+export const readBody = async <Schema extends z.ZodType>(request: Request, schema: Schema) =>
+  parseBody(await receiveBody(request), schema);
 
 function parseJson(bytes: ArrayBuffer): unknown {
   try {

@@ -3,7 +3,7 @@ import type { Kysely } from 'kysely';
 
 /** Only text, bytes and whole numbers, which both stores hand back alike. Times are milliseconds since 1970. */
 export type Tables = {
-  settings: { name: 'epoch' | 'secret'; value: string };
+  settings: { name: 'epoch' | 'secret' | 'probe'; value: string };
   accounts: Omit<Practitioner, 'defaultSchool'> & {
     /** As JSON. */
     defaultSchool: string;

@@ -17,3 +17,11 @@ export async function settleSetting(db: Db, name: Name, initial: string): Promis
 export async function changeEpoch(db: Db): Promise<void> {
   await db.updateTable('settings').set({ value: crypto.randomUUID() }).where('name', '=', 'epoch').execute();
 }
+
+export async function writeSetting(db: Db, setting: Tables['settings']): Promise<void> {
+  await db
+    .insertInto('settings')
+    .values(setting)
+    .onConflict((conflict) => conflict.column('name').doUpdateSet(setting))
+    .execute();
+}

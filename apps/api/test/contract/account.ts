@@ -12,7 +12,21 @@ export function accountContract(api) {
     const expected = { ...phone.practitioner, displayName, plan: 'pro', planExpiresAt: minute(5), sortPref: 'birth' };
     expect((await patch({})).body).toEqual(expected);
     expect((await phone.send('GET', '/account')).body).toEqual(expected);
-    expect((await patch({ planExpiresAt: null })).body.planExpiresAt).toBeNull();
+  });
+
+  test("a subscription's end never moves back, though the rest of such a patch is taken", async () => {
+    const phone = await signIn(api);
+    const patch = async (body) => (await phone.send('PATCH', '/account', { body })).body;
+    const running = { plan: 'pro', planExpiresAt: minute(9) };
+    await patch(running);
+    const stale = { plan: 'free', planExpiresAt: minute(5), sortPref: 'birth' };
+    expect(await patch(stale)).toMatchObject({ ...running, sortPref: 'birth' });
+    expect(await patch({ planExpiresAt: null })).toMatchObject(running);
+    expect(await patch({ ...running, plan: 'free' })).toMatchObject({ plan: 'free' });
+    expect(await patch({ plan: 'pro', planExpiresAt: minute(20) })).toMatchObject({
+      plan: 'pro',
+      planExpiresAt: minute(20),
+    });
   });
 
   test('the contact line and the default school are kept until they are named again', async () => {

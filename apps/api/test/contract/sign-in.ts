@@ -93,11 +93,33 @@ export function signInContract(api) {
     expect(await outcome(phoneOf(api, (await refresh(phone)).body).send('GET', '/account'))).toBe('200');
   });
 
-  test('a refresh token holds until one of its successors is used', async () => {
+  test('lost answers to a refresh sign nobody out, whichever of them arrives', async () => {
+    let tokens = await signIn(api);
+    for (const arriving of [0, 2, 1]) {
+      const answers = [await refresh(tokens), await refresh(tokens), await refresh(tokens)];
+      expect(await tally(answers)).toEqual(['200', '200', '200']);
+      tokens = answers[arriving].body;
+    }
+    expect(await outcome(phoneOf(api, tokens).send('GET', '/account'))).toBe('200');
+  });
+
+  test.each(['predecessor', 'sibling'])('replaying a retired %s ends that sign-in, and no other', async (replayed) => {
+    const predecessor = await signIn(api);
+    api.wait(60);
+    const other = await signIn(api, predecessor.practitioner.email);
+    const [used, sibling] = [(await refresh(predecessor)).body, (await refresh(predecessor)).body];
+    const newest = (await refresh((await refresh(used)).body)).body;
+
+    expect(await outcome(refresh({ predecessor, sibling }[replayed]))).toBe('401 invalid_token');
+    expect(await outcome(refresh(newest))).toBe('401 invalid_token');
+    expect(await outcome(phoneOf(api, newest).send('GET', '/account'))).toBe('401 invalid_token');
+    expect(await outcome(refresh(other))).toBe('200');
+  });
+
+  test('a damaged refresh token ends nothing', async () => {
     const phone = await signIn(api);
-    const [received, lost] = [(await refresh(phone)).body, (await refresh(phone)).body];
-    expect(await outcome(refresh(received))).toBe('200');
-    expect(await tally([refresh(phone), refresh(lost)])).toEqual(['401 invalid_token', '401 invalid_token']);
+    expect(await outcome(refresh({ refreshToken: phone.refreshToken.slice(0, -4) }))).toBe('401 invalid_token');
+    expect(await outcome(refresh(phone))).toBe('200');
   });
 
   test('signing out ends both tokens of that phone alone, and can be repeated', async () => {

@@ -20,8 +20,8 @@ export async function serve(settings: Settings, now = Date.now) {
 }
 
 /** Runs the program as an operator does, with no settings but the given ones. */
-export function launch(settings: Settings, args: string[] = [], program = MAIN) {
-  const child = Bun.spawn([process.execPath, program, ...args], {
+export function launch(settings: Settings, args: string[] = [], program = MAIN, wrapper: string[] = []) {
+  const child = Bun.spawn([...wrapper, process.execPath, program, ...args], {
     env: settings,
     cwd: newFolder(),
     stdout: 'pipe',
@@ -58,8 +58,8 @@ export function launch(settings: Settings, args: string[] = [], program = MAIN) 
 }
 
 /** A server in a process of its own. It can sign each email in once. */
-export async function spawnServer(settings: Settings, program = MAIN) {
-  const running = launch(settings, [], program);
+export async function spawnServer(settings: Settings, program = MAIN, wrapper: string[] = []) {
+  const running = launch(settings, [], program, wrapper);
   const url = await running.lineAfter('API listening on ');
   return {
     ...running,

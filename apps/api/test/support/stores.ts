@@ -2,6 +2,8 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
+import { openStore } from '../../src/db/open';
+import { readEnv } from '../../src/env';
 
 export type StoreName = 'SQLite' | 'PostgreSQL';
 export type Settings = Record<string, string>;
@@ -39,4 +41,11 @@ export async function newStore(store: StoreName = 'SQLite'): Promise<Settings> {
   const url = new URL(POSTGRES_URL ?? '');
   url.pathname = name;
   return { ...settings, DATABASE_URL: url.href };
+}
+
+/** A connection of the test's own. */
+export async function databaseOf(settings: Settings) {
+  const { db } = await openStore(readEnv(settings));
+  atCleanUp(() => db.destroy());
+  return db;
 }

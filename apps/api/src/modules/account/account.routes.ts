@@ -1,17 +1,16 @@
 import { accountPatchSchema, OK } from '@saju/records';
 import { Elysia } from 'elysia';
-import { readBody } from '../../common/body';
-import type { Authenticate } from '../auth/auth.service';
+import { parseBody } from '../../common/body';
+import type { AsCaller } from '../auth/auth.service';
 import type { AccountService } from './account.service';
 
-export const accountRoutes = (authenticate: Authenticate, accounts: AccountService) =>
+export const accountRoutes = (asCaller: AsCaller, accounts: AccountService) =>
   new Elysia()
-    .get('/account', async ({ request }) => accounts.read((await authenticate(request)).accountId))
-    .patch('/account', async ({ request }) => {
-      const { accountId } = await authenticate(request);
-      return accounts.update(accountId, await readBody(request, accountPatchSchema));
-    })
+    .get('/account', ({ request }) => asCaller(request, ({ accountId }) => accounts.read(accountId)))
+    .patch('/account', ({ request }) =>
+      asCaller(request, ({ accountId, body }) => accounts.update(accountId, parseBody(body, accountPatchSchema))),
+    )
     .delete('/account', async ({ request }) => {
-      await accounts.erase((await authenticate(request)).accountId);
+      await asCaller(request, ({ accountId, turn }) => accounts.erase(accountId, turn));
       return OK;
     });

@@ -1,10 +1,15 @@
-import { NEW_PROFILE, type AccountPatch, type Practitioner } from '@saju/records';
+import { NEW_PROFILE, patchProfile, type AccountPatch, type Practitioner } from '@saju/records';
 import { Refusal } from '@saju/records/server';
 import { v4 as uuidFrom } from 'uuid';
 import type { Context } from '../../common/context';
+import type { Turn } from '../../common/turns';
 import type { Db } from '../../db/schema';
 import { keyedHash } from '../auth/tokens';
+import { sizesAfter } from '../sync/sync.repo';
 import * as repo from './account.repo';
+
+const STEP_ROWS = 200;
+const BEFORE_SERVING: Turn = { stepBytes: () => Infinity, giveWay: async () => {} };
 
 /** A phone offers to erase its copy on `account_deleted`, so an account that is merely missing never gets it. */
 export async function refusalFor(db: Db, accountId: string): Promise<Refusal> {
@@ -29,6 +34,17 @@ export function createAccountService({ db, scrub, secret }: Context) {
     return practitioner;
   }
 
+  async function eraseRecords(id: string, turn: Turn) {
+    for (let sinceMs = 0; ; await turn.giveWay()) {
+      let room = turn.stepBytes();
+      const sizes = await sizesAfter(db, id, sinceMs, STEP_ROWS);
+      const last = sizes.find(({ bytes }) => (room -= bytes) <= 0) ?? sizes.at(-1);
+      if (!last) return scrub();
+      await repo.eraseRecords(db, id, sinceMs, last.stampMs);
+      sinceMs = last.stampMs;
+    }
+  }
+
   return {
     async findOrCreate(email: string): Promise<Practitioner> {
       const id = await idFor(email);
@@ -38,11 +54,23 @@ export function createAccountService({ db, scrub, secret }: Context) {
 
     read: (id: string) => orRefuse(id, repo.findAccount(db, 'id', id)),
 
-    update: (id: string, patch: AccountPatch) => orRefuse(id, repo.updateAccount(db, id, patch)),
+    update: (id: string, patch: AccountPatch) =>
+      db.transaction().execute(async (tx) => {
+        const stored = await repo.lockProfile(tx, id);
+        if (!stored) throw await refusalFor(tx, id);
+        const practitioner = patchProfile(stored, patch);
+        await repo.saveProfile(tx, practitioner);
+        return practitioner;
+      }),
 
-    async erase(id: string): Promise<void> {
-      await db.transaction().execute((tx) => repo.eraseAccount(tx, id));
-      await scrub();
+    /** The account ends at once. Its records go in steps, so that a large one stalls nobody. */
+    async erase(id: string, turn: Turn): Promise<void> {
+      await db.transaction().execute((tx) => repo.closeAccount(tx, id));
+      await eraseRecords(id, turn);
+    },
+
+    async finishErasing(): Promise<void> {
+      for (const id of await repo.halfErasedAccounts(db)) await eraseRecords(id, BEFORE_SERVING);
     },
   };
 }

@@ -36,8 +36,12 @@ export async function retireOtherTokens(db: Db, signInId: string, hash: string) 
     .execute();
 }
 
-export async function endSignIn(db: Db, hash: string) {
-  await db.deleteFrom('signIns').where('id', '=', signInOfToken(db, hash)).execute();
+/** Ends the sign-in that holds the token, or else the one that the token names. */
+export async function endSignIn(db: Db, hash: string, namedId = '') {
+  await db
+    .deleteFrom('signIns')
+    .where((row) => row.or([row('id', '=', signInOfToken(db, hash)), row('id', '=', namedId)]))
+    .execute();
 }
 
 /** The server's epoch, if the sign-in and its account both stand. One query, since every request makes it. */

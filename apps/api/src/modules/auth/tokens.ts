@@ -1,4 +1,4 @@
-import { createHash, createHmac, randomBytes } from 'node:crypto';
+import { createHash, createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
 import { ACCESS_LIFE_MS, Refusal } from '@saju/records/server';
 import { errors, jwtVerify, SignJWT } from 'jose';
 
@@ -8,8 +8,23 @@ export type Bearer = { accountId: string; signInId: string };
 export const keyedHash = (secret: string, purpose: string, text = '') =>
   createHmac('sha256', secret).update(`${purpose}:${text}`).digest();
 
-/** It starts with the account's id, so that a phone can still be told that the account was deleted. */
-export const newRefreshToken = (accountId: string) => `${accountId}.${randomBytes(32).toString('base64url')}`;
+const seal = (secret: string, text: string) =>
+  `${text}.${keyedHash(secret, 'refresh-token', text).toString('base64url')}`;
+
+/**
+ * It names its account, so that a phone can still be told that the account was deleted, and its sign-in under a seal,
+ * so that a retired token is known for what it is without being stored.
+ */
+export const newRefreshToken = (secret: string, { accountId, signInId }: Bearer) =>
+  seal(secret, `${accountId}.${signInId}.${randomBytes(32).toString('base64url')}`);
+
+/** Undefined for a token that this server did not issue. */
+export function signInOfRefreshToken(secret: string, token: string): string | undefined {
+  const parts = token.split('.').slice(0, 3);
+  const [given, genuine] = [Buffer.from(token), Buffer.from(seal(secret, parts.join('.')))];
+  return given.length === genuine.length && timingSafeEqual(given, genuine) ? parts[1] : undefined;
+}
+
 export const accountOfRefreshToken = (token: string) => /^[\da-f-]{36}(?=\.)/.exec(token)?.[0] ?? '';
 export const hashRefreshToken = (token: string) => createHash('sha256').update(token).digest('hex');
 

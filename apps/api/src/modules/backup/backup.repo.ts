@@ -1,4 +1,5 @@
 import type { Db } from '../../db/schema';
+import { writeSetting } from '../../db/settings';
 
 /** Sign-ins and codes are left out: a backup must not bring a revoked token back. */
 const TABLES = ['deletedAccounts', 'accounts', 'records'] as const;
@@ -37,13 +38,7 @@ export async function replaceData(from: Db, to: Db) {
 
   // The secret that a server without AUTH_SECRET made for itself, from which account ids derive.
   const secret = await from.selectFrom('settings').selectAll().where('name', '=', 'secret').executeTakeFirst();
-  if (secret) {
-    await to
-      .insertInto('settings')
-      .values(secret)
-      .onConflict((conflict) => conflict.column('name').doUpdateSet(secret))
-      .execute();
-  }
+  if (secret) await writeSetting(to, secret);
 }
 
 export async function countAccounts(db: Db): Promise<number> {

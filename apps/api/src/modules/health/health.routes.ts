@@ -1,10 +1,5 @@
 import { OK } from '@saju/records';
 import { Elysia } from 'elysia';
-import type { Db } from '../../db/schema';
+import type { HealthService } from './health.service';
 
-/** Healthy means that the database answers. */
-export const healthRoutes = (db: Db) =>
-  new Elysia().get('/health', async () => {
-    await db.selectFrom('settings').select('name').execute();
-    return OK;
-  });
+export const healthRoutes = (health: HealthService) => new Elysia().get('/health', () => health.check().then(() => OK));

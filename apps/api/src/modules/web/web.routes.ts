@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { extname, join, posix } from 'node:path';
 import { Refusal } from '@saju/records/server';
 import { Elysia } from 'elysia';
+import { compressed, type Encoded } from '../../common/compress';
 import { OperatorError } from '../../common/operator-error';
 
 const API_PATH = /^\/(auth|sync|account|holidays|health)(\/|$)/;
@@ -23,18 +24,22 @@ function cleanPath(path: string): string {
 export function webRoutes(root: string) {
   if (!existsSync(join(root, 'index.html'))) throw new OperatorError(`WEB_DIR has no index.html: ${root}`);
 
+  const encodings = new Map<string, Encoded>();
+
   return new Elysia().get('/*', async ({ request, set }) => {
     const path = cleanPath(new URL(request.url).pathname);
     const asked = Bun.file(join(root, path));
     const found = await asked.exists();
     if (API_PATH.test(path) || (!found && extname(path))) throw new Refusal('not_found');
 
-    set.headers['cache-control'] = found && HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache';
+    const isFixed = found && HASHED_NAME.test(path);
+    if (isFixed && !encodings.has(path)) encodings.set(path, {});
+    set.headers['cache-control'] = isFixed ? 'public, max-age=31536000, immutable' : 'no-cache';
     // SQLite in the browser uses SharedArrayBuffer, which only an isolated page has.
     set.headers['cross-origin-opener-policy'] = 'same-origin';
     set.headers['cross-origin-embedder-policy'] = 'require-corp';
     set.headers['x-frame-options'] = 'SAMEORIGIN';
     const file = found ? asked : Bun.file(join(root, 'index.html'));
-    return new Response(file, { headers: { 'content-type': file.type } });
+    return compressed(request, await file.bytes(), file.type, encodings.get(path));
   });
 }
