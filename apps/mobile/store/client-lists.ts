@@ -3,6 +3,8 @@ import { findSameClients, listClients } from '@/db/client-list';
 import { countClients } from '@/db/clients';
 import { usePages, useRead } from './queries';
 
+export type { ClientRow } from '@/db/client-list';
+
 export const useClientList = (sort: SortPref) =>
   usePages([['client', 'session'], 'clients', sort], (db, page) => listClients(db, sort, page), { keepLast: true });
 

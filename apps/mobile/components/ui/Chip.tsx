@@ -1,7 +1,8 @@
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
+import { firstWords } from '@/lib/format';
 import { radius, space, TOUCH_TARGET } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { themedStyles } from './theme';
 import { Touchable } from './Touchable';
@@ -14,25 +15,40 @@ interface Props {
   selected?: boolean;
   /** Pressing it takes it away. */
   removes?: boolean;
+  icon?: IconName;
+  /** Pressing it opens a drawer of choices. */
+  opens?: boolean;
+  /** It is switched on and off, rather than being the one choice of its set. */
+  toggles?: boolean;
+  onLayout?: ViewProps['onLayout'];
 }
 
-export function Chip({ label, onPress, selected, removes }: Props) {
+/** The most characters of a label that are drawn. */
+const LONGEST_LABEL = 30;
+
+export function Chip({ label: whole, onPress, selected, removes, icon, opens, toggles, onLayout }: Props) {
   const t = useWords();
   const styles = useStyles();
+  const label = firstWords(whole, LONGEST_LABEL);
+  const tone = selected ? 'page' : 'text';
+  const role = selected === undefined || opens ? 'button' : toggles ? 'checkbox' : 'radio';
   const pill = (
     <View style={[styles.pill, !onPress && styles.label, selected && styles.selected]}>
-      <Text variant="label" tone={selected ? 'page' : 'text'}>
+      {icon && <Icon name={icon} size={16} tone={tone} />}
+      <Text variant="label" tone={tone}>
         {label}
       </Text>
       {removes && <Icon name="close" size={16} tone="muted" />}
+      {opens && <Icon name="chevron-down" size={14} tone={tone} />}
     </View>
   );
   if (!onPress) return pill;
   return (
     <Touchable
-      role={selected === undefined ? 'button' : 'radio'}
+      role={role}
       aria-label={removes ? t.common.remove(label) : undefined}
-      aria-checked={selected}
+      aria-checked={role === 'button' ? undefined : selected}
+      onLayout={onLayout}
       onPress={onPress}
       style={styles.target}
     >

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { type Ref, useImperativeHandle, useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { useWords } from '@/store/preferences';
 import { Icon } from './Icon';
@@ -10,11 +10,14 @@ interface Props {
   placeholder: string;
   query: string;
   onChange: (query: string) => void;
+  autoFocus?: boolean;
+  ref?: Ref<{ focus: () => void }>;
 }
 
-export function SearchField({ label, placeholder, query, onChange }: Props) {
+export function SearchField({ label, placeholder, query, onChange, autoFocus, ref }: Props) {
   const t = useWords();
   const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }));
   const clear = () => {
     input.current?.clear();
     input.current?.focus();
@@ -28,6 +31,7 @@ export function SearchField({ label, placeholder, query, onChange }: Props) {
       placeholder={placeholder}
       text={query}
       onChangeText={onChange}
+      autoFocus={autoFocus}
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"

@@ -117,3 +117,19 @@ export async function searchSessions(
   const { items, next } = pageOf<Found>(await findMatches(db, words, request), request);
   return { items: items.map((found) => hitOf(found, words)), next };
 }
+
+/** As `searchSessions`, among one client's sessions and from one character. */
+export async function searchHistory(
+  db: Database,
+  clientId: string,
+  query: string,
+  request: SearchRequest = {},
+): Promise<Page<SessionHit>> {
+  const words = query.length > LONGEST_QUERY ? [] : wordsOf(query);
+  if (words.length === 0) return { items: [], next: null };
+  const found = await searchTurn(db, request, (sql) =>
+    readMatches(sql, words, request, 'clientId = $clientId', { clientId }),
+  );
+  const { items, next } = pageOf<Found>(found, request);
+  return { items: items.map((session) => hitOf(session, words)), next };
+}

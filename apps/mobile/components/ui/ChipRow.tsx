@@ -1,0 +1,29 @@
+import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
+import type { Ref } from 'react';
+import { space } from '@/lib/tokens';
+
+interface Props extends ScrollViewProps {
+  /** It stands within the screen's side margins, and still scrolls to the screen's edges. */
+  inGutter?: boolean;
+  ref?: Ref<ScrollView>;
+}
+
+/** One line of chips, which scrolls sideways. */
+export function ChipRow({ inGutter, ...props }: Props) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.row, inGutter && styles.wide]}
+      contentContainerStyle={styles.content}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 0, flexShrink: 0 },
+  wide: { marginHorizontal: -space.gutter },
+  content: { gap: space.sm, paddingHorizontal: space.gutter, alignItems: 'center' },
+});
