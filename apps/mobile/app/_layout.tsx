@@ -2,11 +2,13 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { type ErrorBoundaryProps, SplashScreen, Stack } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { AppLock } from '@/components/lock/AppLock';
 import { Frame, useStackOptions } from '@/components/shell/Frame';
 import { Crashed } from '@/components/shell/Trouble';
 import { HANJA_FONT } from '@/lib/tokens';
 import { useAccount } from '@/store/account';
 import { fetchHolidaysAtSync } from '@/store/holidays';
+import { restoreLock } from '@/store/lock';
 import { restoreSignIn } from '@/store/sign-in';
 
 void SplashScreen.preventAutoHideAsync();
@@ -32,10 +34,18 @@ export default function RootLayout() {
   const [fontsLoaded, fontError] = useFonts(FONTS);
   const [restored, setRestored] = useState(false);
   const ready = restored && (fontsLoaded || fontError !== null);
-  useEffect(() => void restoreSignIn().finally(() => setRestored(true)), []);
+  useEffect(() => void Promise.allSettled([restoreLock(), restoreSignIn()]).then(() => setRestored(true)), []);
   useEffect(() => void (ready && SplashScreen.hideAsync()), [ready]);
   useEffect(() => fetchHolidaysAtSync(), []);
-  return <Frame>{ready && <Routes />}</Frame>;
+  return (
+    <Frame>
+      {ready && (
+        <AppLock>
+          <Routes />
+        </AppLock>
+      )}
+    </Frame>
+  );
 }
 
 export function ErrorBoundary(props: ErrorBoundaryProps) {

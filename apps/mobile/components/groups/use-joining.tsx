@@ -1,10 +1,8 @@
 import type { MemberRelation } from '@saju/records';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { Chip } from '@/components/ui/Chip';
-import { Field } from '@/components/ui/Field';
+import { ChipChoice } from '@/components/ui/ChipChoice';
 import { goBack } from '@/components/ui/Header';
-import { Row } from '@/components/ui/Stack';
 import { useGroupWrites } from '@/store/groups';
 import { useWords } from '@/store/preferences';
 
@@ -22,18 +20,13 @@ export function useJoining() {
   if (!family && !group) return null;
   return {
     field: (
-      <Field label={t.groups.relation}>
-        <Row wrap gap="xs" role="radiogroup" aria-label={t.groups.relation}>
-          {RELATIONS.map((value) => (
-            <Chip
-              key={value}
-              label={t.groups.relations[value]}
-              selected={value === relation}
-              onPress={() => setRelation(value)}
-            />
-          ))}
-        </Row>
-      </Field>
+      <ChipChoice
+        label={t.groups.relation}
+        values={RELATIONS}
+        labelOf={(value) => t.groups.relations[value]}
+        chosen={relation}
+        onChoose={setRelation}
+      />
     ),
     async join(clientId: string): Promise<() => void> {
       if (group) return writes.setMember({ groupId: group, clientId, relation }).then(() => goBack);

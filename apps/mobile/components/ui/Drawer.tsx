@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Cover } from '@/components/lock/Cover';
 import { isSecondTap } from '@/lib/platform/second-tap';
 import { COLUMN_WIDTH, radius, space } from '@/lib/tokens';
+import { useCovered } from '@/store/lock';
 import { useWords } from '@/store/preferences';
 import { IconButton } from './IconButton';
 import { Rise } from './Rise';
@@ -27,9 +29,20 @@ export function Drawer({ title, onClose, children, tall }: Props) {
   const t = useWords();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const covered = useCovered();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => covered || onClose()}
+    >
+      <KeyboardAvoidingView
+        aria-hidden={covered}
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: insets.top + space.xl }]}
+      >
         <Pressable
           accessible={false}
           tabIndex={-1}
@@ -48,6 +61,7 @@ export function Drawer({ title, onClose, children, tall }: Props) {
           </View>
         </Rise>
       </KeyboardAvoidingView>
+      {covered && <Cover />}
     </Modal>
   );
 }

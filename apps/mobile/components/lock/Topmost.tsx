@@ -1,0 +1,1 @@
+export { Fragment as Topmost } from 'react';
