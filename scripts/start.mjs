@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { APP, BUN, EXPO, install, ROOT } from './workspace.mjs';
+import { APP, BUN, CALLERS_EXPO_OFFLINE, EXPO, install, ROOT } from './workspace.mjs';
 
 const API_PORT = Number(process.env.PORT ?? 4000);
 const APP_PORT = 8081;
@@ -47,6 +47,8 @@ async function firstBundle() {
 install();
 await Promise.all([API_PORT, APP_PORT].map(requireFree));
 
+if (forPhone) console.log('This needs Expo Go for SDK 57, and an iPhone needs an Expo account: see docs/phones.md.');
+
 const host = forPhone ? lanAddress() : '127.0.0.1';
 const api = spawn(BUN, ['apps/api/src/main.ts'], {
   cwd: ROOT,
@@ -59,6 +61,8 @@ const app = spawn('node', [EXPO, 'start', '--port', APP_PORT, ...(forPhone ? ['-
   stdio: forPhone ? 'inherit' : ['ignore', 'ignore', 'inherit'],
   env: {
     ...process.env,
+    // Offline, the CLI never says who is signed in to it, and Expo Go on an iPhone insists on knowing.
+    ...(forPhone && { EXPO_OFFLINE: CALLERS_EXPO_OFFLINE, EXPO_NO_DEPENDENCY_VALIDATION: '1' }),
     EXPO_PUBLIC_API_URL: `http://${host}:${API_PORT}`,
     REACT_NATIVE_PACKAGER_HOSTNAME: forPhone ? host : 'localhost',
   },

@@ -11,6 +11,9 @@ export const APP = join(ROOT, 'apps/mobile');
 export const BUN = join(ROOT, 'node_modules/bun/bin/bun.exe');
 export const EXPO = join(APP, 'node_modules/expo/bin/cli');
 
+/** Every command keeps Expo offline, so that none depends on an account. Only `npm run phone` leaves it to the caller. */
+export const CALLERS_EXPO_OFFLINE = process.env.EXPO_OFFLINE;
+
 Object.assign(process.env, {
   PATH: join(ROOT, 'node_modules/.bin') + delimiter + process.env.PATH,
   BUN,
