@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getLocales } from 'expo-localization';
+import { getLocales, type Locale, useLocales } from 'expo-localization';
+import { useEffect } from 'react';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { type Language, type Words, wordsIn } from '@/lib/i18n';
@@ -10,17 +11,37 @@ interface Preferences {
   language: Language | 'system';
   scheme: Scheme | 'system';
   verificationMode: boolean;
+  /** Not stored. */
+  systemLanguage: Language;
 }
 
+const languageIn = ({ languageCode }: Locale): Language => (languageCode === 'ko' ? 'ko' : 'en');
+
 export const usePreferences = create<Preferences>()(
-  persist((): Preferences => ({ language: 'system', scheme: 'system', verificationMode: false }), {
-    name: 'preferences',
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
+  persist(
+    (): Preferences => ({
+      language: 'system',
+      scheme: 'system',
+      verificationMode: false,
+      systemLanguage: languageIn(getLocales()[0]),
+    }),
+    {
+      name: 'preferences',
+      storage: createJSONStorage(() => AsyncStorage),
+      partialize: ({ systemLanguage, ...chosen }) => chosen,
+      skipHydration: true,
+    },
+  ),
 );
 
-const deviceLanguage: Language = getLocales()[0].languageCode === 'ko' ? 'ko' : 'en';
-const languageOf = ({ language }: Preferences) => (language === 'system' ? deviceLanguage : language);
+/** Called once, at the root. iOS restarts an app when the system's language changes, but Android keeps it running. */
+export function useFollowSystemLanguage(): void {
+  const systemLanguage = languageIn(useLocales()[0]);
+  useEffect(() => {
+    // Any setState is written to storage, which at launch would overwrite preferences that are not read yet.
+    if (systemLanguage !== usePreferences.getState().systemLanguage) usePreferences.setState({ systemLanguage });
+  }, [systemLanguage]);
+}
 
-export const useWords = (): Words => wordsIn(usePreferences(languageOf));
+export const useWords = (): Words =>
+  wordsIn(usePreferences(({ language, systemLanguage }) => (language === 'system' ? systemLanguage : language)));
