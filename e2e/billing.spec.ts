@@ -13,7 +13,9 @@ async function saveOneMore(phone) {
 test('check 6: the 31st Save opens the Paywall and creates nothing', async ({ phone }) => {
   const account = await phone.signIn(thirty);
   await saveOneMore(phone);
-  await expect(phone.screen).toContainText(/Monthly.*Yearly.*takes no money.*Restore purchases/);
+  await expect(phone.screen).toContainText(
+    /This client is not saved yet.*Monthly.*Yearly.*takes no money.*Restore purchases/,
+  );
   await phone.open();
   await expect(phone.button('30 / 30')).toBeVisible();
   await phone.syncNow();
@@ -81,4 +83,41 @@ test('billing: deleting a client frees a slot', async ({ phone }) => {
   await phone.deleteFrom('Client actions');
   await saveOneMore(phone);
   await expect(phone.screen.getByTestId('hero')).toContainText('가온');
+});
+
+test('billing: the paywall says what was left undone, and nothing when opened by itself', async ({ phone }) => {
+  await phone.signIn();
+  await phone.open('/paywall?for=restore');
+  await expect(phone.screen).toContainText('This client is still in the bin');
+  await phone.open('/paywall?for=import&count=1500');
+  await expect(phone.screen).toContainText('Nothing is imported yet: 1,500 more');
+  await phone.open('/paywall');
+  await expect(phone.screen).toContainText('Monthly');
+  await expect(phone.screen).not.toContainText('Subscribe, then');
+});
+
+test('billing: a second device restores the same end, and buying there extends it', async ({ phone, other }) => {
+  const account = await phone.signIn();
+  await other.signIn();
+  const daysLeft = async () =>
+    (Date.parse((await account.call('GET', '/account')).planExpiresAt) - Date.now()) / 86_400_000;
+  async function onPaywall(device, button) {
+    await device.tab('More');
+    await device.row(/Subscription/);
+    await device.tap(button);
+    await expect(device.screen).toContainText('Sign out');
+    return /Pro · until [\d-]+/.exec(await device.screen.textContent())[0];
+  }
+
+  const firstYear = await onPaywall(phone, 'Subscribe');
+  await expect.poll(daysLeft).toBeGreaterThan(364);
+  expect(await onPaywall(other, 'Restore purchases')).toBe(firstYear);
+
+  const secondYear = await onPaywall(other, 'Subscribe');
+  await expect.poll(daysLeft).toBeGreaterThan(729);
+  await phone.open();
+  await phone.syncNow();
+  await phone.tab('More');
+  await expect(phone.screen).toContainText(secondYear);
+  expect(await daysLeft()).toBeGreaterThan(729);
 });

@@ -1,6 +1,6 @@
 import { openTestDatabase, PRACTITIONER } from '@/test/records';
 import { eraseAllDatabases } from '@/test/sqlite';
-import { getProfile, saveProfile } from './profile';
+import { acceptProfile, getProfile, saveProfile } from './profile';
 import { readState } from './state';
 
 afterEach(eraseAllDatabases);
@@ -25,4 +25,13 @@ test('choosing the same school again queues nothing', async () => {
   const db = await openTestDatabase({ practitioner: { ...PRACTITIONER, defaultSchool: school } });
   await saveProfile(db, { defaultSchool: { ...school } });
   expect((await readState(db)).profilePatch).toBeUndefined();
+});
+
+test('a lapse is sent with its end, and does not hide a later purchase made elsewhere', async () => {
+  const [january, june] = ['2027-01-31T00:00:00.000Z', '2027-06-30T00:00:00.000Z'];
+  const db = await openTestDatabase({ practitioner: { ...PRACTITIONER, plan: 'pro', planExpiresAt: january } });
+  await saveProfile(db, { plan: 'free', planExpiresAt: january });
+  expect((await readState(db)).profilePatch).toEqual({ plan: 'free', planExpiresAt: january });
+  await acceptProfile(db, { ...PRACTITIONER, plan: 'pro', planExpiresAt: june }, {});
+  expect(await getProfile(db)).toMatchObject({ plan: 'pro', planExpiresAt: june });
 });

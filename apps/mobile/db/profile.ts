@@ -1,5 +1,6 @@
 import {
   accountPatchSchema,
+  patchProfile,
   receivedProfileSchema,
   toStoredText,
   type AccountPatch,
@@ -22,7 +23,7 @@ const oneLine = (text?: string) => text && toStoredText(text).replace(/\s+/g, ' 
 /** The practitioner as the server last gave it, under the changes that are still unsent. */
 export async function getProfile(db: Database): Promise<Practitioner> {
   const { profile, profilePatch } = await readState(db);
-  return checked(receivedProfileSchema, { ...profile, ...profilePatch });
+  return patchProfile(checked(receivedProfileSchema, profile), profilePatch ?? {});
 }
 
 /** Saves the given fields here, and queues those that changed for the server. */
@@ -32,7 +33,12 @@ export function saveProfile(db: Database, fields: AccountPatch): Promise<void> {
     const typed = { displayName: oneLine(fields.displayName), contactLine: oneLine(fields.contactLine) };
     const changes = differences(checked(accountPatchSchema, { ...fields, ...typed }), { ...profile, ...profilePatch });
     if (Object.keys(changes).length === 0) return;
-    await writeState(tx, { profilePatch: { ...profilePatch, ...changes } });
+    // A plan travels with its end, by which the server tells one that is out of date.
+    const term =
+      changes.plan || changes.planExpiresAt
+        ? differences({ plan: fields.plan, planExpiresAt: fields.planExpiresAt })
+        : {};
+    await writeState(tx, { profilePatch: { ...profilePatch, ...changes, ...term } });
     tx.changed('profile');
   });
 }

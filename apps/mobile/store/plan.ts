@@ -1,10 +1,12 @@
+import { patchProfile } from '@saju/records';
 import { type ClientInput, saveClient } from '@/db/clients';
 import type { Database } from '@/db/database';
 import { DbFailure } from '@/db/failure';
 import { getProfile, saveProfile } from '@/db/profile';
-import { type BillingStatus, FREE_CLIENTS, isPro } from '@/lib/platform/billing';
+import { type BillingStatus, FREE_CLIENTS, isPro, localBilling, type PlanId } from '@/lib/platform/billing';
 import { useNow } from './clock';
-import { useProfile } from './practice';
+import { type Practice, usePractice, useProfile } from './practice';
+import { useRead } from './queries';
 import { rememberClient } from './clients';
 
 export const useIsPro = () => isPro(useProfile(), useNow());
@@ -13,6 +15,26 @@ export const useIsPro = () => isPro(useProfile(), useNow());
 export async function recordPlan(db: Database, { plan, expiresAt }: BillingStatus): Promise<void> {
   const { planExpiresAt } = await getProfile(db);
   if (expiresAt && expiresAt >= (planExpiresAt ?? '')) await saveProfile(db, { plan, planExpiresAt: expiresAt });
+}
+
+/** The server is asked too, since this device may not have synced since another's purchase. */
+async function accountEnd({ db, api }: Practice): Promise<string | null> {
+  const onServer = await api.getAccount().catch(() => ({}));
+  return patchProfile(await getProfile(db), onServer).planExpiresAt;
+}
+
+export const usePlans = () => useRead([[], 'plans'], (db) => localBilling(db.accountId).getPlans());
+
+/** Buys a plan, or restores a purchase. A subscription that is running is extended. */
+export function useSubscribe() {
+  const practice = usePractice();
+  const billing = localBilling(practice.db.accountId, () => accountEnd(practice));
+  return async (what: PlanId | 'restore'): Promise<'active' | 'nothingToRestore' | 'refused'> => {
+    const status = await (what === 'restore' ? billing.restore() : billing.purchase(what)).catch(() => null);
+    if (status) await recordPlan(practice.db, status);
+    if (status?.plan === 'pro') return 'active';
+    return status && what === 'restore' ? 'nothingToRestore' : 'refused';
+  };
 }
 
 /** False, with nothing saved, if the client would be one more than the free tier allows. */

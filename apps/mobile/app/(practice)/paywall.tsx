@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { usePlanText } from '@/components/account/use-plan-text';
 import { Button } from '@/components/ui/Button';
@@ -10,27 +11,36 @@ import { Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
 import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/Toasts';
-import { FREE_CLIENTS, localBilling, type PlanId } from '@/lib/platform/billing';
+import { withCommas } from '@/lib/format';
+import type { Words } from '@/lib/i18n';
+import { FREE_CLIENTS, type PlanId } from '@/lib/platform/billing';
 import { radius, space } from '@/lib/tokens';
 import { useAction } from '@/store/action';
-import { recordPlan } from '@/store/plan';
-import { useDb } from '@/store/practice';
+import { usePlans, useSubscribe } from '@/store/plan';
 import { useWords } from '@/store/preferences';
-import { useRead } from '@/store/queries';
+
+type Reason = { for?: string; count?: string };
+
+/** What was left undone by the screen that opened the paywall. */
+function undoneText({ billing }: Words, reason: Reason): string | undefined {
+  if (reason.for === 'client') return billing.notSaved(FREE_CLIENTS);
+  if (reason.for === 'restore') return billing.notRestored(FREE_CLIENTS);
+  const count = Number(reason.count);
+  return reason.for === 'import' && count > 0 ? billing.notImported(withCommas(count), FREE_CLIENTS) : undefined;
+}
 
 export default function PaywallScreen() {
   const t = useWords();
-  const db = useDb();
-  const billing = localBilling(db.accountId);
-  const plans = useRead([[], 'plans'], billing.getPlans);
+  const undone = undoneText(t, useLocalSearchParams<Reason>());
+  const plans = usePlans();
+  const obtain = useSubscribe();
   const standing = usePlanText();
   const [chosen, setChosen] = useState<PlanId>('yearly');
   const [message, setMessage] = useState<string>();
 
-  const subscribe = useAction(async (restoring: boolean) => {
-    const status = await (restoring ? billing.restore() : billing.purchase(chosen)).catch(() => null);
-    if (status?.plan !== 'pro') return setMessage(status && restoring ? t.billing.nothingToRestore : t.billing.refused);
-    await recordPlan(db, status);
+  const subscribe = useAction(async (what: PlanId | 'restore') => {
+    const outcome = await obtain(what);
+    if (outcome !== 'active') return setMessage(t.billing[outcome]);
     toast(t.billing.started);
     goBack();
   });
@@ -40,12 +50,13 @@ export default function PaywallScreen() {
       footer={
         <>
           {subscribe.problem ? <Notice kind="error" text={subscribe.problem} /> : message && <Notice text={message} />}
-          <Button label={t.billing.subscribe} onPress={() => subscribe.run(false)} />
+          <Button label={t.billing.subscribe} onPress={() => subscribe.run(chosen)} busy={subscribe.busy} />
         </>
       }
     >
       <Header title={t.billing.title} status={standing} />
       <Scroll>
+        {undone && <Notice kind="caution" text={undone} />}
         <Gradient kind="strong" style={{ gap: space.sm, padding: space.xl, borderRadius: radius.drawer }}>
           <Text role="heading" aria-level={2} variant="headline" tone="onPrimary">
             {t.billing.headline}
@@ -69,7 +80,7 @@ export default function PaywallScreen() {
           )}
         </Loaded>
         <Notice text={t.billing.noMoney} />
-        <Button kind="quiet" label={t.billing.restore} onPress={() => subscribe.run(true)} />
+        <Button kind="quiet" label={t.billing.restore} onPress={() => subscribe.run('restore')} />
       </Scroll>
     </Screen>
   );

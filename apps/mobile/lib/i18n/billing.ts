@@ -9,6 +9,22 @@ export const billing = {
     (limit) =>
       `The free tier has every feature, for up to ${limit} clients. If a subscription ends, all your records can still be read, edited and exported.`,
   ),
+  notSaved: both(
+    (limit: number) =>
+      `이 고객은 아직 저장되지 않았습니다. 무료로는 ${limit}명까지입니다. 입력한 내용은 그대로 있으니, 구독한 뒤 저장을 다시 눌러 주세요.`,
+    (limit) =>
+      `This client is not saved yet: the free tier holds ${limit}. What you typed is kept. Subscribe, then tap Save again.`,
+  ),
+  notRestored: both(
+    (limit: number) => `이 고객은 아직 휴지통에 있습니다. 무료로는 ${limit}명까지입니다. 구독한 뒤 다시 복원해 주세요.`,
+    (limit) => `This client is still in the bin: the free tier holds ${limit}. Subscribe, then restore again.`,
+  ),
+  notImported: both(
+    (count: string, limit: number) =>
+      `아직 가져오지 않았습니다. ${count}명을 더하면 무료 한도인 ${limit}명을 넘습니다. 구독한 뒤 다시 가져와 주세요.`,
+    (count, limit) =>
+      `Nothing is imported yet: ${count} more would pass the free tier's ${limit} clients. Subscribe, then import again.`,
+  ),
   plans: both({ monthly: '월간', yearly: '연간' }, { monthly: 'Monthly', yearly: 'Yearly' }),
   periods: both({ monthly: '한 달 동안', yearly: '1년 동안' }, { monthly: 'For one month', yearly: 'For one year' }),
   subscribe: both('구독하기', 'Subscribe'),
