@@ -30,11 +30,84 @@ test('sign-in: a bad address and a wrong code are explained, and the right code 
   await expect(phone.button('0 / 30')).toBeVisible();
 });
 
-test('more: display name, default birthplace, language and theme are kept', async ({ phone, page }) => {
+for (const around of [' # ', '\t#\n', 'Your sign-in code: # Enter it in the app within 10 minutes.']) {
+  test(`sign-in: a code pasted as ${JSON.stringify(around)} is taken`, async ({ phone, page }) => {
+    await phone.open();
+    const sent = phone.server.nextCode(phone.email);
+    await phone.field('Email').fill(phone.email);
+    await phone.tap('Send code');
+    await expect(page.getByTestId('otp_input_0')).toBeFocused();
+    await page.keyboard.insertText(around.replace('#', await sent));
+    await expect(phone.button('0 / 30')).toBeVisible();
+  });
+}
+
+/** Whether any stored value, or any file of the origin, holds the text. */
+const deviceHolds = ({ page }, text) =>
+  page.evaluate(async (wanted) => {
+    async function holds(entry) {
+      if (entry.kind === 'file') return (await (await entry.getFile()).text()).includes(wanted);
+      return (await Promise.all((await Array.fromAsync(entry.values())).map(holds))).includes(true);
+    }
+    return JSON.stringify({ ...localStorage }).includes(wanted) || holds(await navigator.storage.getDirectory());
+  }, text);
+
+test('account: if the answer to Delete account is lost, a retry erases everything', async ({ phone, page }) => {
+  const { practitioner } = await phone.signIn(client('성춘향'));
+  await phone.tab('More');
+  await phone.row(/Subscription/);
+  await phone.tap('Subscribe');
+  expect(await deviceHolds(phone, `billing.${practitioner.id}`)).toBe(true);
+  let lost = false;
+  await page.route('**/account', async (route) => {
+    if (lost || route.request().method() !== 'DELETE') return route.continue();
+    lost = true;
+    await route.fetch();
+    await route.abort();
+  });
+  await phone.row(/Delete account/);
+  await phone.field('Type your email address to confirm').fill(phone.email);
+  await phone.tap('Delete account');
+  await expect(phone.drawer).toContainText('The server cannot be reached');
+  const told = page.waitForResponse((response) => response.status() === 401);
+  await page.evaluate(() => ['offline', 'online'].forEach((name) => window.dispatchEvent(new Event(name))));
+  await told;
+
+  await phone.tap('Delete account');
+  await expect(phone.field('Email')).toBeVisible();
+  for (const text of [practitioner.id, phone.email, '성춘향'])
+    await expect.poll(() => deviceHolds(phone, text)).toBe(false);
+  await expect(phone.button('Erase these records')).toBeHidden();
+});
+
+test('account: records left by signing out are erased from the sign-in screen, after a warning', async ({ phone }) => {
+  const { practitioner } = await phone.signIn();
+  await phone.goOffline();
+  await phone.addClient({ name: '이몽룡', date: '870715', time: '1000' });
+  await phone.open('/more');
+  await phone.row(/Sign out/);
+  await phone.tap('Sign out');
+  await expect(phone.screen).toContainText(`The records of ${phone.email}`);
+
+  await phone.open();
+  await phone.tap('Erase these records');
+  await expect(phone.drawer).toContainText('exist nowhere else');
+  await phone.tap('Cancel');
+  expect(await deviceHolds(phone, '이몽룡')).toBe(true);
+  await phone.tap('Erase these records');
+  await phone.tap('Erase for good');
+  await expect(phone.button('Erase these records')).toBeHidden();
+  for (const text of [practitioner.id, phone.email, '이몽룡']) expect(await deviceHolds(phone, text)).toBe(false);
+});
+
+test('more: display name, contact line, default birthplace, language and theme are kept', async ({ phone, page }) => {
   const account = await phone.signIn();
   await phone.tab('More');
   await phone.row(/Display name/);
   await phone.field('Display name').fill('광한루 명리 상담소');
+  await phone.tap('Save');
+  await phone.row(/Contact line/);
+  await phone.field('Contact line').fill('063-620-0000 · 남원');
   await phone.tap('Save');
   await phone.row(/Default birthplace/);
   await phone.field('Search').fill('부산');
@@ -45,7 +118,7 @@ test('more: display name, default birthplace, language and theme are kept', asyn
   await phone.choose('한국어');
   await expect
     .poll(() => account.call('GET', '/account'))
-    .toMatchObject({ displayName: '광한루 명리 상담소', defaultPlaceId: 'busan' });
+    .toMatchObject({ displayName: '광한루 명리 상담소', contactLine: '063-620-0000 · 남원', defaultPlaceId: 'busan' });
 
   await phone.open();
   await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(9, 9, 11)');

@@ -1,9 +1,9 @@
-import type { Database } from '@/db/database';
-import { eraseDatabase } from '@/db/open';
-import { storage } from '@/db/storage';
-import { hasUnsent } from '@/db/sync/progress';
-import { clearExports } from '@/lib/platform/export-pdf';
-import { useAccount } from './account';
+import { getProfile } from '@/db/profile';
+import { hasUnsent, holdsUnsent } from '@/db/sync/progress';
+import { failedWith } from '@/lib/api/failure';
+import { clearExports } from '@/lib/platform/export-file';
+import { useAccount, useSyncStatus } from './account';
+import { eraseKept, findKeptAccounts, markKept } from './kept-records';
 import { closePractice, openPractice, publicApi, tokensOf } from './open-practice';
 import type { Practice } from './practice';
 import { usePreferences } from './preferences';
@@ -12,7 +12,8 @@ import { usePreferences } from './preferences';
 export async function restoreSignIn(): Promise<void> {
   await Promise.all([usePreferences.persist.rehydrate(), useAccount.persist.rehydrate()]);
   const { practitioner, practice } = useAccount.getState();
-  if (practitioner && !practice) await openPractice(practitioner);
+  if (!practitioner) await findKeptAccounts();
+  else if (!practice) await openPractice(practitioner);
 }
 
 export async function signIn(email: string, code: string): Promise<void> {
@@ -25,30 +26,42 @@ export async function signIn(email: string, code: string): Promise<void> {
     useAccount.setState({ expired: false });
     return;
   }
-  await closePractice();
+  await (practice ? leave(practice, 'keep') : closePractice());
   await openPractice(practitioner);
 }
 
-async function leave(db: Database, erase: boolean) {
+async function leave({ db }: Practice, records: 'keep' | 'erase') {
+  // Marked first, so that an erasing which is cut short can be finished from the sign-in screen.
+  await markKept(await getProfile(db));
   const tokens = tokensOf(db.accountId);
   const { refreshToken } = (await tokens.readTokens()) ?? {};
   await tokens.forgetTokens();
   await closePractice();
   clearExports();
-  if (erase) await eraseDatabase(db, storage);
   // Offline, the server cannot be told; the token is gone from here all the same.
   if (refreshToken) publicApi.logout(refreshToken).catch(() => undefined);
+  try {
+    if (records === 'erase') await eraseKept(db.accountId);
+  } finally {
+    await findKeptAccounts();
+  }
 }
 
+/** Whether signing out now would leave the records on the device. */
+export const useHoldsUnsent = () => useSyncStatus(({ status }) => !status || holdsUnsent(status));
+
 /** Removes the account's records from the device, unless some are here alone. */
-export async function signOut({ db }: Practice): Promise<void> {
-  await leave(db, !(await hasUnsent(db)));
+export async function signOut(practice: Practice): Promise<void> {
+  await leave(practice, (await hasUnsent(practice.db)) ? 'keep' : 'erase');
 }
 
 /** For an account that is gone from the server, once the practitioner has agreed. */
-export const eraseFromDevice = ({ db }: Practice) => leave(db, true);
+export const eraseFromDevice = (practice: Practice) => leave(practice, 'erase');
 
 export async function deleteAccount(practice: Practice): Promise<void> {
-  await practice.api.deleteAccount();
+  await practice.api.deleteAccount().catch((error: unknown) => {
+    // An earlier try went through, and its answer was lost.
+    if (!failedWith(error, 'account_deleted')) throw error;
+  });
   await eraseFromDevice(practice);
 }

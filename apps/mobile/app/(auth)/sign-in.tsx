@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { CodeStep } from '@/components/account/CodeStep';
 import { EmailStep } from '@/components/account/EmailStep';
+import { KeptRecords } from '@/components/account/KeptRecords';
 import { Welcome } from '@/components/account/Welcome';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
@@ -29,6 +30,7 @@ export default function SignInScreen() {
             }}
           />
         )}
+        {!expiredEmail && !sent && <KeptRecords />}
       </Scroll>
     </Screen>
   );

@@ -13,6 +13,10 @@ import { publicApi } from '@/store/open-practice';
 import { useWords } from '@/store/preferences';
 import { signIn } from '@/store/sign-in';
 
+const WHOLE_CODE = new RegExp(`\\b\\d{${CODE_LENGTH}}\\b`);
+/** Room for the whole email to be pasted. */
+const LONGEST_PASTE = 500;
+
 export function CodeStep({ email, onOtherEmail }: { email: string; onOtherEmail: () => void }) {
   const t = useWords();
   const styles = useStyles();
@@ -20,20 +24,24 @@ export function CodeStep({ email, onOtherEmail }: { email: string; onOtherEmail:
   const cells = useRef<OtpInput>(null);
 
   /** With a code it signs in, and without one it asks for another. */
-  const send = useAction(async (code?: string) => {
-    try {
-      if (code) return await signIn(email, code);
-      await publicApi.requestCode(email);
-      toast(t.signIn.resent);
-    } finally {
+  const send = useAction((code?: string) => {
+    const sent = code ? signIn(email, code) : publicApi.requestCode(email).then(() => toast(t.signIn.resent));
+    return sent.finally(() => {
       cells.current?.setValue('');
       cells.current?.inputs[0]?.focus();
-    }
+    });
   });
 
+  /** The library's own handler drops any text with a space in it. */
+  function onCellChange(text: string) {
+    const digits = text.normalize('NFKC').replace(/\D/g, '');
+    if (digits.length >= CODE_LENGTH) cells.current?.setValue(WHOLE_CODE.exec(text)?.[0] ?? digits.slice(-CODE_LENGTH));
+    else cells.current?.onTextChange(digits, cells.current.state.focusedInput);
+  }
+
   function onChange(text: string) {
-    const code = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
-    // A pasted or auto-filled code lands in one cell, and is spread over all of them.
+    const code = text.slice(0, CODE_LENGTH);
+    // Quick typing can land two digits in one cell, and they are spread out.
     if (cells.current?.state.otpText.some((cell) => cell.length > 1)) cells.current.setValue(code);
     else if (code.length === CODE_LENGTH) send.run(code);
   }
@@ -46,10 +54,11 @@ export function CodeStep({ email, onOtherEmail }: { email: string; onOtherEmail:
         autoFocus
         aria-label={t.signIn.code}
         inputCount={CODE_LENGTH}
-        maxLength={CODE_LENGTH}
+        maxLength={LONGEST_PASTE}
         keyboardType="number-pad"
         autoComplete="one-time-code"
         allowFontScaling={false}
+        onChangeText={onCellChange}
         handleTextChange={onChange}
         // The library's own key handler fails on Backspace beside a cell that was never filled.
         onKeyPress={({ nativeEvent }) => {

@@ -4,18 +4,17 @@ import { Confirm } from '@/components/ui/Confirm';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Drawer } from '@/components/ui/Drawer';
 import { TextField } from '@/components/ui/TextField';
-import { holdsUnsent } from '@/db/sync/progress';
 import { useSyncStatus } from '@/store/account';
 import { usePractice } from '@/store/practice';
 import { useWords } from '@/store/preferences';
-import { deleteAccount, signOut } from '@/store/sign-in';
+import { deleteAccount, signOut, useHoldsUnsent } from '@/store/sign-in';
 
 /** Sign out and Delete account. */
 export function LeaveAccount() {
   const t = useWords();
   const practice = usePractice();
   const { email } = practice.profile;
-  const unsent = useSyncStatus(({ status }) => !status || holdsUnsent(status));
+  const unsent = useHoldsUnsent();
   const deleted = useSyncStatus(({ status }) => status?.state === 'accountDeleted');
   const [open, setOpen] = useState<'signOut' | 'delete'>();
   const [typed, setTyped] = useState('');
@@ -28,7 +27,8 @@ export function LeaveAccount() {
     setOpen('signOut');
   };
   // The records of a deleted account may be the last copy: only its own notice offers to erase them.
-  if (deleted) return null;
+  // A deletion that was asked for here, and whose answer was lost, stays open to be finished.
+  if (deleted && open !== 'delete') return null;
   return (
     <>
       <ListCard>

@@ -33,6 +33,20 @@ export const signIn = {
     '메일을 보내지 못했습니다. 잠시 뒤 다시 시도해 주세요.',
     'The email could not be sent. Try again shortly.',
   ),
+  kept: both(
+    (email: string, date: string) =>
+      `${date}에 로그아웃한 ${email} 계정의 기록이 이 기기에 남아 있습니다. 다시 로그인하면 보내지 못한 변경을 보냅니다.`,
+    (email, date) =>
+      `The records of ${email}, signed out on ${date}, are still on this device. Sign in again to send what is unsent.`,
+  ),
+  eraseKept: both('남은 기록 지우기', 'Erase these records'),
+  eraseKeptDetail: both(
+    (email: string) =>
+      `${email} 계정의 기록을 이 기기에서 지웁니다. 보내지 못한 변경과 임시 저장본은 다른 곳에 없어 되살릴 수 없습니다. 서버에 있는 기록은 그대로입니다.`,
+    (email) =>
+      `The records of ${email} are erased from this device. Its unsent changes and drafts exist nowhere else, and cannot be brought back. What is on the server stays.`,
+  ),
+  eraseForGood: both('영구히 지우기', 'Erase for good'),
 };
 
 export const account = {

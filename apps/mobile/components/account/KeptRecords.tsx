@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Confirm } from '@/components/ui/Confirm';
+import { Drawer } from '@/components/ui/Drawer';
+import { Notice } from '@/components/ui/Notice';
+import { localDate } from '@/lib/format';
+import { eraseKept, type KeptAccount, useKeptAccounts } from '@/store/kept-records';
+import { useWords } from '@/store/preferences';
+
+function KeptNotice({ id, email, leftAt }: KeptAccount) {
+  const words = useWords().signIn;
+  const [asking, setAsking] = useState(false);
+  const close = () => setAsking(false);
+  return (
+    <Notice text={words.kept(email, localDate(leftAt))}>
+      <Button kind="quiet" label={words.eraseKept} onPress={() => setAsking(true)} />
+      {asking && (
+        <Drawer title={words.eraseKept} onClose={close}>
+          <Confirm
+            detail={words.eraseKeptDetail(email)}
+            action={words.eraseForGood}
+            onConfirm={() => eraseKept(id)}
+            onCancel={close}
+          />
+        </Drawer>
+      )}
+    </Notice>
+  );
+}
+
+/** The records that signing out left on the device, because some were unsent. */
+export function KeptRecords() {
+  const { accounts } = useKeptAccounts();
+  return accounts.map((account) => <KeptNotice key={account.id} {...account} />);
+}
