@@ -4,6 +4,7 @@ import { ProfileSettings } from '@/components/account/ProfileSettings';
 import { SyncNotices } from '@/components/account/SyncNotices';
 import { SyncRow } from '@/components/account/SyncRow';
 import { usePlanText } from '@/components/account/use-plan-text';
+import { LockSettings } from '@/components/lock/LockSettings';
 import { ListCard } from '@/components/ui/Card';
 import { TabHeader } from '@/components/ui/Header';
 import { MenuRow } from '@/components/ui/MenuRow';
@@ -35,6 +36,7 @@ export default function MoreScreen() {
           />
         </ListCard>
         <ProfileSettings />
+        <LockSettings />
         <LeaveAccount />
         <Text variant="detail" tone="muted" center>
           {t.account.disclaimer}
