@@ -1,122 +1,55 @@
 import type { Pillars } from '@saju/engine';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Card, Divider } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
-import { useTheme } from '@/components/ui/theme';
-import type { Character } from '@/lib/chart/characters';
-import { natalColumns } from '@/lib/chart/columns';
-import { ELEMENT_COLORS } from '@/lib/chart/tile';
-import { dotted } from '@/lib/format';
-import { HANJA_FONT, space } from '@/lib/tokens';
+import { themedStyles, useTheme } from '@/components/ui/theme';
+import { natalColumns, periodColumns } from '@/lib/chart/columns';
+import type { Periods } from '@/lib/chart/periods';
+import type { ShownStars } from '@/lib/chart/stars';
+import { radius, space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import { ElementCounts } from './ElementCounts';
-import { PillarTiles } from './PillarTiles';
+import { PillarColumns } from './PillarColumns';
 
-type NatalColumn = ReturnType<typeof natalColumns>[number];
-
-function HiddenStems({ stems }: { stems: Character[] }) {
-  const t = useWords();
-  const colors = ELEMENT_COLORS[useTheme().scheme];
-  return (
-    <View accessible role="img" aria-label={`${t.chart.hiddenStems}: ${stems.map(({ spoken }) => spoken).join('; ')}`}>
-      <Text>
-        {stems.map(({ hanja, element }) => (
-          <Text key={hanja} style={{ fontFamily: HANJA_FONT, color: colors[element].text }}>
-            {hanja}
-          </Text>
-        ))}
-      </Text>
-    </View>
-  );
+interface Props {
+  pillars: Pillars;
+  periods?: Periods;
+  stars: ShownStars;
+  /** The card's last line. */
+  children?: ReactNode;
 }
 
-function Grid({ columns, size }: { columns: NatalColumn[]; size: number }) {
-  const t = useWords();
-  // English names of the gods are long words in narrow columns.
-  const god = t.language === 'ko' ? 'label' : 'micro';
-  const line = (cell: (column: NatalColumn) => React.ReactNode) => (
-    <Row gap="none">
-      {columns.map((column) => (
-        <View key={column.position} style={styles.cell}>
-          {cell(column)}
-        </View>
-      ))}
-    </Row>
-  );
-  return (
-    <Column gap="xs">
-      {line(({ title }) => (
-        <Text variant="caption" tone="muted">
-          {title}
-        </Text>
-      ))}
-      {line(({ position, reading }) => (
-        <Text variant={god} tone={position === 'day' ? 'accent' : 'text'} center>
-          {reading?.stemGod ?? t.chart.unknown}
-        </Text>
-      ))}
-      {line(({ position, pillar }) => (
-        <PillarTiles {...{ position, pillar, size }} />
-      ))}
-      {line(({ reading }) => (
-        <Text variant={god} center>
-          {reading?.branchGod}
-        </Text>
-      ))}
-      {line(({ reading }) => reading && <HiddenStems stems={reading.hidden} />)}
-      {line(({ reading }) => (
-        <Text variant={t.language === 'ko' ? 'caption' : 'micro'} tone="muted" center>
-          {dotted(reading?.stage, reading?.void && t.chart.void)}
-        </Text>
-      ))}
-    </Column>
-  );
-}
+const INSET = 6;
+/** What a column needs for its words at the usual text size. */
+const NARROWEST_COLUMN = { ko: 44, en: 50 };
 
-/** Large text cannot stand in four columns: the tiles keep their order, and each pillar's words get a line. */
-function Listed({ columns, size }: { columns: NatalColumn[]; size: number }) {
+/** The chart with the chosen periods of luck beside it, or under it where six columns do not fit. */
+export function ChartCard({ pillars, periods, stars, children }: Props) {
   const t = useWords();
-  return (
-    <Column>
-      <Row spread gap="none">
-        {columns.map(({ position, pillar }) => (
-          <PillarTiles key={position} {...{ position, pillar, size }} />
-        ))}
-      </Row>
-      {columns.map(({ position, title, reading }) => (
-        <Column key={position} gap="none">
-          <Row wrap>
-            <Text variant="strong">{title}</Text>
-            {reading && <HiddenStems stems={reading.hidden} />}
-          </Row>
-          <Text variant="detail">
-            {reading
-              ? dotted(reading.stemGod, reading.branchGod, reading.stage, reading.void && t.chart.void)
-              : t.chart.unknown}
-          </Text>
-        </Column>
-      ))}
-    </Column>
-  );
-}
-
-/** The natal chart: pillars with their ten gods, hidden stems and stages, and the count of each element. */
-export function ChartCard({ pillars }: { pillars: Pillars }) {
-  const t = useWords();
+  const styles = useStyles();
   const { width, scale, large } = useTheme();
-  const size = Math.min(Math.round(58 * scale), Math.floor((width - 2 * space.md) / 4) - 4);
-  const Layout = large ? Listed : Grid;
+  const natal = natalColumns(t, pillars, stars);
+  const passing = periods ? periodColumns(t, pillars, periods, stars) : [];
+  const room = width - 2 * INSET - 2;
+  const beside = !large && room / 6 >= NARROWEST_COLUMN[t.language] * scale;
+  const columnWidth = Math.floor(room / (beside ? natal.length + passing.length : natal.length));
+  const size = Math.min(Math.round(58 * scale), columnWidth - (columnWidth < 50 ? 4 : 6));
   return (
     <Card testID="chart" style={styles.card}>
-      <Layout columns={natalColumns(t, pillars)} size={size} />
+      <View style={beside ? styles.beside : styles.under}>
+        <PillarColumns columns={natal} {...{ size, columnWidth }} />
+        {periods && <PillarColumns testID="periods" columns={passing} style={styles.luck} {...{ size, columnWidth }} />}
+      </View>
       <Divider />
       <ElementCounts pillars={pillars} />
+      {children}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: space.sm, paddingHorizontal: space.sm, paddingVertical: 10 },
-  cell: { flex: 1, alignItems: 'center' },
-});
+const useStyles = themedStyles(({ colors }) => ({
+  card: { gap: INSET, padding: INSET, paddingBottom: space.sm },
+  beside: { flexDirection: 'row-reverse', justifyContent: 'center' },
+  under: { gap: INSET },
+  luck: { borderRadius: radius.card - INSET, backgroundColor: colors.tint },
+}));

@@ -1,12 +1,9 @@
-import type { Pillars } from '@saju/engine';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { fontOf, themedStyles, useTheme } from '@/components/ui/theme';
+import { themedStyles, useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
-
-import { againstDayStem, type LuckColumn } from '@/lib/chart/columns';
-
+import type { LuckColumn } from '@/lib/chart/columns';
 import { radius, space, TOUCH_TARGET } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import { PillarTiles } from './PillarTiles';
@@ -14,28 +11,41 @@ import { PillarTiles } from './PillarTiles';
 interface Props {
   title: string;
   columns: LuckColumn[];
-  natal: Pillars;
   selected?: number;
-  onSelect?: (key: number) => void;
+  onSelect: (key: number) => void;
+  /** Of a tile, at the usual text size. */
+  size?: number;
   testID: string;
 }
 
-/** Cycles, years or months, running from right to left. It opens at the current one, or else at the first. */
-export function LuckRow({ title, columns, natal, selected, onSelect, testID }: Props) {
+/** The widest of its labels' letters, in points at the usual text size. Columns are equal, so none needs measuring. */
+const LETTER = { ko: 7, en: 7.4 };
+
+/**
+ * Cycles, years or months, running from right to left. A ring is the chosen one and a dot today's.
+ * It opens at the chosen one, or today's, or the first, and follows a choice that is made elsewhere.
+ */
+export function LuckRow({ title, columns, selected, onSelect, size = 32, testID }: Props) {
   const t = useWords();
   const styles = useStyles();
   const { width, scale } = useTheme();
   const scroller = useRef<ScrollView>(null);
-  const opensAt = columns.find(({ current }) => current) ?? columns[columns.length - 1];
-  const cells = columns.map((column) => ({ ...column, ...againstDayStem(t, natal, column.pillar) }));
+  const tapped = useRef(false);
 
-  // Long English names break in two, and every column leaves room for that so that the tiles stay level.
-  const stacked = (text: string) => text.replace(/ (?=\S+$)/, '\n');
-  const room = (texts: string[]) => ({
-    minHeight: (texts.some((text) => text.includes(' ')) ? 2 : 1) * Number(fontOf('micro', scale).lineHeight),
-  });
-  const labelRoom = room(cells.map(({ label }) => label));
-  const godRoom = room(cells.map(({ stemGod }) => stemGod));
+  const tile = Math.round(size * Math.min(scale, 1.6));
+  const words = columns.flatMap(({ label, detail = '', note = '' }) => `${label} ${detail} ${note}`.split(' '));
+  const longest = Math.max(...words.map((word) => word.length));
+  const cellWidth = Math.max(TOUCH_TARGET, tile + 12, Math.ceil(longest * LETTER[t.language] * scale) + 6);
+  const twoLines = columns.some(({ label }) => label.includes(' '));
+  const focus = columns.findIndex(({ key, current }) => (selected === undefined ? current : key === selected));
+  const x = Math.max(0, ((focus < 0 ? columns.length - 1 : focus) + 0.5) * cellWidth - width / 2);
+  const first = columns[0]?.pillar;
+
+  useEffect(() => {
+    // A row that moved under the finger would put another column where the next tap lands.
+    if (!tapped.current) scroller.current?.scrollTo({ x, animated: false });
+    tapped.current = false;
+  }, [x, first, selected]);
 
   return (
     <ScrollView
@@ -43,66 +53,53 @@ export function LuckRow({ title, columns, natal, selected, onSelect, testID }: P
       horizontal
       role="group"
       aria-label={title}
-      tabIndex={0}
       testID={testID}
       showsHorizontalScrollIndicator={false}
       style={styles.row}
       contentContainerStyle={styles.content}
     >
-      {cells.map(({ key, label, detail, pillar, current, stemGod, branchGod }) => {
-        const Cell = onSelect ? Touchable : View;
-        return (
-          <Cell
-            key={key}
-            accessible
-            role={onSelect ? 'button' : 'group'}
-            {...(onSelect && { onPress: () => onSelect(key), 'aria-expanded': key === selected })}
-            onLayout={
-              key === opensAt?.key
-                ? ({ nativeEvent: { layout } }) =>
-                    scroller.current?.scrollTo({
-                      x: layout.x + layout.width / 2 - width / 2 - space.gutter,
-                      animated: false,
-                    })
-                : undefined
-            }
-            style={[styles.cell, key === selected && styles.selected, current && styles.current]}
-          >
-            <Text variant="caption" tone={current ? 'accent' : 'text'} center style={labelRoom}>
-              {stacked(label)}
+      {columns.map(({ key, label, detail, note, pillar, current }) => (
+        <Touchable
+          key={key}
+          aria-pressed={key === selected}
+          accessibilityState={{ selected: key === selected }}
+          onPress={() => {
+            tapped.current = true;
+            onSelect(key);
+          }}
+          style={[styles.cell, { width: cellWidth }, key === selected && styles.selected]}
+        >
+          <Text variant="caption" center>
+            {twoLines ? label.replace(/ (?=\S+$)/, '\n') : label}
+          </Text>
+          <Text variant="micro" tone={key === selected ? 'accent' : 'muted'} center>
+            {detail}
+          </Text>
+          <PillarTiles current={current} pillar={pillar} size={tile} />
+          {note ? (
+            <Text variant="micro" tone="muted" center>
+              {note}
             </Text>
-            {detail ? (
-              <Text variant="micro" tone="muted">
-                {detail}
-              </Text>
-            ) : null}
-            <Text variant="micro" tone="secondary" center style={godRoom}>
-              {stacked(stemGod)}
-            </Text>
-            <PillarTiles current={current} pillar={pillar} size={Math.round(32 * Math.min(scale, 1.6))} />
-            <Text variant="micro" tone="secondary" center>
-              {stacked(branchGod)}
-            </Text>
-          </Cell>
-        );
-      })}
+          ) : null}
+          {current && <View style={styles.dot} />}
+        </Touchable>
+      ))}
     </ScrollView>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
   row: { flexGrow: 0, marginHorizontal: -space.gutter },
-  content: { flexGrow: 1, justifyContent: 'space-between', paddingHorizontal: space.lg },
+  content: { flexGrow: 1, justifyContent: 'space-between', alignItems: 'flex-start', paddingHorizontal: space.lg },
   cell: {
-    minWidth: TOUCH_TARGET,
     alignItems: 'center',
     gap: 1,
-    paddingHorizontal: 4,
-    paddingVertical: 2,
+    paddingTop: 3,
+    paddingBottom: space.xs,
     borderRadius: radius.field,
     borderWidth: 2,
     borderColor: 'transparent',
   },
-  selected: { backgroundColor: colors.tint },
-  current: { borderColor: colors.accent },
+  selected: { backgroundColor: colors.tint, borderColor: colors.accent },
+  dot: { position: 'absolute', top: 1, right: 1, width: 6, height: 6, borderRadius: 3, backgroundColor: colors.accent },
 }));

@@ -1,6 +1,6 @@
 import type { Pillar, Position } from '@saju/engine';
-import { View } from 'react-native';
-import { themedStyles } from '@/components/ui/theme';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '@/components/ui/theme';
 import { characterOf, PARTS } from '@/lib/chart/characters';
 import { tileShape } from '@/lib/chart/tile';
 import { useWords } from '@/store/preferences';
@@ -21,7 +21,7 @@ interface Props {
 
 export function PillarTiles({ pillar, size, position, across, marked, current }: Props) {
   const t = useWords();
-  const styles = useStyles();
+  const theme = useTheme();
   const characters = PARTS.map((part) => pillar && characterOf(t, part, pillar[part]));
   const place = position ? t.vocabulary.positions[position] : '';
   const spoken = PARTS.map(
@@ -37,15 +37,17 @@ export function PillarTiles({ pillar, size, position, across, marked, current }:
       style={[styles.pillar, across && styles.across]}
     >
       {characters.map((character, index) => (
-        <Tile key={index} character={character} size={size} />
+        <Tile key={index} character={character} size={size} theme={theme} />
       ))}
-      {marked && <View style={[styles.ring, { borderRadius: tileShape(size).corner + 4 }]} />}
+      {marked && (
+        <View style={[styles.ring, { borderRadius: tileShape(size).corner + 4, borderColor: theme.colors.accent }]} />
+      )}
     </View>
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   pillar: { gap: 3 },
   across: { flexDirection: 'row' },
-  ring: { position: 'absolute', inset: -4, borderWidth: 2, borderColor: colors.accent },
-}));
+  ring: { position: 'absolute', inset: -4, borderWidth: 2 },
+});

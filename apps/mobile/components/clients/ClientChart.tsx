@@ -1,45 +1,35 @@
 import type { Client } from '@saju/records';
-import { useState } from 'react';
-import { ChartView } from '@/components/chart/ChartView';
-import { Verification } from '@/components/chart/Verification';
-import { SessionCard } from '@/components/sessions/SessionCard';
-import { Opened } from '@/components/ui/Scroll';
-import { Toggle } from '@/components/ui/Toggle';
-import { birthOf } from '@saju/records';
-import { placeName } from '@/lib/places';
-import { usePreferences, useWords } from '@/store/preferences';
-import { useSessionList } from '@/store/sessions';
+import type { ReactNode } from 'react';
+import { ChartCard } from '@/components/chart/ChartCard';
+import { Reading } from '@/components/chart/Reading';
+import { ChartRelations } from '@/components/chart/Relations';
+import { Notice } from '@/components/ui/Notice';
+import { Scroll } from '@/components/ui/Scroll';
+import { chartOf } from '@/lib/chart/chart-of';
+import { useWords } from '@/store/preferences';
+import { useShownStars } from '@/store/reading';
+import { useSettleChart } from '@/store/school';
 
-function LatestSession({ client }: { client: Client }) {
-  const t = useWords();
-  const latest = useSessionList(client.id).data?.[0];
-  return latest ? <SessionCard session={latest} lead={t.sessions.latest} pillars={client.pillars} /> : null;
+interface Props {
+  client: Client;
+  top?: ReactNode;
+  children?: ReactNode;
+  onOffset?: (top: number) => void;
 }
 
-function VerificationMode({ client }: { client: Client }) {
+/** A client's reading. A birth that this release cannot calculate shows the pillars that it came with. */
+export function ClientChart({ client, ...frame }: Props) {
   const t = useWords();
-  const verifying = usePreferences(({ verificationMode }) => verificationMode);
-  const [toggled, setToggled] = useState(false);
-  const change = (verificationMode: boolean) => {
-    setToggled(true);
-    usePreferences.setState({ verificationMode });
-  };
+  const stars = useShownStars();
+  const settle = useSettleChart();
+  if (chartOf(client)) return <Reading person={client} onSettle={(fields) => settle(client.id, fields)} {...frame} />;
   return (
-    <Opened asked={toggled && verifying}>
-      <Toggle variant="heading" label={t.verify.mode} value={verifying} onChange={change} />
-      {verifying && <Verification birth={birthOf(client)} place={placeName(t, client.placeId)} />}
-    </Opened>
-  );
-}
-
-/** The Chart section of a client. */
-export function ClientChart({ client }: { client: Client }) {
-  return (
-    <>
-      <ChartView client={client}>
-        <VerificationMode client={client} />
-      </ChartView>
-      <LatestSession client={client} />
-    </>
+    <Scroll onOffset={frame.onOffset} style={{ paddingTop: 0 }}>
+      {frame.top}
+      <Notice kind="caution" text={t.chart.cannotCalculate} />
+      <ChartCard pillars={client.pillars} stars={stars} />
+      <ChartRelations pillars={client.pillars} stars={stars} />
+      {frame.children}
+    </Scroll>
   );
 }

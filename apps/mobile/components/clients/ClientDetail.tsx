@@ -1,11 +1,12 @@
 import type { Client } from '@saju/records';
-import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ClientGroups } from '@/components/groups/ClientGroups';
 import { DraftOffers } from '@/components/sessions/DraftOffers';
+import { LatestSession } from '@/components/sessions/LatestSession';
+import { NewSessionButton } from '@/components/sessions/NewSessionButton';
 import { SessionHistory } from '@/components/sessions/SessionHistory';
-import { Button } from '@/components/ui/Button';
+import { StandingNoteEntry } from '@/components/sessions/StandingNoteEntry';
+import { ListCard } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
 import { Segmented } from '@/components/ui/Segmented';
@@ -13,6 +14,7 @@ import { Column } from '@/components/ui/Stack';
 import { space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import { useGroupsOf } from '@/store/groups';
+import { choosePeriods } from '@/store/reading';
 import { useSessionCount } from '@/store/sessions';
 import { ClientChart } from './ClientChart';
 import { ClientHeader } from './ClientHeader';
@@ -52,10 +54,16 @@ function SectionTabs({
 }
 
 export function ClientDetail({ client }: { client: Client }) {
-  const t = useWords();
+  // The periods chosen here carry into the editor and the sheet, and end with the visit.
+  useEffect(() => () => choosePeriods(client.id), [client.id]);
   const [section, setSection] = useState<Section>('chart');
   const [scrolled, setScrolled] = useState(false);
   const onOffset = (offset: number) => setScrolled(offset > NAME_HEIGHT);
+  const standingNote = (
+    <ListCard>
+      <StandingNoteEntry client={client} />
+    </ListCard>
+  );
   const top = (
     <Column gap="sm" style={{ paddingBottom: section === 'sessions' ? space.xs : 0 }}>
       <ClientHero client={client} />
@@ -68,26 +76,23 @@ export function ClientDetail({ client }: { client: Client }) {
           setScrolled(false);
         }}
       />
+      {section === 'sessions' && standingNote}
     </Column>
   );
   return (
-    <Screen
-      hero
-      footer={
-        <Button
-          icon="create-outline"
-          label={t.sessions.add}
-          onPress={() => router.push(`/session/${randomUUID()}?client=${client.id}`)}
-        />
-      }
-    >
+    <Screen hero footer={<NewSessionButton client={client} />}>
       <ClientHeader client={client} named={scrolled} />
-      {section === 'sessions' ? (
-        <SessionHistory client={client} header={top} onOffset={onOffset} />
-      ) : (
-        <Scroll key={section} onOffset={onOffset} style={{ paddingTop: 0, gap: space.sm }}>
+      {section === 'chart' && (
+        <ClientChart client={client} top={top} onOffset={onOffset}>
+          {standingNote}
+          <LatestSession client={client} />
+        </ClientChart>
+      )}
+      {section === 'sessions' && <SessionHistory client={client} header={top} onOffset={onOffset} />}
+      {section === 'groups' && (
+        <Scroll onOffset={onOffset} style={{ paddingTop: 0, gap: space.sm }}>
           {top}
-          {section === 'chart' ? <ClientChart client={client} /> : <ClientGroups client={client} />}
+          <ClientGroups client={client} />
         </Scroll>
       )}
     </Screen>

@@ -1,32 +1,73 @@
-import { calculateChart } from '@saju/engine';
 import type { Client } from '@saju/records';
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
+import { Facts } from '@/components/chart/Facts';
 import { Avatar } from '@/components/ui/Avatar';
 import { Chip } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
-import { birthOf } from '@saju/records';
+import { toast } from '@/components/ui/Toasts';
+import { Touchable } from '@/components/ui/Touchable';
 import { agesText, lunarText, solarText } from '@/lib/chart/birth-text';
-import { tagsOf } from '@/lib/forms/client-form';
+import { chartOf } from '@/lib/chart/chart-of';
 import { correctionText } from '@/lib/chart/ledger';
-import { dotted } from '@/lib/format';
+import { type PhonePart, phoneParts } from '@/lib/chart/phone-numbers';
+import { SCHOOL_PARTS, schoolName } from '@/lib/chart/school';
+import { animalName } from '@/lib/chart/stars';
+import { dotted, firstWords } from '@/lib/format';
+import { tagsOf } from '@/lib/forms/client-form';
 import { placeName } from '@/lib/places';
 import { radius, space } from '@/lib/tokens';
 import { useToday } from '@/store/clock';
 import { useWords } from '@/store/preferences';
+import { useShownStars } from '@/store/reading';
+
+const MOST_TAGS = 6;
+const LONGEST_TAG = 20;
+
+function Tags({ tags }: { tags: string[] }) {
+  const more = tags.length - MOST_TAGS;
+  return (
+    <>
+      {tags.slice(0, MOST_TAGS).map((tag, index) => (
+        <Chip key={index} label={firstWords(tag, LONGEST_TAG)} />
+      ))}
+      {more > 0 && <Chip label={`+${more}`} />}
+    </>
+  );
+}
+
+function Phone({ text, dial }: PhonePart) {
+  const t = useWords();
+  if (!dial)
+    return (
+      <Text variant="detail" tone="secondary">
+        {text}
+      </Text>
+    );
+  const call = () => Linking.openURL(`tel:${dial}`).catch(() => toast(t.chart.cannotCall));
+  return (
+    <Touchable role="link" aria-label={t.chart.call(text)} onPress={call} style={styles.call}>
+      <Icon name="call-outline" size={16} tone="accent" />
+      <Text variant="label" tone="accent">
+        {text}
+      </Text>
+    </Touchable>
+  );
+}
 
 /** Who the client is and when they were born. It runs from edge to edge, under the screen's header. */
 export function ClientHero({ client }: { client: Client }) {
   const t = useWords();
   const { colors, large, narrow } = useTheme();
   const today = useToday();
-  const lines = [
-    dotted(solarText(t, client), placeName(t, client.placeId)),
-    dotted(lunarText(t, client), correctionText(t, calculateChart(birthOf(client)), client.solarBirthDate)),
-  ];
+  const stars = useShownStars();
+  const chart = chartOf(client);
   const tags = tagsOf(client.memo);
+  // With an exact time the correction is named beside that time.
+  const school = schoolName(t, client.school, chart?.correction ? ['ratHour', 'startingAge'] : SCHOOL_PARTS);
   return (
     <LinearGradient colors={colors.soft} style={styles.hero} testID="hero">
       <Row gap="md">
@@ -40,19 +81,24 @@ export function ClientHero({ client }: { client: Client }) {
               {dotted(t.chart.genders[client.gender], agesText(t, client.solarBirthDate, today))}
             </Text>
           </Row>
-          <Text variant="detail" tone="secondary">
-            {lines.join('\n')}
-          </Text>
+          <Facts
+            facts={[
+              solarText(t, client),
+              placeName(t, client.placeId),
+              animalName(t, chart?.pillars ?? client.pillars, stars),
+            ]}
+          />
+          <Facts
+            facts={[lunarText(t, client), chart ? correctionText(t, chart, client.solarBirthDate) : undefined, school]}
+          />
         </Column>
       </Row>
       {(tags.length > 0 || client.phone !== '') && (
         <Row wrap gap="xs">
-          {tags.map((tag) => (
-            <Chip key={tag} label={tag} />
+          <Tags tags={tags} />
+          {phoneParts(client.phone).map((part, index) => (
+            <Phone key={index} {...part} />
           ))}
-          <Text variant="label" tone="secondary" selectable style={styles.phone}>
-            {client.phone}
-          </Text>
         </Row>
       )}
     </LinearGradient>
@@ -61,13 +107,13 @@ export function ClientHero({ client }: { client: Client }) {
 
 const styles = StyleSheet.create({
   hero: {
-    gap: space.sm,
+    gap: space.xs,
     marginHorizontal: -space.gutter,
     paddingHorizontal: space.gutter,
-    paddingBottom: space.md,
+    paddingBottom: space.sm,
     borderBottomLeftRadius: radius.drawer,
     borderBottomRightRadius: radius.drawer,
   },
   who: { alignItems: 'baseline', rowGap: 0 },
-  phone: { paddingHorizontal: space.xs },
+  call: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs },
 });

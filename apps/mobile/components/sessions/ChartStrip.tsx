@@ -1,70 +1,56 @@
-import { calculateChart, currentCycle, luckCycles, type Pillar, sajuMonthAt } from '@saju/engine';
 import type { Client } from '@saju/records';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { ChartView } from '@/components/chart/ChartView';
-import { MiniChart } from '@/components/chart/MiniChart';
-import { PillarTiles } from '@/components/chart/PillarTiles';
-import { Panel } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { Scroll } from '@/components/ui/Scroll';
+import { CompactChart } from '@/components/chart/CompactChart';
+import { ClientChart } from '@/components/clients/ClientChart';
 import { Drawer } from '@/components/ui/Drawer';
-import { Column, Row } from '@/components/ui/Stack';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useTheme } from '@/components/ui/theme';
+import { themedStyles } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
-import { birthOf } from '@saju/records';
-import { space } from '@/lib/tokens';
-import { useNow } from '@/store/clock';
+import { chartOf } from '@/lib/chart/chart-of';
+import { schoolName } from '@/lib/chart/school';
+import { dotted } from '@/lib/format';
+import { radius, space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
+import { usePeriods } from '@/store/reading';
 
-function Current({ title, pillar }: { title: string; pillar: Pillar }) {
-  return (
-    <Column gap="none" style={styles.current}>
-      <Text variant="micro" tone="secondary" dense>
-        {title}
-      </Text>
-      <PillarTiles pillar={pillar} size={24} />
-    </Column>
-  );
-}
-
-/** The chart with the current cycle and year, small enough to stay above the keyboard. It opens to the whole chart. */
+/** The chart with the chosen periods, small enough to stay above the keyboard. It opens to the whole reading. */
 export function ChartStrip({ client }: { client: Client }) {
   const t = useWords();
-  const now = useNow();
-  const size = useTheme().narrow ? 27 : 32;
+  const styles = useStyles();
   const [open, setOpen] = useState(false);
-  const chart = calculateChart(birthOf(client));
-  const cycle = currentCycle(luckCycles(chart, client.gender), now);
+  const chart = chartOf(client);
+  const periods = usePeriods(client.id, chart, client.gender);
+  const remark = dotted(chart?.monthUncertain && t.chart.monthUncertain, schoolName(t, client.school));
   return (
     <>
-      <Touchable testID="chart-strip" onPress={() => setOpen(true)}>
-        <Panel style={styles.panel}>
-          <Row spread>
-            <MiniChart pillars={chart.pillars} size={size} />
-            <Row>
-              {cycle && <Current title={t.chart.luckShort} pillar={cycle.pillar} />}
-              <Current title={t.chart.yearShort} pillar={sajuMonthAt(now).year} />
-              <Icon name="chevron-down" label={t.sessions.wholeChart} />
-            </Row>
-          </Row>
-          {chart.monthUncertain && (
-            <Text variant="caption" tone="caution" dense>
-              {t.chart.monthUncertain}
-            </Text>
-          )}
-        </Panel>
+      <Touchable testID="chart-strip" onPress={() => setOpen(true)} style={styles.strip}>
+        <Row gap="none">
+          <CompactChart pillars={chart?.pillars ?? client.pillars} periods={periods} size={28} />
+          <Icon name="chevron-down" label={t.sessions.wholeChart} />
+        </Row>
+        {remark !== '' && (
+          <Text variant="caption" tone={chart?.monthUncertain ? 'caution' : 'muted'} center dense>
+            {remark}
+          </Text>
+        )}
       </Touchable>
       {open && (
-        <Drawer title={client.name} onClose={() => setOpen(false)}>
-          <Scroll>
-            <ChartView client={client} />
-          </Scroll>
+        <Drawer tall title={client.name} onClose={() => setOpen(false)}>
+          <ClientChart client={client} />
         </Drawer>
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ panel: { paddingVertical: space.sm }, current: { alignItems: 'center' } });
+const useStyles = themedStyles(({ colors }) => ({
+  strip: {
+    padding: space.xs,
+    borderRadius: radius.panel,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,6 +1,6 @@
 // A client's birth in words, for lists, the detail screen and the sheet.
 import { ages } from '@saju/engine';
-import type { Client } from '@saju/records';
+import type { BirthFields, Client } from '@saju/records';
 import type { Words } from '../i18n';
 
 type Lunar = Pick<Client, 'lunarBirthDate' | 'lunarLeap'>;
@@ -8,7 +8,7 @@ type Lunar = Pick<Client, 'lunarBirthDate' | 'lunarLeap'>;
 export const lunarText = (t: Words, { lunarBirthDate, lunarLeap }: Lunar) =>
   `${t.chart.lunar} ${lunarBirthDate}${lunarLeap ? ` (${t.chart.leap})` : ''}`;
 
-export function solarText(t: Words, { solarBirthDate, birthTime, namedHour }: Client): string {
+export function solarText(t: Words, { solarBirthDate, birthTime, namedHour }: BirthFields): string {
   const time = birthTime ?? (namedHour === null ? `· ${t.chart.timeUnknown}` : t.vocabulary.namedHours[namedHour]);
   return `${t.chart.solar} ${solarBirthDate} ${time}`;
 }

@@ -1,6 +1,7 @@
-import { type Birth, calculateChart, type Chart, type SolarTerm, verifyChart } from '@saju/engine';
+import { type Birth, type Chart, type SolarTerm, verifyChart } from '@saju/engine';
+import type { BirthFields } from '@saju/records';
 import type { Words } from '../i18n';
-import { type BirthFields, birthOf } from '@saju/records';
+import { chartOf } from './chart-of';
 
 export const termName = (t: Words, term: SolarTerm) => t.vocabulary.terms[term.index] ?? '';
 export const termClock = ({ clock }: SolarTerm) => `${clock.date} ${clock.time}`;
@@ -9,11 +10,12 @@ export const termClock = ({ clock }: SolarTerm) => `${clock.date} ${clock.time}`
 export function timeCautions(t: Words, birth: Birth, chart: Chart): string[] {
   const verification = verifyChart(birth);
   if (!verification) return [];
-  const { nearHourBoundary, hourSpan, nearTerm, nearestTerm } = verification;
+  const { nearHourBoundary, hourSpan, nearMidnight, nearTerm, nearestTerm } = verification;
   return [
     chart.clockStatus === 'skipped' && t.chart.skippedTime,
     chart.clockStatus === 'repeated' && t.chart.repeatedTime[birth.repeatedHour ?? 'first'],
     nearHourBoundary && t.chart.nearHour(hourSpan.nearestBoundary.clock.time),
+    nearMidnight !== null && t.chart.nearMidnight(nearMidnight.time),
     nearTerm && t.chart.nearTerm(termName(t, nearestTerm), termClock(nearestTerm)),
   ].filter((caution) => caution !== false);
 }
@@ -34,4 +36,4 @@ export function monthCandidates(t: Words, { uncertainty, pillars, yearUncertain 
 
 /** For screens that show a chart without its candidates. */
 export const monthDoubt = (t: Words, birth: BirthFields) =>
-  calculateChart(birthOf(birth)).monthUncertain ? t.chart.monthUncertain : undefined;
+  chartOf(birth)?.monthUncertain ? t.chart.monthUncertain : undefined;

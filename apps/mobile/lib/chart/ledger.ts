@@ -1,4 +1,4 @@
-import { type Chart, type Ledger, trueSolarTime } from '@saju/engine';
+import { type Chart, type Ledger, schoolTime } from '@saju/engine';
 import { dotted } from '../format';
 import type { Words } from '../i18n';
 
@@ -36,12 +36,12 @@ function correction(t: Words, seconds: number): string {
 
 export const degrees = (longitude: number) => `${+Math.abs(longitude).toFixed(3)}°${longitude < 0 ? 'W' : 'E'}`;
 
-/** "True solar time 08:22", saying so if the sundial was on another date than the clock. */
+/** The time in the chart's school, "True solar time 08:22", saying so if that is on another date than the clock. */
 export function solarTimeLine(t: Words, chart: Chart, clockDate: string): string | undefined {
-  const [date, time] = trueSolarTime(chart)?.split('T') ?? [];
+  const [date, time] = schoolTime(chart)?.split('T') ?? [];
   if (!date || !time) return undefined;
   const otherDay = date !== clockDate && (date < clockDate ? 'dayBefore' : 'dayAfter');
-  return `${t.chart.trueSolarTime} ${otherDay ? t.chart[otherDay](time.slice(0, 5)) : time.slice(0, 5)}`;
+  return `${t.school.names[chart.school.correction]} ${otherDay ? t.chart[otherDay](time.slice(0, 5)) : time.slice(0, 5)}`;
 }
 
 export interface LedgerLine {
@@ -78,10 +78,20 @@ export function ledgerLines(t: Words, ledger: Ledger, place: string): LedgerLine
   ];
 }
 
+/** What follows the ledger in a school that does not go by true solar time. */
+export function schoolTimeLine(t: Words, chart: Chart): LedgerLine | undefined {
+  const [date, time] = schoolTime(chart)?.split('T') ?? [];
+  if (!time || chart.school.correction === 'trueSolar') return undefined;
+  return { title: t.school.names[chart.school.correction], detail: dotted(date, t.verify.timeUsed), value: time };
+}
+
 /** The correction applied, in a few words: "진태양시 08:22 (−98분)". */
 export function correctionText(t: Words, chart: Chart, clockDate: string): string | undefined {
-  if (!chart.correction) return chart.precision === 'named' ? t.chart.namedAsGiven : undefined;
+  const { correction: toSundial, sundialMs, dialMs } = chart;
+  if (!toSundial || sundialMs === null || dialMs === null)
+    return chart.precision === 'named' ? t.chart.namedAsGiven : undefined;
+  if (chart.school.correction === 'clock') return t.school.names.clock;
   // Rounded down like the time beside it, so that the two agree.
-  const minutes = Math.floor(chart.correction.totalSeconds / 60);
+  const minutes = Math.floor((toSundial.totalSeconds + (dialMs - sundialMs) / 1000) / 60);
   return `${solarTimeLine(t, chart, clockDate)} (${correction(t, minutes * 60)})`;
 }

@@ -29,7 +29,7 @@ export const ELEMENT_COLORS: Record<Scheme, Record<Element, ElementColors>> = {
   },
 };
 
-const SMALLEST_WITH_READING = 50;
+const SMALLEST_WITH_READING = 44;
 
 /** The proportions of a tile, on the screen and on the sheet. A small one has no room for its reading. */
 export function tileShape(size: number) {

@@ -1,5 +1,7 @@
 import { both } from './table';
 
+export * from './reading';
+
 export const chart = {
   title: both('명식', 'Chart'),
   unknown: both('모름', 'unknown'),
@@ -26,10 +28,10 @@ export const chart = {
     (time) => `${time} the next day`,
   ),
   daylightSavingApplied: both('서머타임 반영', 'Daylight saving removed'),
-  namedAsGiven: both('시진으로 입력, 보정 없음', 'named hour, not corrected'),
+  namedAsGiven: both('시진 기준, 보정 없음', 'named hour, not corrected'),
   hiddenStems: both('지장간', 'Hidden stems'),
   void: both('공망', 'Void'),
-  relations: both('원국의 합충', 'Relations in the chart'),
+  relations: both('합충형파해', 'Relations in the chart'),
   noRelations: both('해당하는 합·충·형·파·해가 없습니다.', 'None of the listed relations occurs.'),
   monthUncertain: both('월주 불확실', 'month pillar uncertain'),
   yearUncertain: both(
@@ -59,14 +61,25 @@ export const chart = {
     (clock: string) => `시주가 바뀌는 ${clock}에서 2분 이내입니다.`,
     (clock) => `Within two minutes of ${clock}, when the hour pillar changes.`,
   ),
+  nearMidnight: both(
+    (clock: string) => `일주가 바뀌는 ${clock}에서 2분 이내입니다.`,
+    (clock) => `Within two minutes of ${clock}, when the day pillar changes.`,
+  ),
+  cannotCalculate: both(
+    '이 버전은 이 출생지의 시간대를 모릅니다. 저장된 명식만 보여 드립니다. 대운을 보려면 앱을 업데이트하세요.',
+    "This version does not know this birthplace's time zone, so it shows the stored pillars alone. Update the app to see luck.",
+  ),
+  call: both(
+    (number: string) => `${number} 전화 걸기`,
+    (number) => `Call ${number}`,
+  ),
+  cannotCall: both('이 기기에서는 전화를 걸 수 없습니다', 'This device cannot make calls'),
   nearTerm: both(
     (term: string, clock: string) => `${term} 절입(${clock})에서 2분 이내입니다.`,
     (term, clock) => `Within two minutes of ${term} (${clock}), when the month pillar changes.`,
   ),
   luck: both('대운', 'Major luck cycles'),
-  luckShort: both('대운', 'Cycle'),
   years: both('세운', 'Annual pillars'),
-  yearShort: both('세운', 'Year'),
   months: both(
     (year: number) => `${year}년 월운`,
     (year) => `Monthly pillars, ${year}`,

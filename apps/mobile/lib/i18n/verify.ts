@@ -9,6 +9,11 @@ export const verify = {
   meridian: both('표준 자오선', 'standard meridian'),
   equationOfTime: both('균시차', 'Equation of time'),
   storedChart: both('진태양시 (저장됨)', 'True solar (stored)'),
+  stored: both(
+    (school: string) => `${school} (저장됨)`,
+    (school) => `${school} (stored)`,
+  ),
+  timeUsed: both('일주와 시주를 정하는 시각', 'The time that gives day and hour'),
   sameChart: both('시계 시각으로 세워도 명식이 같습니다.', 'The clock time gives the same chart.'),
   nothingCorrected: both(
     '정확한 출생 시각이 없어 시간 보정을 하지 않았습니다.',
@@ -23,22 +28,17 @@ export const verify = {
     { day: ' d', hour: ' h', minute: ' min', second: ' s' },
   ),
   startsAfter: both(
-    (what: string, distance: string) => `${distance} 뒤 ${what}`,
+    (what: string, distance: string) => `${what} ${distance} 전 출생`,
     (what, distance) => `${what} ${distance} later`,
   ),
   startedBefore: both(
-    (what: string, distance: string) => `${distance} 전 ${what}`,
+    (what: string, distance: string) => `${what} ${distance} 후 출생`,
     (what, distance) => `${what} ${distance} earlier`,
+  ),
+  hourStart: both(
+    (hour: string) => `${hour} 시작`,
+    (hour) => hour,
   ),
   termStart: both('절입', 'Term start'),
   differs: both('다름', 'differs'),
-  otherConventions: both('다른 방식으로 세우면', 'Under other conventions'),
-  conventionsAgree: both(
-    '흔히 쓰는 다른 방식으로도 명식이 같습니다.',
-    'The other common conventions give the same chart.',
-  ),
-  displayOnly: both(
-    '참고용입니다. 저장된 명식은 바뀌지 않습니다.',
-    'For reference only. The stored chart does not change.',
-  ),
 };

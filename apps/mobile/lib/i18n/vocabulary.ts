@@ -21,7 +21,7 @@ export const vocabulary = {
     { year: 'year', month: 'month', day: 'day', hour: 'hour' },
   ),
   parts: both({ stem: '간', branch: '지' }, { stem: ' stem', branch: ' branch' }),
-  afterPositions: both({ stem: '', branch: '지' }, { stem: '', branch: '' }),
+  afterPositions: both({ stem: '간', branch: '지' }, { stem: '', branch: '' }),
   dayMaster: both('일간', 'Day master'),
   gods: both<Record<TenGod, string>>(
     {
@@ -142,14 +142,18 @@ export const vocabulary = {
       'Winter Solstice',
     ],
   ),
+  /** For narrow columns: the long words, with the places where they may break. */
+  breakable: both(
+    (text: string) => text,
+    (text) => text.replace(/\b(Com|Con|Sever|Re|Pome|Cheon|Hyeon|Hong|Jang|Mun|Geum)(?=[a-z]{3})/g, '$1\u00ad'),
+  ),
   hourOf: both(
     (hanja: string) => `${hanja}시`,
     (hanja) => `${hanja} hour`,
   ),
   /** 0 is the 子 hour that opens the date, and 12 the one that closes it. */
-  namedHours: both(words('조자시 축시 인시 묘시 진시 사시 오시 미시 신시 유시 술시 해시 야자시'), [
-    'Early 子 hour',
-    ...[...'丑寅卯辰巳午未申酉戌亥'].map((hanja) => `${hanja} hour`),
-    'Late 子 hour',
-  ]),
+  namedHours: both(
+    ['자시 (0시대)', ...words('축시 인시 묘시 진시 사시 오시 미시 신시 유시 술시 해시'), '자시 (23시대)'],
+    ['Early 子 hour', ...[...'丑寅卯辰巳午未申酉戌亥'].map((hanja) => `${hanja} hour`), 'Late 子 hour'],
+  ),
 };

@@ -1,0 +1,13 @@
+import { Stack, useLocalSearchParams } from 'expo-router';
+import { ShownToClient } from '@/components/chart/ShownToClient';
+import { useClient } from '@/store/clients';
+
+export default function ShowScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <>
+      <Stack.Screen options={{ gestureEnabled: false }} />
+      <ShownToClient from={useClient(id)} />
+    </>
+  );
+}

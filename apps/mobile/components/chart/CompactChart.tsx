@@ -1,0 +1,43 @@
+import type { Pillars } from '@saju/engine';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { themedStyles } from '@/components/ui/theme';
+import { natalHeads, periodHeads } from '@/lib/chart/columns';
+import type { Periods } from '@/lib/chart/periods';
+import { radius, space } from '@/lib/tokens';
+import { useWords } from '@/store/preferences';
+import { PillarTiles } from './PillarTiles';
+
+interface Props {
+  pillars: Pillars;
+  periods?: Periods;
+  size: number;
+}
+
+/** The chosen periods and the four pillars as tiles alone, low enough to stay in view over something else. */
+export function CompactChart({ pillars, periods, size }: Props) {
+  const t = useWords();
+  const styles = useStyles();
+  const passing = periods ? periodHeads(t, periods) : [];
+  const column = ({ key, position, short, pillar }: ReturnType<typeof natalHeads | typeof periodHeads>[number]) => (
+    <View key={key} testID={`column-${key}`} style={styles.column}>
+      <Text variant="micro" tone="muted" dense numberOfLines={1}>
+        {short}
+      </Text>
+      <PillarTiles {...{ position, pillar, size }} />
+    </View>
+  );
+  return (
+    <View style={styles.chart}>
+      <View style={[styles.group, { flex: 4 }]}>{natalHeads(t, pillars).map(column)}</View>
+      {periods && <View style={[styles.group, styles.luck, { flex: passing.length }]}>{passing.map(column)}</View>}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  chart: { flexDirection: 'row-reverse', flexGrow: 1, flexShrink: 1 },
+  group: { flexDirection: 'row', paddingTop: 2, paddingBottom: space.xs + 1 },
+  luck: { borderRadius: radius.field, backgroundColor: colors.tint },
+  column: { flex: 1, alignItems: 'center', gap: 1 },
+}));

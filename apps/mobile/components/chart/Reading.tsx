@@ -1,0 +1,118 @@
+import { calculateChart, type Gender, type School } from '@saju/engine';
+import { type BirthFields, birthOf } from '@saju/records';
+import { type ReactNode, useId, useRef, useState } from 'react';
+import { type LayoutChangeEvent, View } from 'react-native';
+import { SchoolMark } from '@/components/school/SchoolMark';
+import { Card } from '@/components/ui/Card';
+import { Later } from '@/components/ui/Later';
+import { Scroll } from '@/components/ui/Scroll';
+import { Column } from '@/components/ui/Stack';
+import { themedStyles, useTheme } from '@/components/ui/theme';
+import type { PeriodChoice } from '@/lib/chart/periods';
+import { storedSchool } from '@/lib/chart/school';
+import { space } from '@/lib/tokens';
+import { choosePeriods, usePeriods, useShownStars } from '@/store/reading';
+import type { Settled } from '@/store/school';
+import { Cautions } from './Cautions';
+import { ChartCard } from './ChartCard';
+import { CompactChart } from './CompactChart';
+import { Cycles, Months, Years } from './LuckRows';
+import { ReadingSettings } from './ReadingSettings';
+import { ChartRelations, LuckRelations } from './Relations';
+
+interface Props {
+  /** A client, or a birth that is not one yet. It must be one that the engine can calculate. No gender, no luck. */
+  person: BirthFields & { gender: Gender | null; id?: string };
+  onSettle: (fields: Settled) => unknown;
+  /** Scrolls with the reading, above it. */
+  top?: ReactNode;
+  /** Follows the relations. */
+  children?: ReactNode;
+  onOffset?: (top: number) => void;
+}
+
+const PINNED_TILE = 38;
+/** About the height of the pinned chart. */
+const PINNED_HEIGHT = 120;
+
+const bottomOf = ({ nativeEvent: { layout } }: LayoutChangeEvent) => layout.y + layout.height;
+
+/** A whole chart with its luck, as the scrolling body of a screen. The chart stays pinned while the luck is in view. */
+export function Reading({ person, onSettle, top, children, onOffset }: Props) {
+  const styles = useStyles();
+  const { width } = useTheme();
+  const unsaved = useId();
+  const subject = person.id ?? unsaved;
+  const birth = birthOf(person);
+  const chart = calculateChart(birth);
+  const { pillars } = chart;
+  const periods = usePeriods(subject, chart, person.gender);
+  const stars = useShownStars();
+  const [pinned, setPinned] = useState(false);
+  const ends = useRef({ card: Infinity, luck: Infinity });
+
+  const onChoose = (choice?: PeriodChoice) => choosePeriods(subject, choice);
+  const onSchool = (school: School) => onSettle({ school: storedSchool(school) });
+  const settings = { birth, placeId: person.placeId, onSchool };
+
+  function scrolled(offset: number) {
+    // The pinned chart takes over as the card's own tiles leave, and gives way once the relations have.
+    setPinned(offset > ends.current.card - 2 * PINNED_HEIGHT && offset < ends.current.luck - PINNED_HEIGHT);
+    onOffset?.(offset);
+  }
+
+  return (
+    <View style={styles.fill}>
+      <Scroll onOffset={scrolled} style={styles.content}>
+        {top}
+        <Cautions
+          {...{ birth, chart }}
+          onSide={(side) => onSettle({ termChoice: { side, solarBirthDate: person.solarBirthDate } })}
+        />
+        <View onLayout={(event) => (ends.current.card = bottomOf(event))}>
+          <ChartCard {...{ pillars, periods, stars }}>
+            <SchoolMark {...settings} />
+          </ChartCard>
+        </View>
+        {periods && <Cycles {...{ periods, onChoose }} />}
+        <Later>
+          <Column onLayout={(event) => (ends.current.luck = bottomOf(event))}>
+            {periods && (
+              <>
+                <Years {...{ chart, stars, periods, onChoose }} />
+                <Months {...{ periods, onChoose }} />
+                <LuckRelations {...{ pillars, periods }} />
+              </>
+            )}
+            <ChartRelations {...{ pillars, stars }} />
+          </Column>
+          <ReadingSettings {...settings} />
+          {children}
+        </Later>
+      </Scroll>
+      {pinned && (
+        <View testID="pinned-chart" style={styles.pinned}>
+          <Card style={styles.pinnedCard}>
+            <CompactChart {...{ pillars, periods }} size={Math.min(PINNED_TILE, Math.floor(width / 7) - 7)} />
+          </Card>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  content: { paddingTop: 0, gap: space.sm },
+  pinned: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.xs,
+    backgroundColor: colors.page,
+    pointerEvents: 'box-only',
+  },
+  pinnedCard: { padding: 6 },
+}));

@@ -1,0 +1,103 @@
+import type { Client } from '@saju/records';
+import { useEffect, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Divider } from '@/components/ui/Card';
+import { goBack } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { Loaded } from '@/components/ui/Loaded';
+import { Screen } from '@/components/ui/Screen';
+import { Scroll } from '@/components/ui/Scroll';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/components/ui/theme';
+import { Toggle } from '@/components/ui/Toggle';
+import { useLeaveGuard } from '@/components/ui/use-leave-guard';
+import { solarText } from '@/lib/chart/birth-text';
+import { chartOf } from '@/lib/chart/chart-of';
+import { natalColumns } from '@/lib/chart/columns';
+import type { PeriodChoice } from '@/lib/chart/periods';
+import { schoolName } from '@/lib/chart/school';
+import { animalName, NO_STARS } from '@/lib/chart/stars';
+import { space } from '@/lib/tokens';
+import type { useClient } from '@/store/clients';
+import { useWords } from '@/store/preferences';
+import { choosePeriods, usePeriods, useShownStars } from '@/store/reading';
+import { ElementCounts } from './ElementCounts';
+import { Facts } from './Facts';
+import { Cycles, Months, Years } from './LuckRows';
+import { PillarColumns } from './PillarColumns';
+
+const LARGEST_TILE = 112;
+const LUCK_TILE = 42;
+
+/** It is given the birth alone, so that nothing else of the client can reach the screen. */
+type Shown = Omit<Client, 'memo' | 'phone' | 'standingNote'>;
+
+function LargeChart({ client }: { client: Shown }) {
+  const t = useWords();
+  const { width } = useTheme();
+  const [withStars, setWithStars] = useState(false);
+  const usual = useShownStars();
+  const chart = chartOf(client);
+  const periods = usePeriods(client.id, chart, client.gender);
+  const pillars = chart?.pillars ?? client.pillars;
+  const stars = withStars ? usual : NO_STARS;
+  const columnWidth = Math.floor(width / 4);
+  const onChoose = (choice?: PeriodChoice) => choosePeriods(client.id, choice);
+  return (
+    <Scroll style={styles.body}>
+      <Column gap="none">
+        <Text role="heading" variant="display" center>
+          {client.name}
+        </Text>
+        <Facts
+          center
+          facts={[
+            t.shown.genders[client.gender],
+            animalName(t, pillars, usual),
+            solarText(t, client),
+            schoolName(t, client.school),
+            chart?.monthUncertain && t.chart.monthUncertain,
+          ]}
+        />
+      </Column>
+      <PillarColumns
+        testID="shown-chart"
+        columns={natalColumns(t, pillars, stars)}
+        columnWidth={columnWidth}
+        size={Math.min(LARGEST_TILE, columnWidth - space.sm)}
+      />
+      <ElementCounts pillars={pillars} />
+      <Divider />
+      {chart && periods && (
+        <>
+          <Cycles size={LUCK_TILE} {...{ periods, onChoose }} />
+          <Years size={LUCK_TILE} {...{ chart, stars, periods, onChoose }} />
+          <Months size={LUCK_TILE} {...{ periods, onChoose }} />
+        </>
+      )}
+      <Toggle label={t.shown.stars} value={withStars} onChange={setWithStars} />
+    </Scroll>
+  );
+}
+
+/** The chart and luck alone, for the phone turned round. Private screens lie behind it, so only its own button leaves. */
+export function ShownToClient({ from }: { from: ReturnType<typeof useClient> }) {
+  const t = useWords();
+  const leave = useLeaveGuard(true, () => {});
+  // The keyboard's suggestions repeat what was being typed.
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <Screen>
+      <View style={styles.bar}>
+        <IconButton icon="close" label={t.shown.leave} onPress={() => leave(goBack)} />
+      </View>
+      <Loaded from={from}>{(client) => <LargeChart client={client} />}</Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { alignItems: 'flex-end', paddingHorizontal: space.gutter, paddingTop: space.sm },
+  body: { paddingTop: 0 },
+});
