@@ -4,12 +4,12 @@ import type { Database, Transaction } from './database';
 import { readState, writeState } from './state';
 import { readRecords, writeRecords } from './tables';
 
-/** The client with this release's chart. A birth that this release cannot calculate keeps the one it came with. */
-export function withFreshChart(client: Client): Client {
+/** The client with this release's chart, or null for a birth that this release cannot calculate. */
+export function withFreshChart(client: Client): Client | null {
   try {
     return { ...client, ...chartFieldsOf(client) };
   } catch (error) {
-    if (error instanceof SajuError) return client;
+    if (error instanceof SajuError) return null;
     throw error;
   }
 }
@@ -23,7 +23,7 @@ async function refreshSlice(tx: Transaction, after: string): Promise<string | un
   const ids = rows.map(({ id }) => id);
   const corrected = (await readRecords(tx, 'client', ids)).flatMap((client) => {
     const fresh = withFreshChart(client);
-    return JSON.stringify(fresh) === JSON.stringify(client) ? [] : [fresh];
+    return !fresh || JSON.stringify(fresh) === JSON.stringify(client) ? [] : [fresh];
   });
   await writeRecords(tx, 'client', corrected);
   return ids.at(-1);

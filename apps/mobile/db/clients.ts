@@ -1,41 +1,101 @@
-import { toStoredText, type Client, BirthFields } from '@saju/records';
-import { chartFieldsOf } from '@saju/records';
+import { placeById } from '@saju/engine';
+import { chartFieldsOf, toStoredText, type BirthFields, type Client } from '@saju/records';
 import type { Sql } from './connection';
-import type { Database } from './database';
+import type { Database, Transaction } from './database';
+import { deleteRecords, makeWhole } from './deletions';
+import { getDraft, removeDraft, seenWithDraft, type Draft } from './drafts';
 import { DbFailure } from './failure';
-import { deleteRecords, saveRecord } from './saves';
-import { readRecords } from './tables';
+import { saveFields, saveRecord, seenIn, type Seen } from './saves';
+import { isShown, readRecords } from './tables';
+import { contentOf, readChanges } from './versions';
 
 /** What the form gives. `id` is made when the form opens, so that a double tap saves one client. */
 export type ClientInput = BirthFields & Pick<Client, 'id' | 'name' | 'gender' | 'calendarInput' | 'memo' | 'phone'>;
 
+/** A birth is given whole or not at all. */
+export type ClientFields = Partial<Omit<ClientInput, 'id'> & Pick<Client, 'standingNote'>>;
+
+const TIDY = {
+  name: (text: string) => toStoredText(text).trim(),
+  phone: (text: string) => toStoredText(text).trim(),
+  memo: toStoredText,
+  standingNote: toStoredText,
+};
+
+/** Texts as they are stored, and with a birth its zone and chart. Throws the engine's error for an impossible birth. */
+function toStored(fields: ClientFields, stored?: Client) {
+  const tidied = { ...fields };
+  for (const name of Object.keys(TIDY) as (keyof typeof TIDY)[]) {
+    const text = fields[name];
+    if (text !== undefined) tidied[name] = TIDY[name](text);
+  }
+  if (fields.placeId === undefined) return tidied;
+  // A place that this release lacks keeps the zone that it came with.
+  const timeZone = placeById(fields.placeId)?.timeZone ?? fields.timeZone ?? stored?.timeZone;
+  return { ...tidied, timeZone, ...chartFieldsOf({ ...stored, ...fields, timeZone } as BirthFields) };
+}
+
 /**
- * Adds or edits a client, working out the lunar date and the pillars. With a `cap`, adding to that many clients or more
- * fails as `clientCap`; editing never does. Whether the birth lies in the future is the form's to check.
+ * Adds a client. With a `cap`, adding to that many clients or more fails as `clientCap`. Whether the birth lies in the
+ * future is the form's to check.
  */
-export function saveClient(db: Database, input: ClientInput, { cap }: { cap?: number } = {}): Promise<Client> {
+export function saveClient(
+  db: Database,
+  { id, ...fields }: ClientInput,
+  { cap }: { cap?: number } = {},
+): Promise<Client> {
   return db.write('save', async (tx) => {
-    const [stored] = await readRecords(tx, 'client', [input.id]);
-    const isAdded = stored?.deletedAt !== null;
-    if (isAdded && cap !== undefined && (await countClients(tx)) >= cap) throw new DbFailure('clientCap');
-    const content = {
-      ...{ timeZone: null, school: null, termChoice: null, standingNote: '', binnedAt: null },
-      ...stored,
-      ...input,
-      ...chartFieldsOf({ ...stored, ...input }),
-      ownerId: tx.accountId,
-      name: toStoredText(input.name).trim(),
-      memo: toStoredText(input.memo),
-      phone: toStoredText(input.phone).trim(),
-    };
-    return saveRecord(tx, 'client', content, stored);
+    const [stored] = await readRecords(tx, 'client', [id]);
+    if (cap !== undefined && !isShown(stored) && (await countClients(tx)) >= cap) throw new DbFailure('clientCap');
+    return (await saveRecord(tx, 'client', { id, fields: toStored(fields, stored) })).record;
   });
 }
 
-/** In the order of `ids`, leaving out any that is unknown or deleted. */
+/** Saves over a client that another device may have binned or deleted meanwhile: what was typed brings it back, whole. */
+export async function editClient(tx: Transaction, id: string, fields: ClientFields, seen?: Seen) {
+  const [stored] = await readRecords(tx, 'client', [id]);
+  if (!stored) throw new DbFailure('gone');
+  const saved = await saveRecord(tx, 'client', { id, fields: { ...toStored(fields, stored), binnedAt: null }, seen });
+  if (stored.deletedAt) await makeWhole(tx);
+  return { client: saved.record, seen: saved.seen };
+}
+
+/** Saves the fields that a form changed. Saving the standing note removes its draft. */
+export function changeClient(db: Database, id: string, fields: ClientFields, seen?: Seen) {
+  return db.write('save', async (tx) => {
+    if (fields.standingNote !== undefined) await removeDraft(tx, id);
+    return editClient(tx, id, fields, seen);
+  });
+}
+
+/** Gives many clients one school. Those that are no longer shown are left out. */
+export function changeClients(db: Database, ids: string[], fields: Pick<ClientFields, 'school'>): Promise<void> {
+  return db.write('save', async (tx) => {
+    const shown = (await readRecords(tx, 'client', ids)).filter(isShown);
+    await saveFields(
+      tx,
+      'client',
+      shown.map(({ id }) => ({ id, fields })),
+    );
+  });
+}
+
+export type OpenedClient = { client: Client; draft: Draft | null; seen: Seen };
+
+/** A client for a form, with the draft of its standing note. One that is no longer shown opens only for its draft. */
+export function openClient(db: Database, id: string): Promise<OpenedClient | null> {
+  return db.turn(async (sql) => {
+    const change = (await readChanges({ ...sql, accountId: db.accountId }, 'client', [id])).get(id);
+    if (!change?.stamps) return null;
+    const [client, draft] = [contentOf('client', change), await getDraft(sql, id)];
+    return draft || isShown(client) ? { client, draft, seen: seenWithDraft(seenIn(change), draft) } : null;
+  });
+}
+
+/** In the order of `ids`, leaving out any that is unknown, deleted or in the bin. */
 export async function getClients(db: Database, ids: string[]): Promise<Client[]> {
   const found = new Map((await readRecords(db, 'client', ids)).map((client) => [client.id, client]));
-  return ids.flatMap((id) => found.get(id) ?? []).filter(({ deletedAt }) => deletedAt === null);
+  return ids.map((id) => found.get(id)).filter(isShown);
 }
 
 export async function getClient(db: Database, id: string): Promise<Client | null> {
@@ -43,7 +103,7 @@ export async function getClient(db: Database, id: string): Promise<Client | null
 }
 
 export async function countClients(db: Pick<Sql, 'all'>): Promise<number> {
-  // An unfiltered count only adds up an index's pages; the deleted, which are few, have an index of their own.
+  // An unfiltered count only adds up an index's pages; the hidden, which are few, have an index of their own.
   const [row] = await db.all<{ count: number }>(
     `SELECT (SELECT count(*) FROM clients) - (SELECT count(*) FROM clients WHERE NOT shown) AS count`,
   );
@@ -53,10 +113,7 @@ export async function countClients(db: Pick<Sql, 'all'>): Promise<number> {
 /** Deletes a client with its sessions, drafts and memberships. */
 export function deleteClient(db: Database, id: string): Promise<void> {
   return db.write('save', async (tx) => {
-    // The server keeps a client that has a live session, so the sessions' deletions are queued first.
-    await deleteRecords(tx, 'session', 'clientId', id);
-    await deleteRecords(tx, 'member', 'clientId', id);
-    await deleteRecords(tx, 'client', 'id', id);
+    await deleteRecords(tx, 'client', [id]);
     if (await tx.run('DELETE FROM drafts WHERE clientId = $id', { id })) tx.changed('draft');
   });
 }

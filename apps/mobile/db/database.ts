@@ -2,10 +2,11 @@ import type { RecordKind } from '@saju/records';
 import { inTransaction, type connect, type Params, type Sql } from './connection';
 import { DbFailure } from './failure';
 
-export type DataKind = RecordKind | 'draft' | 'profile' | 'holiday';
+/** `purge`: something was deleted for good, and should leave no copy on the device. */
+export type DataKind = RecordKind | 'draft' | 'profile' | 'holiday' | 'notice' | 'purge';
 
 /**
- * `save`: the practitioner's doing, after which a sync is due (discarding a draft counts, since it frees the pull).
+ * `save`: the practitioner's doing, after which a sync is due.
  * `pull`: the server's. `device`: a draft was written or a cache renewed, and there is nothing to send.
  */
 type Origin = 'save' | 'pull' | 'device';
@@ -17,7 +18,7 @@ export type Identity = {
   accountId: string;
   /** Milliseconds since 1970. */
   now(): number;
-  /** A random UUID. */
+  /** A new UUID. */
   newId(): string;
 };
 
@@ -26,6 +27,8 @@ export type Transaction = Sql & Identity & { changed(...kinds: DataKind[]): void
 /** One account's open database. Screens use `subscribe` and `close`; the rest is for the functions of this folder. */
 export type Database = Identity & {
   hasPairIndex: boolean;
+  /** The clients that an open form shows. Were one deleted elsewhere, its purge waits, so that a save can bring it back. */
+  inUse: Set<{ clientId: string }>;
   /** Tells of each commit that changed something. Returns the function that stops it. */
   subscribe(listener: (change: DbChange) => void): () => void;
   /** Lets queued work finish. Later calls fail as `closed`. */
@@ -53,6 +56,7 @@ export function createDatabase(sql: ReturnType<typeof connect>, identity: Identi
   return {
     ...identity,
     hasPairIndex,
+    inUse: new Set(),
     turn,
     all: (source, params) => turn(() => sql.all(source, params)),
 

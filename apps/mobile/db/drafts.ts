@@ -1,41 +1,49 @@
+import type { Sql } from './connection';
 import type { Database, Transaction } from './database';
+import type { Seen } from './saves';
 import { decode } from './tables';
 
-/** An editor's text as typed, of any length. It is not a save and never leaves the device; pulls wait for it. */
-export type DraftInput = { sessionId: string; clientId: string; fields: Record<string, string> };
+/**
+ * An editor's changed fields as typed, of any length, with the `seen` that it opened with. It is not a save and never
+ * leaves the device. `id` is the session's or, for a standing note, the client's.
+ */
+export type DraftInput = { id: string; clientId: string; fields: Record<string, string | boolean>; seen: Seen };
 
-/** `clientName` is null if the client has been purged. */
-export type Draft = DraftInput & { updatedAt: string; clientName: string | null };
+export type Draft = DraftInput & { updatedAt: string };
 
-const DRAFTS = `
-  SELECT sessionId, clientId, fields, drafts.updatedAt, name AS clientName
-  FROM drafts LEFT JOIN clients ON clients.id = clientId`;
-
-export function putDraft(db: Database, { sessionId, clientId, fields }: DraftInput): Promise<void> {
+export function putDraft(db: Database, { id, clientId, fields, seen }: DraftInput): Promise<void> {
   return db.write('device', async (tx) => {
-    await tx.run('REPLACE INTO drafts VALUES ($sessionId, $clientId, $updatedAt, $fields)', {
-      sessionId,
-      clientId,
-      updatedAt: new Date(tx.now()).toISOString(),
-      fields: JSON.stringify(fields),
-    });
+    await tx.run(
+      'REPLACE INTO drafts (id, clientId, updatedAt, fields, seen) VALUES ($id, $clientId, $updatedAt, $fields, $seen)',
+      {
+        id,
+        clientId,
+        updatedAt: new Date(tx.now()).toISOString(),
+        fields: JSON.stringify(fields),
+        seen: JSON.stringify(seen),
+      },
+    );
     tx.changed('draft');
   });
 }
 
-export async function getDraft(db: Database, sessionId: string): Promise<Draft | null> {
-  return decode<Draft>(await db.all(`${DRAFTS} WHERE sessionId = $sessionId`, { sessionId }))[0] ?? null;
+export async function getDraft(sql: Pick<Sql, 'all'>, id: string): Promise<Draft | null> {
+  return decode<Draft>(await sql.all('SELECT * FROM drafts WHERE id = $id', { id }))[0] ?? null;
 }
 
-/** Latest first. */
-export async function listDrafts(db: Database): Promise<Draft[]> {
-  return decode(await db.all(`${DRAFTS} ORDER BY drafts.updatedAt DESC`));
+/** What an editor has seen: the stored stamps, but for the draft's texts those that they were written over. */
+export function seenWithDraft(stored: Seen, draft: Draft | null): Seen {
+  const isDrafted = (field: string) => draft !== null && field in draft.fields;
+  return Object.fromEntries([
+    ...Object.entries(stored).filter(([field]) => !isDrafted(field)),
+    ...Object.entries(draft?.seen ?? {}).filter(([field]) => isDrafted(field)),
+  ]);
 }
 
-export async function removeDraft(tx: Transaction, sessionId: string): Promise<void> {
-  if (await tx.run('DELETE FROM drafts WHERE sessionId = $sessionId', { sessionId })) tx.changed('draft');
+export async function removeDraft(tx: Transaction, id: string): Promise<void> {
+  if (await tx.run('DELETE FROM drafts WHERE id = $id', { id })) tx.changed('draft');
 }
 
-export function discardDraft(db: Database, sessionId: string): Promise<void> {
-  return db.write('save', (tx) => removeDraft(tx, sessionId));
+export function discardDraft(db: Database, id: string): Promise<void> {
+  return db.write('device', (tx) => removeDraft(tx, id));
 }

@@ -1,3 +1,5 @@
+import type { z } from 'zod';
+
 export type DbFailureCode =
   /** A newer version of the app wrote the database. It was left as it is. */
   | 'newerVersion'
@@ -15,7 +17,9 @@ export type DbFailureCode =
   /** One more client would pass the cap that the caller gave. */
   | 'clientCap'
   /** The record, or one that it belongs to, no longer exists. */
-  | 'gone';
+  | 'gone'
+  /** The account was deleted, so a record saved here would never leave the device. */
+  | 'accountGone';
 
 /** What every function of the database rejects with, the engine's errors for an impossible birth aside. */
 export class DbFailure extends Error {
@@ -36,4 +40,10 @@ export function failureOf(error: unknown, otherwise: DbFailureCode): DbFailure {
   if (/disk is full|QuotaExceeded/.test(message)) return new DbFailure('diskFull', message);
   if (/NoModificationAllowed|Invalid VFS state/.test(message)) return new DbFailure('otherTab', message);
   return new DbFailure(otherwise, message);
+}
+
+export function checked<Value>(schema: z.ZodType<Value>, value: unknown): Value {
+  const { data, error } = schema.safeParse(value);
+  if (!error) return data;
+  throw new DbFailure('invalid', error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`).join('; '));
 }

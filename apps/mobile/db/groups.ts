@@ -1,7 +1,8 @@
 import { toStoredText, type Group, type MemberRelation } from '@saju/records';
 import type { Database } from './database';
-import { deleteRecords, saveRecord } from './saves';
-import { readRecords } from './tables';
+import { deleteRecords } from './deletions';
+import { saveRecord } from './saves';
+import { isShown, readRecords } from './tables';
 
 export type GroupRow = Pick<Group, 'id' | 'name'> & { memberCount: number };
 
@@ -14,28 +15,18 @@ const BY_NAME = 'ORDER BY groups.name COLLATE NOCASE, groups.id';
 
 /** Adds a group or, given the id of one, renames it. */
 export function saveGroup(db: Database, { id, name }: Pick<Group, 'id' | 'name'>): Promise<Group> {
-  return db.write('save', async (tx) => {
-    const [stored] = await readRecords(tx, 'group', [id]);
-    return saveRecord(
-      tx,
-      'group',
-      { id, ownerId: tx.accountId, binnedAt: null, name: toStoredText(name).trim() },
-      stored,
-    );
-  });
+  const fields = { name: toStoredText(name).trim() };
+  return db.write('save', async (tx) => (await saveRecord(tx, 'group', { id, fields })).record);
 }
 
 export async function getGroup(db: Database, id: string): Promise<Group | null> {
   const [group] = await readRecords(db, 'group', [id]);
-  return group?.deletedAt === null ? group : null;
+  return isShown(group) ? group : null;
 }
 
 /** Deletes a group and its memberships. The clients stay. */
 export function deleteGroup(db: Database, id: string): Promise<void> {
-  return db.write('save', async (tx) => {
-    await deleteRecords(tx, 'member', 'groupId', id);
-    await deleteRecords(tx, 'group', 'id', id);
-  });
+  return db.write('save', (tx) => deleteRecords(tx, 'group', [id]));
 }
 
 export function listGroups(db: Database): Promise<GroupRow[]> {

@@ -1,9 +1,9 @@
-import type { Client, GroupMember, MemberRelation } from '@saju/records';
+import { idOf, type Client, type GroupMember, type MemberRelation } from '@saju/records';
 import { getClients } from './clients';
 import type { Database } from './database';
 import { DbFailure } from './failure';
-import { deleteRecords, saveRecord } from './saves';
-import { memberId, readRecords } from './tables';
+import { deleteRecords } from './deletions';
+import { saveRecord } from './saves';
 
 type MemberKey = Pick<GroupMember, 'groupId' | 'clientId'>;
 
@@ -18,13 +18,12 @@ export function setMember(db: Database, member: MemberKey & { relation: MemberRe
       { groupId: member.groupId, clientId: member.clientId },
     );
     if (!parents) throw new DbFailure('gone');
-    const [stored] = await readRecords(tx, 'member', [memberId(member)]);
-    await saveRecord(tx, 'member', member, stored);
+    await saveRecord(tx, 'member', { id: idOf('member', member), fields: member });
   });
 }
 
 export function removeMember(db: Database, member: MemberKey): Promise<void> {
-  return db.write('save', (tx) => deleteRecords(tx, 'member', 'id', memberId(member)));
+  return db.write('save', (tx) => deleteRecords(tx, 'member', [idOf('member', member)]));
 }
 
 /** In the order in which they were added. */

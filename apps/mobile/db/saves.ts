@@ -1,98 +1,179 @@
-import { EDIT_HISTORY, nextUpdatedAt, type RecordKind } from '@saju/records';
-import type { z } from 'zod';
-import type { Params } from './connection';
+// A save stamps the fields that it changes, and merges them into the stored record as another device's would be.
+import {
+  describe,
+  fieldsOf,
+  idOf,
+  lastChangeMs,
+  merge,
+  packStamps,
+  seenOf,
+  stampsByField,
+  valueOf,
+  withTimes,
+  type Change,
+  type RecordKind,
+  type Records,
+  type Stamp,
+} from '@saju/records';
 import type { Transaction } from './database';
 import { DbFailure } from './failure';
-import { decode, idOf, TABLES, writeDeletions, writeRecords, type Records } from './tables';
+import { readState, writeState } from './state';
+import { contentOf, readChanges, writeChanges } from './versions';
 
-type Lifetime = 'createdAt' | 'updatedAt' | 'deletedAt';
-export type Version = { id: string; updatedAt: string; editIds: string[] };
+/** The stamps of the texts and birth that a form opened with. What has replaced them since is kept, not overwritten. */
+export type Seen = Record<string, Stamp>;
 
-export function checked<Value>(schema: z.ZodType<Value>, value: unknown): Value {
-  const { data, error } = schema.safeParse(value);
-  if (!error) return data;
-  throw new DbFailure('invalid', error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`).join('; '));
+export function seenIn(change: Change | undefined): Seen {
+  if (!change) return {};
+  const { kept } = describe(change.kind);
+  return Object.fromEntries([...stampsByField(change)].filter(([field]) => kept.includes(field)));
 }
 
-/** A save moves time forward, whatever the clock says, and gets an edit id of its own. */
-export function nextVersion(tx: Transaction, id: string, last: Version | undefined): Version {
-  return {
-    id,
-    updatedAt: last ? nextUpdatedAt(last.updatedAt, tx.now()) : new Date(tx.now()).toISOString(),
-    editIds: [...(last?.editIds ?? []), tx.newId()].slice(-EDIT_HISTORY),
-  };
+/** Gives the function that stamps a save: by this database, and later than the record's last change whatever the clock says. */
+export async function stamper(tx: Transaction): Promise<(...changed: (Change | undefined)[]) => Stamp> {
+  const state = await readState(tx);
+  if (state.accountGone) throw new DbFailure('accountGone');
+  const by = state.author ?? tx.newId().slice(-12);
+  if (!state.author) await writeState(tx, { author: by });
+  return (...changed) => ({
+    at: changed.reduce((at, change) => (change ? Math.max(at, lastChangeMs(change) + 1) : at), tx.now()),
+    by,
+  });
 }
 
-/** Puts records at the end of the queue for the server. One that was set aside gets another try. */
-export async function enqueue(tx: Transaction, kind: RecordKind, versions: (Version & { marker?: object })[]) {
-  await tx.run(
-    `INSERT INTO versions (kind, id, updatedAt, editIds, marker, unsent)
-     SELECT $kind, value ->> 'id', value ->> 'updatedAt', value ->> 'editIds', value ->> 'marker',
-       key + 1 + coalesce((SELECT max(unsent) FROM versions WHERE unsent IS NOT NULL), 0)
-     FROM json_each($versions) WHERE true
-     ON CONFLICT DO UPDATE SET updatedAt = excluded.updatedAt, editIds = excluded.editIds, marker = excluded.marker,
-       unsent = excluded.unsent, refusal = NULL`,
-    { kind, versions: JSON.stringify(versions) },
+type Content<Kind extends RecordKind> = Omit<Records[Kind], 'ownerId' | 'createdAt' | 'updatedAt' | 'deletedAt'>;
+
+export type Edit<Kind extends RecordKind> = {
+  id: string;
+  /** For a new record, every field that has no default. A field's columns come together. */
+  fields: Partial<Content<Kind>>;
+  /** Without it, the edit is made on what is stored. */
+  seen?: Seen;
+};
+
+function created(tx: Transaction, kind: RecordKind, fields: object, stamp: Stamp): Change {
+  const now = new Date(tx.now()).toISOString();
+  const given = { createdAt: now, ...fields, ownerId: tx.accountId, updatedAt: now, deletedAt: null };
+  return { kind, record: contentOf(kind, { kind, record: given }), stamps: { '*': stamp } };
+}
+
+/** The edit over `stored`, and the stamps of the fields that it changes. */
+function edited(stored: Change, { fields, seen }: Edit<RecordKind>, stamp: Stamp) {
+  const { kind, record } = stored;
+  const before = contentOf(kind as RecordKind, stored);
+  const after = { ...before, ...fields };
+  const [columns, stamps, known] = [fieldsOf(kind, after), stampsByField(stored), seen ?? seenIn(stored)];
+  const changed = new Map<string, Stamp>();
+  const entered = { ...record };
+  for (const field of fieldsOf(kind, fields).keys()) {
+    const joined = columns.get(field) ?? [];
+    if (valueOf(before, joined) === valueOf(after, joined)) continue;
+    const base = known[field];
+    changed.set(field, base ? { ...stamp, seen: seenOf([base]) } : stamp);
+    for (const column of joined) entered[column] = after[column as keyof typeof after];
+  }
+  return { changed, change: { ...stored, record: entered, stamps: packStamps(new Map([...stamps, ...changed])) } };
+}
+
+/** Merges the records that keep a loser into any that are here, and queues them. */
+export async function storeKept(tx: Transaction, kept: Change[]): Promise<void> {
+  for (const keeper of kept) {
+    const kind = keeper.kind as RecordKind;
+    const id = idOf(kind, keeper.record);
+    const stored = (await readChanges(tx, kind, [id])).get(id);
+    const [merged, ...more] = stored ? merge(stored, keeper) : [keeper];
+    await writeChanges(tx, kind, [merged], { queue: true });
+    await storeKept(tx, more);
+  }
+}
+
+export type Saved<Kind extends RecordKind> = { record: Records[Kind]; seen: Seen };
+
+/**
+ * Adds or edits records, bringing a deleted one back. What is stored already is not saved again: merely opening and
+ * closing a form must not outdate an edit made on another device. Gives each record, and the `seen` for its next save.
+ */
+export async function saveFields<Kind extends RecordKind>(
+  tx: Transaction,
+  kind: Kind,
+  edits: Edit<Kind>[],
+): Promise<Saved<Kind>[]> {
+  const stampAfter = await stamper(tx);
+  const found = await readChanges(
+    tx,
+    kind,
+    edits.map(({ id }) => id),
   );
+  const writes: Change[] = [];
+  const kept: Change[] = [];
+  const saved = edits.map((edit) => {
+    const stored = found.get(edit.id);
+    const stamp = stampAfter(stored);
+    const life = stored?.record.deletedAt ? stamp : stored?.life;
+    if (!stored?.stamps) {
+      const change = withTimes({ ...created(tx, kind, { id: edit.id, ...edit.fields }, stamp), life });
+      writes.push(change);
+      return { change, seen: seenIn(change) };
+    }
+    const { change: entered, changed } = edited(stored, edit as Edit<RecordKind>, stamp);
+    // Checked before the merge, which would calculate the chart of a birth that is none.
+    contentOf(kind, entered);
+    const [change, ...losers] = merge(stored, { ...entered, life });
+    const isChange = changed.size > 0 || life !== stored.life;
+    if (isChange) writes.push(change);
+    kept.push(...losers);
+    const own = fieldsOf(kind, edit.fields);
+    const renewed = Object.entries(seenIn(change)).filter(([field]) => !edit.seen || own.has(field));
+    return { change: isChange ? change : stored, seen: { ...edit.seen, ...Object.fromEntries(renewed) } };
+  });
+  await storeKept(tx, kept);
+  await writeChanges(tx, kind, writes, { queue: true });
+  return saved.map(({ change, seen }) => ({ record: contentOf(kind, change), seen }));
+}
+
+export const saveRecord = async <Kind extends RecordKind>(tx: Transaction, kind: Kind, edit: Edit<Kind>) =>
+  (await saveFields(tx, kind, [edit]))[0] as Saved<Kind>;
+
+/** Earlier than any edit, and the same wherever the same texts are imported. */
+function importStamp({ kind, record }: Change): Stamp {
+  const fields = fieldsOf(kind, record);
+  const text = describe(kind)
+    .kept.map((field) => valueOf(record, fields.get(field) ?? []))
+    .join();
+  let hash = 0;
+  for (let index = 0; index < text.length; index++) hash = (Math.imul(hash, 31) + text.charCodeAt(index)) | 0;
+  return { at: 0, by: `file-${(hash >>> 0).toString(36)}` };
 }
 
 /**
- * Saves `content` over `stored`, bringing a deleted record back. Content that is stored already is not saved again:
- * merely opening and closing a form must not outdate an edit made on another device.
+ * Adds records from a file, under ids that derive from their content. Two devices that import one file so agree, and
+ * neither undoes an edit. A record that is here stays as it is, but leaves the bin. Gives the ids that were not shown.
  */
-export async function saveRecord<Kind extends RecordKind>(
+export async function importRecords<Kind extends RecordKind>(
   tx: Transaction,
   kind: Kind,
-  content: Omit<Records[Kind], Lifetime>,
-  stored: Records[Kind] | undefined,
-): Promise<Records[Kind]> {
-  const now = new Date(tx.now()).toISOString();
-  const lifetime = { createdAt: stored?.createdAt ?? now, updatedAt: stored?.updatedAt ?? now, deletedAt: null };
-  const { schema } = TABLES[kind];
-  const record = checked(schema, { ...content, ...lifetime });
-  // Parsing puts the keys of both in one order.
-  if (stored && JSON.stringify(schema.safeParse(stored).data) === JSON.stringify(record)) return stored;
-
-  const id = idOf(record);
-  const [last] = decode<Version>(
-    await tx.all('SELECT id, updatedAt, editIds FROM versions WHERE kind = $kind AND id = $id', { kind, id }),
-  );
-  const version = nextVersion(tx, id, last);
-  record.updatedAt = version.updatedAt;
-  await writeRecords(tx, kind, [record]);
-  await enqueue(tx, kind, [version]);
-  return record;
+  contents: (Partial<Content<Kind>> & { createdAt?: string })[],
+): Promise<string[]> {
+  const stampAfter = await stamper(tx);
+  const byId = new Map(contents.map((content) => [idOf(kind, content), content]));
+  const found = await readChanges(tx, kind, [...byId.keys()]);
+  const added = new Map<Change, object>();
+  const binned: Edit<'client'>[] = [];
+  for (const [id, content] of byId) {
+    const stored = found.get(id);
+    if (stored?.record.deletedAt === null) {
+      if (stored.record.binnedAt) binned.push({ id, fields: { binnedAt: null } });
+      continue;
+    }
+    const made = created(tx, kind, content, { at: 0, by: '' });
+    // Over a deletion, the file's values must outrank those that another device may still hold.
+    const life = stored && stampAfter(stored);
+    const change = withTimes({ ...made, stamps: { '*': life ?? importStamp(made) }, life });
+    added.set(change, change.record);
+  }
+  await writeChanges(tx, kind, [...added.keys()], { queue: true, contents: added });
+  await saveFields(tx, kind, binned as Edit<Kind>[]);
+  return [...[...added.keys()].map(({ record }) => idOf(kind, record)), ...binned.map(({ id }) => id)];
 }
 
-const MARKER_IDS = {
-  client: `'id', id, 'ownerId', $ownerId`,
-  session: `'id', id, 'ownerId', $ownerId, 'clientId', clientId`,
-  group: `'id', id, 'ownerId', $ownerId`,
-  member: `'groupId', groupId, 'clientId', clientId`,
-};
-
-/** Deletes the live records whose `column` is `value`. */
-export async function deleteRecords(
-  tx: Transaction,
-  kind: RecordKind,
-  column: 'id' | 'clientId' | 'groupId',
-  value: string,
-) {
-  const params: Params = kind === 'member' ? { kind, value } : { kind, value, ownerId: tx.accountId };
-  const doomed = decode<Version & { marker: object }>(
-    await tx.all(
-      `SELECT id, versions.updatedAt, editIds, json_object(${MARKER_IDS[kind]}, 'createdAt', createdAt) AS marker
-       FROM ${TABLES[kind].name} CROSS JOIN versions USING (id)
-       WHERE ${column} = $value AND ${kind === 'member' ? 'deletedAt IS NULL' : 'shown'} AND kind = $kind`,
-      params,
-    ),
-  );
-  if (doomed.length === 0) return;
-  const deletions = doomed.map((last) => {
-    const version = nextVersion(tx, last.id, last);
-    const times = { updatedAt: version.updatedAt, deletedAt: version.updatedAt };
-    return { ...version, ...times, marker: { ...last.marker, ...times } };
-  });
-  await writeDeletions(tx, kind, deletions);
-  await enqueue(tx, kind, deletions);
-}
+export { checked } from './failure';

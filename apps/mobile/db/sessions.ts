@@ -1,74 +1,98 @@
 import { toStoredText, type Client, type Session } from '@saju/records';
-import type { Sql } from './connection';
-import type { Database, Transaction } from './database';
-import { removeDraft } from './drafts';
+import { editClient } from './clients';
+import type { Database } from './database';
+import { deleteRecords } from './deletions';
+import { getDraft, removeDraft, seenWithDraft, type Draft } from './drafts';
 import { DbFailure } from './failure';
-import { deleteRecords, saveRecord } from './saves';
-import { readRecords } from './tables';
+import { saveRecord, seenIn, type Seen } from './saves';
+import { isShown, readRecords, type Reader } from './tables';
+import { contentOf, readChanges } from './versions';
 
-/** What the editor gives. `id` is made when the editor opens, and is its draft's key too. */
-export type SessionInput = Pick<Session, 'id' | 'clientId' | 'at' | 'topic' | 'note' | 'clientText' | 'followUp'>;
+/** The fields that the editor changed. `id` is made when it opens, and is its draft's key too. A new session needs `at`. */
+export type SessionInput = Pick<Session, 'id' | 'clientId'> &
+  Partial<Pick<Session, 'at' | 'topic' | 'note' | 'clientText' | 'followUp' | 'followUpDone'>>;
 
-async function keepClientAlive(tx: Transaction, id: string, shown: Client | undefined): Promise<Client> {
-  const [stored] = await readRecords(tx, 'client', [id]);
-  if (stored?.deletedAt === null) return stored;
-  const client = stored ?? shown;
-  if (client?.id !== id) throw new DbFailure('gone');
-  return saveRecord(tx, 'client', client, { ...client, deletedAt: client.updatedAt });
-}
+const TEXTS = ['topic', 'note', 'clientText'] as const;
 
 /**
  * Adds or edits a session, and removes its draft in the same transaction. The first save stamps the client's pillars.
- *
- * Text outranks a deletion: a session or client deleted in the meantime comes back, a purged client from `shownClient`,
- * the one that the editor shows. Without it the save fails as `gone` and, as after any failure, the draft stays.
+ * Text outranks a deletion: a session or client that was binned or deleted in the meantime comes back.
  */
-export function saveSession(db: Database, input: SessionInput, shownClient?: Client): Promise<Session> {
-  return db.write('save', async (tx) => {
-    const client = await keepClientAlive(tx, input.clientId, shownClient);
-    const [stored] = await readRecords(tx, 'session', [input.id]);
-    const content = {
-      ...input,
-      ownerId: tx.accountId,
-      binnedAt: null,
-      topic: toStoredText(input.topic),
-      note: toStoredText(input.note),
-      clientText: toStoredText(input.clientText),
-      // A new date is a new follow-up.
-      followUpDone: stored?.followUp === input.followUp && stored.followUpDone,
-      pillarsAsRead: stored ? stored.pillarsAsRead : client.pillars,
-      conflictCopy: stored?.conflictCopy ?? false,
-    };
-    await removeDraft(tx, input.id);
-    return saveRecord(tx, 'session', content, stored);
+export function saveSession(db: Database, { id, clientId, ...entered }: SessionInput, seen?: Seen) {
+  return db.write('save', async (tx): Promise<{ session: Session; seen: Seen }> => {
+    const [stored] = await readRecords(tx, 'session', [id]);
+    // Another device may have moved the session since the editor opened.
+    const ownerId = stored?.clientId ?? clientId;
+    const [owner] = await readRecords(tx, 'client', [ownerId]);
+    const client = isShown(owner) ? owner : (await editClient(tx, ownerId, {})).client;
+    const blank = stored ? {} : { topic: '', note: '', followUp: null, pillarsAsRead: client.pillars };
+    const fields: Partial<Session> = { ...blank, ...entered, clientId: client.id, binnedAt: null };
+    for (const name of TEXTS) if (entered[name] !== undefined) fields[name] = toStoredText(entered[name]);
+    // A new date is a new follow-up.
+    if (entered.followUp !== undefined && entered.followUp !== stored?.followUp) fields.followUpDone ??= false;
+    await removeDraft(tx, id);
+    const saved = await saveRecord(tx, 'session', { id, fields, seen });
+    return { session: saved.record, seen: saved.seen };
   });
 }
 
-async function readShown(sql: Pick<Sql, 'all'> & { accountId: string }, id: string): Promise<Session | null> {
+async function readShown(sql: Reader, id: string): Promise<Session | null> {
   const [session] = await readRecords(sql, 'session', [id]);
-  if (session?.deletedAt !== null) return null;
-  const clients = await sql.all('SELECT 1 FROM clients WHERE id = $id AND deletedAt IS NULL', { id: session.clientId });
+  if (!isShown(session)) return null;
+  const clients = await sql.all('SELECT 1 FROM clients WHERE id = $id AND shown', { id: session.clientId });
   return clients.length > 0 ? session : null;
 }
 
-/** Null if the session or its client is unknown or deleted. */
+/** Null if the session or its client is unknown, deleted or in the bin. */
 export function getSession(db: Database, id: string): Promise<Session | null> {
   return db.turn((sql) => readShown({ ...sql, accountId: db.accountId }, id));
+}
+
+export type OpenedSession = {
+  id: string;
+  client: Client;
+  /** Null until its first save. */
+  session: Session | null;
+  draft: Draft | null;
+  seen: Seen;
+};
+
+/** A session for the editor; `newFor` names the client of one never saved. What is no longer shown opens only for its draft. */
+export function openSession(db: Database, id: string, newFor?: string): Promise<OpenedSession | null> {
+  return db.turn(async (sql) => {
+    const reader = { ...sql, accountId: db.accountId };
+    const change = (await readChanges(reader, 'session', [id])).get(id);
+    const session = change?.stamps ? contentOf('session', change) : null;
+    const draft = await getDraft(sql, id);
+    const [client] = await readRecords(reader, 'client', [session?.clientId ?? draft?.clientId ?? newFor ?? '']);
+    const isOpenable = draft !== null || (isShown(client) && (change ? isShown(session ?? undefined) : true));
+    return client && isOpenable ? { id, client, session, draft, seen: seenWithDraft(seenIn(change), draft) } : null;
+  });
 }
 
 /** Deletes a session and its draft; for one that was never saved, the draft alone. */
 export function deleteSession(db: Database, id: string): Promise<void> {
   return db.write('save', async (tx) => {
-    await deleteRecords(tx, 'session', 'id', id);
+    await deleteRecords(tx, 'session', [id]);
     await removeDraft(tx, id);
   });
 }
 
-/** Fails as `gone` if the session is. */
-export function setFollowUpDone(db: Database, id: string, followUpDone: boolean): Promise<void> {
+/** Ticks a follow-up, keeps a conflict copy as an ordinary session, or moves a session to another client. Fails as `gone`. */
+export function changeSession(
+  db: Database,
+  id: string,
+  fields: Partial<Pick<Session, 'clientId' | 'followUpDone' | 'conflictCopy'>>,
+): Promise<void> {
   return db.write('save', async (tx) => {
-    const stored = await readShown(tx, id);
-    if (!stored) throw new DbFailure('gone');
-    await saveRecord(tx, 'session', { ...stored, followUpDone }, stored);
+    const { clientId } = fields;
+    const [stored] = await readRecords(tx, 'session', [id]);
+    const [client] = await readRecords(tx, 'client', [clientId ?? stored?.clientId ?? '']);
+    if (stored?.deletedAt !== null || !isShown(client)) throw new DbFailure('gone');
+    // A session under the wrong client was not read with that client's pillars.
+    const moved = clientId !== undefined && clientId !== stored.clientId && { pillarsAsRead: client.pillars };
+    await saveRecord(tx, 'session', { id, fields: { ...fields, ...moved } });
+    if (moved && (await tx.run('UPDATE drafts SET clientId = $clientId WHERE id = $id', { id, clientId })))
+      tx.changed('draft');
   });
 }

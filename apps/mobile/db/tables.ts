@@ -1,85 +1,43 @@
+// A table for each kind of record, with a column for each column of its schema.
 import {
-  clientSchema,
-  groupMemberSchema,
-  groupSchema,
-  sessionSchema,
-  type Client,
-  type Group,
-  type GroupMember,
+  childrenOf,
+  describe,
+  idColumns,
+  idOf,
+  RECORD_KINDS,
+  schemaOf,
   type RecordKind,
-  type Session,
+  type Records,
 } from '@saju/records';
 import type { z } from 'zod';
 import type { Sql } from './connection';
-import type { DataKind, Transaction } from './database';
+import type { Transaction } from './database';
 import { CLIENT_KEYS, SESSION_KEYS } from './search/keys';
 
-export type Records = { client: Client; session: Session; group: Group; member: GroupMember };
+export type Reader = Pick<Sql, 'all'> & { accountId: string };
 
-type Table<Item> = {
-  name: string;
-  schema: z.ZodType<Item>;
-  /** The record's own fields. The owner is the database's account, and is not stored. */
-  columns: string[];
-  /** Columns worked out from the record. */
-  derived: Record<string, (record: Item) => string | number | null>;
-  /** The kinds whose queries can give another answer after a write. */
-  affects: DataKind[];
-};
+export const tableOf = (kind: RecordKind) => `${kind}s`;
 
-const columnsOf = ({ shape }: z.ZodObject) => Object.keys(shape).filter((field) => field !== 'ownerId');
+/** The owner is the database's account, and is not stored. */
+const columnsOf = (kind: RecordKind) => Object.keys(schemaOf(kind).shape).filter((column) => column !== 'ownerId');
 
-export const memberId = ({ groupId, clientId }: { groupId: string; clientId: string }) => `${groupId}:${clientId}`;
+type Derived<Kind extends RecordKind> = Record<string, (record: Records[Kind]) => string | number | null>;
 
-export const idOf = (record: { id: string } | { groupId: string; clientId: string }) =>
-  'id' in record ? record.id : memberId(record);
+const KEYS: { [Kind in RecordKind]?: Derived<Kind> } = { client: CLIENT_KEYS, session: SESSION_KEYS };
 
-export const TABLES: { [Kind in RecordKind]: Table<Records[Kind]> } = {
-  client: {
-    name: 'clients',
-    schema: clientSchema,
-    columns: columnsOf(clientSchema),
-    derived: CLIENT_KEYS,
-    affects: ['client', 'session', 'member'],
-  },
-  session: {
-    name: 'sessions',
-    schema: sessionSchema,
-    columns: columnsOf(sessionSchema),
-    derived: SESSION_KEYS,
-    affects: ['session', 'client'],
-  },
-  group: {
-    name: 'groups',
-    schema: groupSchema,
-    columns: columnsOf(groupSchema),
-    derived: {},
-    affects: ['group', 'member'],
-  },
-  member: {
-    name: 'members',
-    schema: groupMemberSchema,
-    columns: columnsOf(groupMemberSchema),
-    derived: { id: memberId },
-    affects: ['member', 'group'],
-  },
-};
+function typeOf({ _zod: { def } }: z.core.$ZodType): string {
+  return 'innerType' in def ? typeOf(def.innerType as z.core.$ZodType) : def.type;
+}
 
-/** Sessions before clients: the order in which deletions must reach the server. */
-export const RECORD_KINDS = ['session', 'member', 'group', 'client'] as const;
+const columnsOfType = (...types: string[]) =>
+  RECORD_KINDS.flatMap((kind) =>
+    Object.entries<z.core.$ZodType>(schemaOf(kind).shape).flatMap(([column, schema]) =>
+      types.includes(typeOf(schema)) ? column : [],
+    ),
+  );
 
-const FLAG_COLUMNS = ['lunarLeap', 'timeUnknown', 'followUpDone', 'conflictCopy', 'hasNamesake', 'missedPulls'];
-const JSON_COLUMNS = [
-  'pillars',
-  'school',
-  'termChoice',
-  'pillarsAsRead',
-  'dayPillar',
-  'fields',
-  'names',
-  'editIds',
-  'marker',
-];
+const FLAG_COLUMNS = [...columnsOfType('boolean'), 'hasNamesake'];
+const JSON_COLUMNS = [...columnsOfType('object', 'union'), 'dayPillar', 'fields', 'seen', 'names', 'history', 'marker'];
 
 /** Turns the columns that SQLite holds as 0 and 1, or as JSON text, back into values. */
 export function decode<Item>(rows: Record<string, unknown>[]): Item[] {
@@ -90,26 +48,40 @@ export function decode<Item>(rows: Record<string, unknown>[]): Item[] {
   return rows as Item[];
 }
 
-/** In no particular order, deleted records that are not yet purged included. */
+/** The condition that a column is one of the values in the JSON array `$ids`. */
+export const AMONG_IDS = 'IN (SELECT value FROM json_each($ids))';
+
+export async function selectIds(sql: Pick<Sql, 'all'>, source: string, ids?: string[]): Promise<string[]> {
+  return (await sql.all<{ id: string }>(source, ids ? { ids: JSON.stringify(ids) } : {})).map(({ id }) => id);
+}
+
+export const isShown = <Item extends { deletedAt: string | null; binnedAt: string | null }>(
+  record?: Item,
+): record is Item => record?.deletedAt === null && record.binnedAt === null;
+
+/** In no particular order, those in the bin and deleted ones that are not yet purged included. */
 export async function readRecords<Kind extends RecordKind>(
-  sql: Pick<Sql, 'all'> & { accountId: string },
+  sql: Reader,
   kind: Kind,
   ids: string[],
 ): Promise<Records[Kind][]> {
   if (ids.length === 0) return [];
-  const { name, columns } = TABLES[kind];
   const rows = await sql.all<Record<string, unknown>>(
-    `SELECT ${columns.join(', ')} FROM ${name} WHERE id IN (SELECT value FROM json_each($ids))`,
+    `SELECT ${columnsOf(kind).join(', ')} FROM ${tableOf(kind)} WHERE id ${AMONG_IDS}`,
     { ids: JSON.stringify(ids) },
   );
-  if (kind !== 'member') for (const row of rows) row.ownerId = sql.accountId;
+  if ('ownerId' in schemaOf(kind).shape) for (const row of rows) row.ownerId = sql.accountId;
   return decode(rows);
 }
 
 /** Inserts or replaces any number of records in one statement. */
 export async function writeRecords<Kind extends RecordKind>(tx: Transaction, kind: Kind, records: Records[Kind][]) {
   if (records.length === 0) return;
-  const { name, columns, derived, affects } = TABLES[kind];
+  const columns = columnsOf(kind);
+  const derived: Derived<Kind> = {
+    ...KEYS[kind],
+    ...(idColumns(kind).length > 1 && { id: (record) => idOf(kind, record) }),
+  };
   const all = [...columns, ...Object.keys(derived)];
   const updates = all.filter((column) => column !== 'id').map((column) => `${column} = excluded.${column}`);
   const rows = records.map((record) => [
@@ -117,26 +89,22 @@ export async function writeRecords<Kind extends RecordKind>(tx: Transaction, kin
     ...Object.values(derived).map((derive) => derive(record)),
   ]);
   await tx.run(
-    `INSERT INTO ${name} (${all.join(', ')})
+    `INSERT INTO ${tableOf(kind)} (${all.join(', ')})
      SELECT ${all.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each($rows) WHERE true
      ON CONFLICT (id) DO UPDATE SET ${updates.join(', ')}`,
     { rows: JSON.stringify(rows) },
   );
-  tx.changed(...affects);
+  // Parents count their children, and children are hidden with their parents.
+  tx.changed(kind, ...Object.values(describe(kind).parents), ...childrenOf(kind).map((child) => child.kind));
 }
 
-/** Hides records. Their content stays until it is purged. */
-export async function writeDeletions(
-  tx: Transaction,
-  kind: RecordKind,
-  deletions: { id: string; updatedAt: string; deletedAt: string }[],
-) {
-  if (deletions.length === 0) return;
-  const { name, affects } = TABLES[kind];
-  await tx.run(
-    `UPDATE ${name} SET updatedAt = value ->> 1, deletedAt = value ->> 2
-     FROM json_each($rows) WHERE ${name}.id = value ->> 0`,
-    { rows: JSON.stringify(deletions.map(({ id, updatedAt, deletedAt }) => [id, updatedAt, deletedAt])) },
-  );
-  tx.changed(...affects);
+/** The records of one kind, deleted ones aside, whose `column` names one of these parents. */
+export function childIds(sql: Pick<Sql, 'all'>, child: { kind: RecordKind; column: string }, parentIds: string[]) {
+  const from = `SELECT id FROM ${tableOf(child.kind)} WHERE ${child.column} ${AMONG_IDS}`;
+  // Each condition is that of an index.
+  const source =
+    'binnedAt' in schemaOf(child.kind).shape
+      ? `${from} AND shown UNION ALL ${from} AND NOT shown AND +deletedAt IS NULL`
+      : `${from} AND deletedAt IS NULL`;
+  return selectIds(sql, source, parentIds);
 }

@@ -1,6 +1,7 @@
 import { refreshCharts } from './charts';
 import type { Database } from './database';
 import { updatePairIndex } from './search/pair-index';
+import { rereadUnknown } from './sync/inbox';
 
 /** Long enough for a launch, or the screen after a save, to have read what it shows. */
 const QUIET_MS = 2000;
@@ -14,13 +15,14 @@ export function startUpkeep(db: Database, release: string): () => void {
   let running = Promise.resolve();
 
   async function catchUp() {
+    await rereadUnknown(db, release);
     await refreshCharts(db, release);
     await updatePairIndex(db);
   }
 
   function schedule() {
     clearTimeout(timer);
-    // Both are caches: after a failure, such as a full disk, the next change or launch tries again.
+    // After a failure, such as a full disk, the next change or launch tries again.
     timer = setTimeout(() => (running = running.then(catchUp).catch(() => undefined)), QUIET_MS);
   }
 

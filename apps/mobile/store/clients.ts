@@ -1,5 +1,7 @@
 import type { Client } from '@saju/records';
+import { useEffect } from 'react';
 import { getClient, getClients } from '@/db/clients';
+import { useDb } from './practice';
 import { type Key, queryClient, useRead } from './queries';
 
 const clientKey = (id: string): Key => [['client'], 'client', id];
@@ -11,3 +13,14 @@ export const rememberClient = (client: Client) => queryClient.setQueryData(clien
 
 export const useClients = (ids: string[]) =>
   useRead([['client'], 'chosen clients', ids], (db) => getClients(db, ids), { keepLast: true });
+
+/** For a form that is open on a client: were the client deleted elsewhere, saving could still bring it back whole. */
+export function useKeptFromPurge(clientId: string | undefined) {
+  const { inUse } = useDb();
+  useEffect(() => {
+    if (!clientId) return;
+    const use = { clientId };
+    inUse.add(use);
+    return () => void inUse.delete(use);
+  }, [inUse, clientId]);
+}

@@ -1,6 +1,5 @@
 import type { Practitioner, Tokens } from '@saju/records';
 import Constants from 'expo-constants';
-import { randomUUID } from 'expo-crypto';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 
@@ -12,6 +11,8 @@ import { startUpkeep } from '@/db/upkeep';
 import { createAccountApi } from '@/lib/api/account-api';
 import { createPublicApi } from '@/lib/api/public-api';
 import { localBilling } from '@/lib/platform/billing';
+import { clearExports } from '@/lib/platform/export-file';
+import { newRecordId } from '@/lib/platform/ids';
 import { SERVER_ADDRESS } from '@/lib/platform/server-address';
 import { vault } from '@/lib/platform/vault';
 import { createSync } from '@/sync/runner';
@@ -52,6 +53,7 @@ function start(db: Database, practitioner: Practitioner) {
 
   const unsubscribe = db.subscribe(({ kinds }) => {
     refreshQueries(kinds);
+    if (kinds.includes('purge')) clearExports();
     if (kinds.includes('profile'))
       void getProfile(db).then((profile) => useAccount.setState({ practitioner: profile }));
   });
@@ -62,17 +64,17 @@ function start(db: Database, practitioner: Practitioner) {
     wasConnected = isConnected;
   });
   const foreground = AppState.addEventListener('change', (state) => {
-    if (state !== 'active') return;
-    tickClock();
-    void sync.request();
+    if (state === 'active') tickClock();
+    // iOS is `inactive` for a moment under a system dialog.
+    if (state !== 'inactive') sync.setInFront(state === 'active');
   });
   const stopUpkeep = startUpkeep(db, Constants.expoConfig?.version ?? '');
   const clock = setInterval(tickClock, CLOCK_TICK_MS);
   const launch = setTimeout(() => {
+    clearExports();
     // Neither is needed to go on working, and both are tried again at the next launch.
     void Promise.allSettled([
       sync.request(),
-
       localBilling(db.accountId)
         .getStatus()
         .then((status) => recordPlan(db, status)),
@@ -95,7 +97,7 @@ function start(db: Database, practitioner: Practitioner) {
 export async function openPractice(practitioner: Practitioner): Promise<void> {
   let db: Database | undefined;
   try {
-    db = await openDatabase({ storage, practitioner, now: Date.now, newId: randomUUID });
+    db = await openDatabase({ storage, practitioner, now: Date.now, newId: newRecordId });
     start(db, await getProfile(db));
   } catch (failure) {
     await db?.close();

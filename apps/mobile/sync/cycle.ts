@@ -1,81 +1,101 @@
-import { SYNC_LIMITS } from '@saju/records';
+import type { PullResponse } from '@saju/records';
 import type { Database } from '@/db/database';
 import { acceptProfile } from '@/db/profile';
 import { readState } from '@/db/state';
-import { applyPage, readPull } from '@/db/sync/inbox';
+import { applyPages } from '@/db/sync/inbox';
 import { acknowledge, readPush, startEpoch } from '@/db/sync/outbox';
-import { purge } from '@/db/sync/purge';
+import { reconcile } from '@/db/sync/reconcile';
+import { retrySetAside } from '@/db/sync/set-aside';
 import type { AccountApi } from '@/lib/api/account-api';
 import { failedWith } from '@/lib/api/failure';
+import { createPace } from './pace';
 
 type CycleOptions = {
   db: Database;
   api: AccountApi;
-  isFormOpen(): boolean;
   /** Once true, no further request starts. */
   isStopped(): boolean;
-  /** After each batch pushed and each page pulled. */
+  /** After each batch pushed and each run of pages applied. */
   onProgress(): void;
 };
 
-/** `waiting`: all is pushed, but a draft or an open form holds back the pull. */
-type Outcome = 'idle' | 'waiting';
+/**
+ * Each transaction rewrites much of every index, so a long pull applies its pages in runs. The first is one page, for
+ * the first rows to show soon, and each is twice the last, up to this many pages or this much waiting.
+ */
+const RUN = { pages: 16, ms: 5000 };
 
-const SMALLEST_PUSH_BYTES = 16_000;
+/** Gives the function that syncs once: push, pull, reconcile, profile. It must not be called again before it ends. */
+export function createCycle({ db, api, isStopped, onProgress }: CycleOptions) {
+  const [pushPace, pullPace] = [createPace(), createPace()];
 
-/** Gives the function that syncs once: push, pull, purge, profile. It must not be called again before it ends. */
-export function createCycle({ db, api, isFormOpen, isStopped, onProgress }: CycleOptions) {
-  let pushBytes: number = SYNC_LIMITS.batchBytes;
+  /** False if nothing was unsent. */
+  async function pushAll(): Promise<boolean> {
+    let hasPushed = false;
+    let hasDeleted = false;
+    for (let batch; !isStopped() && (batch = await readPush(db, pushPace.bytes())); hasPushed = true) {
+      const { request } = batch;
+      const answer = await pushPace.timed(
+        () => api.push(request),
+        () => batch.isFull,
+      );
+      await acknowledge(db, batch, answer);
+      hasDeleted ||= request.changes.some(({ record }) => record.deletedAt !== null);
+      onProgress();
+    }
+    // A deletion may have made room on a server that was full.
+    if (hasDeleted) await retrySetAside(db, { onlyOverLimit: true });
+    return hasPushed;
+  }
 
-  async function pushBatch(): Promise<boolean> {
-    const push = await readPush(db, pushBytes);
-    if (!push) return false;
+  /** Gives the last page. What has arrived is applied even if the next request fails. */
+  async function pullRun(mostPages: number): Promise<PullResponse | undefined> {
+    const state = await readState(db);
+    const pages: PullResponse[] = [];
+    const untilMs = Date.now() + RUN.ms;
     try {
-      await acknowledge(db, push, await api.push(push));
-      return true;
-    } catch (error) {
-      // On a slow link, or behind a strict proxy, the same batch would fail forever.
-      if (failedWith(error, 'timeout', 'too_large')) pushBytes = Math.max(pushBytes / 4, SMALLEST_PUSH_BYTES);
-      throw error;
+      do {
+        const { epoch, lastPulledAt } = pages.at(-1) ?? state;
+        const query = { epoch, since: lastPulledAt ?? undefined, bytes: pullPace.bytes() };
+        pages.push(
+          await pullPace.timed(
+            () => api.pull(query),
+            ({ hasMore }) => hasMore,
+          ),
+        );
+      } while (pages.at(-1)?.hasMore && pages.length < mostPages && Date.now() < untilMs && !isStopped());
+    } finally {
+      if (pages.length > 0) await applyPages(db, pages);
+    }
+    return pages.at(-1);
+  }
+
+  async function syncRecords() {
+    await pushAll();
+    for (let mostPages = 1; !isStopped(); mostPages = Math.min(mostPages * 2, RUN.pages)) {
+      const last = await pullRun(mostPages);
+      if (last && !last.hasMore) await reconcile(db, last.now);
+      onProgress();
+      if (!(await pushAll()) && !last?.hasMore) return;
     }
   }
 
-  /** One request. Null while there is more to do. */
-  async function step(): Promise<Outcome | null> {
-    if (await pushBatch()) return null;
-    const query = await readPull(db, isFormOpen);
-    if (query === 'unsent') return null;
-    if (typeof query === 'string') return 'waiting';
-    const page = await api.pull(query);
-    const isApplied = await applyPage(db, query, page, isFormOpen);
-    return isApplied && !page.hasMore ? 'idle' : null;
-  }
-
-  async function stepOrStartEpoch(): Promise<Outcome | null> {
+  async function syncRecordsInEpoch(): Promise<void> {
     try {
-      return await step();
+      await syncRecords();
     } catch (error) {
       if (!failedWith(error, 'epoch_mismatch') || !error.epoch) throw error;
       await startEpoch(db, error.epoch);
-      return null;
+      await syncRecordsInEpoch();
     }
   }
 
-  async function syncProfile() {
+  /** A `routine` sync asks for the profile only to send a change of it. With nothing new, it is then one small request. */
+  return async function syncOnce({ routine = false } = {}): Promise<void> {
+    await syncRecordsInEpoch();
     const { profilePatch = {} } = await readState(db);
-    const profile = await (Object.keys(profilePatch).length > 0 ? api.patchAccount(profilePatch) : api.getAccount());
-    await acceptProfile(db, profile, profilePatch);
-  }
-
-  return async function syncOnce(): Promise<Outcome> {
-    let outcome: Outcome | null = null;
-    while (!outcome && !isStopped()) {
-      outcome = await stepOrStartEpoch();
-      await purge(db);
-      onProgress();
-    }
-    pushBytes = SYNC_LIMITS.batchBytes;
-    if (!isStopped()) await syncProfile();
-    return outcome ?? 'waiting';
+    const hasPatch = Object.keys(profilePatch).length > 0;
+    if (isStopped() || (routine && !hasPatch)) return;
+    await acceptProfile(db, await (hasPatch ? api.patchAccount(profilePatch) : api.getAccount()), profilePatch);
   };
 }

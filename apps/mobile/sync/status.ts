@@ -6,8 +6,6 @@ import { failedWith, isUnreachable } from '@/lib/api/failure';
 export type SyncState =
   | 'idle'
   | 'syncing'
-  /** All is sent, but a draft or an open form holds back other devices' changes. */
-  | 'waiting'
   /** No answer, or none in time. Like the next two, it is retried without being asked. */
   | 'offline'
   | 'diskFull'
@@ -16,7 +14,11 @@ export type SyncState =
   | 'needsSignIn'
   | 'accountDeleted';
 
-export type SyncStatus = SyncProgress & { state: SyncState };
+export type SyncStatus = SyncProgress & {
+  state: SyncState;
+  /** The last sync failed. It stays true while the next is tried. */
+  hasFailed: boolean;
+};
 
 export function stateAfter(error: unknown): SyncState {
   if (failedWith(error, 'account_deleted')) return 'accountDeleted';

@@ -7,7 +7,7 @@ import { newStorage } from './sqlite';
 export async function newDevice(fake, { storage = newStorage(), email = undefined, ...options } = {}) {
   const account = await signIn(fake, email);
   const db = await openTestDatabase({ storage, practitioner: account.practitioner, ...options });
-  const device = { ...account, db, storage, isFormOpen: false };
-  const hooks = { isFormOpen: () => device.isFormOpen, isStopped: () => false, onProgress() {} };
+  const device = { ...account, db, storage };
+  const hooks = { isStopped: () => false, onProgress() {} };
   return Object.assign(device, { sync: createCycle({ db, api: account.api, ...hooks }) });
 }

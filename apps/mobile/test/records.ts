@@ -12,6 +12,8 @@ export const PRACTITIONER = {
   sortPref: 'name',
   plan: 'free',
   planExpiresAt: null,
+  defaultSchool: null,
+  contactLine: '',
 };
 
 export function openTestDatabase(options = {}) {
@@ -53,7 +55,8 @@ export const sessionInput = (clientId, fields = {}) => ({
 
 export const addClient = (db, fields) => saveClient(db, clientInput(fields));
 
-export const addSession = (db, client, fields) => saveSession(db, sessionInput(client.id, fields));
+export const addSession = (db, client, fields) =>
+  saveSession(db, sessionInput(client.id, fields)).then(({ session }) => session);
 
 /** Follows a paged list to its end. */
 export async function readAll(readPage, limit = 3) {

@@ -1,71 +1,69 @@
+// A record as a push sends it and a pull returns it.
 import { z } from 'zod';
-import { clientSchema, groupMemberSchema, groupSchema, instantSchema, sessionSchema } from './records';
+import { describe, isKnownKind, schemaOf } from './kinds';
+import { instantSchema } from './records';
 
-/** How many edit ids a record keeps, on the device and on the server. */
-export const EDIT_HISTORY = 20;
+const authorSchema = z.string().regex(/^[\w~-]{1,65}$/);
+const timeSchema = z
+  .int()
+  .min(0)
+  .max(2 ** 50);
 
-const live = { deletedAt: z.null() };
-const deleted = { deletedAt: instantSchema };
-const times = { createdAt: true, updatedAt: true } as const;
+const stampSchema = z.object({
+  /** Milliseconds since 1970: the author's clock, or just past the record's last change if that is later. */
+  at: timeSchema,
+  by: authorSchema,
+  /** For a text or birth: up to when its author knew each other author's values of the field. */
+  seen: z.record(authorSchema, timeSchema).optional(),
+});
 
-// A deleted record travels, and is stored, as a marker: its ids and times. Parsing drops any content sent with it.
-const ownedMarkerSchema = groupSchema.pick({ id: true, ownerId: true, ...times }).extend(deleted);
-const sessionMarkerSchema = ownedMarkerSchema.extend({ clientId: z.uuid() });
-const memberMarkerSchema = groupMemberSchema.pick({ groupId: true, clientId: true, ...times }).extend(deleted);
+/** By field. `*` stands for every field of the record that has none of its own. */
+const stampsSchema = z.object({ '*': stampSchema }).catchall(stampSchema);
 
-/** `deletedAt` picks the schema, so that an error names the faulty field and not the whole union. */
-function liveOrMarker<Live extends z.ZodType, Marker extends z.ZodType>(liveSchema: Live, markerSchema: Marker) {
-  return z.unknown().transform((value, context): z.output<Live> | z.output<Marker> => {
-    const isDeleted = typeof value === 'object' && value !== null && 'deletedAt' in value && value.deletedAt !== null;
-    const parsed = isDeleted ? markerSchema.safeParse(value) : liveSchema.safeParse(value);
-    if (parsed.success) return parsed.data;
-    for (const { path, message } of parsed.error.issues) context.addIssue({ code: 'custom', path, message });
-    return z.NEVER;
-  });
-}
+/** The last deletion or return of a record. One that was never deleted has none. */
+const lifeSchema = stampSchema.extend({
+  /** On a deletion: the stamps of the record as the deleter had it. */
+  saw: stampsSchema.optional(),
+  /** On a deletion: the key of the parent with which it went. */
+  with: z.string().max(200).optional(),
+});
 
-const liveClientSchema = clientSchema.extend(live);
+const rowSchema = z.looseObject({
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+  deletedAt: instantSchema.nullable(),
+});
 
-const history = {
-  /**
-   * Oldest first; the last one names this version. A pull hands over the server's list: the device stores it with the
-   * record and appends one id for each save. That keeps a resend after a restored backup free of needless copies.
-   */
+/** The envelope alone, so that a kind, field or value from a newer release passes through whole. */
+export const changeSchema = z.object({
+  kind: z.string().regex(/^[a-z][A-Za-z]{0,39}$/),
+  record: rowSchema,
+  stamps: stampsSchema.optional(),
+  life: lifeSchema.optional(),
+  /** On a row without stamps, optionally: the ids of the saves that led to it, oldest first, ending with its own. */
   editIds: z
     .array(z.string().regex(/^[\w-]{1,64}$/))
     .min(1)
-    .max(EDIT_HISTORY),
-};
+    .max(20)
+    .optional(),
+});
 
-/** One record as a push sends it and a pull returns it. `record.deletedAt === null` tells content from a marker. */
-export const changeSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('client'), record: liveOrMarker(liveClientSchema, ownedMarkerSchema), ...history }),
-  z.object({
-    kind: z.literal('session'),
-    record: liveOrMarker(sessionSchema.extend(live), sessionMarkerSchema),
-    ...history,
-    /** Push only: the live client of a live session. A faulty copy is dropped, so that it cannot hold back a note. */
-    client: liveClientSchema.optional().catch(undefined),
-    /**
-     * Push only: true if pulls have passed this record by, as they do one that was set aside. The push's cursor then
-     * says nothing of what the device has seen of it.
-     */
-    missedPulls: z.boolean().optional(),
-  }),
-  z.object({ kind: z.literal('group'), record: liveOrMarker(groupSchema.extend(live), ownedMarkerSchema), ...history }),
-  z.object({
-    kind: z.literal('member'),
-    record: liveOrMarker(groupMemberSchema.extend(live), memberMarkerSchema),
-    ...history,
-  }),
-]);
-
+export type Stamp = z.infer<typeof stampSchema>;
+export type Stamps = z.infer<typeof stampsSchema>;
+export type Life = z.infer<typeof lifeSchema>;
+export type Row = z.infer<typeof rowSchema>;
 export type Change = z.infer<typeof changeSchema>;
-export type RecordKind = Change['kind'];
-export type ChangeOf<Kind extends RecordKind> = Extract<Change, { kind: Kind }>;
 
-/** The `updatedAt` of a save: the clock, or one millisecond past the record's last value, whichever is later. */
-export function nextUpdatedAt(previous: string, nowMs: number): string {
-  const lastWritableMs = Date.UTC(9999, 11, 31, 23, 59, 59, 999);
-  return new Date(Math.min(Math.max(nowMs, Date.parse(previous) + 1), lastWritableMs)).toISOString();
+/** All that is left of a deleted record: its ids and times. */
+export function markerColumns(kind: string): string[] {
+  const columns = ['id', 'ownerId', ...Object.keys(describe(kind).parents), 'createdAt', 'updatedAt', 'deletedAt'];
+  return columns.filter((column) => !isKnownKind(kind) || column in schemaOf(kind).shape);
+}
+
+/** A deleted record travels, and is stored by the server, without its content. */
+export function toWire(change: Change): Change {
+  const { kind, record, life } = change;
+  if (record.deletedAt === null) return change;
+  const marker = markerColumns(kind).flatMap((column) => (column in record ? [[column, record[column]]] : []));
+  return { kind, record: Object.fromEntries(marker) as Row, life };
 }

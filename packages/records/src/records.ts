@@ -40,9 +40,9 @@ export const clientSchema = z.object({
   birthTime: z.iso.time({ precision: -1 }).nullable(),
   timeUnknown: z.boolean(),
   /** 0 is the 子 hour that opens the date, 1–11 are 丑 to 亥, 12 is the 子 hour that closes it. */
-  namedHour: z.int().min(0).max(12).nullable(),
+  namedHour: z.int().min(0).max(12).nullable().default(null),
   /** Which of the two, for a clock time that occurred twice. */
-  repeatedHour: z.enum(['first', 'second']).nullable(),
+  repeatedHour: z.enum(['first', 'second']).nullable().default(null),
   placeId: placeIdSchema,
   longitude: z.number().min(-180).max(180),
   /** The birthplace's IANA zone, so that a release which lacks the place can still draw the chart. Null: the place's. */
@@ -59,7 +59,7 @@ export const clientSchema = z.object({
   pillars: pillarsSchema,
   /** Memo tags, one a line. */
   memo: limitedText(TEXT_LIMITS.memo),
-  phone: limitedText(TEXT_LIMITS.phone),
+  phone: limitedText(TEXT_LIMITS.phone).default(''),
   /** Private, and about the client rather than one visit. */
   standingNote: limitedText(TEXT_LIMITS.note).default(''),
   binnedAt,
@@ -73,12 +73,12 @@ export const sessionSchema = z.object({
   at: instantSchema,
   topic: limitedText(TEXT_LIMITS.topic),
   note: limitedText(TEXT_LIMITS.note),
-  clientText: limitedText(TEXT_LIMITS.note),
+  clientText: limitedText(TEXT_LIMITS.note).default(''),
   followUp: z.iso.date().nullable(),
-  followUpDone: z.boolean(),
-  pillarsAsRead: pillarsSchema.nullable(),
+  followUpDone: z.boolean().default(false),
+  pillarsAsRead: pillarsSchema.nullable().default(null),
   /** Set on the copy that keeps the losing text when two devices edited one session. */
-  conflictCopy: z.boolean(),
+  conflictCopy: z.boolean().default(false),
   binnedAt,
   ...lifetime,
 });
@@ -100,6 +100,32 @@ export const groupMemberSchema = z.object({
   ...lifetime,
 });
 
+export const BIRTH_COLUMNS = [
+  'calendarInput',
+  'solarBirthDate',
+  'birthTime',
+  'namedHour',
+  'repeatedHour',
+  'placeId',
+  'longitude',
+] as const;
+
+const birthMask = Object.fromEntries(BIRTH_COLUMNS.map((column) => [column, true]));
+
+/** A client's birth, standing note or tags as one device saved them, which lost to those of another. */
+export const rivalSchema = z.object({
+  id: z.uuid(),
+  clientId: z.uuid(),
+  ownerId: z.uuid(),
+  lost: z.union([
+    clientSchema.pick({ ...(birthMask as Record<(typeof BIRTH_COLUMNS)[number], true>), timeZone: true }),
+    z.object({ standingNote: limitedText(TEXT_LIMITS.note) }),
+    clientSchema.pick({ memo: true }),
+  ]),
+  ...lifetime,
+});
+
+export type Rival = z.infer<typeof rivalSchema>;
 export type Client = z.infer<typeof clientSchema>;
 export type Session = z.infer<typeof sessionSchema>;
 export type Group = z.infer<typeof groupSchema>;

@@ -1,13 +1,18 @@
 import { z } from 'zod';
 import { changeSchema, type Change } from './changes';
-import { practitionerSchema } from './practitioner';
+import { practitionerSchema, receivedProfileSchema } from './practitioner';
 import { instantSchema } from './records';
 
 /** Sent beside the bearer token: the id of the account whose database is asking. A mismatch is refused. */
 export const ACCOUNT_HEADER = 'x-account-id';
 
-/** A push and a pulled page each stop at `batchRecords`, or at about `batchBytes` of UTF-8 JSON. */
-export const SYNC_LIMITS = { batchRecords: 1000, batchBytes: 1_000_000, bodyBytes: 2 * 1024 * 1024 } as const;
+/** A push and a pulled page each stop at `batchRecords`, or at about `batchBytes` of UTF-8 JSON. `changeLength` bounds one record's JSON. */
+export const SYNC_LIMITS = {
+  batchRecords: 1000,
+  batchBytes: 1_000_000,
+  bodyBytes: 2 * 1024 * 1024,
+  changeLength: 400_000,
+} as const;
 
 export const CODE_LENGTH = 6;
 export const CODE_RESEND_SECONDS = 60;
@@ -30,7 +35,7 @@ export const verifyRequestSchema = z.object({
   email: emailSchema,
   code: z.string().regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `must be ${CODE_LENGTH} digits`),
 });
-export const verifyResponseSchema = tokensSchema.extend({ practitioner: practitionerSchema });
+export const verifyResponseSchema = tokensSchema.extend({ practitioner: receivedProfileSchema });
 export type VerifyResponse = z.infer<typeof verifyResponseSchema>;
 
 // PATCH /account takes the changed fields. It and GET /account answer with the whole practitioner.
@@ -43,12 +48,12 @@ const epochSchema = z.string().min(1).max(64);
 export const pushRequestSchema = z.object({
   /** From the last push or pull answered; null before the first. */
   epoch: epochSchema.nullish(),
-  /** The device's cursor; null before the first pull. */
+  /** The sender's cursor. It tells what a row without stamps was written over. */
   lastPulledAt: instantSchema.nullish(),
   changes: z.array(z.unknown()).max(SYNC_LIMITS.batchRecords),
 });
 export type UncheckedPush = z.infer<typeof pushRequestSchema>;
-export type PushRequest = { epoch: string | null; lastPulledAt: string | null; changes: Change[] };
+export type PushRequest = { epoch: string | null; changes: Change[] };
 export const pushResponseSchema = z.object({
   epoch: epochSchema,
   /** By position in `changes`. Every other change is acknowledged, whether it won, lost or was a repeat. */
@@ -60,6 +65,8 @@ export type PushResponse = z.infer<typeof pushResponseSchema>;
 export const pullQuerySchema = z.object({
   since: z.iso.datetime({ offset: true }).optional(),
   epoch: epochSchema.optional(),
+  /** A smaller page, for a slow link. It still holds at least one record. */
+  bytes: z.coerce.number().int().positive().optional(),
 });
 export type PullQuery = z.infer<typeof pullQuerySchema>;
 export const pullResponseSchema = z.object({
@@ -69,6 +76,10 @@ export const pullResponseSchema = z.object({
   /** The next `since`. Null only if the account is empty and no `since` was sent. */
   lastPulledAt: instantSchema.nullable(),
   hasMore: z.boolean(),
+  /** On the first of several pages: the records in all of them. */
+  total: z.int().optional(),
+  /** The server's clock, by which the bin is emptied. */
+  now: instantSchema,
 });
 export type PullResponse = z.infer<typeof pullResponseSchema>;
 

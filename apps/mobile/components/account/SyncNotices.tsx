@@ -1,39 +1,17 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { FirstSyncNotice } from '@/components/sync/FirstSync';
+import { OrphanNotice } from '@/components/sync/Orphans';
+import { ReturnsNotice, RivalsNotice, SetAsideNotice } from '@/components/sync/RecordNotices';
 import { Button } from '@/components/ui/Button';
 import { Confirm } from '@/components/ui/Confirm';
-import { MenuRow } from '@/components/ui/MenuRow';
+import { Later } from '@/components/ui/Later';
 import { Notice } from '@/components/ui/Notice';
 import { Drawer } from '@/components/ui/Drawer';
-import { listSetAside, type SetAside } from '@/db/sync/set-aside';
-import { dotted, withCommas } from '@/lib/format';
 import { useAccount, useSyncStatus } from '@/store/account';
 import { usePractice } from '@/store/practice';
 import { useWords } from '@/store/preferences';
-import { useRead } from '@/store/queries';
 import { eraseFromDevice } from '@/store/sign-in';
-
-function open({ kind, id, clientId }: SetAside) {
-  if (kind === 'session') router.push(`/session/${id}`);
-  else router.push(kind === 'group' ? `/group/${id}` : `/client/${clientId}`);
-}
-
-function SetAsideNotice({ count }: { count: number }) {
-  const t = useWords();
-  const records = useRead([['client', 'session', 'group', 'member'], 'set aside', count], listSetAside).data;
-  return (
-    <Notice kind="caution" text={t.sync.setAside}>
-      {records?.map((record) => (
-        <MenuRow
-          key={record.id}
-          title={dotted(record.name, record.topic)}
-          detail={record.reason}
-          onPress={() => open(record)}
-        />
-      ))}
-    </Notice>
-  );
-}
 
 function DeletedNotice() {
   const t = useWords();
@@ -71,8 +49,15 @@ export function SyncNotices() {
         </Notice>
       )}
       {status?.state === 'diskFull' && <Notice kind="error" text={t.storage.problems.diskFull} />}
-      {status?.firstSyncCount ? <Notice text={t.sync.fetching(withCommas(status.firstSyncCount))} /> : null}
+      {status?.firstSyncCount ? <FirstSyncNotice /> : null}
+      {status?.overLimit ? <Notice kind="caution" text={t.sync.overLimit(status.overLimit)} /> : null}
+      {status?.unread ? <Notice kind="caution" text={t.sync.unread} /> : null}
       {status?.setAside ? <SetAsideNotice count={status.setAside} /> : null}
+      <Later>
+        <RivalsNotice />
+        <ReturnsNotice />
+        <OrphanNotice />
+      </Later>
     </>
   );
 }

@@ -2,7 +2,8 @@ import type { Sql } from '../connection';
 
 const withBin = (table: string) => `
   ALTER TABLE ${table} ADD binnedAt TEXT;
-  ALTER TABLE ${table} ADD shown INTEGER AS (deletedAt IS NULL AND binnedAt IS NULL);`;
+  ALTER TABLE ${table} ADD shown INTEGER AS (deletedAt IS NULL AND binnedAt IS NULL);
+  CREATE INDEX ${table}InBin ON ${table} (binnedAt, id) WHERE binnedAt IS NOT NULL AND deletedAt IS NULL;`;
 
 export function addRecordFields(sql: Sql): Promise<void> {
   return sql.exec(`
@@ -12,5 +13,28 @@ export function addRecordFields(sql: Sql): Promise<void> {
     ALTER TABLE clients ADD timeZone TEXT;
     ALTER TABLE clients ADD school TEXT;
     ALTER TABLE clients ADD termChoice TEXT;
-    ALTER TABLE clients ADD standingNote TEXT NOT NULL DEFAULT '';`);
+    ALTER TABLE clients ADD standingNote TEXT NOT NULL DEFAULT '';
+
+    CREATE TABLE rivals (
+      id TEXT PRIMARY KEY,
+      createdAt TEXT NOT NULL,
+      updatedAt TEXT NOT NULL,
+      deletedAt TEXT,
+      clientId TEXT NOT NULL,
+      lost TEXT NOT NULL
+    ) STRICT;
+    CREATE INDEX rivalsByClient ON rivals (clientId) WHERE deletedAt IS NULL;
+    CREATE INDEX deletedRivals ON rivals (id) WHERE deletedAt IS NOT NULL;
+
+    CREATE TABLE returns (kind TEXT NOT NULL, id TEXT NOT NULL, PRIMARY KEY (kind, id)) STRICT, WITHOUT ROWID;
+
+    -- When this device first saw each record in the bin.
+    CREATE TABLE binClocks (
+      kind TEXT NOT NULL,
+      id TEXT NOT NULL,
+      binnedAt TEXT NOT NULL,
+      serverMs INTEGER NOT NULL,
+      deviceMs INTEGER NOT NULL,
+      PRIMARY KEY (kind, id)
+    ) STRICT, WITHOUT ROWID;`);
 }

@@ -1,88 +1,159 @@
-import type { Change, Client, PullQuery, PullResponse } from '@saju/records';
+// Takes in what the server sends. Nothing holds a page back: what is unsent here is merged with it.
+import {
+  CAME_BACK,
+  idOf,
+  isKnownKind,
+  isSameVersion,
+  keyOf,
+  merge,
+  RECORD_KINDS,
+  schemaOf,
+  stamped,
+  stampsByField,
+  withTimes,
+  type Change,
+  type Client,
+  type PullResponse,
+  type RecordKind,
+} from '@saju/records';
 import { withFreshChart } from '../charts';
-import type { Sql } from '../connection';
 import type { Database, Transaction } from '../database';
+import { noteReturns } from '../returns';
+import { storeKept } from '../saves';
 import { readState, writeState } from '../state';
-import { idOf, RECORD_KINDS, writeDeletions, writeRecords, type Records } from '../tables';
+import { AMONG_IDS, decode, selectIds } from '../tables';
+import { readChanges, writeChanges, writeVersions } from '../versions';
 
-/** Why no page may be applied now. */
-type Obstacle = 'unsent' | 'draft' | 'form';
+/** The kind under which `versions` holds a change that this release cannot read, whole, by its key. */
+export const UNREAD = 'unread';
 
-/**
- * The cursor tells the server which versions this device's next saves have seen. It must not move while there is text
- * that was written without seeing them: an unsent save, a draft or an open form.
- */
-async function findObstacle(sql: Sql, isFormOpen: () => boolean): Promise<Obstacle | null> {
-  const row = await sql.first<{ obstacle: Obstacle | null }>(
-    `SELECT CASE
-       WHEN EXISTS (SELECT 1 FROM versions WHERE unsent IS NOT NULL AND refusal IS NULL) THEN 'unsent'
-       WHEN EXISTS (SELECT 1 FROM drafts) THEN 'draft'
-     END AS obstacle`,
+/** The record as its table holds it, or null if it has a value or a zone that only a newer release knows. */
+function readable(kind: RecordKind, { record }: Change): object | null {
+  const { data } = schemaOf(kind).safeParse(record);
+  return data && kind === 'client' ? withFreshChart(data as Client) : (data ?? null);
+}
+
+/** The stamps of a return that nobody asked for. */
+function returnsOf(change: Change): string {
+  const stamps = [change.life, stampsByField(change).get('binnedAt')];
+  return stamps.flatMap((stamp) => (stamp?.by === CAME_BACK ? stamp.at : [])).join();
+}
+
+async function receiveKind(tx: Transaction, kind: RecordKind, contents: Map<Change, object>, pulled: Change[]) {
+  const byId = new Map(pulled.map((change) => [idOf(kind, change.record), change]));
+  const unsent = new Set(
+    await selectIds(tx, `SELECT id FROM versions WHERE unsent IS NOT NULL AND +kind = '${kind}' AND +id ${AMONG_IDS}`, [
+      ...byId.keys(),
+    ]),
   );
-  return row?.obstacle ?? (isFormOpen() ? 'form' : null);
-}
-
-/** What to ask the server for next, or why there is no point in asking. */
-export function readPull(db: Database, isFormOpen: () => boolean): Promise<PullQuery | Obstacle> {
-  return db.turn(async (sql) => {
-    const { epoch, lastPulledAt } = await readState(sql);
-    return (await findObstacle(sql, isFormOpen)) ?? { epoch, since: lastPulledAt ?? undefined };
-  });
-}
-
-/** Stores the versions, and gives back the changes that may overwrite what is here: all but those set aside. */
-async function storeVersions(tx: Transaction, changes: Change[]): Promise<Change[]> {
-  const rows = changes.map(({ kind, record, editIds }) => [
+  // What the server has acknowledged it has merged, so its word replaces that. But a deletion makes it forget.
+  const needsStored = ([id, { life, stamps }]: [string, Change]) => unsent.has(id) || life || stamps?.binnedAt;
+  const found = await readChanges(
+    tx,
     kind,
-    idOf(record),
-    record.updatedAt,
-    editIds,
-    record.deletedAt === null ? null : record,
-  ]);
-  const stored = await tx.run(
-    `INSERT INTO versions (kind, id, updatedAt, editIds, marker)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each($rows) WHERE true
-     ON CONFLICT DO UPDATE SET updatedAt = excluded.updatedAt, editIds = excluded.editIds, marker = excluded.marker,
-       missedPulls = 0
-     WHERE unsent IS NULL`,
-    { rows: JSON.stringify(rows) },
+    [...byId].filter(needsStored).map(([id]) => id),
   );
-  if (stored === changes.length) return changes;
 
-  await tx.run('UPDATE versions SET missedPulls = 1 WHERE unsent IS NOT NULL');
-  const setAside = await tx.all<{ key: string }>(`SELECT kind || id AS key FROM versions WHERE unsent IS NOT NULL`);
-  const keys = new Set(setAside.map(({ key }) => key));
-  return changes.filter(({ kind, record }) => !keys.has(kind + idOf(record)));
-}
-
-async function storeChanges(tx: Transaction, pulled: Change[]) {
-  const changes = await storeVersions(tx, pulled);
-  for (const kind of RECORD_KINDS) {
-    const records = changes.filter((change) => change.kind === kind).map(({ record }) => record);
-    const live = records.filter(({ deletedAt }) => deletedAt === null) as Records[typeof kind][];
-    await writeRecords(tx, kind, kind === 'client' ? (live as Client[]).map(withFreshChart) : live);
-    await writeDeletions(
-      tx,
-      kind,
-      records.flatMap((record) => (record.deletedAt === null ? [] : { ...record, id: idOf(record) })),
-    );
+  const settled: Change[] = [];
+  const queued: Change[] = [];
+  const kept: Change[] = [];
+  const returned: string[] = [];
+  for (const [id, change] of byId) {
+    const stored = found.get(id);
+    let result = change;
+    if (stored && (unsent.has(id) || (change.life && change.stamps))) {
+      const [merged, ...losers] = merge(stored, change);
+      result = merged;
+      kept.push(...losers);
+    } else if (stored?.stamps && !change.stamps) result = withTimes({ ...stored, life: change.life });
+    (result === change || isSameVersion(result, change) ? settled : queued).push(result);
+    if (stored && returnsOf(result) && returnsOf(result) !== returnsOf(stored)) returned.push(id);
   }
+  await writeChanges(tx, kind, settled, { contents });
+  await writeChanges(tx, kind, queued, { queue: true });
+  await noteReturns(tx, kind, returned);
+  return kept;
 }
 
-/** Applies the answer to `query` and stores its cursor, in one transaction. False if it has to be asked for again. */
-export function applyPage(db: Database, query: PullQuery, page: PullResponse, isFormOpen: () => boolean) {
-  return db.write('pull', async (tx) => {
-    const { epoch, lastPulledAt, firstSyncCount = 0 } = await readState(tx);
-    const isAskedFor = epoch === query.epoch && (lastPulledAt ?? undefined) === query.since;
-    if (!isAskedFor || (await findObstacle(tx, isFormOpen))) return false;
+async function receive(tx: Transaction, sent: Change[]) {
+  const contents = new Map<Change, object>();
+  const read: Change[] = [];
+  const unread: Change[] = [];
+  for (const change of sent.map((each) => stamped(each))) {
+    const content = isKnownKind(change.kind) && (change.stamps ? readable(change.kind, change) : {});
+    (content ? read : unread).push(change);
+    if (content) contents.set(change, content);
+  }
 
-    if (page.changes.length > 0) await storeChanges(tx, page.changes);
-    await writeState(tx, {
-      epoch: page.epoch,
-      lastPulledAt: page.lastPulledAt,
-      firstSyncCount: page.hasMore && firstSyncCount !== null ? firstSyncCount + page.changes.length : null,
-      ...(page.hasMore ? {} : { lastSyncedAt: new Date(tx.now()).toISOString() }),
+  const waiting = new Set(await selectIds(tx, `SELECT id FROM versions WHERE kind = '${UNREAD}'`));
+  const replaced = waiting.size > 0 ? read.map(keyOf).filter((key) => waiting.has(key)) : [];
+  if (replaced.length + unread.length > 0) {
+    await tx.run(`DELETE FROM versions WHERE kind = '${UNREAD}' AND id ${AMONG_IDS}`, {
+      ids: JSON.stringify(replaced),
     });
-    return true;
+    await writeVersions(
+      tx,
+      UNREAD,
+      unread.map((change) => [keyOf(change), change, null, 1]),
+      false,
+    );
+    // What it replaces may be the text of a record that is now deleted.
+    await writeState(tx, { scrubDue: true });
+    tx.changed('notice');
+  }
+  const kept: Change[] = [];
+  for (const kind of RECORD_KINDS) {
+    const pulled = read.filter((change) => change.kind === kind);
+    if (pulled.length > 0) kept.push(...(await receiveKind(tx, kind, contents, pulled)));
+  }
+  await storeKept(tx, kept);
+}
+
+/** Applies pages and stores the last one's cursor, in one transaction. */
+export function applyPages(db: Database, pages: PullResponse[]): Promise<void> {
+  return db.write('pull', async (tx) => {
+    for (const { changes, epoch, lastPulledAt, hasMore, total } of pages) {
+      const { firstSyncCount = 0 } = await readState(tx);
+      if (changes.length > 0) await receive(tx, changes);
+      await writeState(tx, {
+        epoch,
+        lastPulledAt,
+        firstSyncCount: hasMore && firstSyncCount !== null ? firstSyncCount + changes.length : null,
+        ...(total !== undefined && { firstSyncTotal: total }),
+        ...(changes.length > 0 && { reconcileDue: true }),
+        ...(!hasMore && { lastSyncedAt: new Date(tx.now()).toISOString() }),
+      });
+    }
   });
+}
+
+/** Once for each `release`: reads the records and columns that an earlier one could only keep. */
+export async function rereadUnknown(db: Database, release: string): Promise<void> {
+  if ((await readState(db)).rereadBy === release) return;
+  await db.write('pull', async (tx) => {
+    for (const kind of RECORD_KINDS) {
+      const withExtra = `SELECT id FROM versions WHERE kind = '${kind}' AND history ->> 'extra' IS NOT NULL`;
+      const changes = [...(await readChanges(tx, kind, await selectIds(tx, withExtra))).values()];
+      await writeChanges(
+        tx,
+        kind,
+        changes.filter((change) => readable(kind, change)),
+        { queue: true },
+      );
+    }
+    const unread = decode<{ history: Change }>(await tx.all(`SELECT history FROM versions WHERE kind = '${UNREAD}'`));
+    if (unread.length > 0)
+      await receive(
+        tx,
+        unread.map(({ history }) => history),
+      );
+    await writeState(tx, { rereadBy: release, ...(unread.length > 0 && { reconcileDue: true }) });
+  });
+}
+
+/** Whether a version of this record has come that only a newer release can read. */
+export async function hasUnread(db: Database, kind: RecordKind, id: string): Promise<boolean> {
+  return (
+    (await db.all(`SELECT 1 FROM versions WHERE kind = '${UNREAD}' AND id = $key`, { key: `${kind}:${id}` })).length > 0
+  );
 }

@@ -1,76 +1,79 @@
-import { SYNC_LIMITS, type Change, type PushRequest, type PushResponse, type RecordKind } from '@saju/records';
+import {
+  isKnownKind,
+  RECORD_KINDS,
+  SYNC_LIMITS,
+  toWire,
+  type Change,
+  type PushRequest,
+  type PushResponse,
+} from '@saju/records';
 import type { Database } from '../database';
 import { readState, writeState } from '../state';
-import { decode, idOf, readRecords, RECORD_KINDS, type Records } from '../tables';
+import { readChanges } from '../versions';
 
-type Queued = {
-  kind: RecordKind;
-  id: string;
-  editIds: string[];
-  marker: object | null;
-  missedPulls: boolean;
-  clientId: string | null;
-  bytes: number;
-};
+type Queued = { kind: string; id: string; unsent: number; bytes: number; unread: string | null };
 
-/** About what a record weighs on the wire without its long texts, a session's copy of its client included. */
-const RECORD_BYTES = 1500;
+/** About what a record weighs on the wire without its long texts and stamps. */
+const RECORD_BYTES = 800;
 
 const OLDEST_UNSENT = `
-  SELECT kind, versions.id, editIds, marker, missedPulls, clientId,
-    ${RECORD_BYTES} + coalesce(octet_length(note) + octet_length(clientText), 0) AS bytes
-  FROM versions LEFT JOIN sessions ON kind = 'session' AND marker IS NULL AND sessions.id = versions.id
-  WHERE unsent IS NOT NULL AND refusal IS NULL ORDER BY unsent LIMIT $limit`;
+  SELECT kind, versions.id, unsent, iif(kind = 'unread', history, NULL) AS unread,
+    ${RECORD_BYTES} + octet_length(history) + coalesce(
+      octet_length(note) + octet_length(clientText), octet_length(standingNote), octet_length(lost), 0) AS bytes
+  FROM versions
+  LEFT JOIN sessions ON kind = 'session' AND marker IS NULL AND sessions.id = versions.id
+  LEFT JOIN clients ON kind = 'client' AND marker IS NULL AND clients.id = versions.id
+  LEFT JOIN rivals ON kind = 'rival' AND marker IS NULL AND rivals.id = versions.id
+  WHERE unsent IS NOT NULL AND refusal IS NULL ORDER BY turn, unsent LIMIT $limit`;
 
 function firstThatFit(queued: Queued[], maxBytes: number): Queued[] {
   let total = 0;
   return queued.filter(({ bytes }, index) => (total += bytes) <= maxBytes || index === 0);
 }
 
+/** `places` are those of the changes in the queue. A record that is saved again takes a later one. */
+export type Batch = { request: PushRequest; places: number[]; isFull: boolean };
+
 /** The oldest unsent saves, up to about `maxBytes` but at least one; null if there are none. */
-export function readPush(db: Database, maxBytes: number): Promise<PushRequest | null> {
+export function readPush(db: Database, maxBytes: number): Promise<Batch | null> {
   return db.turn(async (sql) => {
     const limit = Math.min(SYNC_LIMITS.batchRecords, Math.ceil(maxBytes / RECORD_BYTES));
-    const batch = firstThatFit(decode(await sql.all(OLDEST_UNSENT, { limit })), maxBytes);
+    const queued = await sql.all<Queued>(OLDEST_UNSENT, { limit });
+    const batch = firstThatFit(queued, maxBytes);
     if (batch.length === 0) return null;
 
-    const contents = new Map<string, Records[RecordKind]>();
+    const found = new Map<string, Map<string, Change>>();
     for (const kind of RECORD_KINDS) {
-      const ids = batch.filter((queued) => queued.kind === kind && !queued.marker).map(({ id }) => id);
-      if (kind === 'client') ids.push(...batch.flatMap(({ clientId }) => clientId ?? []));
-      const records = await readRecords({ ...sql, accountId: db.accountId }, kind, ids);
-      for (const record of records) contents.set(`${kind}:${idOf(record)}`, record);
+      const ids = batch.filter((each) => each.kind === kind).map(({ id }) => id);
+      found.set(kind, await readChanges({ ...sql, accountId: db.accountId }, kind, ids));
     }
-
-    const changes = batch.map(({ kind, id, editIds, marker, missedPulls, clientId }) => {
-      const change = { kind, record: marker ?? contents.get(`${kind}:${id}`), editIds };
-      if (kind !== 'session') return change;
-      // From the copy the server can restore a client that another device has deleted.
-      const client = contents.get(`client:${clientId}`);
-      return { ...change, missedPulls, client: client && { ...client, deletedAt: null } };
-    });
-    const { epoch = null, lastPulledAt = null } = await readState(sql);
-    return { epoch, lastPulledAt, changes: changes as Change[] };
+    const changes = batch.map(({ kind, id, unread }): Change =>
+      isKnownKind(kind) ? toWire(found.get(kind)?.get(id) as Change) : JSON.parse(unread ?? ''),
+    );
+    const { epoch = null } = await readState(sql);
+    return {
+      request: { epoch, changes },
+      places: batch.map(({ unsent }) => unsent),
+      isFull: batch.length < queued.length || queued.length === limit,
+    };
   });
 }
 
 /** Marks each pushed record as sent, or sets it aside, unless it has been saved again since it was read. */
-export function acknowledge(db: Database, push: PushRequest, { epoch, rejected }: PushResponse): Promise<void> {
+export function acknowledge(
+  db: Database,
+  { request, places }: Batch,
+  { epoch, rejected }: PushResponse,
+): Promise<void> {
   const refusals = new Map(rejected.map(({ index, reason }) => [index, reason]));
-  const answers = push.changes.map(({ kind, record, editIds }, index) => ({
-    kind,
-    id: idOf(record),
-    editId: editIds.at(-1),
-    refusal: refusals.get(index),
-  }));
+  const answers = places.map((place, index) => [place, refusals.get(index)]);
   return db.write('pull', async (tx) => {
     await tx.run(
-      `UPDATE versions SET refusal = value ->> 'refusal', unsent = iif(value ->> 'refusal' IS NULL, NULL, unsent)
-       FROM json_each($answers)
-       WHERE kind = value ->> 'kind' AND versions.id = value ->> 'id' AND editIds ->> '$[#-1]' = value ->> 'editId'`,
+      `UPDATE versions SET refusal = value ->> 1, unsent = iif(value ->> 1 IS NULL, NULL, unsent)
+       FROM json_each($answers) WHERE unsent = value ->> 0`,
       { answers: JSON.stringify(answers) },
     );
-    if (push.epoch === null) await writeState(tx, { epoch });
+    await writeState(tx, { reconcileDue: true, ...(request.epoch === null && { epoch }) });
   });
 }
 
@@ -78,11 +81,10 @@ export function acknowledge(db: Database, push: PushRequest, { epoch, rejected }
 export function startEpoch(db: Database, epoch: string): Promise<void> {
   return db.write('pull', async (tx) => {
     await tx.run(
-      `UPDATE versions SET unsent = place FROM (
-         SELECT kind, id, row_number() OVER (ORDER BY instr($order, kind), updatedAt) AS place FROM versions
-       ) AS queue WHERE (versions.kind, versions.id) = (queue.kind, queue.id)`,
-      { order: RECORD_KINDS.join() },
+      `UPDATE versions SET unsent = place, refusal = NULL
+       FROM (SELECT kind, id, row_number() OVER () AS place FROM versions) AS queue
+       WHERE (versions.kind, versions.id) = (queue.kind, queue.id)`,
     );
-    await writeState(tx, { epoch, lastPulledAt: null, firstSyncCount: 0 });
+    await writeState(tx, { epoch, lastPulledAt: null });
   });
 }

@@ -1,7 +1,6 @@
 import type { RecordKind } from '@saju/records';
 import type { Database } from '../database';
-import { enqueue, nextVersion, type Version } from '../saves';
-import { decode, RECORD_KINDS } from '../tables';
+import { STORAGE_FULL } from './progress';
 
 /** A record that the server refused. It stays on the device as it is, and editing it sends it again. */
 export type SetAside = {
@@ -15,37 +14,25 @@ export type SetAside = {
   topic: string | null;
 };
 
-const IS_SET_ASIDE = 'unsent IS NOT NULL AND refusal IS NOT NULL';
-
-export function listSetAside(db: Database): Promise<SetAside[]> {
+export function listSetAside(db: Database, limit: number): Promise<SetAside[]> {
   return db.all(
     `SELECT kind, versions.id, refusal AS reason, coalesce(groups.name, clients.name) AS name,
        clients.id AS clientId, topic
      FROM versions
      LEFT JOIN sessions ON kind = 'session' AND sessions.id = versions.id
      LEFT JOIN members ON kind = 'member' AND members.id = versions.id
+     LEFT JOIN rivals ON kind = 'rival' AND rivals.id = versions.id
      LEFT JOIN groups ON kind = 'group' AND groups.id = versions.id
-     LEFT JOIN clients ON clients.id = coalesce(sessions.clientId, members.clientId, versions.id)
-     WHERE ${IS_SET_ASIDE} ORDER BY unsent`,
+     LEFT JOIN clients ON clients.id = coalesce(sessions.clientId, members.clientId, rivals.clientId, versions.id)
+     WHERE unsent IS NOT NULL AND refusal <> '${STORAGE_FULL}' ORDER BY unsent LIMIT $limit`,
+    { limit },
   );
 }
 
-/** Offers them to the server again, as after its upgrade. A new edit id makes it answer with whichever version wins. */
-export function retrySetAside(db: Database): Promise<void> {
-  return db.write('save', async (tx) => {
-    for (const kind of RECORD_KINDS) {
-      const refused = decode<Version>(
-        await tx.all(`SELECT id, updatedAt, editIds, marker FROM versions WHERE ${IS_SET_ASIDE} AND +kind = $kind`, {
-          kind,
-        }),
-      );
-      if (refused.length === 0) continue;
-      await enqueue(
-        tx,
-        kind,
-        refused.map((last) => ({ ...last, editIds: nextVersion(tx, last.id, last).editIds })),
-      );
-      tx.changed(kind);
-    }
+/** Offers the refused records to the server again, as after its upgrade; or with `onlyOverLimit`, those it had no room for. */
+export function retrySetAside(db: Database, { onlyOverLimit = false } = {}): Promise<void> {
+  return db.write('pull', async (tx) => {
+    const which = onlyOverLimit ? `refusal = '${STORAGE_FULL}'` : 'refusal IS NOT NULL';
+    await tx.run(`UPDATE versions SET refusal = NULL WHERE unsent IS NOT NULL AND ${which}`);
   });
 }

@@ -1,8 +1,8 @@
 import {
   ACCOUNT_HEADER,
-  practitionerSchema,
   pullResponseSchema,
   pushResponseSchema,
+  receivedProfileSchema,
   tokensSchema,
   type AccountPatch,
   type PullQuery,
@@ -60,8 +60,8 @@ export function createAccountApi({ accountId, readTokens, writeTokens, ...server
   }
 
   return {
-    getAccount: () => call(practitionerSchema, { url: '/account' }),
-    patchAccount: (data: AccountPatch) => call(practitionerSchema, { method: 'PATCH', url: '/account', data }),
+    getAccount: () => call(receivedProfileSchema, { url: '/account' }),
+    patchAccount: (data: AccountPatch) => call(receivedProfileSchema, { method: 'PATCH', url: '/account', data }),
     deleteAccount: () => call(okSchema, { method: 'DELETE', url: '/account' }),
     push: (data: PushRequest) => call(pushResponseSchema, { method: 'POST', url: '/sync/push', data }),
     pull: (params: PullQuery) => call(pullResponseSchema, { url: '/sync/pull', params }),

@@ -22,8 +22,8 @@ export class ApiFailure extends Error {
   }
 }
 
-export function failureOf({ code, response }: AxiosError): ApiFailure {
-  if (!response?.status) return new ApiFailure(code === 'ETIMEDOUT' ? 'timeout' : 'offline');
+export function failureOf({ response }: AxiosError): ApiFailure {
+  if (!response?.status) return new ApiFailure('offline');
   const refusal = errorBodySchema.safeParse(response.data).data?.error;
   if (refusal) return new ApiFailure(refusal.code, refusal);
   if (response.status === 401) return new ApiFailure('invalid_token');

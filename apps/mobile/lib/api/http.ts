@@ -14,17 +14,19 @@ export const okSchema = z.object({ ok: z.literal(true) });
 
 /** Gives a function that sends a request and checks the answer against a schema. */
 export function createHttp({ baseUrl, adapter }: Server) {
-  const http = axios.create({
-    baseURL: baseUrl,
-    timeout: TIMEOUT_MS,
-    transitional: { clarifyTimeoutError: true },
-    adapter,
-  });
+  const http = axios.create({ baseURL: baseUrl, adapter });
 
   return async function send<Answer>(schema: z.ZodType<Answer>, request: AxiosRequestConfig): Promise<Answer> {
-    const response = await http.request(request).catch((error: unknown) => {
-      throw isAxiosError(error) ? failureOf(error) : error;
-    });
+    // Timed here, since React Native on Android reports its own timeout as a network error.
+    const deadline = new AbortController();
+    const timer = setTimeout(() => deadline.abort(), TIMEOUT_MS);
+    const response = await http
+      .request({ ...request, signal: deadline.signal })
+      .catch((error: unknown) => {
+        if (deadline.signal.aborted) throw new ApiFailure('timeout');
+        throw isAxiosError(error) ? failureOf(error) : error;
+      })
+      .finally(() => clearTimeout(timer));
     const answer = schema.safeParse(response.data);
     if (!answer.success) throw new ApiFailure('bad_response');
     return answer.data;

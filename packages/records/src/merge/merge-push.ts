@@ -1,104 +1,90 @@
-import { changeSchema, type Change } from '../changes';
+import { z } from 'zod';
+import { changeSchema, markerColumns, toWire, type Change } from '../changes';
+import { isKnownKind, keyOf, RECORD_KINDS, schemaOf } from '../kinds';
 import { describeIssues } from '../refusal';
-import type { PushResponse } from '../routes';
-import { clientKeptBy, keyFor, keyOf, type Stored } from './stored';
-import { conflictCopyOf, restoredClient, settle, type DeriveId, type LiveClient } from './versions';
+import { SYNC_LIMITS, type PushResponse } from '../routes';
+import { isSameVersion, merge } from './merge';
+import { hasOwnStamps, stamped } from './rows';
+
+/** A record as the server holds it. `stampMs` is unique within an account, and pulls follow its order. */
+export type Stored = { key: string; stampMs: number; change: Change };
 
 /** One account as it stood before the push. The caller holds its lock until the merge's rows are written. */
-export type MergeSource = {
-  lastStampMs: number;
-  read(keys: string[]): Promise<Stored[]>;
-  liveSessionsOf(clientIds: string[]): Promise<{ key: string; clientId: string }[]>;
-};
+export type MergeSource = { lastStampMs: number; read(keys: string[]): Promise<Stored[]> };
 
-type Push = { changes: Change[]; lastPulledAt?: string | null; nowMs: number; deriveId: DeriveId };
+/** `index` is the change's place in the push. */
+type Checked = { index: number; change: Change };
+type Rejected = PushResponse['rejected'];
 
-/** Sorts the valid changes from the faulty. Whatever owner a record names, it becomes the sender's. */
+const inRecord = (schema: z.ZodType) => z.object({ record: schema });
+const UNKNOWN_KIND = inRecord(z.object({ id: z.string().regex(/^[\w:-]{1,120}$/) }));
+const KNOWN_KINDS = new Map(
+  RECORD_KINDS.map((kind) => {
+    const mask: Record<string, true> = Object.fromEntries(markerColumns(kind).map((column) => [column, true]));
+    return [kind as string, { live: inRecord(schemaOf(kind)), marker: inRecord(schemaOf(kind).pick(mask)) }];
+  }),
+);
+
+/**
+ * Sorts the valid changes from the faulty, by the envelope and the fields that this release knows. The rest passes as
+ * it came. Whatever owner a record names, it becomes the sender's.
+ */
 export function checkChanges(sent: unknown[], accountId: string) {
-  const changes: Change[] = [];
-  const rejected: PushResponse['rejected'] = [];
+  const changes: Checked[] = [];
+  const rejected: Rejected = [];
   sent.forEach((candidate, index) => {
     const { data: change, error } = changeSchema.safeParse(candidate);
-    if (error) {
-      rejected.push({ index, reason: describeIssues(error) });
-      return;
-    }
-    if (change.kind !== 'member') change.record.ownerId = accountId;
-    if (change.kind === 'session' && change.client) change.client.ownerId = accountId;
-    changes.push(change);
+    if (error) return void rejected.push({ index, reason: describeIssues(error) });
+    const { kind, record } = change;
+    if (isKnownKind(kind) && 'ownerId' in schemaOf(kind).shape) record.ownerId = accountId;
+    const schema = KNOWN_KINDS.get(kind)?.[record.deletedAt === null ? 'live' : 'marker'] ?? UNKNOWN_KIND;
+    const fault = schema.safeParse(change).error;
+    if (fault) rejected.push({ index, reason: describeIssues(fault) });
+    else changes.push({ index, change });
   });
   return { changes, rejected };
 }
 
+type Push = { changes: Checked[]; lastPulledAt?: string | null; nowMs: number };
+
 /** The rows to write for one push: each key once, stamped in order after the account's last stamp. */
-export async function mergePush(source: MergeSource, push: Push): Promise<Stored[]> {
-  const clientIds = new Set(push.changes.flatMap(clientsConcerned));
-  const keys = new Set([...push.changes.map(keyOf), ...[...clientIds].map((id) => keyFor('client', id))]);
-  const before = new Map((await source.read([...keys])).map((row) => [row.key, row]));
-
-  const { winners, copies } = settleAll(push, before);
-  // A copy that exists already stays as it is, even if it has since been edited or deleted.
-  if (copies.size > 0) for (const { key } of await source.read([...copies.keys()])) copies.delete(key);
-  // Copies are stamped first: a device that pulls a winner over its own text then holds the copy too.
-  const writes = new Map([...copies, ...winners]);
-
-  const current = (clientId: string) => {
-    const key = keyFor('client', clientId);
-    return writes.get(key) ?? before.get(key)?.change;
-  };
-  const gone = [...clientIds].filter((id) => current(id)?.record.deletedAt !== null);
-  if (gone.length > 0) {
-    const untouched = (await source.liveSessionsOf(gone)).filter(({ key }) => !writes.has(key));
-    const needed = new Set([...untouched.map(({ clientId }) => clientId), ...[...writes.values()].map(clientKeptBy)]);
-    const contents = newestClients([...[...before.values()].map(({ change }) => change), ...push.changes]);
-    for (const id of gone) {
-      const content = needed.has(id) && contents.get(id);
-      if (content) writes.set(keyFor('client', id), restoredClient(content, current(id), push.deriveId));
-    }
-  }
-
-  const firstStampMs = Math.max(push.nowMs, source.lastStampMs + 1);
-  return [...writes].map(([key, change], index) => ({ key, change, stampMs: firstStampMs + index }));
-}
-
-function clientsConcerned({ kind, record }: Change): string[] {
-  if (kind === 'client') return [record.id];
-  return kind === 'session' ? [record.clientId] : [];
-}
-
-/** A stored winner is written again too, so that its new stamp takes it to the device that lost. */
-function settleAll({ changes, lastPulledAt, deriveId }: Push, before: Map<string, Stored>) {
+export async function mergePush(source: MergeSource, { changes, lastPulledAt, nowMs }: Push) {
   const cursorMs = lastPulledAt ? Date.parse(lastPulledAt) : -Infinity;
-  const winners = new Map<string, Change>();
-  const copies = new Map<string, Change>();
-  for (const sent of changes) {
-    const key = keyOf(sent);
-    const incoming: Change =
-      sent.kind === 'session' ? { kind: sent.kind, record: sent.record, editIds: sent.editIds } : sent;
-    const row = before.get(key);
-    const stored = winners.get(key) ?? row?.change;
-    if (!stored) {
-      winners.set(key, incoming);
-      continue;
-    }
-    const pulled = stored === row?.change && row.stampMs <= cursorMs && !(sent.kind === 'session' && sent.missedPulls);
-    const outcome = settle(stored, incoming, pulled);
-    if (!outcome) continue;
-    winners.set(key, outcome.winner);
-    const copy = outcome.unseen && conflictCopyOf(outcome.unseen, outcome.winner, deriveId);
-    if (copy) copies.set(keyOf(copy), copy);
-  }
-  return { winners, copies };
-}
+  const before = new Map<string, Stored>();
+  const writes = new Map<string, Change>();
+  const rejected: Rejected = [];
+  const load = async (wanted: Change[]) => {
+    for (const row of await source.read([...new Set(wanted.map(keyOf))])) before.set(row.key, row);
+  };
 
-/** The newest live content of each client, among its own records and the copies that came with sessions. */
-function newestClients(changes: Change[]): Map<string, LiveClient> {
-  const newest = new Map<string, LiveClient>();
-  for (const change of changes) {
-    const client = change.kind === 'client' ? change.record : change.kind === 'session' ? change.client : undefined;
-    if (client?.deletedAt === null && client.updatedAt > (newest.get(client.id)?.updatedAt ?? '')) {
-      newest.set(client.id, client);
+  /** False, with nothing taken, if the record would grow too large. */
+  async function take(sent: Change): Promise<boolean> {
+    const key = keyOf(sent);
+    const row = before.get(key);
+    const stored = writes.get(key) ?? (row && stamped(row.change));
+    const pulled = row && row.stampMs <= cursorMs ? stamped(row.change) : undefined;
+    const incoming = stamped(sent, pulled);
+    const [merged, ...kept] = stored ? merge(stored, incoming) : [incoming];
+    const change = toWire(merged);
+    if (JSON.stringify(change).length > SYNC_LIMITS.changeLength) return false;
+
+    // What keeps a loser is stamped first: whoever pulls the winner then holds it too.
+    if (kept.length > 0) await load(kept);
+    for (const keeper of kept) await take(keeper);
+    // The sender of a bare row merges nothing itself, so a winner that its cursor has passed must reach it again.
+    const isOwed = pulled && !hasOwnStamps(sent) && !isSameVersion(change, incoming);
+    if (!stored || isOwed || !isSameVersion(change, stored)) {
+      writes.delete(key);
+      writes.set(key, change);
     }
+    return true;
   }
-  return newest;
+
+  await load(changes.map(({ change }) => change));
+  for (const { index, change } of changes) {
+    if (!(await take(change))) rejected.push({ index, reason: 'record: is too large' });
+  }
+  const firstStampMs = Math.max(nowMs, source.lastStampMs + 1);
+  const rows: Stored[] = [...writes].map(([key, change], index) => ({ key, change, stampMs: firstStampMs + index }));
+  return { rows, rejected };
 }

@@ -9,10 +9,11 @@ export function cutPage<Row extends { stampMs: number; bytes: number }>(
   maxRecords: number,
 ) {
   const page: Row[] = [];
+  const maxBytes = Math.min(query.bytes ?? Infinity, SYNC_LIMITS.batchBytes);
   let bytes = 0;
   for (const row of rows) {
     bytes += row.bytes;
-    if (page.length === maxRecords || (page.length > 0 && bytes > SYNC_LIMITS.batchBytes)) break;
+    if (page.length === maxRecords || (page.length > 0 && bytes > maxBytes)) break;
     page.push(row);
   }
   const cursor = page.at(-1)?.stampMs ?? query.since;

@@ -1,5 +1,5 @@
 import type { Change } from '@saju/records';
-import { clientKeptBy, type MergeSource, type Stored } from '@saju/records/server';
+import type { MergeSource, Stored } from '@saju/records/server';
 import type { Db } from '../../db/schema';
 
 const utf8 = new TextDecoder();
@@ -34,16 +34,6 @@ export async function lockAccount(tx: Db, accountId: string): Promise<MergeSourc
         change: JSON.parse(utf8.decode(change)) as Change,
       }));
     },
-    async liveSessionsOf(clientIds) {
-      const clients = clientIds.map((id) => within(accountId, id));
-      const rows = await tx
-        .selectFrom('records')
-        .select(['id', 'keptClient'])
-        .where('keptClient', 'in', clients)
-        .$narrowType<{ keptClient: string }>()
-        .execute();
-      return rows.map(({ id, keptClient }) => ({ key: nameOf(id), clientId: nameOf(keptClient) }));
-    },
   };
 }
 
@@ -52,9 +42,7 @@ export async function writeRecords(tx: Db, accountId: string, rows: Stored[]) {
   if (!last) return;
   const values = rows.map(({ key, stampMs, change }) => {
     const json = Buffer.from(JSON.stringify(change));
-    const clientId = clientKeptBy(change);
-    const keptClient = clientId && within(accountId, clientId);
-    return { id: within(accountId, key), accountId, stampMs, keptClient, bytes: json.length, change: json };
+    return { id: within(accountId, key), accountId, stampMs, bytes: json.length, change: json };
   });
   await tx
     .insertInto('records')
@@ -62,7 +50,6 @@ export async function writeRecords(tx: Db, accountId: string, rows: Stored[]) {
     .onConflict((conflict) =>
       conflict.column('id').doUpdateSet(({ ref }) => ({
         stampMs: ref('excluded.stampMs'),
-        keptClient: ref('excluded.keptClient'),
         bytes: ref('excluded.bytes'),
         change: ref('excluded.change'),
       })),
@@ -77,6 +64,15 @@ const recordsAfter = (db: Db, accountId: string, sinceMs: number) =>
 /** Sizes alone, so that a page of long notes is cut before any text is loaded. */
 export function sizesAfter(db: Db, accountId: string, sinceMs: number, limit: number) {
   return recordsAfter(db, accountId, sinceMs).select(['stampMs', 'bytes']).limit(limit).execute();
+}
+
+export async function countRecords(db: Db, accountId: string): Promise<number> {
+  const { count } = await db
+    .selectFrom('records')
+    .select(db.fn.countAll<number>().as('count'))
+    .where('accountId', '=', accountId)
+    .executeTakeFirstOrThrow();
+  return count;
 }
 
 export async function changesBetween(db: Db, accountId: string, sinceMs: number, untilMs: number) {

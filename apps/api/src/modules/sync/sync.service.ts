@@ -1,6 +1,5 @@
 import { SYNC_LIMITS, type PullQuery, type PushResponse, type UncheckedPush } from '@saju/records';
 import { checkChanges, checkEpoch, cutPage, mergePush, sinceMsOf } from '@saju/records/server';
-import { v5 as uuidOfName } from 'uuid';
 import type { Context } from '../../common/context';
 import { refusalFor } from '../account/account.service';
 import type { Caller } from '../auth/auth.service';
@@ -18,11 +17,11 @@ export function createSyncService({ db, scrub, now }: Context) {
       await db.transaction().execute(async (tx) => {
         const source = await repo.lockAccount(tx, accountId);
         if (!source) throw await refusalFor(tx, accountId);
-        const deriveId = (name: string) => uuidOfName(name, accountId);
-        const rows = await mergePush(source, { changes, lastPulledAt: request.lastPulledAt, nowMs: now(), deriveId });
-        await repo.writeRecords(tx, accountId, rows);
+        const merged = await mergePush(source, { changes, lastPulledAt: request.lastPulledAt, nowMs: now() });
+        await repo.writeRecords(tx, accountId, merged.rows);
+        rejected.push(...merged.rejected);
       });
-      if (changes.some(({ record }) => record.deletedAt !== null)) await scrub();
+      if (changes.some(({ change }) => change.record.deletedAt !== null)) await scrub();
       return { epoch, rejected };
     },
 
@@ -35,10 +34,12 @@ export function createSyncService({ db, scrub, now }: Context) {
       // A row that changes between the two queries moves past this page, and comes with a later one.
       const last = page.at(-1);
       const changes = last ? await repo.changesBetween(db, accountId, sinceMs, last.stampMs) : [];
+      const total = position.hasMore && query.since === undefined ? await repo.countRecords(db, accountId) : undefined;
+      const rest = { epoch, ...position, total, now: new Date(now()).toISOString() };
       return Buffer.concat([
         Buffer.from('{"changes":['),
         ...changes.flatMap((change) => [COMMA, change]).slice(1),
-        Buffer.from(`],${JSON.stringify({ epoch, ...position }).slice(1)}`),
+        Buffer.from(`],${JSON.stringify(rest).slice(1)}`),
       ]);
     },
   };

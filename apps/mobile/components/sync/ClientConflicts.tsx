@@ -1,0 +1,111 @@
+import { chartFieldsOf, type Client, countCodePoints, type Rival, TEXT_LIMITS } from '@saju/records';
+import { type ReactNode, useState } from 'react';
+import { ChartPair } from '@/components/chart/ChartPair';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Drawer } from '@/components/ui/Drawer';
+import { Notice } from '@/components/ui/Notice';
+import { Scroll } from '@/components/ui/Scroll';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { solarText } from '@/lib/chart/birth-text';
+import { dotted } from '@/lib/format';
+import { placeName } from '@/lib/places';
+import { space } from '@/lib/tokens';
+import { useWords } from '@/store/preferences';
+import { useConflicts, useSettleRival } from '@/store/sync';
+
+interface Props<Lost> {
+  client: Client;
+  rival: Rival;
+  lost: Lost;
+}
+
+function TwoBirths({ client, rival, lost }: Props<Extract<Rival['lost'], { placeId: string }>>) {
+  const t = useWords();
+  const settle = useSettleRival(rival);
+  const other = { ...client, ...lost };
+  const title = (label: string, birth: Client) =>
+    `${label}\n${dotted(solarText(t, birth), placeName(t, birth.placeId))}`;
+  return (
+    <Notice kind="caution" text={t.sync.rivals.birth}>
+      <ChartPair
+        charts={[
+          { title: title(t.sync.inUse, client), pillars: client.pillars, testID: 'birth-in-use' },
+          { title: title(t.sync.rival, other), pillars: chartFieldsOf(other).pillars, testID: 'other-birth' },
+        ]}
+      />
+      <Row>
+        <Button fill kind="quiet" label={t.sync.keepInUse} onPress={settle.run} />
+        <Button fill kind="quiet" label={t.sync.takeRival} onPress={() => settle.run(lost)} />
+      </Row>
+      {settle.problem && <Notice kind="error" text={settle.problem} />}
+    </Notice>
+  );
+}
+
+function Version({ label, text, children }: { label: string; text: string; children: ReactNode }) {
+  return (
+    <Card style={{ gap: space.sm }}>
+      <Text variant="caption" tone="muted">
+        {label}
+      </Text>
+      <Text selectable>{text}</Text>
+      {children}
+    </Card>
+  );
+}
+
+const LIMITS = { standingNote: TEXT_LIMITS.note, memo: TEXT_LIMITS.memo };
+
+/** The texts are private, so they stay behind a tap. */
+function TwoTexts({ client, rival, lost, field }: Props<string> & { field: keyof typeof LIMITS }) {
+  const t = useWords();
+  const settle = useSettleRival(rival);
+  const [open, setOpen] = useState(false);
+  const inUse = client[field];
+  const parts = field === 'memo' ? `${inUse}\n${lost}`.split('\n') : [inUse, lost];
+  const both = [...new Set(parts.filter(Boolean))].join(field === 'memo' ? '\n' : '\n\n');
+  return (
+    <Notice kind="caution" text={t.sync.rivals[field]}>
+      <Button kind="quiet" label={t.sync.compareTexts} onPress={() => setOpen(true)} />
+      {open && (
+        <Drawer title={t.sync.compareTexts} onClose={() => setOpen(false)}>
+          <Scroll>
+            {settle.problem && <Notice kind="error" text={settle.problem} />}
+            {countCodePoints(both) <= LIMITS[field] && (
+              <Button label={t.sync.keepBoth} onPress={() => settle.run({ [field]: both })} />
+            )}
+            <Version label={t.sync.inUse} text={inUse}>
+              <Button kind="secondary" label={t.sync.keepInUse} onPress={settle.run} />
+            </Version>
+            <Version label={t.sync.rival} text={lost}>
+              <Button kind="secondary" label={t.sync.takeRival} onPress={() => settle.run({ [field]: lost })} />
+            </Version>
+          </Scroll>
+        </Drawer>
+      )}
+    </Notice>
+  );
+}
+
+function Conflict({ client, rival }: { client: Client; rival: Rival }) {
+  const { lost } = rival;
+  if ('placeId' in lost) return <TwoBirths {...{ client, rival, lost }} />;
+  if ('memo' in lost) return <TwoTexts {...{ client, rival }} field="memo" lost={lost.memo} />;
+  return <TwoTexts {...{ client, rival }} field="standingNote" lost={lost.standingNote} />;
+}
+
+/** What lost when two devices changed the same thing of a client. Usually nothing. */
+export function ClientConflicts({ client }: { client: Client }) {
+  const t = useWords();
+  const conflicts = useConflicts(client.id);
+  return (
+    <>
+      {conflicts?.isOutdated && <Notice kind="caution" text={t.sync.clientUnread} />}
+      {conflicts?.rivals.map((rival) => (
+        <Conflict key={rival.id} client={client} rival={rival} />
+      ))}
+    </>
+  );
+}
