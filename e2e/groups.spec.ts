@@ -4,30 +4,55 @@ import { expect, test } from './support/test';
 // 甲子 庚午 己卯 己巳, and 庚午 壬午 甲子 without an hour.
 const rat = client('쥐띠', '1984-06-14', '10:30');
 const horse = client('말띠', '1990-06-28', null);
+// 辛丑 丁酉 丙寅 己亥.
+const ox = client('소띠', '2021-09-15', '22:00');
+// 입춘 fell at 11:14 that day: 庚午 戊寅 庚子 after it, 己巳 丁丑 庚子 before.
+const ipchun = client('입춘', '1990-02-04', null);
 
 async function pick(phone, name) {
   await phone.field('Search').fill(name);
   await phone.drawer.getByTestId('client').filter({ hasText: name }).click();
 }
 
+async function nameNewGroup(phone, name) {
+  await phone.tap('New group');
+  await phone.field('Group name').fill(name);
+  await phone.tap('Next');
+}
+
+async function openGroup(phone, members) {
+  await phone.signIn(members, inOrder(group('식구', members)));
+  await phone.tab('More');
+  await phone.tap('Groups');
+  await phone.row(/식구/);
+}
+
+/** Members are listed as they joined, so these join a second apart. */
+const inOrder = (changes) =>
+  changes.map((change, index) => ({
+    ...change,
+    record: { ...change.record, createdAt: new Date(1e12 + index * 1000).toISOString() },
+  }));
+
 test('check 9: members born in 子 and 午 years show a year-branch clash', async ({ phone }) => {
   await phone.signIn(rat, horse);
   await phone.goOffline();
   await phone.tab('More');
   await phone.tap('Groups');
-  await phone.tap('New group');
-  await phone.field('Group name').fill('가족');
-  await phone.tap('Save');
-  for (const [name, relation] of [
-    ['쥐띠', 'Parent'],
-    ['말띠', 'Spouse'],
-  ]) {
-    await phone.tap('Add member');
-    await pick(phone, name);
-    await phone.choose(relation);
-    await expect(phone.screen).toContainText(name + relation);
-  }
-  await expect(phone.screen.getByTestId('cell')).toHaveText(['day 甲己 stem combine', '', '–', '–', 'year 子午 clash']);
+  await nameNewGroup(phone, '가족');
+  await pick(phone, '쥐띠');
+  await phone.choose('Parent');
+  await phone.tap('Add member');
+  await pick(phone, '말띠');
+  await phone.choose('Spouse');
+  await expect(phone.screen.getByTestId('member')).toHaveText([/쥐띠Parent/, /말띠Spouse/]);
+  await expect(phone.screen.getByTestId('cell')).toHaveText([
+    'stems 甲己 combine',
+    '–',
+    '–',
+    'month–day 午子 clash',
+    'year 子午 clash' + 'year–month 子午 clash',
+  ]);
 });
 
 test('groups: a client joins from their detail; the group is renamed, left and deleted', async ({ phone }) => {
@@ -36,10 +61,10 @@ test('groups: a client joins from their detail; the group is renamed, left and d
   await phone.tab('Groups');
   await phone.tap('Add to a group');
   await phone.tap('New group');
-  await phone.tap('Save');
+  await phone.tap('Next');
   await expect(phone.drawer.getByRole('alert')).toHaveText('Enter a name.');
   await phone.field('Group name').fill('동창');
-  await phone.tap('Save');
+  await phone.tap('Next');
   await phone.choose('Friend');
   await phone.row(/동창 1 member · Friend/);
 
@@ -48,7 +73,7 @@ test('groups: a client joins from their detail; the group is renamed, left and d
   await phone.field('Group name').fill('고교 동창');
   await phone.tap('Save');
   await expect.poll(() => account.records('group')).toMatchObject([{ name: '고교 동창' }]);
-  await phone.row(/쥐띠/);
+  await phone.tap('Relation of 쥐띠');
   await phone.tap('Remove from group');
   await expect(phone.screen).toContainText('0 members');
   await phone.deleteFrom('Group actions');
@@ -56,23 +81,164 @@ test('groups: a client joins from their detail; the group is renamed, left and d
 });
 
 test('groups: eight members at 320 wide break no word and need no sideways scrolling', async ({ phone, page }) => {
-  await page.setViewportSize({ width: 320, height: 3600 });
+  await page.setViewportSize({ width: 320, height: 6000 });
   const members = Array.from({ length: 8 }, (_, index) =>
     client(`식구${index}`, `${1960 + 3 * index}-0${index + 1}-1${index}`, `1${index}:00`),
   );
-  await phone.signIn(members, group('대가족', members));
+  await openGroup(phone, members);
+  await expect(phone.screen.getByTestId('pair')).toHaveCount(28);
+  const entries = await phone.screen
+    .getByTestId('cell')
+    .locator('> *')
+    .evaluateAll((all) =>
+      all.map((entry) => {
+        entry.style.overflowWrap = 'normal';
+        return { over: entry.scrollWidth - entry.clientWidth, right: entry.getBoundingClientRect().right };
+      }),
+    );
+  expect(entries.filter(({ over, right }) => over > 0 || right > 320)).toEqual([]);
+});
+
+test('groups: the grid names what Compatibility does across positions, and opens it; a member opens the chart', async ({
+  phone,
+}) => {
+  await openGroup(phone, [horse, ox]);
+  await expect(phone.screen.getByTestId('cell')).toHaveText(['–', '–', 'day–year 子丑 combine', '–', '–']);
+  await phone.screen.getByTestId('pair').click();
+  const branches = phone.screen.getByTestId('branches');
+  await expect(branches).toContainText(/^子丑 combine말띠 day branch 子 ↔. 소띠 year branch 丑/);
+  await expect(branches.getByText(/combine|clash/)).toHaveCount(1);
+  await phone.tap('Back');
+  await phone.row(/^소띠 Friend/);
+  await phone.expectPillars('chart', '辛丑 丁酉 丙寅 己亥');
+});
+
+test('groups: what depends on the side of 입춘 is marked, in the grid and in Compatibility', async ({ phone }) => {
+  await openGroup(phone, [ipchun, rat]);
+  await expect(phone.screen.getByTestId('member').first()).toContainText('year uncertain');
+  await expect(phone.screen.getByTestId('cell')).toHaveText([
+    '–',
+    '–',
+    'day–month 子午 clash',
+    'month–year 丑子 combine ?',
+    'year 午子 clash ?',
+  ]);
+  await expect(phone.screen).toContainText('? depends on an uncertain year or month pillar');
+  await phone.screen.getByTestId('pair').click();
+  await expect(phone.screen.getByTestId('branches')).toContainText('子午 clash입춘 day branch');
+  await expect(phone.screen.getByTestId('branches')).toContainText('子午 clash · uncertain입춘 year branch');
+  await expect(phone.screen.getByTestId('balance')).toHaveText(
+    '입춘쥐띠0 or 1Wood21 or 2Fire21 or 2Earth21 or 2Metal11Water1',
+  );
+});
+
+test('groups: namesakes show their birth dates', async ({ phone }) => {
+  await openGroup(phone, [client('김민준', '1960-01-02'), client('김민준', '1990-03-04'), rat]);
+  await expect(phone.screen.getByTestId('member')).toHaveText([
+    /^김민준 \(1960-01-02\)/,
+    /^김민준 \(1990-03-04\)/,
+    /^쥐띠Friend/,
+  ]);
+  await phone.row(/^김민준 \(1960-01-02\) · 김민준 \(1990-03-04\)/);
+  await expect(phone.screen.getByTestId('day-stems')).toContainText('김민준 (1960-01-02) to 김민준 (1990-03-04)');
+});
+
+test('groups: a large group is drawn as it scrolls', async ({ phone, page }) => {
+  const members = Array.from({ length: 60 }, (_, index) => client(`회원${index}`, `${1940 + index}-07-15`));
+  await openGroup(phone, members);
+  const rows = phone.screen.getByTestId(/^(member|pair)$/);
+  await expect(phone.screen).toContainText('60 members');
+  expect(await rows.count()).toBeLessThan(40);
+  await rows.first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 500_000);
+    await expect(phone.screen.getByText('회원58 · 회원59')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  expect(await rows.count()).toBeLessThan(80);
+});
+
+test('groups: leaving New group or Add family member half way leaves no group', async ({ phone }) => {
+  await phone.signIn(rat);
+  await phone.openClient('쥐띠');
+  await phone.tab('Groups');
+  await phone.tap('Add to a group');
+  await nameNewGroup(phone, '하나');
+  await expect(phone.drawer).toContainText('Relation of 쥐띠');
+  await phone.tap('Close');
+  await phone.tap('Client actions');
+  await phone.tap('Add family member');
+  await phone.choose('Child');
+  await phone.tap('Back');
+  await phone.button('Client actions').waitFor();
+  await phone.tap('Back');
   await phone.tab('More');
   await phone.tap('Groups');
-  await phone.row(/대가족/);
-  await expect(phone.screen.getByTestId('pair')).toHaveCount(28);
-  const cells = await phone.screen.getByTestId('cell').evaluateAll((all) =>
-    all.map((cell) => {
-      cell.firstChild.style.overflowWrap = 'normal';
-      return { spare: cell.clientWidth - cell.firstChild.scrollWidth, right: cell.getBoundingClientRect().right };
-    }),
-  );
-  expect(cells.filter(({ spare, right }) => spare < 8 || right > 320)).toEqual([]);
-  await page.screenshot({ path: test.info().outputPath('grid.png') });
+  await nameNewGroup(phone, '둘');
+  await pick(phone, '쥐띠');
+  await phone.tap('Close');
+  await phone.open('/groups');
+  await expect(phone.screen).toContainText('No groups yet');
+});
+
+test('groups: a new family of four takes at most 25 taps, and its next member joins the same group', async ({
+  phone,
+  page,
+}) => {
+  const account = await phone.signIn();
+  await page.evaluate(() => {
+    window.taps = 0;
+    document.addEventListener('pointerdown', () => window.taps++, true);
+  });
+  async function enter(name, gender, date, relation) {
+    await expect(phone.field('Name')).toBeFocused();
+    await page.keyboard.insertText(name);
+    await phone.choose(gender);
+    if (relation) await phone.choose(relation);
+    for (const [field, text] of [
+      ['Birth date', date],
+      ['Birth time', '1030'],
+    ]) {
+      await phone.field(field).click();
+      await page.keyboard.insertText(text);
+    }
+    await phone.tap('Save');
+  }
+  async function addFamily(...member) {
+    await phone.tap('Client actions');
+    await phone.tap('Add family member');
+    await enter(...member);
+  }
+  await phone.tap('Add chart');
+  await enter('성춘향', 'Female', '870715');
+  await addFamily('이몽룡', 'Male', '850301', 'Spouse');
+  for (const [name, date] of [
+    ['이첫째', '20150505'],
+    ['이둘째', '20180808'],
+  ]) {
+    await phone.tap('New chart');
+    await enter(name, 'Female', date, 'Child');
+  }
+  const members = phone.screen.getByTestId('member');
+  await expect(members).toHaveText([/성춘향Self/, /이몽룡Spouse/, /이첫째Child/, /이둘째Child/]);
+  expect(await page.evaluate(() => window.taps)).toBeLessThanOrEqual(25);
+
+  await phone.row(/^성춘향 Self/);
+  await addFamily('월매', 'Female', '600101', 'Parent');
+  await expect(members).toHaveCount(5);
+  await expect.poll(() => account.records('group')).toMatchObject([{ name: '성춘향’s family' }]);
+});
+
+test('groups: a client in the bin is in no group or comparison, and a group can go to the bin', async ({ phone }) => {
+  const binned = client('변학도', '1970-01-01', null, { binnedAt: new Date().toISOString() });
+  await openGroup(phone, [rat, binned, horse]);
+  await expect(phone.screen.getByTestId('member')).toHaveText([/쥐띠/, /말띠/]);
+  await expect(phone.screen.getByTestId('pair')).toHaveCount(1);
+  await phone.tap('Group actions');
+  await phone.tap('Delete');
+  await phone.tap('Move to bin');
+  await expect(phone.screen).toContainText('No groups yet');
+  await phone.open(`/compare?client=${binned.record.id}&other=${rat.record.id}`);
+  await expect(phone.screen.getByTestId('compared')).toHaveText([/쥐띠/]);
 });
 
 test('compare: Compatibility names the relations of two clients, and their elements side by side', async ({
@@ -89,7 +255,7 @@ test('compare: Compatibility names the relations of two clients, and their eleme
     '己 · 甲stem combine쥐띠 to 말띠Direct Wealth말띠 to 쥐띠Direct Officer',
   );
   await expect(phone.screen.getByTestId('branches')).toContainText(
-    /year 子午 clash.*year·month 子午 clash.*month·day 子午 clash/,
+    /子午 clash쥐띠 year branch 子 ↔. 말띠 year branch 午/,
   );
   await expect(phone.screen.getByTestId('balance')).toHaveText('쥐띠말띠2Wood12Fire22Earth01Metal11Water2');
   await expect(phone.button('Choose a client')).toBeHidden();
@@ -114,4 +280,41 @@ test('compare: Compare opens with that client, and aligns up to four in columns'
   expect(new Set(lefts).size).toBe(1);
   await phone.tap('Remove 말띠');
   await expect(compared).toHaveText([/쥐띠/, /셋째/, /넷째/]);
+});
+
+test('compare: a client’s menu opens Compatibility, with 형, 파, 해 and 원진, day branches first', async ({
+  phone,
+}) => {
+  await phone.signIn(horse, rat, ox);
+  await phone.openClient('쥐띠');
+  await phone.tap('Client actions');
+  await phone.tap('Compatibility');
+  await phone.tap('Choose a client');
+  await pick(phone, '소띠');
+  const relations = phone.screen.getByTestId('branches').getByText(/^\p{Script=Han}{2} /u);
+  await expect(relations).toHaveCount(8);
+  const named = await relations.allTextContents();
+  expect(named.slice(0, 3).sort()).toEqual(['卯酉 clash', '寅巳 harm', '寅巳 punishment']);
+  expect(named.slice(3).sort()).toEqual(['丑午 harm', '丑午 wonjin', '子丑 combine', '子酉 break', '巳亥 clash']);
+  await expect(phone.screen).not.toContainText('six characters');
+
+  await phone.tap('Remove 소띠');
+  await phone.tap('Choose a client');
+  await pick(phone, '말띠');
+  await expect(phone.screen.getByTestId('branches')).toContainText(
+    /^子卯 punishment쥐띠 day branch 卯 ↔. 말띠 day branch 子/,
+  );
+  await expect(phone.screen).toContainText('말띠 has no hour pillar, so six characters are counted.');
+});
+
+test('compare: an uncertain year shows both pillars, and a settled one says which side was taken', async ({
+  phone,
+}) => {
+  const settled = client('정함', '1990-02-04', null, { termChoice: { side: 'before', solarBirthDate: '1990-02-04' } });
+  await phone.signIn(ipchun, settled);
+  await phone.open(`/compare?client=${ipchun.record.id}&other=${settled.record.id}`);
+  await expect(phone.screen.getByTestId('compared')).toHaveText([
+    /year uncertain.*戊.*寅.*or 丁丑.*庚.*午.*or 己巳/,
+    /^(?!.*(uncertain|or \p{Script=Han})).*taken as before the term.*丁.*丑.*己.*巳/u,
+  ]);
 });

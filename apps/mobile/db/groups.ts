@@ -1,10 +1,12 @@
 import { toStoredText, type Group, type MemberRelation } from '@saju/records';
-import type { Database } from './database';
+import type { Database, Transaction } from './database';
 import { deleteRecords } from './deletions';
 import { saveRecord } from './saves';
 import { isShown, readRecords } from './tables';
 
-export type GroupRow = Pick<Group, 'id' | 'name'> & { memberCount: number };
+type GroupName = Pick<Group, 'id' | 'name'>;
+
+export type GroupRow = GroupName & { memberCount: number };
 
 const GROUP_ROW = `
   groups.id, groups.name,
@@ -14,10 +16,11 @@ const GROUP_ROW = `
 const BY_NAME = 'ORDER BY groups.name COLLATE NOCASE, groups.id';
 
 /** Adds a group or, given the id of one, renames it. */
-export function saveGroup(db: Database, { id, name }: Pick<Group, 'id' | 'name'>): Promise<Group> {
-  const fields = { name: toStoredText(name).trim() };
-  return db.write('save', async (tx) => (await saveRecord(tx, 'group', { id, fields })).record);
+export async function writeGroup(tx: Transaction, { id, name }: GroupName): Promise<Group> {
+  return (await saveRecord(tx, 'group', { id, fields: { name: toStoredText(name).trim() } })).record;
 }
+
+export const saveGroup = (db: Database, group: GroupName) => db.write('save', (tx) => writeGroup(tx, group));
 
 export async function getGroup(db: Database, id: string): Promise<Group | null> {
   const [group] = await readRecords(db, 'group', [id]);

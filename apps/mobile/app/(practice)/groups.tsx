@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { GroupNameForm } from '@/components/groups/GroupNameForm';
 import { GroupRows } from '@/components/groups/GroupRows';
+import { MemberDrawer } from '@/components/groups/MemberDrawer';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
-import { Drawer } from '@/components/ui/Drawer';
 import { useWords } from '@/store/preferences';
 import { useGroups } from '@/store/groups';
 
@@ -21,16 +20,7 @@ export default function GroupsScreen() {
       <Scroll>
         <Loaded from={groups}>{(all) => <GroupRows groups={all} />}</Loaded>
       </Scroll>
-      {naming && (
-        <Drawer title={t.groups.add} onClose={() => setNaming(false)}>
-          <GroupNameForm
-            onSaved={(id) => {
-              setNaming(false);
-              router.push(`/group/${id}`);
-            }}
-          />
-        </Drawer>
-      )}
+      {naming && <MemberDrawer onClose={() => setNaming(false)} onJoined={(id) => router.push(`/group/${id}`)} />}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import type { Client } from '@saju/records';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { ClientPicker } from '@/components/clients/ClientPicker';
 import { Button } from '@/components/ui/Button';
@@ -8,6 +8,7 @@ import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
 import { Drawer } from '@/components/ui/Drawer';
+import { peopleOf, type Person } from '@/lib/compare/people';
 import { useWords } from '@/store/preferences';
 import { useClients } from '@/store/clients';
 import { AlignedCharts } from './AlignedCharts';
@@ -17,19 +18,20 @@ interface Props {
   /** Shown until two clients are chosen. */
   prompt: string;
   most: number;
-  first?: string;
   /** What follows the charts of the first two. */
-  children?: (one: Client, other: Client) => ReactNode;
+  children?: (one: Person, other: Person) => ReactNode;
 }
 
-/** A few chosen clients with their pillars in columns. */
-export function CompareScreen({ title, prompt, most, first, children }: Props) {
+/** A few chosen clients with their pillars in columns. The address may name the first two, as `client` and `other`. */
+export function CompareScreen({ title, prompt, most, children }: Props) {
   const t = useWords();
-  const [ids, setIds] = useState(first ? [first] : []);
+  const given = useLocalSearchParams<{ client?: string; other?: string }>();
+  const [ids, setIds] = useState([given.client, given.other].filter((id) => id !== undefined));
   const [choosing, setChoosing] = useState(false);
   const chosen = useClients(ids);
-  const [one, other] = chosen.data ?? [];
-  const full = (chosen.data?.length ?? 0) >= most;
+  const people = peopleOf(chosen.data ?? []);
+  const [one, other] = people;
+  const full = people.length >= most;
   return (
     <Screen
       footer={!full && <Button icon="person-add-outline" label={t.clients.choose} onPress={() => setChoosing(true)} />}
@@ -37,9 +39,7 @@ export function CompareScreen({ title, prompt, most, first, children }: Props) {
       <Header title={title} />
       <Scroll>
         <Loaded from={chosen}>
-          {(clients) =>
-            one && <AlignedCharts clients={clients} onRemove={(id) => setIds(ids.filter((each) => each !== id))} />
-          }
+          {() => one && <AlignedCharts people={people} onRemove={(id) => setIds(ids.filter((each) => each !== id))} />}
         </Loaded>
         {one && other ? children?.(one, other) : <EmptyState icon="git-compare-outline" title={prompt} />}
       </Scroll>

@@ -1,94 +1,71 @@
-import type { Group, MemberRelation } from '@saju/records';
+import type { Group } from '@saju/records';
+import { router } from 'expo-router';
 import { useState } from 'react';
-import { MiniChart } from '@/components/chart/MiniChart';
-import { ClientPicker } from '@/components/clients/ClientPicker';
 import { ActionsDrawer } from '@/components/ui/ActionsDrawer';
 import { Button } from '@/components/ui/Button';
-import { ListCard } from '@/components/ui/Card';
-import { goBack, Header, SectionTitle } from '@/components/ui/Header';
+import { goBack, Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
-import { List } from '@/components/ui/List';
-import { MenuRow } from '@/components/ui/MenuRow';
 import { Screen } from '@/components/ui/Screen';
-import { Drawer } from '@/components/ui/Drawer';
-import { Column } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
-import { deleteGroup } from '@/db/groups';
-import type { Member } from '@/db/members';
-import { monthDoubt } from '@/lib/chart/cautions';
-import { dotted } from '@/lib/format';
-import { space } from '@/lib/tokens';
-import { useDb } from '@/store/practice';
+import { Row } from '@/components/ui/Stack';
+import { useTheme } from '@/components/ui/theme';
+import { toast } from '@/components/ui/Toasts';
+import { type Member, useGroupWrites } from '@/store/groups';
 import { useWords } from '@/store/preferences';
+import { GroupList } from './GroupList';
 import { GroupNameForm } from './GroupNameForm';
-import { PairHeadings, PairRow, pairsOf } from './PairGrid';
-import { RelationForm } from './RelationForm';
-
-interface Person {
-  client: { id: string; name: string };
-  relation?: MemberRelation;
-}
+import { type Chosen, MemberDrawer } from './MemberDrawer';
 
 export function GroupDetail({ group }: { group: Group & { members: Member[] } }) {
   const t = useWords();
-  const db = useDb();
+  const { large } = useTheme();
+  const writes = useGroupWrites();
   const { id, name, members } = group;
-  const [open, setOpen] = useState<'actions' | 'pick' | Person>();
+  const [open, setOpen] = useState<'actions' | { client?: Chosen }>();
   const close = () => setOpen(undefined);
-  const clients = members.map(({ client }) => client);
-
-  const header = (
-    <Column style={{ paddingTop: space.sm }}>
-      <SectionTitle title={t.groups.members} detail={t.groups.memberCount(members.length)} />
-      {members.length > 0 && (
-        <ListCard>
-          {members.map(({ client, relation }) => (
-            <MenuRow
-              key={client.id}
-              title={client.name}
-              detail={dotted(t.groups.relations[relation], monthDoubt(t, client))}
-              trailing={<MiniChart pillars={client.pillars} size={22} />}
-              onPress={() => setOpen({ client, relation })}
-            />
-          ))}
-        </ListCard>
-      )}
-      <SectionTitle title={t.groups.grid} />
-      {members.length > 1 ? <PairHeadings /> : <Text tone="secondary">{t.groups.needsTwo}</Text>}
-    </Column>
-  );
-
+  const addChart = () => router.push(`/client/new?group=${id}`);
+  const toBin = async () => {
+    await writes.moveToBin(id);
+    toast(t.bin.moved);
+    goBack();
+  };
   return (
-    <Screen footer={<Button icon="person-add-outline" label={t.groups.addMember} onPress={() => setOpen('pick')} />}>
+    <Screen
+      footer={
+        <Row>
+          <Button fill kind="secondary" icon={large ? undefined : 'add'} label={t.groups.newChart} onPress={addChart} />
+          <Button fill label={t.groups.addMember} onPress={() => setOpen({})} />
+        </Row>
+      }
+    >
       <Header title={name}>
         <IconButton icon="ellipsis-horizontal" label={t.groups.actions} onPress={() => setOpen('actions')} />
       </Header>
-      <List items={pairsOf(clients)} header={header} row={({ one, other }) => <PairRow one={one} other={other} />} />
+      <GroupList members={members} onEdit={(client) => setOpen({ client })} />
       {open === 'actions' ? (
         <ActionsDrawer
           title={name}
           onClose={close}
           actions={[
-            { icon: 'create-outline', title: t.groups.rename, form: <GroupNameForm group={group} onSaved={close} /> },
+            {
+              icon: 'create-outline',
+              title: t.groups.rename,
+              form: <GroupNameForm name={name} onSave={(to) => writes.rename(id, to).then(close)} />,
+            },
           ]}
           deletion={{
             title: t.groups.deleteTitle,
             detail: t.groups.deleteDetail,
-            run: () => deleteGroup(db, id).then(goBack),
+            toBin,
+            run: () => writes.remove(id).then(goBack),
           }}
         />
       ) : open ? (
-        <Drawer
-          tall={open === 'pick'}
-          title={open === 'pick' ? t.clients.choose : t.groups.relationOf(open.client.name)}
+        <MemberDrawer
+          group={group}
+          client={open.client}
+          taken={members.map(({ client }) => client.id)}
           onClose={close}
-        >
-          {open === 'pick' ? (
-            <ClientPicker taken={clients.map((client) => client.id)} onPick={(client) => setOpen({ client })} />
-          ) : (
-            <RelationForm groupId={id} clientId={open.client.id} relation={open.relation} onDone={close} />
-          )}
-        </Drawer>
+        />
       ) : null}
     </Screen>
   );

@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import { ListCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { MenuRow } from '@/components/ui/MenuRow';
-import type { GroupRow } from '@/db/groups';
 import { dotted } from '@/lib/format';
+import type { GroupRow } from '@/store/groups';
 import { useWords } from '@/store/preferences';
 
 interface Props {

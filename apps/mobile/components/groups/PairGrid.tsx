@@ -1,29 +1,36 @@
-import { type Pillars, type Position, type Relation, relationsBetween } from '@saju/engine';
-import type { Client } from '@saju/records';
+import { BRANCH_HANJA } from '@saju/engine';
+import { router } from 'expo-router';
 import { View } from 'react-native';
 import { Divider } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Stack';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { themedStyles, useTheme } from '@/components/ui/theme';
+import { Touchable } from '@/components/ui/Touchable';
 import { LEFT_TO_RIGHT } from '@/lib/chart/columns';
-import { relationName } from '@/lib/chart/relations';
+import { type Meeting, meetingsOf, type Person } from '@/lib/compare/people';
+import type { Words } from '@/lib/i18n';
 import { radius, space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 
-/** The day stems, then each pair of branches. Null where there is neither combine nor clash, undefined without both hours. */
-function cellsOf(one: Pillars, other: Pillars): (Relation | null | undefined)[] {
-  const { dayStems, branches } = relationsBetween(one, other);
-  const at = (position: Position) =>
-    one[position] &&
-    other[position] &&
-    (branches.find(({ positions }) => positions.every((each) => each === position)) ?? null);
-  return [dayStems, ...LEFT_TO_RIGHT.map(at)];
+type Cell = { text: string; uncertain?: boolean }[];
+
+/** "day–year 子丑 combine", with pillars and characters in the order of the names. */
+function entryOf({ vocabulary }: Words, { positions, characters, kind, uncertain }: Meeting): Cell[number] {
+  const places = [...new Set(positions)].map((at) => vocabulary.positions[at] + vocabulary.afterPositions.branch);
+  const hanja = characters.map((branch) => BRANCH_HANJA[branch]).join('');
+  return { text: `${places.join('–')} ${hanja} ${vocabulary.relations[kind]}${uncertain ? ' ?' : ''}`, uncertain };
 }
 
-export const pairsOf = (clients: Client[]) =>
-  clients.flatMap((one, index) =>
-    clients.slice(index + 1).map((other) => ({ id: `${one.id} ${other.id}`, one, other })),
-  );
+/** The day stems, then what each branch of the first person combines or clashes with, anywhere in the other's chart. */
+function cellsOf(t: Words, one: Person, other: Person): Cell[] {
+  const { dayStems, branches } = meetingsOf(one, other);
+  const shown = branches.filter(({ kind }) => kind === 'branchCombine' || kind === 'branchClash');
+  return [
+    dayStems ? [{ text: t.groups.dayStems(dayStems.hanja, dayStems.kind === 'stemCombine') }] : [],
+    ...LEFT_TO_RIGHT.map((at) => shown.filter(({ positions }) => positions[0] === at).map((each) => entryOf(t, each))),
+  ];
+}
 
 export function PairHeadings() {
   const t = useWords();
@@ -43,40 +50,54 @@ export function PairHeadings() {
   );
 }
 
-/** One line of the grid: two members, and how each of their pillars meets the other's. */
-export function PairRow({ one, other }: { one: Client; other: Client }) {
+/** One line of the grid, which opens the pair's Compatibility. */
+export function PairRow({ one, other }: { one: Person; other: Person }) {
   const t = useWords();
   const styles = useStyles();
   const { large } = useTheme();
-  const cells = cellsOf(one.pillars, other.pillars);
+  const cells = cellsOf(t, one, other);
   // Large text cannot stand in five columns, so it lists only what there is.
-  const shown = large ? cells.filter(Boolean) : cells;
+  const shown = large ? [cells.flat()] : cells;
+  const open = () => router.push(`/compatibility?client=${one.client.id}&other=${other.client.id}`);
   return (
-    <Column gap="xs" testID="pair" style={styles.pair}>
+    <Touchable testID="pair" onPress={open} style={styles.pair}>
       <Divider />
-      <Text variant="label">{`${one.name} · ${other.name}`}</Text>
+      <Row spread>
+        <Text variant="label">{`${one.label} · ${other.label}`}</Text>
+        <Icon name="chevron-forward" size={16} tone="muted" />
+      </Row>
       <Row gap="none" style={styles.cells}>
-        {(shown.length ? shown : [null]).map((relation, index) => (
-          <View key={index} testID="cell" style={[styles.cell, relation && styles.found]}>
-            <Text variant="micro" tone={relation ? 'text' : 'muted'} center>
-              {relation ? relationName(t, relation) : relation === null && '–'}
-            </Text>
+        {shown.map((entries, index) => (
+          <View key={index} testID="cell" style={styles.cell}>
+            {entries.map(({ text, uncertain }) => (
+              <Text
+                key={text}
+                variant="micro"
+                tone={uncertain ? 'caution' : 'text'}
+                center
+                style={[styles.entry, uncertain ? styles.uncertain : styles.found]}
+              >
+                {text}
+              </Text>
+            ))}
+            {entries.length === 0 && (
+              <Text variant="micro" tone="muted" center style={styles.entry}>
+                –
+              </Text>
+            )}
           </View>
         ))}
       </Row>
-    </Column>
+    </Touchable>
   );
 }
 
 const useStyles = themedStyles(({ colors, large }) => ({
-  pair: { paddingBottom: space.sm },
-  cells: {
-    flexDirection: large ? 'column' : 'row',
-    alignItems: 'stretch',
-    gap: 2,
-    marginHorizontal: large ? 0 : -space.sm,
-  },
+  pair: { paddingBottom: space.sm, gap: space.xs },
+  cells: { alignItems: 'flex-start', gap: 2, marginHorizontal: large ? 0 : -space.sm },
   heading: { flex: 1, paddingVertical: space.xs },
-  cell: { flex: large ? undefined : 1, justifyContent: 'center', padding: space.xs, borderRadius: radius.xs },
+  cell: { flex: 1, gap: 2 },
+  entry: { paddingVertical: space.xs, paddingHorizontal: 2, borderRadius: radius.xs, overflow: 'hidden' },
   found: { backgroundColor: colors.tint },
+  uncertain: { backgroundColor: colors.cautionTint },
 }));

@@ -3,13 +3,12 @@ import { Button } from '@/components/ui/Button';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Notice } from '@/components/ui/Notice';
 import { Scroll } from '@/components/ui/Scroll';
-import { removeMember, setMember } from '@/db/members';
 import { useAction } from '@/store/action';
-import { useDb } from '@/store/practice';
+import { type GroupToJoin, useGroupWrites } from '@/store/groups';
 import { useWords } from '@/store/preferences';
 
 interface Props {
-  groupId: string;
+  group: GroupToJoin;
   clientId: string;
   /** Given for someone who is a member already. */
   relation?: MemberRelation;
@@ -17,11 +16,11 @@ interface Props {
 }
 
 /** The body of a drawer that puts a client in a group under a relation, or takes them out. */
-export function RelationForm({ groupId, clientId, relation, onDone }: Props) {
+export function RelationForm({ group, clientId, relation, onDone }: Props) {
   const t = useWords();
-  const db = useDb();
+  const { join, leave } = useGroupWrites();
   const change = useAction(async (to?: MemberRelation) => {
-    await (to ? setMember(db, { groupId, clientId, relation: to }) : removeMember(db, { groupId, clientId }));
+    await (to ? join(group, { clientId, relation: to }) : leave(group.id, clientId));
     onDone();
   });
   return (

@@ -29,7 +29,7 @@ export function useJoining() {
       />
     ),
     async join(clientId: string): Promise<() => void> {
-      if (group) return writes.setMember({ groupId: group, clientId, relation }).then(() => goBack);
+      if (group) return writes.join({ id: group }, { clientId, relation }).then(() => goBack);
       const groupId = await writes.addToFamily(family!, { clientId, relation });
       return () => router.replace(`/group/${groupId}`);
     },

@@ -12,11 +12,13 @@ interface Props {
   name?: string;
   limit: number;
   optional?: boolean;
+  /** The button's label, if not Save. */
+  action?: string;
   onSave: (name: string) => Promise<unknown>;
 }
 
 /** The body of a drawer that asks for one name. */
-export function NameForm({ label, hint, name = '', limit, optional, onSave }: Props) {
+export function NameForm({ label, hint, name = '', limit, optional, action, onSave }: Props) {
   const t = useWords();
   const [typed, setTyped] = useState(name);
   const [tried, setTried] = useState(false);
@@ -40,7 +42,7 @@ export function NameForm({ label, hint, name = '', limit, optional, onSave }: Pr
         returnKeyType="done"
         error={tooLong ?? (tried && missing ? t.form.nameMissing : save.problem)}
       />
-      <Button label={t.common.save} onPress={submit} busy={save.busy} />
+      <Button label={action ?? t.common.save} onPress={submit} busy={save.busy} />
     </Scroll>
   );
 }

@@ -1,5 +1,4 @@
 import type { MemberRelation } from '@saju/records';
-import { josa } from 'es-hangul';
 import { both, plural } from './table';
 
 export const groups = {
@@ -25,6 +24,8 @@ export const groups = {
     (name) => `${name}’s family`,
   ),
   relation: both('관계', 'Relation'),
+  newChart: both('새 명식', 'New chart'),
+  next: both('다음', 'Next'),
   addTo: both('그룹에 추가', 'Add to a group'),
   removeMember: both('그룹에서 빼기', 'Remove from group'),
   relationOf: both(
@@ -52,6 +53,18 @@ export const groups = {
     },
   ),
   grid: both('합과 충', 'Combines and clashes'),
+  gridOrder: both(
+    '자리와 글자는 이름 순서대로입니다. 줄을 누르면 궁합이 열립니다.',
+    'Pillars and characters follow the order of the names. Tap a pair for its Compatibility.',
+  ),
+  uncertainMark: both(
+    '? 표시는 불확실한 연주·월주에 따라 달라집니다.',
+    '? depends on an uncertain year or month pillar.',
+  ),
+  dayStems: both(
+    (hanja: string, combine: boolean) => `일간 ${hanja}${combine ? '합' : '충'}`,
+    (hanja, combine) => `stems ${hanja} ${combine ? 'combine' : 'clash'}`,
+  ),
   needsTwo: both(
     '구성원이 두 명 이상이면 합과 충이 나타납니다.',
     'With two or more members, their combines and clashes appear here.',
@@ -69,9 +82,24 @@ export const compare = {
   dayStems: both('일간의 관계', 'Day stems'),
   neither: both('합·충 없음', 'Neither combine nor clash'),
   godTo: both(
-    (from: string, to: string) => `${to}에게 ${josa(from, '은/는')}`,
+    (from: string, to: string) => `${to}에게 ${from} 님은`,
     (from, to) => `${from} to ${to}`,
   ),
-  branches: both('지지의 합과 충', 'Branch combines and clashes'),
+  branches: both('지지의 합충형파해', 'Branch relations'),
+  none: both('해당 없음', 'None'),
+  uncertain: both('불확실', 'uncertain'),
+  yearUncertain: both('연주 불확실', 'year uncertain'),
+  settled: both(
+    (side: string) => `${side} 기준`,
+    (side) => `taken as ${side.toLowerCase()}`,
+  ),
+  or: both(
+    (other: string) => `또는 ${other}`,
+    (other) => `or ${other}`,
+  ),
+  sixCharacters: both(
+    (name: string) => `${name}: 시간을 몰라 여섯 글자만 셉니다.`,
+    (name) => `${name} has no hour pillar, so six characters are counted.`,
+  ),
   elements: both('오행 분포', 'Element balance'),
 };

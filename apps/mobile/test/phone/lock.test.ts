@@ -42,6 +42,7 @@ async function lockAfter(label) {
   await switchLock();
   await tap(label, 'radio');
   await tap('Clients', 'tab');
+  await see('성춘향');
   authenticateAsync.mockClear();
   device.owner = false;
 }

@@ -5,7 +5,10 @@ process.env.EXPO_PUBLIC_API_URL = 'https://api.invalid';
 
 jest.mock('expo-sqlite', () => jest.requireActual('@/test/sqlite'));
 jest.mock('expo-file-system', () => jest.requireActual('./files'));
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => {
+  const { randomUUID, getRandomValues } = jest.requireActual('node:crypto');
+  return { randomUUID, getRandomValues };
+});
 jest.mock('expo-print', () => ({
   printToFileAsync: jest.fn(jest.requireActual('./files').printToFile),
   printAsync: jest.fn(async () => {}),
