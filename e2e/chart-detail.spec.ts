@@ -25,35 +25,86 @@ for (const [locale, height] of [
 
 test('chart: gods, hidden stems, stages, elements, void and relations are all shown', async ({ phone }) => {
   await show(phone);
-  await expect(part(phone, 'chart')).toContainText('Direct OfficerDay masterEating GodEating God');
-  await expect(part(phone, 'chart')).toContainText('乙癸戊癸辛己丁乙己甲乙CappingDeclineNurtureOffice');
+  await expect(part(phone, 'column-hour')).toHaveText(/^HourDirect Officer庚.*辰.*Direct Wealth乙癸戊Capping\sBanan$/);
+  await expect(part(phone, 'column-day')).toHaveText(/Day master.*癸辛己Decline\sWolsal\sGwasuk$/);
   await expect(part(phone, 'element-counts')).toHaveText('Wood 2Fire 2Earth 3Metal 1Water 0');
-  await expect(part(phone, 'relations')).toContainText(/Void 戌亥.*day·hour 乙庚 stem combine.*month·day 丑未 clash/);
+  await expect(part(phone, 'relations')).toContainText(
+    /Void 戌亥.*stem combine乙庚day stem · hour stem.*clash丑未day branch · month branch/,
+  );
   await expect(phone.screen.getByRole('img', { name: /^day stem, eul, yin wood/ })).toBeVisible();
 });
 
-test('chart: a cycle opens its years and a year its months, with today marked', async ({ phone }) => {
-  await show(phone, '1990-05-15', '14:30', { gender: 'M' });
-  const current = (row) =>
-    part(phone, row)
-      .getByRole(row === 'months' ? 'group' : 'button')
-      .filter({ has: phone.page.getByRole('img', { name: /current$/ }) });
-  await expect(phone.screen).toContainText('Forward · starting age 7');
-  await expect(part(phone, 'cycles').getByRole('button')).toHaveCount(10);
-  await expect(current('cycles')).toContainText(/272017.*甲申/s);
-  await current('cycles').click();
-  await expect(current('years')).toContainText(/2026.*丙午/s);
-  await expect(current('months')).toContainText(/Minor\sCold1\/5.*辛丑/s);
-  await expect(current('months')).toBeInViewport();
+const period = (phone, row, name) => part(phone, row).getByRole('button', { name });
+const ringed = (phone, row) => part(phone, row).getByRole('button', { pressed: true });
+const column = (phone, within, key) => part(phone, within).getByTestId(`column-${key}`);
 
-  await part(phone, 'cycles').getByRole('button').last().click();
-  await expect(phone.screen).toContainText(/壬午 cycle · from 1997-08-(08|09|10|11|12)/);
-  await expect(part(phone, 'years').getByRole('button')).toHaveCount(10);
-  await phone.row(/^2000/);
-  await expect(part(phone, 'months').getByRole('group').last()).toContainText(/Start of\sSpring2\/4.*戊寅/s);
+test("luck: today's cycle and year stand beside the pillars, and next year is one tap away", async ({ phone }) => {
+  await show(phone);
+  await expect(column(phone, 'chart', 'cycle')).toHaveText(/^Cycle 38Indirect Officer辛.*亥.*Death\sVoid\sJisal$/);
+  await expect(column(phone, 'chart', 'annual')).toContainText(/^2026.*丙.*午/);
+  await expect(ringed(phone, 'years')).toHaveText(/^2026age\s39丙午Samjae 2\/3$/);
+  await expect(phone.button('Next year')).toBeInViewport();
+  await phone.tap('Next year');
+  await expect(column(phone, 'chart', 'annual')).toHaveText(/^2027Eating God丁.*未.*Nurture\sHwagae\sSamjae 3\/3$/);
+  for (const line of ['three harmony亥卯未', 'clash未丑Annual · day branch', 'stem clash辛乙Cycle · day stem'])
+    await expect(part(phone, 'luck-relations')).toContainText(line);
+  await phone.tap('Today');
+  await expect(ringed(phone, 'years')).toContainText('2026');
 });
 
-test('chart: an unknown time on the day of 입춘 shows both candidates and their luck', async ({ phone }) => {
+test('luck: the chart stays pinned while the rows scroll, and a chosen month joins it', async ({ phone }) => {
+  await show(phone);
+  await expect(period(phone, 'months', /current/)).toContainText(/Minor\sCold2027\/1\/5辛丑/);
+  await period(phone, 'years', /^2027/).click();
+  await period(phone, 'months', /^Start of Spring/).click();
+  await part(phone, 'luck-relations').evaluate((list) => list.scrollIntoView({ block: 'center' }));
+  await expect(part(phone, 'pinned-chart')).toBeInViewport({ ratio: 1 });
+  await phone.expectPillars('pinned-chart', '丁卯 丁未 乙丑 庚辰');
+  await expect(column(phone, 'pinned-chart', 'monthly')).toContainText('壬寅');
+  await expect(part(phone, 'luck-relations')).toContainText('directional寅卯辰');
+  await ringed(phone, 'months').click();
+  await expect(part(phone, 'column-monthly')).toHaveCount(0);
+});
+
+test('luck: another cycle opens its years, and the choice carries into the editor until the visit ends', async ({
+  phone,
+}) => {
+  await show(phone, '1990-05-15', '14:30', { gender: 'M' });
+  await expect(phone.screen).toContainText('Forward · starting age 7');
+  await expect(part(phone, 'cycles').getByRole('button')).toHaveCount(10);
+  await expect(ringed(phone, 'cycles')).toContainText('272017甲申');
+  await period(phone, 'cycles', /^7 /).click();
+  await expect(phone.screen).toContainText(/壬午 cycle · from 1997-08-(08|09|10|11|12)/);
+  await period(phone, 'years', /^2000/).click();
+  await expect(period(phone, 'months', /^Start of Spring/)).toContainText('2/4戊寅');
+  await phone.tap('New session');
+  await expect(part(phone, 'chart-strip')).toContainText('2000庚辰Cycle壬午');
+  await phone.tap('Back');
+  await phone.button('New session').waitFor();
+  await phone.tap('Back');
+  await phone.openClient('성춘향');
+  await expect(ringed(phone, 'years')).toContainText('2026');
+});
+
+test('luck: a client past the tenth cycle has a current one', async ({ phone }) => {
+  await show(phone, '1905-03-20');
+  await expect(ringed(phone, 'cycles').getByRole('img')).toHaveAccessibleName(/current$/);
+  await expect(ringed(phone, 'cycles')).toBeInViewport();
+  await expect(column(phone, 'chart', 'cycle')).toContainText(/^Cycle 11\d/);
+});
+
+test('luck: the choice of stars is remembered', async ({ phone }) => {
+  await show(phone);
+  await expect(part(phone, 'hero')).toContainText('Rabbit');
+  await phone.row(/^Stars shown/);
+  for (const name of ['Napeum', 'Zodiac animal', 'Gwasuk']) await phone.toggle(name);
+  await phone.killAndRelaunch();
+  await phone.openClient('성춘향');
+  await expect(part(phone, 'column-day')).toHaveText(/Wolsal\sSea metal$/);
+  await expect(part(phone, 'hero')).not.toContainText('Rabbit');
+});
+
+test('chart: the side of 입춘 that is chosen for an unknown time is kept, and stays uncertain', async ({ phone }) => {
   await show(phone, '2024-02-04', null);
   await expect(phone.screen).toContainText(/month pillar uncertain.*Start of Spring begins 2024-02-04 17:27:/);
   await phone.expectPillars('chart', '癸卯 乙丑 戊戌 ??');
@@ -61,6 +112,11 @@ test('chart: an unknown time on the day of 입춘 shows both candidates and thei
   await phone.choose(/After the term/);
   await phone.expectPillars('chart', '甲辰 丙寅 戊戌 ??');
   await expect(phone.screen).toContainText('Backward · starting age 1');
+  await phone.killAndRelaunch();
+  await phone.openClient('성춘향');
+  await phone.tap('New session');
+  await phone.expectPillars('chart-strip', '甲辰 丙寅 戊戌 ??');
+  await expect(part(phone, 'chart-strip')).toContainText('month pillar uncertain');
 });
 
 test('chart: a birth within two minutes of a term says so with verification off', async ({ phone }) => {
@@ -75,15 +131,22 @@ test('chart: a birth within two minutes of another hour says so with verificatio
   await expect(phone.screen).toContainText('Within two minutes of 10:37:55');
 });
 
-test('chart: other conventions are shown where they differ, and change nothing', async ({ phone }) => {
-  await phone.signIn(client('야자', '2024-03-10', '23:50'), client('균시', '1990-11-03', '13:20'));
-  await phone.openClient('야자');
-  await phone.toggle('Verification mode');
-  await phone.expectPillars('dayTurnsAtMidnight', /癸酉 甲子$/);
-  await phone.expectPillars('chart', /甲戌 甲子$/);
-  await phone.tap('Back');
-  await phone.openClient('균시');
-  await phone.expectPillars('longitudeOnly', /丙午$/);
-  await phone.expectPillars('flatThirtyMinutes', /丙午$/);
-  await phone.expectPillars('chart', /丁未$/);
+test('chart: each phone number can be called, and tags are bounded', async ({ phone }) => {
+  const memo = ['가'.repeat(200), ...Array.from({ length: 30 }, (_, index) => `t${index}`)].join('\n');
+  await show(phone, '1987-07-15', '10:00', { memo, phone: '010-1234-5678 (딸) 02-123-4567' });
+  await expect(part(phone, 'hero')).toContainText(`${'가'.repeat(20)}…t0t1t2t3t4+25`);
+  await expect(part(phone, 'hero').getByRole('link')).toHaveText([/010-1234-5678$/, /02-123-4567$/]);
+});
+
+test('chart: a birthplace from a later release shows the stored pillars everywhere', async ({ phone }) => {
+  const later = client('성춘향');
+  Object.assign(later.record, { placeId: 'nuuk', timeZone: 'America/Nuuk' });
+  await phone.signIn(later);
+  await phone.openClient('성춘향');
+  await expect(phone.screen).toContainText("does not know this birthplace's time zone");
+  await phone.expectPillars('chart', '丁卯 丁未 乙丑 庚辰');
+  await phone.tap('New session');
+  await phone.expectPillars('chart-strip', '丁卯 丁未 乙丑 庚辰');
+  await phone.tap('Show to client');
+  await phone.expectPillars('shown-chart', '丁卯 丁未 乙丑 庚辰');
 });

@@ -51,6 +51,12 @@ describe('luck cycles', () => {
     expect(at.map((now) => currentCycle(man, now))).toEqual([null, first, first, second, null]);
   });
 
+  test('they run on past the tenth for one who has outlived it', () => {
+    const now = man.cycles[9].endUtc;
+    const current = currentCycle(luckCycles(chart('1990-05-15 14:30'), 'M', now), now);
+    expect([current.index, current.age, pillarHanja(current.pillar)]).toEqual([10, 107, '壬辰']);
+  });
+
   test('the two candidates of an 입춘 birth run in opposite directions', () => {
     const noon = chart('2024-02-04');
     const [own, other] = [noon, otherCandidate(noon)].map((candidate) => luckCycles(candidate, 'M'));

@@ -7,6 +7,7 @@ import {
   chartRelations,
   elementCounts,
   hiddenStems,
+  luckRelations,
   relationsBetween,
   STEM_HANJA,
   stemElement,
@@ -106,6 +107,23 @@ describe('relations inside a chart', () => {
         expect([a, b, chartRelations(pair).some((one) => one.kind === kind)]).toEqual([a, b, rule(a, b)]);
       }
     }
+  });
+});
+
+describe('relations between luck and a chart', () => {
+  const { year: cycle, month: annual } = pillars('辛亥 丁未');
+  const found = luckRelations(pillars('丁卯 丁未 乙丑 庚辰'), { cycle, annual }).map(words);
+
+  test('include the sets of three that luck completes, and nothing that the chart holds alone', () => {
+    expect(found).toEqual([
+      'stemClash 乙辛 cycle-day',
+      'threeHarmony 亥卯未 cycle-annual-year',
+      'threeHarmony 亥卯未 cycle-year-month',
+      'branchClash 丑未 annual-day',
+      'punishment 丑未 annual-day',
+      'wonjin 辰亥 cycle-hour',
+      'gwimun 辰亥 cycle-hour',
+    ]);
   });
 });
 

@@ -6,6 +6,7 @@ import { LatestSession } from '@/components/sessions/LatestSession';
 import { NewSessionButton } from '@/components/sessions/NewSessionButton';
 import { SessionHistory } from '@/components/sessions/SessionHistory';
 import { StandingNoteEntry } from '@/components/sessions/StandingNoteEntry';
+import { ClientConflicts } from '@/components/sync/ClientConflicts';
 import { ListCard } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
@@ -67,6 +68,7 @@ export function ClientDetail({ client }: { client: Client }) {
   const top = (
     <Column gap="sm" style={{ paddingBottom: section === 'sessions' ? space.xs : 0 }}>
       <ClientHero client={client} />
+      <ClientConflicts client={client} />
       <DraftOffers of={client.id} />
       <SectionTabs
         clientId={client.id}
