@@ -95,3 +95,28 @@ export async function countFollowUps(db: Database, until: string): Promise<numbe
   });
   return row?.count ?? 0;
 }
+
+export interface DraftOffer {
+  id: string;
+  clientId: string;
+  /** Null if the client has been purged. */
+  clientName: string | null;
+  topic: string;
+  firstLines: string;
+  /** How many drafts there are, those past the limit included. */
+  total: number;
+}
+
+const draftText = (...names: string[]) =>
+  `substr(coalesce(${names.map((name) => `nullif(fields ->> '${name}', '')`).join(', ')}, ''), 1, 200)`;
+
+/** How the latest drafts begin, of one client or of all. A draft may be of any length, so none is read whole. */
+export function listDraftOffers(db: Database, clientId: string | undefined, limit: number): Promise<DraftOffer[]> {
+  return db.all(
+    `SELECT drafts.id, clientId, name AS clientName, count(*) OVER () AS total,
+       ${draftText('topic')} AS topic, ${draftText('note', 'clientText', 'standingNote')} AS firstLines
+     FROM drafts LEFT JOIN clients ON clients.id = clientId
+     WHERE $clientId IS NULL OR clientId = $clientId ORDER BY drafts.updatedAt DESC LIMIT $limit`,
+    { clientId: clientId ?? null, limit },
+  );
+}

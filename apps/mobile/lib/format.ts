@@ -5,6 +5,7 @@ import type { Words } from './i18n';
 /** The date of an instant on this phone's clock. For sessions and today only: a birth never passes through a `Date`. */
 export const localDate = (instant: string | number | Date) => format(instant, 'yyyy-MM-dd');
 export const localTime = (instant: string | number | Date) => format(instant, 'HH:mm');
+export const dateAndTime = (instant: string) => `${localDate(instant)} ${localTime(instant)}`;
 export const today = () => localDate(Date.now());
 
 /** "1월 6일" within this year, and the whole date outside it. */

@@ -1,24 +1,29 @@
 import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
-import { listDrafts } from '@/db/drafts';
+import { discardDraft } from '@/db/drafts';
 import { listEarlierTexts } from '@/db/earlier-texts';
+import { listGroupmates } from '@/db/groupmates';
 import {
   countFollowUps,
   countSessions,
   findSessionBefore,
+  listDraftOffers,
   listFollowUps,
   listFrequentTopics,
   listSessions,
 } from '@/db/session-lists';
-import { getSession } from '@/db/sessions';
+import { changeSession, getSession } from '@/db/sessions';
 import { localDate } from '@/lib/format';
 import { useToday } from './clock';
+import { useDb } from './practice';
 import { usePages, useRead } from './queries';
 
 export type { EarlierText } from '@/db/earlier-texts';
 export type { SessionSummary } from '@/db/session-lists';
 
+const DRAFTS_OFFERED = 3;
 const TOPICS_OFFERED = 8;
+const GROUPMATES_OFFERED = 30;
 
 export const useSessionList = (clientId: string) =>
   usePages([['session'], 'sessions', clientId], (db, page) => listSessions(db, clientId, page));
@@ -35,8 +40,11 @@ export const useSessionBefore = (clientId: string, before: string, except?: stri
 
 export const useFrequentTopics = () => useRead([['session'], 'topics'], (db) => listFrequentTopics(db, TOPICS_OFFERED));
 
-export const useEarlierTexts = <Field extends string>(recordId: string) =>
-  useRead([['client', 'session'], 'earlier texts', recordId], (db) => listEarlierTexts<Field>(db, recordId));
+export const useGroupmates = (clientId: string) =>
+  useRead([['group', 'member'], 'groupmates', clientId], (db) => listGroupmates(db, clientId, GROUPMATES_OFFERED));
+
+export const useEarlierTexts = (recordId: string) =>
+  useRead([['client', 'session'], 'earlier texts', recordId], (db) => listEarlierTexts(db, recordId));
 
 export const useSession = (id: string | undefined) =>
   useRead([['session'], 'session', id], async (db) => (id ? getSession(db, id) : null));
@@ -51,4 +59,16 @@ export function useFollowUps(limit: number) {
   );
 }
 
-export const useDrafts = () => useRead([['draft'], 'drafts'], listDrafts);
+export function useMarkFollowUp() {
+  const db = useDb();
+  return (id: string, followUpDone: boolean) => changeSession(db, id, { followUpDone });
+}
+
+/** The latest drafts, of one client or of all. */
+export const useDraftOffers = (clientId?: string) =>
+  useRead([['draft', 'client'], 'draft offers', clientId], (db) => listDraftOffers(db, clientId, DRAFTS_OFFERED));
+
+export function useDiscardDraft() {
+  const db = useDb();
+  return (id: string) => discardDraft(db, id);
+}

@@ -3,53 +3,75 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MergeClients } from '@/components/bin/MergeClients';
 import { ActionsDrawer } from '@/components/ui/ActionsDrawer';
-import { Header } from '@/components/ui/Header';
+import { goBack, Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { useTheme } from '@/components/ui/theme';
 import { toast } from '@/components/ui/Toasts';
-import { deleteClient } from '@/db/clients';
-import { useDb } from '@/store/practice';
+import { useClientSlips } from '@/store/bin';
 import { useWords } from '@/store/preferences';
 import { useSessionCount } from '@/store/sessions';
 
-/** Back, and all that can be done with a client. It is `named` once the hero has scrolled away. */
-export function ClientHeader({ client: { id, name }, named }: { client: Client; named: boolean }) {
+function ClientMenu({ client, onClose }: { client: Client; onClose: () => void }) {
   const t = useWords();
-  const db = useDb();
+  const { id, name } = client;
+  const { remove, toBin } = useClientSlips(id);
+  const sessions = useSessionCount(id).data ?? 0;
+  async function leaveAfter(work: () => Promise<unknown>, done: string) {
+    await work();
+    goBack();
+    toast(done);
+  }
+  return (
+    <ActionsDrawer
+      title={name}
+      onClose={onClose}
+      actions={[
+        { icon: 'create-outline', title: t.common.edit, onPress: () => router.push(`/client/${id}/edit`) },
+        {
+          icon: 'heart-outline',
+          title: t.compare.compatibility,
+          onPress: () => router.push(`/compatibility?client=${id}`),
+        },
+        { icon: 'git-compare-outline', title: t.compare.action, onPress: () => router.push(`/compare?client=${id}`) },
+        {
+          icon: 'person-add-outline',
+          title: t.groups.addFamily,
+          onPress: () => router.push(`/client/new?family=${id}`),
+        },
+        {
+          icon: 'git-merge-outline',
+          title: t.slips.mergeTitle,
+          tall: true,
+          form: <MergeClients client={client} onDone={onClose} />,
+        },
+      ]}
+      deletion={{
+        title: t.clients.deleteTitle(name),
+        detail: t.clients.deleteDetail(sessions),
+        run: () => leaveAfter(remove, t.clients.deleted),
+        toBin: () => leaveAfter(toBin, t.bin.moved),
+      }}
+    />
+  );
+}
+
+/** Back, and all that can be done with a client. It is `named` once the hero has scrolled away. */
+export function ClientHeader({ client, named }: { client: Client; named: boolean }) {
+  const t = useWords();
+  const { id, name } = client;
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
-  const sessions = useSessionCount(id).data ?? 0;
   const [open, setOpen] = useState(false);
   return (
     <View style={{ paddingTop: top, backgroundColor: colors.soft[0] }}>
       <Header title={named ? name : undefined}>
+        <IconButton icon="eye-outline" label={t.shown.title} onPress={() => router.push(`/show/${id}`)} />
         <IconButton icon="document-text-outline" label={t.sheet.export} onPress={() => router.push(`/sheet/${id}`)} />
         <IconButton icon="ellipsis-horizontal" label={t.clients.actions} onPress={() => setOpen(true)} />
       </Header>
-      {open && (
-        <ActionsDrawer
-          title={name}
-          onClose={() => setOpen(false)}
-          actions={[
-            { icon: 'create-outline', title: t.common.edit, onPress: () => router.push(`/client/${id}/edit`) },
-            {
-              icon: 'git-compare-outline',
-              title: t.compare.action,
-              onPress: () => router.push(`/compare?client=${id}`),
-            },
-          ]}
-          deletion={{
-            title: t.clients.deleteTitle(name),
-            detail: t.clients.deleteDetail(sessions),
-            async run() {
-              await deleteClient(db, id);
-              toast(t.clients.deleted);
-              router.dismissTo('/');
-            },
-          }}
-        />
-      )}
+      {open && <ClientMenu client={client} onClose={() => setOpen(false)} />}
     </View>
   );
 }

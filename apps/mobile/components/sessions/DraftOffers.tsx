@@ -6,45 +6,49 @@ import { Notice } from '@/components/ui/Notice';
 import { Drawer } from '@/components/ui/Drawer';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { discardDraft } from '@/db/drafts';
-import { dotted } from '@/lib/format';
-import { useDb } from '@/store/practice';
+import { dotted, firstWords } from '@/lib/format';
 import { useWords } from '@/store/preferences';
-import { useDrafts } from '@/store/sessions';
+import { useDiscardDraft, useDraftOffers } from '@/store/sessions';
+import { openStandingNote } from './StandingNoteEntry';
 
-/** Each note that was left unfinished, until it is continued or discarded: all of them, or those `of` one client. */
+/** The notes that were last left unfinished, until they are continued or discarded: anyone's, or those `of` one client. */
 export function DraftOffers({ of }: { of?: string }) {
   const t = useWords();
-  const db = useDb();
-  const drafts = useDrafts().data?.filter(({ clientId }) => !of || clientId === of) ?? [];
+  const discardDraft = useDiscardDraft();
+  const drafts = useDraftOffers(of).data ?? [];
+  const more = (drafts[0]?.total ?? 0) - drafts.length;
   const [discarding, setDiscarding] = useState<string>();
   const close = () => setDiscarding(undefined);
   return (
     <>
-      {drafts.map(({ sessionId, clientId, clientName, fields }) => (
-        <Notice key={sessionId} kind="caution" text={t.sessions.draftTitle}>
+      {drafts.map(({ id, clientId, clientName, topic, firstLines }) => (
+        <Notice key={id} kind="caution" text={t.sessions.draftTitle}>
           <Text variant="detail" numberOfLines={2}>
-            {dotted(clientName, fields.topic, fields.note?.slice(0, 120).replace(/\s+/g, ' '))}
-          </Text>
-          <Text variant="caption" tone="secondary">
-            {t.sessions.draftHoldsSync}
+            {dotted(clientName, id === clientId && t.standingNote.title, firstWords(topic, 40), firstWords(firstLines))}
           </Text>
           <Row>
-            <Button fill kind="quiet" label={t.sessions.discardDraft} onPress={() => setDiscarding(sessionId)} />
+            <Button fill kind="quiet" label={t.sessions.discardDraft} onPress={() => setDiscarding(id)} />
             <Button
               fill
               label={t.sessions.continueDraft}
-              onPress={() => router.push(`/session/${sessionId}?client=${clientId}`)}
+              onPress={() =>
+                id === clientId ? openStandingNote(id) : router.push(`/session/${id}?client=${clientId}`)
+              }
             />
           </Row>
         </Notice>
       ))}
+      {more > 0 && (
+        <Text variant="caption" tone="caution">
+          {t.sessions.moreDrafts(more)}
+        </Text>
+      )}
       {discarding && (
         <Drawer title={t.sessions.discardDraftTitle} onClose={close}>
           <Confirm
             detail={t.sessions.discardDraftDetail}
             action={t.sessions.discardDraft}
-            onConfirm={() => discardDraft(db, discarding).then(close)}
+            onConfirm={() => discardDraft(discarding).then(close)}
             onCancel={close}
           />
         </Drawer>

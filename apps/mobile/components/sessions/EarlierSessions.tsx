@@ -1,5 +1,6 @@
 import type { Client } from '@saju/records';
 import { useState } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { SectionTitle } from '@/components/ui/Header';
 import { Loaded } from '@/components/ui/Loaded';
@@ -7,8 +8,9 @@ import { Scroll } from '@/components/ui/Scroll';
 import { Drawer } from '@/components/ui/Drawer';
 import { Text } from '@/components/ui/Text';
 import { localDate } from '@/lib/format';
+import type { SessionFormValues } from '@/lib/forms/session-form';
 import { useWords } from '@/store/preferences';
-import { useSession, useSessionList } from '@/store/sessions';
+import { useSession, useSessionBefore } from '@/store/sessions';
 import { PillarsAsRead, SessionCard } from './SessionCard';
 import { SessionHistory } from './SessionHistory';
 
@@ -66,14 +68,15 @@ export function EarlierSessionsDrawer({
   );
 }
 
+/** The visit before the date that the editor shows. */
 export function PreviousSession({
   client,
   except,
-  before,
+  control,
   onRead,
-}: Props & { before: string | undefined; onRead: (id: string) => void }) {
+}: Props & { control: Control<SessionFormValues>; onRead: (id: string) => void }) {
   const t = useWords();
-  const previous = useSessionList(client.id).data?.find(({ id, at }) => id !== except && (!before || at < before));
+  const previous = useSessionBefore(client.id, useWatch({ control, name: 'at' }), except).data;
   return previous ? (
     <SessionCard session={previous} lead={t.sessions.previous} onPress={() => onRead(previous.id)} />
   ) : null;

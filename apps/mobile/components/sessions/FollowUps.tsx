@@ -11,16 +11,13 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { Notice } from '@/components/ui/Notice';
 import { Gutter } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
-import type { SessionSummary } from '@/db/session-lists';
-import { setFollowUpDone } from '@/db/sessions';
 import { dotted, shortDate } from '@/lib/format';
 import type { Words } from '@/lib/i18n';
 import { space } from '@/lib/tokens';
 import { useAction } from '@/store/action';
 import { useToday } from '@/store/clock';
-import { useDb } from '@/store/practice';
 import { useWords } from '@/store/preferences';
-import { useFollowUps } from '@/store/sessions';
+import { type SessionSummary, useFollowUps, useMarkFollowUp } from '@/store/sessions';
 import { SessionCard } from './SessionCard';
 
 const PAGE = 40;
@@ -50,13 +47,13 @@ export function FollowUpBanner() {
 
 export function FollowUpList() {
   const t = useWords();
-  const db = useDb();
+  const markFollowUp = useMarkFollowUp();
   const today = useToday();
   const [limit, setLimit] = useState(PAGE);
   const due = useFollowUps(limit);
   const [lastDone, setLastDone] = useState<SessionSummary>();
   const mark = useAction(async (session: SessionSummary, done: boolean) => {
-    await setFollowUpDone(db, session.id, done);
+    await markFollowUp(session.id, done);
     setLastDone(done ? session : undefined);
   });
   return (

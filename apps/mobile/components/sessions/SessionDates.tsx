@@ -1,4 +1,4 @@
-import { LAST_YEAR } from '@saju/engine';
+import { parseNearDate, parseTime } from '@saju/intake/typed';
 import { add } from 'date-fns/add';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
@@ -11,12 +11,13 @@ import { FieldPair } from '@/components/ui/FieldPair';
 import { Scroll } from '@/components/ui/Scroll';
 import { Drawer } from '@/components/ui/Drawer';
 import { Row } from '@/components/ui/Stack';
-import { readDate } from '@/lib/forms/birth-entry';
-import { localDate, localTime, shortDate, twelveHourTime } from '@/lib/format';
-import { withYear, parseTime } from '@saju/intake/typed';
-import type { SessionFormValues } from '@/lib/forms/session-form';
-import { useToday } from '@/store/clock';
+import { Toggle } from '@/components/ui/Toggle';
+import { dayProblemText } from '@/lib/forms/birth-entry';
+import { dateAndTime, localDate, localTime, shortDate, twelveHourTime } from '@/lib/format';
+import { followUpProblem, isPlanned, type SessionFormValues } from '@/lib/forms/session-form';
+import { useNow, useToday } from '@/store/clock';
 import { useWords } from '@/store/preferences';
+import { AtFault } from './AtFault';
 
 const SHORTCUTS = { week: { weeks: 1 }, month: { months: 1 }, quarter: { months: 3 } } as const;
 
@@ -36,13 +37,7 @@ function WhenForm({ at, onDone }: { at: string; onDone: (at: string) => void }) 
   const typedDate = useTyped(localDate(at));
   const typedTime = useTyped(localTime(at));
   const [tried, setTried] = useState(false);
-  const today = useToday();
-  // Old paper notes are entered with past dates and appointments with near ones, so 99 is 1999 and 28 is 2028.
-  const date = readDate(
-    t,
-    withYear(typedDate.text, +today.slice(0, 4)),
-    localDate(add(parseISO(today), { years: 10 })),
-  );
+  const date = parseNearDate(typedDate.text, useToday());
   const time = parseTime(typedTime.text);
   const done = () =>
     date.value && time.value ? onDone(parseISO(`${date.value}T${time.value}`).toISOString()) : setTried(true);
@@ -52,7 +47,8 @@ function WhenForm({ at, onDone }: { at: string; onDone: (at: string) => void }) 
         mode="date"
         label={t.sessions.date}
         pickFrom={date.value ?? localDate(at)}
-        error={tried ? date.problem : undefined}
+        error={tried && date.problem ? dayProblemText(t, date.problem) : undefined}
+        aside={date.value}
         onSubmitEditing={done}
         {...typedDate.field}
       />
@@ -76,9 +72,9 @@ function FollowUpForm({ at, followUp, onDone }: { at: string; followUp: string; 
   const [tried, setTried] = useState(false);
   // A follow-up lies ahead of both the session and today. A month and day alone mean the next such date.
   const from = [localDate(at), useToday()].reduce((one, other) => (one > other ? one : other));
-  const inYear = (ahead: number) => readDate(t, withYear(typed.text, +from.slice(0, 4) + ahead), `${LAST_YEAR}-12-31`);
-  const date = inYear((inYear(0).value ?? from) < from ? 1 : 0);
-  const done = () => (date.value || !typed.text.trim() ? onDone(date.value ?? '') : setTried(true));
+  const date = parseNearDate(typed.text, from, 'forward');
+  const problem = date.problem ? dayProblemText(t, date.problem) : followUpProblem(t, at, date.value);
+  const done = () => (problem && typed.text.trim() ? setTried(true) : onDone(date.value ?? ''));
   return (
     <Scroll>
       <Row wrap>
@@ -95,7 +91,7 @@ function FollowUpForm({ at, followUp, onDone }: { at: string; followUp: string; 
         mode="date"
         label={t.sessions.date}
         pickFrom={date.value ?? from}
-        error={tried ? date.problem : undefined}
+        error={tried ? problem : undefined}
         aside={date.value}
         onSubmitEditing={done}
         {...typed.field}
@@ -108,36 +104,50 @@ function FollowUpForm({ at, followUp, onDone }: { at: string; followUp: string; 
 /** When the session was, and when to follow it up. */
 export function SessionDates({ control }: { control: Control<SessionFormValues> }) {
   const t = useWords();
-  const { field: at } = useController({ control, name: 'at' });
-  const { field: followUp } = useController({ control, name: 'followUp' });
+  const now = useNow();
+  const { value: at, onChange: setAt } = useController({ control, name: 'at' }).field;
+  const { value: followUp, onChange: setFollowUp, ref: register } = useController({ control, name: 'followUp' }).field;
+  const { value: done, onChange: setDone } = useController({ control, name: 'followUpDone' }).field;
   const [open, setOpen] = useState<'when' | 'followUp'>();
   const close = () => setOpen(undefined);
-  const finish = (change: (value: string) => void) => (value: string) => {
-    change(value);
+  function changeWhen(when: string) {
+    // The form shows whole minutes, so closing it unchanged must not move the session by its seconds.
+    if (dateAndTime(when) !== dateAndTime(at)) setAt(when);
     close();
-  };
+  }
+  function changeFollowUp(date: string) {
+    // A new date is a new follow-up.
+    if (date !== followUp) setDone(false);
+    setFollowUp(date);
+    close();
+  }
   return (
     <>
-      <FieldPair share={0.54}>
-        <ChoiceField
-          label={t.sessions.when}
-          value={`${shortDate(t, localDate(at.value))} ${localTime(at.value)}`}
-          plain
-          onPress={() => setOpen('when')}
-        />
-        <ChoiceField
-          label={t.sessions.followUp}
-          value={followUp.value ? shortDate(t, followUp.value) : t.common.none}
-          plain
-          onPress={() => setOpen('followUp')}
-        />
-      </FieldPair>
+      <AtFault register={register}>
+        <FieldPair share={0.54}>
+          <ChoiceField
+            label={t.sessions.when}
+            aside={isPlanned(at, now) ? t.sessions.planned : undefined}
+            value={`${shortDate(t, localDate(at))} ${localTime(at)}`}
+            plain
+            onPress={() => setOpen('when')}
+          />
+          <ChoiceField
+            label={t.sessions.followUp}
+            value={followUp ? shortDate(t, followUp) : t.common.none}
+            error={followUpProblem(t, at, followUp)}
+            plain
+            onPress={() => setOpen('followUp')}
+          />
+        </FieldPair>
+        {followUp !== '' && <Toggle label={t.sessions.followUpDone} value={done} onChange={setDone} />}
+      </AtFault>
       {open && (
         <Drawer title={t.sessions[open]} onClose={close}>
           {open === 'when' ? (
-            <WhenForm at={at.value} onDone={finish(at.onChange)} />
+            <WhenForm at={at} onDone={changeWhen} />
           ) : (
-            <FollowUpForm at={at.value} followUp={followUp.value} onDone={finish(followUp.onChange)} />
+            <FollowUpForm at={at} followUp={followUp} onDone={changeFollowUp} />
           )}
         </Drawer>
       )}

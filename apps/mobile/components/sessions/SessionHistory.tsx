@@ -1,10 +1,15 @@
 import type { Client } from '@saju/records';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { HistoryResult } from '@/components/search/HistoryResult';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { Pending } from '@/components/ui/Loaded';
+import { SearchField } from '@/components/ui/SearchField';
+import { Column } from '@/components/ui/Stack';
+import { space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
-import { useSessionList } from '@/store/sessions';
+import { type SessionHit, useHistorySearch } from '@/store/search';
+import { type SessionSummary, useSessionList } from '@/store/sessions';
 import { SessionCard } from './SessionCard';
 
 interface Props {
@@ -17,30 +22,46 @@ interface Props {
   onPick?: (id: string) => void;
 }
 
-/** A client's sessions, newest first. */
+/** A client's sessions, newest first: all, or those with the words that are typed. */
 export function SessionHistory({ client, header, onOffset, except, onPick }: Props) {
   const t = useWords();
-  const sessions = useSessionList(client.id);
+  const [query, setQuery] = useState('');
+  const searching = query.trim() !== '';
+  const all = useSessionList(client.id);
+  const found = useHistorySearch(client.id, query);
+  const sessions = searching ? found : all;
+  const searchable = query !== '' || all.data?.some(({ id }) => id !== except);
+  const nothing = searching ? (
+    <EmptyState icon="search-outline" title={t.search.nothing} />
+  ) : (
+    <EmptyState
+      icon="document-text-outline"
+      title={t.sessions.empty}
+      detail={onPick ? undefined : t.sessions.emptyDetail}
+    />
+  );
   return (
-    <List
+    <List<SessionSummary | SessionHit>
       items={sessions.data?.filter(({ id }) => id !== except) ?? []}
       onEnd={sessions.loadMore}
-      header={header}
-      onOffset={onOffset}
-      empty={
-        sessions.data ? (
-          <EmptyState
-            icon="document-text-outline"
-            title={t.sessions.empty}
-            detail={onPick ? undefined : t.sessions.emptyDetail}
-          />
-        ) : (
-          <Pending of={sessions} />
-        )
+      header={
+        <Column gap="xs" style={{ paddingBottom: space.xs }}>
+          {header}
+          {searchable && (
+            <SearchField label={t.sessions.search} placeholder={t.sessions.search} query={query} onChange={setQuery} />
+          )}
+        </Column>
       }
-      row={(session) => (
-        <SessionCard session={session} pillars={client.pillars} onPress={onPick && (() => onPick(session.id))} />
-      )}
+      onOffset={onOffset}
+      empty={sessions.data ? sessions.outdated ? undefined : nothing : <Pending of={sessions} />}
+      row={(session) => {
+        const onPress = onPick && (() => onPick(session.id));
+        return 'snippet' in session ? (
+          <HistoryResult hit={session} onPress={onPress} />
+        ) : (
+          <SessionCard session={session} pillars={client.pillars} onPress={onPress} />
+        );
+      }}
     />
   );
 }

@@ -6,11 +6,11 @@ import { MenuRow } from './MenuRow';
 import { Scroll } from './Scroll';
 import { Drawer } from './Drawer';
 
-/** `tall` is for a form that holds a list. */
-type Step = { form: ReactNode; tall?: boolean };
+/** `heading` stands in for the row's title, and `tall` is for a form that holds a list. */
+type Step = { form: ReactNode; heading?: string; tall?: boolean };
 
 /** Either closes the drawer and does something, or puts a form in it. */
-type Action = { icon: IconName; title: string } & ({ onPress: () => void } | Step);
+export type Action = { icon: IconName; title: string; danger?: boolean } & ({ onPress: () => void } | Step);
 
 interface Props {
   title: string;
@@ -18,43 +18,49 @@ interface Props {
   actions: (Action | false)[];
   /** The last row, which asks first. With `toBin`, the question offers that before deleting. */
   deletion?: { title: string; detail: string; run: () => Promise<void>; toBin?: () => Promise<void> };
+  /** The title of the row whose form it opens with. */
+  startAt?: string;
 }
 
 /** What can be done with a record. */
-export function ActionsDrawer({ title, onClose, actions, deletion }: Props) {
+export function ActionsDrawer({ title, onClose, actions, deletion, startAt }: Props) {
   const t = useWords();
-  const [step, setStep] = useState<Step & { title: string }>();
+  const [chosen, setChosen] = useState(startAt);
+  const deleting: Action | undefined = deletion && {
+    icon: 'trash-outline',
+    title: t.common.delete,
+    danger: true,
+    heading: deletion.title,
+    form: (
+      <Confirm
+        safer={deletion.toBin && { detail: t.bin.moveDetail, action: t.bin.move, onConfirm: deletion.toBin }}
+        detail={deletion.detail}
+        action={t.common.delete}
+        onConfirm={deletion.run}
+        onCancel={onClose}
+      />
+    ),
+  };
+  const rows = [...actions, deleting].filter((action) => !!action);
+  const step = rows.filter((action) => 'form' in action).find((action) => action.title === chosen);
   const choose = (action: Action) => {
-    if ('form' in action) return setStep(action);
+    if ('form' in action) return setChosen(action.title);
     onClose();
     action.onPress();
   };
-  const askFirst = ({ title, detail, run, toBin }: NonNullable<Props['deletion']>) =>
-    setStep({
-      title,
-      form: (
-        <Confirm
-          safer={toBin && { detail: t.bin.moveDetail, action: t.bin.move, onConfirm: toBin }}
-          detail={detail}
-          action={t.common.delete}
-          onConfirm={run}
-          onCancel={onClose}
-        />
-      ),
-    });
   return (
-    <Drawer title={step?.title ?? title} tall={step?.tall} onClose={onClose}>
+    <Drawer title={step?.heading ?? step?.title ?? title} tall={step?.tall} onClose={onClose}>
       {step?.form ?? (
         <Scroll style={{ gap: 0 }}>
-          {actions.map(
-            (action) =>
-              action && (
-                <MenuRow key={action.title} icon={action.icon} title={action.title} onPress={() => choose(action)} />
-              ),
-          )}
-          {deletion && (
-            <MenuRow danger icon="trash-outline" title={t.common.delete} onPress={() => askFirst(deletion)} />
-          )}
+          {rows.map((row) => (
+            <MenuRow
+              key={row.title}
+              icon={row.icon}
+              title={row.title}
+              danger={row.danger}
+              onPress={() => choose(row)}
+            />
+          ))}
         </Scroll>
       )}
     </Drawer>

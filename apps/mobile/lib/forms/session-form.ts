@@ -1,13 +1,25 @@
 import { type Session, TEXT_LIMITS } from '@saju/records';
 import { z } from 'zod';
-import { lengthProblem } from '../format';
+import { lengthProblem, localDate } from '../format';
 import type { Words } from '../i18n';
 
-/** The editor's fields, which are also what a draft holds. `followUp` is empty when there is none. */
-export type SessionFormValues = Record<'at' | 'topic' | 'note' | 'clientText' | 'followUp', string>;
+export const NOTE_LIMITS = {
+  topic: TEXT_LIMITS.topic,
+  note: TEXT_LIMITS.note,
+  clientText: TEXT_LIMITS.note,
+  standingNote: TEXT_LIMITS.note,
+};
 
-export const SESSION_TEXT_LIMITS = { topic: TEXT_LIMITS.topic, note: TEXT_LIMITS.note, clientText: TEXT_LIMITS.note };
-export type SessionText = keyof typeof SESSION_TEXT_LIMITS;
+/** The texts that are written in an editor. Each has a draft and earlier versions. */
+export type NoteField = keyof typeof NOTE_LIMITS;
+
+export const noteLabel = (t: Words, field: NoteField) =>
+  field === 'standingNote' ? t.standingNote.title : t.sessions[field];
+
+/** The editor's fields, of which a draft holds the changed ones. `followUp` is empty when there is none. */
+export type SessionFormValues = Pick<Session, 'at' | 'topic' | 'note' | 'clientText' | 'followUpDone'> & {
+  followUp: string;
+};
 
 /** Covers the screens' clock, which moves once a minute, and another device's, which may run a little ahead. */
 const CLOCK_SLACK_MS = 5 * 60_000;
@@ -17,24 +29,35 @@ export const plannedFrom = (now: number) => new Date(now + CLOCK_SLACK_MS).toISO
 export const isPlanned = (at: string, now: number) => at >= plannedFrom(now);
 
 export function sessionFormOf(session: Session | null, now: number): SessionFormValues {
-  const { at = new Date(now).toISOString(), topic = '', note = '', clientText = '', followUp } = session ?? {};
-  return { at, topic, note, clientText, followUp: followUp ?? '' };
+  const { at = new Date(now).toISOString(), topic = '', note = '', clientText = '' } = session ?? {};
+  const { followUp, followUpDone = false } = session ?? {};
+  return { at, topic, note, clientText, followUp: followUp ?? '', followUpDone };
 }
 
-export const sameSessionForm = (one: SessionFormValues, other: SessionFormValues) =>
-  (Object.keys(one) as (keyof SessionFormValues)[]).every((name) => one[name] === other[name]);
+export function followUpProblem(t: Words, at: string, followUp: string): string | undefined {
+  return followUp && followUp < localDate(at) ? t.sessions.followUpTooEarly(localDate(at)) : undefined;
+}
 
-export function sessionFormSchema(t: Words) {
-  const text = (name: SessionText) =>
-    z.string().superRefine((value, context) => {
-      const message = lengthProblem(t, value, SESSION_TEXT_LIMITS[name]);
-      if (message) context.addIssue({ code: 'custom', message });
-    });
-  return z.object({
-    at: z.string(),
-    topic: text('topic'),
-    note: text('note'),
-    clientText: text('clientText'),
-    followUp: z.string(),
+const fitting = (field: NoteField, t: Words) =>
+  z.string().refine((text) => !lengthProblem(t, text, NOTE_LIMITS[field]), {
+    error: ({ input }) => lengthProblem(t, String(input), NOTE_LIMITS[field]),
   });
+
+/** Dates that were `stored` out of order, by an import say, do not stand in the way of editing the text. */
+export function sessionFormSchema(t: Words, stored: Session | null) {
+  return z
+    .object({
+      at: z.string(),
+      followUp: z.string(),
+      followUpDone: z.boolean(),
+      topic: fitting('topic', t),
+      note: fitting('note', t),
+      clientText: fitting('clientText', t),
+    })
+    .superRefine(({ at, followUp }, context) => {
+      const message = (at !== stored?.at || followUp !== stored.followUp) && followUpProblem(t, at, followUp);
+      if (message) context.addIssue({ code: 'custom', path: ['followUp'], message });
+    });
 }
+
+export const standingNoteSchema = (t: Words) => z.object({ standingNote: fitting('standingNote', t) });

@@ -3,10 +3,7 @@ import { both, plural } from './table';
 export const sessions = {
   title: both('상담', 'Sessions'),
   add: both('새 상담', 'New session'),
-  with: both(
-    (name: string) => `${name} 상담`,
-    (name) => `Session with ${name}`,
-  ),
+  one: both('상담', 'Session'),
   untitled: both('주제 없음', 'No topic'),
   empty: both('아직 상담 기록이 없습니다', 'No sessions yet'),
   emptyDetail: both('‘새 상담’을 눌러 첫 기록을 남겨 보세요.', 'Tap New session to write the first.'),
@@ -27,7 +24,14 @@ export const sessions = {
     { week: '1주 뒤', month: '1개월 뒤', quarter: '3개월 뒤' },
     { week: 'In a week', month: 'In a month', quarter: 'In three months' },
   ),
-  tapToEdit: both('눌러서 수정', 'Tap to edit'),
+  followUpDone: both('재상담 완료', 'Follow-up done'),
+  followUpTooEarly: both(
+    (visit: string) => `상담일(${visit})보다 앞설 수 없습니다.`,
+    (visit) => `It cannot be before the visit on ${visit}.`,
+  ),
+  frequentTopics: both('자주 쓰는 주제', 'Frequent topics'),
+  whoseChart: both('함께 볼 명식', 'Whose chart is shown'),
+  search: both('이 고객의 상담 검색', 'Search this client’s sessions'),
   wholeChart: both('명식 전체 보기', 'Show the whole chart'),
   actions: both('상담 메뉴', 'Session actions'),
   draftKept: both('임시 저장됨', 'Draft kept'),
@@ -37,8 +41,8 @@ export const sessions = {
   leaveUnsaved: both('저장하지 않고 나가기', 'Leave without saving'),
   deleteTitle: both('이 상담을 삭제할까요?', 'Delete this session?'),
   deleteDetail: both(
-    '모든 기기에서 지워지며 되돌릴 수 없습니다.',
-    'It is erased on all your devices. This cannot be undone.',
+    '삭제하면 모든 기기에서 지워지며 되돌릴 수 없습니다.',
+    'Deleted, it is erased on all your devices. This cannot be undone.',
   ),
   deleted: both('상담을 삭제했습니다', 'Session deleted'),
   conflictCopy: both('충돌 사본', 'Conflict copy'),
@@ -46,14 +50,16 @@ export const sessions = {
     '충돌 사본입니다. 두 기기에서 같은 상담을 고쳐, 덮어쓰인 글을 따로 보관했습니다.',
     'This is a conflict copy. Two devices changed one session, and the replaced text was kept here.',
   ),
+  keepCopy: both('일반 상담으로 남기기', 'Keep as an ordinary session'),
+  deleteCopy: both('이 사본 삭제', 'Delete this copy'),
   chartChanged: both(
     '이 상담 뒤에 명식이 바뀌었습니다. 당시의 명식:',
     'The chart has changed since this session. It was read with:',
   ),
   draftTitle: both('쓰던 상담 기록이 있습니다', 'You have an unfinished note'),
-  draftHoldsSync: both(
-    '마치거나 버릴 때까지 다른 기기의 변경을 받지 않습니다.',
-    'Changes from your other devices wait until it is finished or discarded.',
+  moreDrafts: both(
+    (count: number) => `쓰던 기록이 ${count}건 더 있습니다`,
+    (count) => plural(count, 'more unfinished note'),
   ),
   continueDraft: both('이어 쓰기', 'Continue'),
   discardDraft: both('저장 안 함', 'Discard'),
@@ -89,4 +95,52 @@ export const standingNote = {
   saved: both('간명 메모를 저장했습니다', 'Standing note saved'),
   actions: both('간명 메모 메뉴', 'Standing note actions'),
   empty: both('격국, 용신, 가족 사항', 'Structure, useful god, family facts'),
+};
+
+export const slips = {
+  discard: both('변경 내용 저장 안 함', 'Discard changes'),
+  discardDetail: both(
+    '마지막으로 저장한 뒤에 고친 내용이 지워집니다. 되돌릴 수 없습니다.',
+    'What was changed since the last save is erased. This cannot be undone.',
+  ),
+  leftover: both(
+    (when: string) => `${when}에 쓰다 만 임시 저장본입니다. 저장하거나 이어 쓰기 전에는 기록이 바뀌지 않습니다.`,
+    (when) => `This is an unsaved draft from ${when}. Nothing is saved until you type or tap Save.`,
+  ),
+  earlierVersions: both('이전 버전', 'Earlier versions'),
+  allVersions: both('전체 목록', 'All versions'),
+  noVersions: both('이전 버전이 없습니다', 'No earlier versions'),
+  noVersionsDetail: both(
+    '저장한 글을 고치면 고치기 전의 글이 이 기기에 남습니다.',
+    'When a saved text is changed, this device keeps what it said before.',
+  ),
+  length: both(
+    (count: string) => `${count}자`,
+    (count) => `${count} characters`,
+  ),
+  bringBack: both('이 글로 되돌리기', 'Bring back'),
+  broughtBack: both(
+    '되돌렸습니다. 바뀐 글은 이전 버전에 있습니다',
+    'Brought back. The replaced text is in Earlier versions',
+  ),
+  moveTitle: both('다른 고객에게 옮기기', 'Move to another client'),
+  moveDetail: both(
+    (name: string, born: string) => `이 상담을 ${name}(${born}) 고객의 기록으로 옮깁니다.`,
+    (name, born) => `This session moves to ${name}, born ${born}.`,
+  ),
+  move: both('옮기기', 'Move'),
+  moved: both(
+    (name: string) => `${name} 고객에게 옮겼습니다`,
+    (name) => `Moved to ${name}`,
+  ),
+  mergeTitle: both('다른 고객과 합치기', 'Merge with another client'),
+  mergeDetail: both(
+    (name: string, other: string) =>
+      `${other} 고객의 상담, 태그, 전화번호, 간명 메모, 그룹이 ${name} 고객에게 더해지고, ${other} 고객은 휴지통으로 갑니다.`,
+    (name, other) =>
+      `${name} gains the sessions, tags, phone, standing note and groups of ${other}, who goes to the bin.`,
+  ),
+  whichBirth: both('남길 생년월일시', 'The birth to keep'),
+  merge: both('합치기', 'Merge'),
+  merged: both('두 고객을 합쳤습니다', 'Clients merged'),
 };

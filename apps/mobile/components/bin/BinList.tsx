@@ -1,0 +1,87 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Confirm } from '@/components/ui/Confirm';
+import { Drawer } from '@/components/ui/Drawer';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
+import { Pending } from '@/components/ui/Loaded';
+import { Notice } from '@/components/ui/Notice';
+import { Gutter } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { toast } from '@/components/ui/Toasts';
+import { withCommas } from '@/lib/format';
+import { useAction } from '@/store/action';
+import { type BinRow, useBin, useBinCount, useBinList } from '@/store/bin';
+import { useWords } from '@/store/preferences';
+import { BinItem, binTitle } from './BinItem';
+
+/** More than fill the screen. */
+const SEARCHED_FROM = 8;
+
+export function BinList() {
+  const t = useWords();
+  const bin = useBin();
+  const [name, setName] = useState('');
+  const rows = useBinList(name);
+  const count = useBinCount().data ?? 0;
+  const [asking, setAsking] = useState<{ title: string; detail: string; erase: () => Promise<void> }>();
+  const close = () => setAsking(undefined);
+  const restore = useAction(async (row: BinRow) => {
+    if (await bin.restore(row)) toast(t.bin.restored(binTitle(row)));
+    else router.push('/paywall?for=restore');
+  });
+  const askToDelete = (row: BinRow) =>
+    setAsking({
+      title: t.bin.deleteTitle(binTitle(row)),
+      detail: row.kind === 'client' ? t.clients.deleteDetail(row.sessions) : t.sessions.deleteDetail,
+      erase: () => bin.remove(row),
+    });
+  const askToEmpty = () =>
+    setAsking({ title: t.bin.emptyTitle, detail: t.bin.emptyDetail(withCommas(count)), erase: bin.empty });
+  const nothing = name.trim() ? (
+    <EmptyState icon="search-outline" title={t.search.nothing} />
+  ) : (
+    <EmptyState icon="trash-outline" title={t.bin.nothing} detail={t.bin.nothingDetail} />
+  );
+
+  return (
+    <>
+      <Gutter>
+        {(count >= SEARCHED_FROM || name !== '') && (
+          <SearchField label={t.bin.find} placeholder={t.bin.find} query={name} onChange={setName} />
+        )}
+        {restore.problem && <Notice kind="error" text={restore.problem} />}
+      </Gutter>
+      <List
+        items={rows.data ?? []}
+        restartOn={name}
+        onEnd={rows.loadMore}
+        header={
+          count > 0 ? (
+            <Row spread wrap>
+              <Text variant="label" tone="muted">
+                {t.bin.count(withCommas(count))}
+              </Text>
+              <Button kind="quiet" label={t.bin.empty} onPress={askToEmpty} />
+            </Row>
+          ) : undefined
+        }
+        empty={rows.data ? nothing : <Pending of={rows} />}
+        row={(row) => <BinItem row={row} onRestore={() => restore.run(row)} onDelete={() => askToDelete(row)} />}
+      />
+      {asking && (
+        <Drawer title={asking.title} onClose={close}>
+          <Confirm
+            detail={asking.detail}
+            action={t.common.delete}
+            onConfirm={() => asking.erase().then(close)}
+            onCancel={close}
+          />
+        </Drawer>
+      )}
+    </>
+  );
+}

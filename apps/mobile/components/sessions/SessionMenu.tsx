@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import { ActionsDrawer } from '@/components/ui/ActionsDrawer';
+import { toast } from '@/components/ui/Toasts';
+import type { SessionFormValues } from '@/lib/forms/session-form';
+import { useWords } from '@/store/preferences';
+import type { SessionEditing } from '@/store/session-editor';
+import { MoveSession } from './MoveSession';
+import { slipActions, type SlipProps } from './Slips';
+
+interface Props extends SlipProps<SessionFormValues> {
+  editor: SessionEditing;
+  clientId: string;
+  /** Opens at that question. */
+  startAt?: 'discard' | 'delete';
+}
+
+export function SessionMenu({ clientId, startAt, ...props }: Props) {
+  const t = useWords();
+  const { recordId, editor, saving, onClose } = props;
+  const hasRecord = editor.isStored() || editor.draftKept;
+  const exportPdf = () => router.push({ pathname: '/sheet/[id]', params: { id: clientId, session: recordId } });
+
+  async function leaveAfter(work: () => Promise<unknown>, done: string) {
+    await work();
+    saving.leave();
+    toast(done);
+  }
+
+  /** What was typed goes with the session. */
+  async function takeAway(work: () => Promise<unknown>, done: string) {
+    if (await saving.settle(!editor.isStored())) await leaveAfter(work, done);
+    else onClose();
+  }
+
+  return (
+    <ActionsDrawer
+      title={t.sessions.actions}
+      startAt={startAt && { discard: t.slips.discard, delete: t.common.delete }[startAt]}
+      onClose={onClose}
+      actions={[
+        { icon: 'document-text-outline', title: t.sheet.export, onPress: () => saving.saveAnd(exportPdf) },
+        hasRecord && {
+          icon: 'swap-horizontal-outline',
+          title: t.slips.moveTitle,
+          tall: true,
+          form: (
+            <MoveSession
+              from={clientId}
+              onMove={({ id, name }) => takeAway(() => editor.moveTo(id), t.slips.moved(name))}
+            />
+          ),
+        },
+        ...slipActions(t, props),
+      ]}
+      deletion={{
+        title: t.sessions.deleteTitle,
+        detail: t.sessions.deleteDetail,
+        run: () => leaveAfter(editor.remove, t.sessions.deleted),
+        toBin: hasRecord ? () => takeAway(editor.toBin, t.bin.moved) : undefined,
+      }}
+    />
+  );
+}

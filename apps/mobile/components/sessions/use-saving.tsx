@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { Button } from '@/components/ui/Button';
+import { goBack } from '@/components/ui/Header';
+import { Notice } from '@/components/ui/Notice';
+import { toast } from '@/components/ui/Toasts';
+import { useLeaveGuard } from '@/components/ui/use-leave-guard';
+import { problemText, useAction } from '@/store/action';
+import type { DraftedForm } from '@/store/drafted-form';
+import { useWords } from '@/store/preferences';
+
+/** How an editor's screen is saved and left. Save stays on it until the text is saved; Back is content with a draft. */
+export function useSaving<Values extends FieldValues>(editor: DraftedForm<Values>, savedText: string) {
+  const t = useWords();
+  const [trapped, setTrapped] = useState(false);
+
+  async function save(asked: boolean) {
+    const outcome = await editor.save(asked);
+    setTrapped(outcome === 'lost');
+    return outcome;
+  }
+
+  const { run } = useAction(async (navigate: () => void, asked: boolean) => {
+    const outcome = await save(asked);
+    if (outcome === 'lost' || (outcome === 'draft' && asked)) return;
+    navigate();
+    if (outcome === 'saved') toast(savedText);
+    if (outcome === 'draft') toast(t.sessions.keptAsDraft);
+  });
+  const pastGuard = useLeaveGuard(true, (proceed) => run(proceed, false));
+  const leave = () => pastGuard(goBack);
+
+  return {
+    /** Whether what is on the screen is now safe in the record. If not, the screen shows why. */
+    settle: async (asked: boolean) => ['saved', 'unchanged'].includes(await save(asked)),
+    saveAnd: (navigate: () => void) => run(navigate, true),
+    leave,
+    footer: (
+      <>
+        {editor.failure !== undefined && (
+          <Notice kind="error" text={`${t.sessions.notSaved} ${problemText(t, editor.failure)}`}>
+            {trapped && <Button kind="quiet" label={t.sessions.leaveUnsaved} onPress={leave} />}
+          </Notice>
+        )}
+        <Button label={t.common.save} onPress={() => run(leave, true)} />
+      </>
+    ),
+  };
+}
+
+export type Saving = ReturnType<typeof useSaving>;

@@ -1,0 +1,49 @@
+import type { BinKind } from './bin';
+import type { Database } from './database';
+import { pageOf, paging, type Page, type PageRequest } from './page';
+
+export interface BinRow {
+  kind: BinKind;
+  id: string;
+  binnedAt: string;
+  /** A client's or a group's own name, or that of a session's client. */
+  name: string;
+  /** A client's solar birth date, or the instant of a session. */
+  date: string | null;
+  /** A session's topic, or else how its note begins. */
+  about: string | null;
+  /** The sessions that are hidden with a client. */
+  sessions: number;
+}
+
+const inBin = (table: string) => `${table}.binnedAt IS NOT NULL AND ${table}.deletedAt IS NULL`;
+
+const BIN = `
+  SELECT 'client' AS kind, id, binnedAt, name, solarBirthDate AS date, NULL AS about FROM clients WHERE ${inBin('clients')}
+  UNION ALL
+  SELECT 'session', sessions.id, sessions.binnedAt, name, at, iif(topic = '', substr(note, 1, 100), topic)
+  FROM sessions CROSS JOIN clients ON clients.id = clientId WHERE ${inBin('sessions')}
+  UNION ALL
+  SELECT 'group', id, binnedAt, name, NULL, NULL FROM groups WHERE ${inBin('groups')}`;
+
+/** What went in last comes first. `name` narrows it to the names that hold that text. */
+export async function listBin(db: Database, name: string, page: PageRequest = {}): Promise<Page<BinRow>> {
+  const { cursorColumn, pastCursor, orderAndLimit, params } = paging(
+    { columns: ['binnedAt', 'id'], direction: 'DESC' },
+    page,
+  );
+  const rows = await db.all<BinRow>(
+    `SELECT *, ${cursorColumn}, (SELECT count(*) FROM sessions WHERE clientId = bin.id AND shown) AS sessions
+     FROM (SELECT * FROM (${BIN}) WHERE instr(lower(name), lower($name)) AND ${pastCursor} ${orderAndLimit}) AS bin`,
+    { ...params, name: name.normalize('NFC').trim() },
+  );
+  return pageOf(rows, page);
+}
+
+export async function countBin(db: Database): Promise<number> {
+  const counts = ['clients', 'sessions', 'groups'].map(
+    (table) => `(SELECT count(*) FROM ${table} WHERE ${inBin(table)})`,
+  );
+  const [row] = await db.all<{ count: number }>(`SELECT ${counts.join(' + ')} AS count`);
+  return row?.count ?? 0;
+}

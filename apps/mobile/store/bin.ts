@@ -1,0 +1,52 @@
+import { differenceInDays } from 'date-fns/differenceInDays';
+import { BIN_DAYS, emptyBin, moveToBin, restoreFromBin } from '@/db/bin';
+import { type BinRow, countBin, listBin } from '@/db/bin-lists';
+import { deleteClient } from '@/db/clients';
+import type { DataKind } from '@/db/database';
+import { DbFailure } from '@/db/failure';
+import { deleteGroup } from '@/db/groups';
+import { mergeClients } from '@/db/merge-clients';
+import { deleteSession } from '@/db/sessions';
+import { FREE_CLIENTS } from '@/lib/platform/billing';
+import { useIsPro } from './plan';
+import { useDb } from './practice';
+import { usePages, useRead } from './queries';
+
+export type { BinRow };
+
+const KINDS: DataKind[] = ['client', 'session', 'group'];
+const DELETE = { client: deleteClient, session: deleteSession, group: deleteGroup };
+
+export const useBinList = (name: string) =>
+  usePages([KINDS, 'bin', name], (db, page) => listBin(db, name, page), { keepLast: true });
+
+export const useBinCount = () => useRead([KINDS, 'bin count'], countBin);
+
+/** At the least: the days are counted from the next sync, so one that is overdue has not gone yet. */
+export const daysLeft = ({ binnedAt }: BinRow, now: number) =>
+  Math.max(1, BIN_DAYS - Math.max(0, differenceInDays(now, binnedAt)));
+
+export function useBin() {
+  const db = useDb();
+  const cap = useIsPro() ? undefined : FREE_CLIENTS;
+  return {
+    /** False, with nothing restored, if that would be one client more than the free tier allows. */
+    restore: ({ kind, id }: BinRow) =>
+      restoreFromBin(db, kind, id, { cap }).then(
+        () => true,
+        (error) => (error instanceof DbFailure && error.code === 'clientCap' ? false : Promise.reject(error)),
+      ),
+    remove: ({ kind, id }: BinRow) => DELETE[kind](db, id),
+    empty: () => emptyBin(db),
+  };
+}
+
+/** The ways in which a client is taken away, or takes in another. */
+export function useClientSlips(id: string) {
+  const db = useDb();
+  return {
+    remove: () => deleteClient(db, id),
+    toBin: () => moveToBin(db, 'client', [id]),
+    merge: (otherId: string, birthOfId: string) => mergeClients(db, { keepId: id, otherId, birthOfId }),
+  };
+}
