@@ -4,8 +4,8 @@ import { addClient, addSession, clientInput, openTestDatabase, readAll } from '@
 import { eraseAllDatabases } from '@/test/sqlite';
 import { refreshCharts } from './charts';
 import { findSameClients, listClients } from './client-list';
-import { countClients, deleteClient, getClient, getClients, saveClient } from './clients';
-import { listDrafts, putDraft } from './drafts';
+import { changeClient, countClients, deleteClient, getClient, getClients, saveClient } from './clients';
+import { putDraft } from './drafts';
 import { listGroups, saveGroup } from './groups';
 import { setMember } from './members';
 import { deleteSession, getSession } from './sessions';
@@ -53,7 +53,7 @@ test('the cap refuses an addition but no edit, and a deletion frees a slot', asy
   const first = await addClient(db);
   const results = await Promise.allSettled([1, 2].map(() => saveClient(db, clientInput(), { cap: 2 })));
   expect(results.map(({ reason }) => reason?.code)).toEqual([undefined, 'clientCap']);
-  await saveClient(db, { ...first, name: '김민수' }, { cap: 1 });
+  await changeClient(db, first.id, { name: '김민수' });
   await deleteClient(db, first.id);
   await saveClient(db, clientInput(), { cap: 2 });
   expect(await countClients(db)).toBe(2);
@@ -73,7 +73,7 @@ test('a faulty field is refused by name, and limits count code points', async ()
 test('a save moves time forward when the clock has gone back', async () => {
   const client = await addClient(db);
   clock -= 60_000;
-  expect(await saveClient(db, { ...client, memo: '단골' })).toMatchObject({
+  expect((await changeClient(db, client.id, { memo: '단골' })).client).toMatchObject({
     createdAt: '2026-01-01T00:00:00.000Z',
     updatedAt: '2026-01-01T00:00:00.001Z',
   });
@@ -107,7 +107,7 @@ test('the four sorts page through every client', async () => {
 test('a row tells of a namesake, and the same name and birth date can be looked up', async () => {
   const first = await addClient(db);
   const second = await addClient(db, { name: '김 민준', solarBirthDate: '1990-05-05' });
-  expect((await listClients(db, 'name')).items[0]).toEqual({
+  expect((await listClients(db, 'name')).items[0]).toMatchObject({
     id: first.id,
     name: '김민준',
     gender: 'M',
@@ -132,13 +132,13 @@ test('deleting a client takes its sessions, drafts and memberships, and nobody e
   for (const client of [gone, kept]) {
     sessions.push(await addSession(db, client));
     await setMember(db, { groupId: group.id, clientId: client.id, relation: 'child' });
-    await putDraft(db, { sessionId: randomUUID(), clientId: client.id, fields: {} });
+    await putDraft(db, { id: randomUUID(), clientId: client.id, fields: {}, seen: {} });
   }
   await deleteClient(db, gone.id);
   expect(await getClients(db, [gone.id, kept.id])).toEqual([kept]);
   expect(await Promise.all(sessions.map(({ id }) => getSession(db, id)))).toEqual([null, sessions[1]]);
   expect(await listGroups(db)).toMatchObject([{ memberCount: 1 }]);
-  expect(await listDrafts(db)).toMatchObject([{ clientId: kept.id }]);
+  expect(await db.all('SELECT clientId FROM drafts')).toMatchObject([{ clientId: kept.id }]);
 });
 
 test('a new release corrects cached pillars, which is no save, and looks only once', async () => {

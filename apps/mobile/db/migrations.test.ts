@@ -1,32 +1,42 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
-import { changeSchema } from '@saju/records';
+import { createFakeApi } from '@saju/records/fake';
+import { newDevice } from '@/test/device';
+import { NO_CODE_LIMITS } from '@/test/network';
 import { openTestDatabase, PRACTITIONER } from '@/test/records';
 import { eraseAllDatabases, newStorage } from '@/test/sqlite';
 import { listClients } from './client-list';
-import { listDrafts } from './drafts';
+import { changeClient, getClient } from './clients';
 import { listGroups } from './groups';
 import { listHolidays } from './holidays';
 import { databaseName } from './open';
 import { getProfile } from './profile';
 import { updatePairIndex } from './search/pair-index';
 import { searchSessions } from './search/sessions';
-import { getSession } from './sessions';
+import { getSession, openSession, saveSession } from './sessions';
+import { writeState } from './state';
 import { readPush } from './sync/outbox';
-import { readProgress } from './sync/progress';
+import { hasUnsent, readProgress } from './sync/progress';
+import { retrySetAside } from './sync/set-aside';
 
 afterEach(eraseAllDatabases);
 
 const ACCOUNT = { ...PRACTITIONER, id: 'fa4e0000-0000-4000-8000-000000000002' };
 
-// The file is a phone's database in the first format. It is never made again: every later version must open it.
-async function openFirstFormat() {
+// The fixtures were written by release 1.0.0's own code. They are never made again: every later version must open them.
+const fixture = (name) => gunzipSync(readFileSync(require.resolve(`../test/fixtures/${name}.gz`)));
+
+function storageWith(name) {
   const storage = newStorage();
-  const file = gunzipSync(readFileSync(require.resolve('../test/fixtures/device-1.db.gz')));
-  writeFileSync(join(storage.folder, databaseName(ACCOUNT.id)), file);
-  return openTestDatabase({ storage, practitioner: ACCOUNT });
+  writeFileSync(join(storage.folder, databaseName(ACCOUNT.id)), fixture(name));
+  return storage;
 }
+
+const openFirstFormat = () => openTestDatabase({ storage: storageWith('device-1.db'), practitioner: ACCOUNT });
+
+const openDrafts = async (db) =>
+  Promise.all((await db.all('SELECT id FROM drafts ORDER BY updatedAt')).map(({ id }) => openSession(db, id)));
 
 test('a database of the first format keeps its records, draft and search index', async () => {
   const db = await openFirstFormat();
@@ -35,7 +45,9 @@ test('a database of the first format keeps its records, draft and search index',
     { name: '박서연', lunarBirthDate: '1990-02-30' },
   ]);
   expect(await listGroups(db)).toMatchObject([{ name: '가족', memberCount: 1 }]);
-  expect(await listDrafts(db)).toMatchObject([{ clientName: '김민준', fields: { note: '쓰다 만 글' } }]);
+  expect(await openDrafts(db)).toMatchObject([
+    { client: { name: '김민준' }, draft: { fields: { note: '쓰다 만 글' } } },
+  ]);
   expect(await listHolidays(db, '2026-01-01', '2026-12-31')).toHaveLength(1);
   expect(await getProfile(db)).toEqual({ ...ACCOUNT, displayName: '청담' });
 
@@ -45,12 +57,57 @@ test('a database of the first format keeps its records, draft and search index',
   expect((await searchSessions(db, 'école')).items).toHaveLength(1);
 });
 
-test('it keeps its cursor and what it had not sent', async () => {
+test('it keeps what it had not sent', async () => {
   const db = await openFirstFormat();
   expect(await readProgress(db)).toMatchObject({ pending: 2, setAside: 1, firstSyncCount: null });
-  const { lastPulledAt, changes } = await readPush(db, 1e6);
-  expect(lastPulledAt).toMatch(/^2027-01-06/);
-  expect(changes.map((change) => changeSchema.parse(change).record.note)).toEqual(['École 유학, 아직 보내지 않음']);
+  const { changes } = (await readPush(db, 1e6)).request;
+  expect(changes.map(({ record }) => record.note)).toEqual(['École 유학, 아직 보내지 않음']);
+});
+
+test('upgraded in the middle of its work, it sends its saves, refusals and drafts, and copies only a real conflict', async () => {
+  const fake = createFakeApi({ codeLimits: NO_CODE_LIMITS });
+  const upgraded = await newDevice(fake, { storage: storageWith('device-1-mid-sync.db') });
+  fake.restore(new Map(JSON.parse(fixture('device-1-server.json').toString())));
+  const { db, api, link, sync } = upgraded;
+  await db.write('device', async (tx) => writeState(tx, { epoch: (await api.pull({})).epoch }));
+
+  // What another device adds in the new format is not undone by a row that never had the field.
+  const other = await newDevice(fake);
+  await other.sync();
+  const { id: clientId } = (await listClients(db, 'name')).items[0];
+  await changeClient(other.db, clientId, { standingNote: '새 형식의 글' });
+  await other.sync();
+
+  const pulls = [];
+  link.intercept = ({ path, query }, deliver) => (path === '/sync/pull' && pulls.push(query.since), deliver());
+  await retrySetAside(db);
+  await sync();
+  expect(pulls[0]).toBeUndefined();
+  const drafts = await openDrafts(db);
+  expect(drafts[0].draft.fields).toEqual({ note: '초안 쓰는 중' });
+  for (const { id, draft, seen } of drafts)
+    await saveSession(db, { id, clientId, ...draft.fields, followUp: null }, seen);
+  await sync();
+  await other.sync();
+
+  for (const device of [upgraded, other]) {
+    const sessions = await device.db.all('SELECT note, conflictCopy FROM sessions ORDER BY note');
+    expect(sessions.map(({ note, conflictCopy }) => note + (conflictCopy ? '*' : ''))).toEqual([
+      '거절 고침',
+      '그대로 처음',
+      '새 상담 처음',
+      '새 초안 쓰는 중',
+      '안 보냄 고침',
+      '저쪽 수정 고침',
+      '초안 쓰는 중',
+      '충돌 이쪽',
+      '충돌 저쪽*',
+    ]);
+    expect((await listClients(device.db, 'name')).items).toMatchObject([{ name: '성춘향' }]);
+    expect(await getClient(device.db, clientId)).toMatchObject({ standingNote: '새 형식의 글', memo: '단골' });
+    expect(await listGroups(device.db)).toMatchObject([{ name: '춘향이네', memberCount: 1 }]);
+    expect([(await getProfile(device.db)).displayName, await hasUnsent(device.db)]).toEqual(['청담', false]);
+  }
 });
 
 test('once migrated it has the schema of a new database', async () => {

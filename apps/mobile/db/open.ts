@@ -59,13 +59,3 @@ export async function openDatabase(options: OpenOptions): Promise<Database> {
     throw failureOf(error, 'cannotOpen');
   }
 }
-
-/** Closes the database and removes it from the device, with whatever is unsent: ask `hasUnsent` first. */
-export async function eraseDatabase(db: Database, storage: Storage): Promise<void> {
-  try {
-    await db.close();
-    await storage.remove(databaseName(db.accountId));
-  } catch (error) {
-    throw failureOf(error, 'failed');
-  }
-}

@@ -1,9 +1,17 @@
-import { addClient, addSession, openTestDatabase, readAll, sessionInput } from '@/test/records';
+import {
+  addClient,
+  addSession,
+  clientInput,
+  editSession,
+  openTestDatabase,
+  readAll,
+  sessionInput,
+} from '@/test/records';
 import { eraseAllDatabases } from '@/test/sqlite';
-import { deleteClient, getClient, saveClient } from './clients';
-import { discardDraft, getDraft, listDrafts, putDraft } from './drafts';
+import { deleteClient, changeClient, getClient } from './clients';
+import { discardDraft, getDraft, putDraft } from './drafts';
 import { countFollowUps, countSessions, listFollowUps, listSessions, listSessionsBetween } from './session-lists';
-import { deleteSession, getSession, saveSession, setFollowUpDone } from './sessions';
+import { changeSession, deleteSession, getSession, saveSession } from './sessions';
 
 let db, client;
 beforeEach(async () => {
@@ -12,7 +20,7 @@ beforeEach(async () => {
 });
 afterEach(eraseAllDatabases);
 
-const draftOf = ({ id, clientId, note }) => ({ sessionId: id, clientId, fields: { note } });
+const draftOf = ({ id, clientId, note }) => ({ id, clientId, fields: { note }, seen: {} });
 
 test('text reads back as it was typed', async () => {
   const note = `'"\\u0000 % _ \\ $id\r\n\t😀 {"a":1}`;
@@ -22,8 +30,9 @@ test('text reads back as it was typed', async () => {
 
 test('a session keeps the pillars it was first read with', async () => {
   const session = await addSession(db, client);
-  await saveClient(db, { ...client, birthTime: '22:00' });
-  expect((await saveSession(db, { ...session, note: '고침' })).pillarsAsRead).toEqual(client.pillars);
+  await changeClient(db, client.id, { ...clientInput({ id: client.id }), birthTime: '22:00' });
+  expect((await getClient(db, client.id)).pillars).not.toEqual(client.pillars);
+  expect((await editSession(db, session, { note: '고침' })).pillarsAsRead).toEqual(client.pillars);
 });
 
 test('saving removes the draft, and saving the same text again is no save', async () => {
@@ -31,25 +40,25 @@ test('saving removes the draft, and saving the same text again is no save', asyn
   const saved = await saveSession(db, input);
   await putDraft(db, draftOf(input));
   expect(await saveSession(db, input)).toEqual(saved);
-  expect(await listDrafts(db)).toEqual([]);
+  expect(await getDraft(db, input.id)).toBeNull();
 });
 
 test('text past the limit is refused, and stays whole in its draft', async () => {
   const input = sessionInput(client.id, { note: `${'가'.repeat(200_000)}\0\ud83d` });
   await putDraft(db, draftOf(input));
   await expect(saveSession(db, input)).rejects.toMatchObject({ code: 'invalid' });
-  expect(await getDraft(db, input.id)).toMatchObject({ ...draftOf(input), clientName: '김민준' });
+  expect(await getDraft(db, input.id)).toMatchObject(draftOf(input));
   await discardDraft(db, input.id);
   expect(await getDraft(db, input.id)).toBeNull();
 });
 
-test('saving into a deleted session of a deleted client brings back both, and no other session', async () => {
+test('saving into a deleted session of a deleted client brings back the client whole', async () => {
   const [open, other] = [await addSession(db, client), await addSession(db, client)];
   await deleteClient(db, client.id);
-  await saveSession(db, { ...open, note: '쓰던 글' });
+  await editSession(db, open, { note: '쓰던 글' });
   expect(await getSession(db, open.id)).toMatchObject({ note: '쓰던 글' });
   expect(await getClient(db, client.id)).toMatchObject({ name: '김민준' });
-  expect(await getSession(db, other.id)).toBeNull();
+  expect(await getSession(db, other.id)).toMatchObject({ id: other.id });
 });
 
 test('a history pages newest first, with first lines only', async () => {
@@ -74,11 +83,11 @@ test('follow-ups stay due until done, and a new date opens one again', async () 
   const due = async () => (await listFollowUps(db, '2026-03-08', 10)).map(({ id }) => id);
   expect(await due()).toEqual([overdue.id, soon.id]);
 
-  await setFollowUpDone(db, overdue.id, true);
-  await saveSession(db, { ...overdue, note: '통화함' });
+  await changeSession(db, overdue.id, { followUpDone: true });
+  await editSession(db, overdue, { note: '통화함' });
   expect(await due()).toEqual([soon.id]);
-  await saveSession(db, { ...overdue, followUp: '2026-03-01' });
+  await editSession(db, overdue, { followUp: '2026-03-01' });
   expect(await countFollowUps(db, '2026-03-08')).toBe(2);
   await deleteSession(db, soon.id);
-  await expect(setFollowUpDone(db, soon.id, true)).rejects.toMatchObject({ code: 'gone' });
+  await expect(changeSession(db, soon.id, { followUpDone: true })).rejects.toMatchObject({ code: 'gone' });
 });

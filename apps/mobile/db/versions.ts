@@ -26,8 +26,8 @@ type Version = { id: string; history: History; marker: Row | null };
 
 function changeOf(kind: RecordKind, { history, marker }: Version, row: Row | undefined): Change {
   const { absent = [], extra, ...stamps } = history;
+  for (const column of absent) delete row?.[column];
   const content = row && { ...row, ...extra };
-  for (const column of absent) delete content?.[column];
   const change = stamped({ kind, record: marker ?? (content as Row), ...stamps });
   // Format 1 kept no stamps for the content of a deleted record.
   return marker && content

@@ -7,6 +7,8 @@ export const EMAIL = 'reader@example.com';
 /** Lets one email sign in again and again. */
 export const NO_CODE_LIMITS = { resendSeconds: 0, perEmailHourly: 1e6, perAddressHourly: 1e6 };
 
+export const deliverAll = (_, deliver) => deliver();
+
 export const networkError = (code = 'ERR_NETWORK') => new AxiosError('No answer', code);
 
 /**
@@ -16,7 +18,7 @@ export const networkError = (code = 'ERR_NETWORK') => new AxiosError('No answer'
 export function linkTo(fake) {
   const link = {
     requests: [],
-    intercept: (request, deliver) => deliver(),
+    intercept: deliverAll,
     server: {
       baseUrl: 'https://api.invalid',
       async adapter(config) {
@@ -25,6 +27,7 @@ export function linkTo(fake) {
           path: config.url,
           query: config.params,
           headers: config.headers.toJSON(),
+          signal: config.signal,
           body: config.data && JSON.parse(config.data),
         };
         link.requests.push(`${request.method} ${request.path}`);

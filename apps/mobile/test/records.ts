@@ -58,6 +58,9 @@ export const addClient = (db, fields) => saveClient(db, clientInput(fields));
 export const addSession = (db, client, fields) =>
   saveSession(db, sessionInput(client.id, fields)).then(({ session }) => session);
 
+export const editSession = (db, { id, clientId }, fields, seen) =>
+  saveSession(db, { id, clientId, ...fields }, seen).then(({ session }) => session);
+
 /** Follows a paged list to its end. */
 export async function readAll(readPage, limit = 3) {
   const items = [];

@@ -1,4 +1,4 @@
-import { eraseDatabase } from '@/db/open';
+import { databaseName } from '@/db/open';
 import { hasUnsent } from '@/db/sync/progress';
 import { failedWith } from '@/lib/api/failure';
 import { createCycle } from '@/sync/cycle';
@@ -8,9 +8,10 @@ import { newStorage } from './sqlite';
 
 /**
  * A phone whose sync moves only when told to: half a request at a time, so that anything can happen while a request or
- * its answer is on the way. Requests that it gave up on go to `strays`, and may still reach the server.
+ * its answer is on the way. Requests that it gave up on go to `strays`, and may still reach the server. `release` may
+ * rewrite what it pushes and pulls.
  */
-export async function unreliablePhone({ fake, clock, newId, strays }) {
+export async function unreliablePhone({ fake, clock, newId, strays }, release = { pushes() {}, pulls() {} }) {
   const storage = newStorage();
   const phone = { db: null, editor: null, skewMs: 0, isOffline: false };
   let account, syncOnce, running, held, wake;
@@ -25,7 +26,7 @@ export async function unreliablePhone({ fake, clock, newId, strays }) {
     // No power is cut here, and waiting for the disk would take most of the time.
     await phone.db.turn((sql) => sql.exec('PRAGMA synchronous = OFF'));
     phone.editor = null;
-    const hooks = { isFormOpen: () => phone.editor !== null, isStopped: () => false, onProgress() {} };
+    const hooks = { isStopped: () => false, onProgress() {} };
     syncOnce = createCycle({ db: phone.db, api: account.api, ...hooks });
   }
 
@@ -33,6 +34,7 @@ export async function unreliablePhone({ fake, clock, newId, strays }) {
     account = await signIn(fake);
     account.link.intercept = (request, deliver) =>
       new Promise((resolve, reject) => {
+        if (request.path === '/sync/push') release.pushes(request.body);
         held = { request, deliver, resolve, reject };
         wake();
       });
@@ -60,7 +62,10 @@ export async function unreliablePhone({ fake, clock, newId, strays }) {
       if (phone.isOffline) return network.lose();
       const { deliver, reply, resolve } = held;
       if (reply) await runOn(() => resolve(reply));
-      else held.reply = await deliver();
+      else {
+        held.reply = await deliver();
+        if (held.reply.body.changes) release.pulls(held.reply.body);
+      }
     },
     async sync() {
       do await network.step();
@@ -93,7 +98,9 @@ export async function unreliablePhone({ fake, clock, newId, strays }) {
     },
     async signOutAndIn() {
       await network.lose();
-      await ((await hasUnsent(phone.db)) ? phone.db.close() : eraseDatabase(phone.db, storage));
+      const isKept = await hasUnsent(phone.db);
+      await phone.db.close();
+      if (!isKept) await storage.remove(databaseName(phone.db.accountId));
       await signInAndLaunch();
     },
   };

@@ -63,7 +63,8 @@ export function markerColumns(kind: string): string[] {
 /** A deleted record travels, and is stored by the server, without its content. */
 export function toWire(change: Change): Change {
   const { kind, record, life } = change;
-  if (record.deletedAt === null) return change;
+  // Only the release that knows a kind can tell which of its columns a marker needs.
+  if (record.deletedAt === null || (!isKnownKind(kind) && !change.stamps)) return change;
   const marker = markerColumns(kind).flatMap((column) => (column in record ? [[column, record[column]]] : []));
   return { kind, record: Object.fromEntries(marker) as Row, life };
 }

@@ -1,4 +1,4 @@
-import type { ChangeOf, Client, Session } from '@saju/records';
+// Bare rows: whole records with no stamps, each naming the saves that led to it.
 
 export const START_MS = Date.UTC(2026, 0, 1);
 export const minute = (count: number) => new Date(START_MS + count * 60_000).toISOString();
@@ -13,7 +13,7 @@ const pillars = {
   hour: { stem: 6, branch: 4 },
 };
 
-export function newClient(fields: Partial<Omit<Client, 'deletedAt'>> = {}) {
+export function newClient(fields = {}) {
   const record = {
     ...owned(),
     name: '김하늘',
@@ -33,8 +33,8 @@ export function newClient(fields: Partial<Omit<Client, 'deletedAt'>> = {}) {
     memo: '',
     phone: '',
     ...fields,
-  } satisfies Client;
-  return { kind: 'client', record, editIds: [newId()] } satisfies ChangeOf<'client'>;
+  };
+  return { kind: 'client', record, editIds: [newId()] };
 }
 
 export function newSession(client: ReturnType<typeof newClient>, note: string) {
@@ -49,8 +49,8 @@ export function newSession(client: ReturnType<typeof newClient>, note: string) {
     followUpDone: false,
     pillarsAsRead: pillars,
     conflictCopy: false,
-  } satisfies Session;
-  return { kind: 'session', record, editIds: [newId()], client: client.record } satisfies ChangeOf<'session'>;
+  };
+  return { kind: 'session', record, editIds: [newId()] };
 }
 
 export const newGroup = (name: string) => ({ kind: 'group', record: { ...owned(), name }, editIds: [newId()] });
@@ -61,14 +61,14 @@ export const newMember = (groupId: string, clientId: string) => ({
   editIds: [newId()],
 });
 
-type Version = { record: object; editIds: string[] };
+type Version = { record: object; editIds?: string[] };
 
 /** The next save of a record, made at the given minute. */
 export const edited = <Change extends Version>(change: Change, at: number, fields: object): Change => ({
   ...change,
   record: { ...change.record, ...fields, updatedAt: minute(at) },
-  editIds: [...change.editIds, newId()].slice(-20),
+  editIds: [...(change.editIds ?? []), newId()].slice(-20),
 });
 
 export const deleted = <Change extends Version>(change: Change, at: number) =>
-  edited({ ...change, client: undefined }, at, { deletedAt: minute(at) });
+  edited(change, at, { deletedAt: minute(at) });

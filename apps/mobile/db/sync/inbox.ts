@@ -15,13 +15,14 @@ import {
   type Client,
   type PullResponse,
   type RecordKind,
+  type Records,
 } from '@saju/records';
 import { withFreshChart } from '../charts';
 import type { Database, Transaction } from '../database';
 import { noteReturns } from '../returns';
 import { storeKept } from '../saves';
 import { readState, writeState } from '../state';
-import { AMONG_IDS, decode, selectIds } from '../tables';
+import { AMONG_IDS, decode, selectIds, writeRecords } from '../tables';
 import { readChanges, writeChanges, writeVersions } from '../versions';
 
 /** The kind under which `versions` holds a change that this release cannot read, whole, by its key. */
@@ -134,11 +135,10 @@ export async function rereadUnknown(db: Database, release: string): Promise<void
     for (const kind of RECORD_KINDS) {
       const withExtra = `SELECT id FROM versions WHERE kind = '${kind}' AND history ->> 'extra' IS NOT NULL`;
       const changes = [...(await readChanges(tx, kind, await selectIds(tx, withExtra))).values()];
-      await writeChanges(
+      await writeRecords(
         tx,
         kind,
-        changes.filter((change) => readable(kind, change)),
-        { queue: true },
+        changes.flatMap((change) => (readable(kind, change) as Records[typeof kind] | null) ?? []),
       );
     }
     const unread = decode<{ history: Change }>(await tx.all(`SELECT history FROM versions WHERE kind = '${UNREAD}'`));

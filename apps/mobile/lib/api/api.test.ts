@@ -84,12 +84,15 @@ test('over a socket: a portal’s page, a proxy’s 401 and 413, and a dropped c
   expect(codes).toEqual(['bad_response', 'invalid_token', 'too_large', 'offline']);
 });
 
-test('a request is given 15 s', async () => {
-  let timeout;
-  const adapter = (config) => {
-    timeout = config.timeout;
-    return Promise.reject(networkError('ETIMEDOUT'));
-  };
-  expect(await failure(createPublicApi({ baseUrl: '', adapter }).holidays(2026))).toMatchObject({ code: 'timeout' });
-  expect(timeout).toBe(15_000);
+test('a request is given 15 s, even where the platform would call its timeout a network error', async () => {
+  jest.useFakeTimers();
+  const adapter = ({ signal }) =>
+    new Promise((_, reject) => signal.addEventListener('abort', () => reject(networkError())));
+  let outcome;
+  void failure(createPublicApi({ baseUrl: '', adapter }).holidays(2026)).then((error) => (outcome = error));
+  await jest.advanceTimersByTimeAsync(14_999);
+  expect(outcome).toBeUndefined();
+  await jest.advanceTimersByTimeAsync(1);
+  expect(outcome).toMatchObject({ code: 'timeout' });
+  jest.useRealTimers();
 });

@@ -2,9 +2,7 @@
 import type { Change, Row, Stamp } from '../changes';
 import { derivedId } from '../ids';
 import { CHART_COLUMNS, describe } from '../kinds';
-import { compareStamps, fieldsOf, packStamps, stampIn, stampsByField, withTimes } from './stamps';
-
-const FIRST: Stamp = { at: 0, by: 'copy' };
+import { compareStamps, COPIED, fieldsOf, packStamps, stampIn, stampsByField, withTimes } from './stamps';
 
 const keptId = ({ id }: Row, field: string, { at, by }: Stamp) => derivedId(String(id), `${field}:${at}:${by}`);
 
@@ -13,8 +11,9 @@ function conflictCopy(loser: Change, lost: Map<string, Stamp>, winner: Change): 
   const latest = [...lost.values()].sort(compareStamps).at(-1);
   if (!latest) return [];
   const own = { conflictCopy: true, followUp: null, followUpDone: false, binnedAt: null };
-  const stamps = stampsByField(loser);
-  for (const field of fieldsOf(loser.kind, own).keys()) stamps.set(field, FIRST);
+  const stamps = new Map(
+    [...fieldsOf(loser.kind, { ...loser.record, ...own }).keys()].map((field) => [field, lost.get(field) ?? COPIED]),
+  );
   if (winner.stamps) stamps.set('clientId', stampIn(winner.stamps, 'clientId'));
   const record = {
     ...loser.record,

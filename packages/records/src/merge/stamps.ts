@@ -5,6 +5,9 @@ import { describe } from '../kinds';
 /** The author of a return that nobody asked for, because a deletion or the bin met an edit that it had not seen. */
 export const CAME_BACK = 'back';
 
+/** The stamp of what a conflict copy merely repeats of its original. Any edit outranks it, and needs no sight of it. */
+export const COPIED: Stamp = { at: 0, by: 'copy' };
+
 const ENVELOPE = ['id', 'ownerId', 'createdAt', 'updatedAt', 'deletedAt'];
 
 /** The fields that these columns make up, each with those of its columns that are among them. */
@@ -39,7 +42,7 @@ export const compareStamps = (one: Stamp, other: Stamp) =>
 
 /** Whether `stamp` is `other`, or was written with knowledge of it. */
 export const covers = (stamp: Stamp, other: Stamp) =>
-  compareStamps(stamp, other) === 0 || (stamp.seen?.[other.by] ?? -1) >= other.at;
+  compareStamps(stamp, other) === 0 || other.by === COPIED.by || (stamp.seen?.[other.by] ?? -1) >= other.at;
 
 /** The `seen` of a change that is made with knowledge of these. */
 export function seenOf(stamps: Iterable<Stamp>): Record<string, number> {
