@@ -16,13 +16,15 @@ type OpenOptions = Omit<Identity, 'accountId'> & {
 export const databaseName = (accountId: string) => `saju-${accountId}.db`;
 
 // A commit is one flush, and outlasts a power cut. Freed space is zeroed, and no text goes to a temporary file.
+// A long pull's transaction may outgrow the cache, rather than write its index pages several times.
 const SETTINGS = `
   PRAGMA page_size = 8192;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA secure_delete = ON;
   PRAGMA temp_store = MEMORY;
-  PRAGMA cache_size = -16000;`;
+  PRAGMA cache_size = -16000;
+  PRAGMA cache_spill = -48000;`;
 
 async function prepare(sql: Sql, { storage, practitioner }: OpenOptions) {
   const { version = 0, indexed = 0 } =

@@ -23,7 +23,7 @@ type CycleOptions = {
  * Each transaction rewrites much of every index, so a long pull applies its pages in runs. The first is one page, for
  * the first rows to show soon, and each is twice the last, up to this many pages or this much waiting.
  */
-const RUN = { pages: 16, ms: 5000 };
+const RUN = { pages: 24, ms: 5000 };
 
 /** Gives the function that syncs once: push, pull, reconcile, profile. It must not be called again before it ends. */
 export function createCycle({ db, api, isStopped, onProgress }: CycleOptions) {
