@@ -1,12 +1,32 @@
 import type { SortPref } from '@saju/records';
-import { findSameClients, listClients } from '@/db/client-list';
+import { useEffect } from 'react';
+import { findNextPlanned, findSameClients, listClients, listInitials } from '@/db/client-list';
 import { countClients } from '@/db/clients';
-import { usePages, useRead } from './queries';
+import { isPlanned } from '@/lib/forms/session-form';
+import { useNow } from './clock';
+import { refreshQueries, usePages, useRead } from './queries';
 
 export type { ClientRow } from '@/db/client-list';
 
-export const useClientList = (sort: SortPref) =>
-  usePages([['client', 'session'], 'clients', sort], (db, page) => listClients(db, sort, page), { keepLast: true });
+export const useClientList = (sort: SortPref, initial?: string) =>
+  usePages(
+    [['client', 'session'], 'clients', sort, initial],
+    (db, page) => listClients(db, sort, { ...page, initial }),
+    {
+      keepLast: true,
+    },
+  );
+
+export const useInitials = () => useRead([['client'], 'initials'], listInitials);
+
+/** Has the lists read again when the time of a planned visit comes, which makes it the last visit. */
+export function useVisitsComingDue(): void {
+  const next = useRead([['session'], 'next planned'], findNextPlanned).data;
+  const now = useNow();
+  useEffect(() => {
+    if (next && !isPlanned(next, now)) refreshQueries(['session']);
+  }, [next, now]);
+}
 
 export const useClientCount = () => useRead([['client'], 'client count'], countClients);
 

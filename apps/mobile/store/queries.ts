@@ -1,6 +1,6 @@
 // Screens read the database through these hooks. A query names the kinds of record it shows, and is read again when one changes.
 import { keepPreviousData, type Query, QueryClient, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { createContext, use, useMemo } from 'react';
 import type { Database, DataKind } from '@/db/database';
 import type { Cursor, Page } from '@/db/page';
 import type { SearchRequest } from '@/db/search/request';
@@ -22,6 +22,15 @@ export function refreshQueries(changed: DataKind[]): void {
   void queryClient.cancelQueries({ predicate }).then(() => queryClient.invalidateQueries({ predicate }));
 }
 
+/** Says whether the screen is in front. A covered screen's queries are marked as outdated, but not read again. */
+export const InFrontContext = createContext((): boolean => true);
+
+/** Reads what screens that are now in front missed while they were covered. */
+export function refreshUncovered(): void {
+  const predicate = ({ state }: Query) => state.isInvalidated || state.status === 'pending';
+  void queryClient.refetchQueries({ type: 'active', predicate }, { cancelRefetch: false });
+}
+
 interface Options {
   /** Shows the last key's result until this one's arrives, as when a search is retyped. */
   keepLast?: boolean;
@@ -31,7 +40,12 @@ export type Key = [kinds: DataKind[], name: string, ...values: unknown[]];
 
 export function useRead<Result>(queryKey: Key, read: (db: Database) => Promise<Result>, { keepLast }: Options = {}) {
   const db = useDb();
-  return useQuery({ queryKey, queryFn: () => read(db), placeholderData: keepLast ? keepPreviousData : undefined });
+  return useQuery({
+    queryKey,
+    queryFn: () => read(db),
+    enabled: use(InFrontContext),
+    placeholderData: keepLast ? keepPreviousData : undefined,
+  });
 }
 
 export function usePages<Item>(
@@ -43,6 +57,7 @@ export function usePages<Item>(
   const { data, error, refetch, hasNextPage, isFetching, isPlaceholderData, fetchNextPage } = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam, signal }) => read(db, { after: pageParam, signal }),
+    enabled: use(InFrontContext),
     initialPageParam: null as Cursor | null,
     getNextPageParam: (page) => page.next,
     placeholderData: keepLast ? keepPreviousData : undefined,

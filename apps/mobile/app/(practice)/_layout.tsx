@@ -1,12 +1,19 @@
 import { Stack } from 'expo-router';
 import { useMemo } from 'react';
 import { useStackOptions } from '@/components/shell/Frame';
+import { Scene } from '@/components/shell/Scene';
 import { CannotOpen } from '@/components/shell/Trouble';
 import { useAccount } from '@/store/account';
+import { useVisitsComingDue } from '@/store/client-lists';
 import { PracticeContext } from '@/store/practice';
 
 /** A screen opened by its address has the tabs behind it. */
 export const unstable_settings = { anchor: '(tabs)' };
+
+function PlannedVisits() {
+  useVisitsComingDue();
+  return null;
+}
 
 export default function PracticeLayout() {
   const { practice, practitioner, failure } = useAccount();
@@ -19,7 +26,8 @@ export default function PracticeLayout() {
   if (!open) return null;
   return (
     <PracticeContext key={open.db.accountId} value={open}>
-      <Stack screenOptions={options}>
+      <PlannedVisits />
+      <Stack screenOptions={options} screenLayout={(screen) => <Scene {...screen} />}>
         <Stack.Screen name="(tabs)" />
         {/* One editor a session: a second, opened on the same text, would overwrite what the first saved. */}
         <Stack.Screen name="session/[id]" dangerouslySingular />

@@ -2,36 +2,53 @@ import { ages } from '@saju/engine';
 import { router } from 'expo-router';
 import { PillarTiles } from '@/components/chart/PillarTiles';
 import { Avatar } from '@/components/ui/Avatar';
+import { Marked } from '@/components/ui/Marked';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { themedStyles, useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
-import type { ClientRow } from '@/db/client-list';
 import { lunarText } from '@/lib/chart/birth-text';
-import { dotted, localDate } from '@/lib/format';
+import { dotted, firstWords, localDate } from '@/lib/format';
+import type { Words } from '@/lib/i18n';
+import { numbersIn } from '@/lib/search/phone';
 import { space } from '@/lib/tokens';
+import type { ClientRow } from '@/store/client-lists';
 import { useToday } from '@/store/clock';
 import { useWords } from '@/store/preferences';
+import type { ClientHit } from '@/store/search';
 
 interface Props {
-  client: ClientRow;
-  /** Namesakes always show their last visit; others only when asked. */
+  /** One that a search found also shows why. */
+  client: ClientRow & Partial<Pick<ClientHit, 'matched'>>;
+  /** Namesakes and those found always show their last visit; others only when asked. */
   showsVisit?: boolean;
-  /** Why a search found this client, where the row would not show it. */
-  reason?: string;
   /** In place of opening the client. */
   onPress?: () => void;
 }
 
-export function ClientItem({ client, showsVisit, reason, onPress }: Props) {
+const TAG_CHARACTERS = 24;
+
+export const tagsText = (memo: string) => firstWords(memo.trim().replace(/\n+/g, ', '), TAG_CHARACTERS);
+
+function visitsText(t: Words, { lastConsultedAt, plannedAt }: ClientRow): string {
+  const last = lastConsultedAt && t.clients.lastVisit(localDate(lastConsultedAt));
+  return dotted(last, plannedAt && t.clients.plannedVisit(localDate(plannedAt))) || t.clients.noVisit;
+}
+
+export function ClientItem({ client, showsVisit, onPress }: Props) {
   const t = useWords();
   const styles = useStyles();
   const { large, narrow } = useTheme();
-  const { id, name, gender, solarBirthDate, calendarInput, dayPillar, hasNamesake, lastConsultedAt } = client;
+  const { id, name, gender, solarBirthDate, calendarInput, dayPillar, memo, phone, matched } = client;
   const age = ages(solarBirthDate, useToday());
-  const visit = lastConsultedAt ? t.clients.lastVisit(localDate(lastConsultedAt)) : t.clients.noVisit;
-  const asGiven = calendarInput === 'lunar' && lunarText(t, client);
-  const extra = dotted(asGiven, reason !== asGiven && reason, (hasNamesake || showsVisit) && visit);
+  const inFull = client.hasNamesake || matched !== undefined;
+  const phoneEnd = inFull && numbersIn(phone)[0]?.slice(-4);
+  const details = dotted(
+    (calendarInput === 'lunar' || matched?.lunarBirthDate) && lunarText(t, client),
+    inFull && tagsText(memo),
+    matched?.phone ? phone : phoneEnd && t.clients.phoneEnd(phoneEnd),
+    (inFull || showsVisit) && visitsText(t, client),
+  );
   return (
     <Touchable testID="client" onPress={onPress ?? (() => router.push(`/client/${id}`))} style={styles.row}>
       {!large && !narrow && <Avatar name={name} />}
@@ -42,11 +59,16 @@ export function ClientItem({ client, showsVisit, reason, onPress }: Props) {
         <Text variant="detail" tone="secondary">
           {dotted(t.chart.genders[gender], solarBirthDate, age && t.chart.age(age.international))}
         </Text>
-        {extra ? (
+        {details ? (
           <Text variant="detail" tone="muted">
-            {extra}
+            {details}
           </Text>
         ) : null}
+        {matched?.standingNote && (
+          <Text variant="detail" tone="secondary">
+            <Marked {...matched.standingNote} />
+          </Text>
+        )}
       </Column>
       <PillarTiles position="day" pillar={dayPillar} size={large ? 36 : 30} across={!large} />
     </Touchable>

@@ -4,23 +4,22 @@ import { List } from '@/components/ui/List';
 import { Pending } from '@/components/ui/Loaded';
 import { Gutter } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
-import type { ClientRow } from '@/db/client-list';
 import { useWords } from '@/store/preferences';
-import { useClientList } from '@/store/client-lists';
+import { type ClientRow, useClientList } from '@/store/client-lists';
 import { useClientSearch } from '@/store/search';
 import { ClientItem } from './ClientItem';
 
-/** The body of a tall drawer in which one client is chosen, from those not yet `taken`. */
+/** The body of a tall drawer in which one client is chosen, from those not yet `taken`. The latest come first. */
 export function ClientPicker({ taken, onPick }: { taken: string[]; onPick: (client: ClientRow) => void }) {
   const t = useWords();
   const [query, setQuery] = useState('');
-  const everyone = useClientList('name');
+  const everyone = useClientList('recent');
   const found = useClientSearch(query);
   const clients = query.trim() ? found : everyone;
   return (
     <>
       <Gutter>
-        <SearchField label={t.search.title} placeholder={t.clients.find} query={query} onChange={setQuery} />
+        <SearchField autoFocus label={t.search.title} placeholder={t.clients.find} query={query} onChange={setQuery} />
       </Gutter>
       <List<ClientRow>
         items={clients.data?.filter(({ id }) => !taken.includes(id)) ?? []}
@@ -29,7 +28,7 @@ export function ClientPicker({ taken, onPick }: { taken: string[]; onPick: (clie
         empty={
           clients.data ? <EmptyState icon="people-outline" title={t.clients.noneToChoose} /> : <Pending of={clients} />
         }
-        row={(client) => <ClientItem client={client} onPress={() => onPick(client)} />}
+        row={(client) => <ClientItem client={client} showsVisit onPress={() => onPick(client)} />}
       />
     </>
   );

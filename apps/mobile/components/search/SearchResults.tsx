@@ -1,95 +1,81 @@
-import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ClientItem } from '@/components/clients/ClientItem';
-import { SessionFrame } from '@/components/sessions/SessionCard';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { Pending } from '@/components/ui/Loaded';
-import { Marked } from '@/components/ui/Marked';
 import { Text } from '@/components/ui/Text';
-import type { ClientHit } from '@/db/search/clients';
-import type { SessionHit } from '@/db/search/sessions';
-import { lunarText } from '@/lib/chart/birth-text';
-import { tagsOf } from '@/lib/forms/client-form';
-import { dotted, localDate } from '@/lib/format';
-import type { Words } from '@/lib/i18n';
+import { foldName } from '@/lib/search/fold';
 import { space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
-import { useClientSearch, useSessionSearch } from '@/store/search';
+import { type Chips, type ClientHit, type SessionHit, useClientSearch, useSessionSearch } from '@/store/search';
+import { SessionResult } from './SessionResult';
 
-/** Clients shown before "Show more", so that sessions are never far down; and how many each press adds. */
-const FIRST_CLIENTS = 4;
+/** Clients give way to sessions down to this many, and more rows than a screen holds are always shown. */
+const FEWEST_CLIENTS = 4;
+const SCREENFUL = 12;
 const MORE_CLIENTS = 20;
 
-function reasonFor(t: Words, hit: ClientHit): string | undefined {
-  if (hit.matched === 'lunarBirthDate') return lunarText(t, hit);
-  if (hit.matched === 'memo') return dotted(...tagsOf(hit.memo));
-  return hit.matched === 'phone' ? hit.phone : undefined;
+/** How many clients stand before "Show more". Namesakes are never parted. */
+function clientsShown(clients: ClientHit[], sessions: number, asked: number): number {
+  if (sessions === 0) return clients.length;
+  const count = Math.max(FEWEST_CLIENTS, SCREENFUL - 2 * sessions) + asked;
+  const lastName = foldName(clients[count - 1]?.name ?? '');
+  const next = clients.findIndex(({ name }, index) => index >= count && foldName(name) !== lastName);
+  return next < 0 ? clients.length : next;
 }
 
-function SessionResult({ hit: { id, at, clientName, topic, snippet, match, conflictCopy } }: { hit: SessionHit }) {
-  return (
-    <SessionFrame
-      title={
-        <>
-          {clientName}
-          {topic.text && ' · '}
-          <Marked {...topic} />
-        </>
-      }
-      when={localDate(at)}
-      conflictCopy={conflictCopy}
-      onPress={() => router.push({ pathname: '/session/[id]', params: { id, ...match } })}
-    >
-      <Text variant="detail" tone="secondary">
-        <Marked {...snippet} />
-      </Text>
-    </SessionFrame>
-  );
-}
+type Line = ClientHit | SessionHit | { id: string; heading: string } | { id: 'more' };
 
-type Line = { id: string; kind: string; view: ReactElement };
+const heading = (title: string, count: number, hasMore: boolean): Line[] =>
+  count ? [{ id: title, heading: `${title} ${count}${hasMore ? '+' : ''}` }] : [];
 
-function heading(title: string, count: number, hasMore: boolean): Line[] {
-  const view = (
-    <Text role="heading" aria-level={2} variant="label" tone="muted" style={styles.heading}>
-      {`${title} ${count}${hasMore ? '+' : ''}`}
-    </Text>
-  );
-  return count ? [{ id: title, kind: 'heading', view }] : [];
-}
+const kindOf = (line: Line) => ('snippet' in line ? 'session' : 'matched' in line ? 'client' : 'other');
 
-export function SearchResults({ query }: { query: string }) {
+export function SearchResults({ query, chips }: { query: string; chips: Chips }) {
   const t = useWords();
-  const clients = useClientSearch(query);
-  const sessions = useSessionSearch(query);
-  const [expanded, setExpanded] = useState({ query, shown: FIRST_CLIENTS });
-  const shown = expanded.query === query ? expanded.shown : FIRST_CLIENTS;
-  const clientHits = clients.data ?? [];
+  const sessions = useSessionSearch(query, chips);
+  const clients = useClientSearch(query, chips);
+  const search = JSON.stringify([query, chips]);
+  const [more, setMore] = useState({ search, asked: 0 });
+  const asked = more.search === search ? more.asked : 0;
+
   const sessionHits = sessions.data ?? [];
+  // 이사 is a word if a note holds it, and only otherwise the start of 이상훈.
+  const isWord = sessionHits.length > 0 && !sessions.outdated;
+  const clientHits = clients.data?.filter(({ unfinished }) => !(unfinished && isWord)) ?? [];
+  const shown = clientsShown(clientHits, sessionHits.length, asked);
+  const hasMoreClients = clientHits.length > shown || (shown > 0 && clients.hasMore);
 
   const showMore = () => {
-    setExpanded({ query, shown: shown + MORE_CLIENTS });
-    if (shown + MORE_CLIENTS >= clientHits.length) clients.loadMore();
+    setMore({ search, asked: shown + MORE_CLIENTS });
+    if (shown + 2 * MORE_CLIENTS >= clientHits.length) clients.loadMore();
   };
   const lines: Line[] = [
     ...heading(t.clients.title, clientHits.length, clients.hasMore),
-    ...clientHits
-      .slice(0, shown)
-      .map((hit) => ({ id: hit.id, kind: 'client', view: <ClientItem client={hit} reason={reasonFor(t, hit)} /> })),
-    ...(clientHits.length > shown || clients.hasMore
-      ? [{ id: 'more', kind: 'more', view: <Button kind="quiet" label={t.common.showMore} onPress={showMore} /> }]
-      : []),
+    ...clientHits.slice(0, shown),
+    ...(hasMoreClients && sessionHits.length > 0 ? [{ id: 'more' } as const] : []),
     ...heading(t.sessions.title, sessionHits.length, sessions.hasMore),
-    ...sessionHits.map((hit) => ({ id: hit.id, kind: 'session', view: <SessionResult hit={hit} /> })),
+    ...sessionHits,
   ];
+  function row(line: Line) {
+    if ('snippet' in line) return <SessionResult hit={line} />;
+    if ('matched' in line) return <ClientItem client={line} />;
+    return 'heading' in line ? (
+      <Text role="heading" aria-level={2} variant="label" tone="muted" style={styles.heading}>
+        {line.heading}
+      </Text>
+    ) : (
+      <Button kind="quiet" label={t.common.showMore} onPress={showMore} />
+    );
+  }
 
   const failed = [clients, sessions].find(({ error }) => error);
   if (failed) return <Pending of={failed} />;
   const searching = [clients, sessions].some(({ data, outdated }) => !data || outdated);
   const status = searching ? t.search.searching : [...query].length < 2 ? t.search.tooShort : undefined;
+  const advice = chips.gender || chips.period ? t.search.nothingNarrowed : t.search.nothingDetail;
   return (
     <>
       <Text role="status" variant="caption" tone="muted" style={styles.status}>
@@ -97,21 +83,17 @@ export function SearchResults({ query }: { query: string }) {
       </Text>
       <List
         items={lines}
-        row={({ view }) => view}
-        kindOf={({ kind }) => kind}
-        restartOn={query}
-        onEnd={sessions.loadMore}
-        empty={
-          searching ? undefined : (
-            <EmptyState icon="search-outline" title={t.search.nothing} detail={t.search.nothingDetail} />
-          )
-        }
+        row={row}
+        kindOf={kindOf}
+        restartOn={search}
+        onEnd={sessionHits.length > 0 ? sessions.loadMore : clients.loadMore}
+        empty={searching ? undefined : <EmptyState icon="search-outline" title={t.search.nothing} detail={advice} />}
       />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: space.sm, paddingBottom: space.xs },
+  heading: { paddingTop: space.xs, paddingBottom: space.xs },
   status: { flexShrink: 0, paddingHorizontal: space.gutter },
 });

@@ -7,7 +7,7 @@ import { ThemeProvider, useTheme } from '@/components/ui/theme';
 import { Toasts } from '@/components/ui/Toasts';
 import { matchHost } from '@/lib/platform/host';
 import { COLUMN_WIDTH, TRANSITION_MS } from '@/lib/tokens';
-import { usePreferences, useWords } from '@/store/preferences';
+import { useFollowSystemLanguage, usePreferences, useWords } from '@/store/preferences';
 import { queryClient } from '@/store/queries';
 
 function Column({ children }: { children: ReactNode }) {
@@ -27,6 +27,7 @@ function Column({ children }: { children: ReactNode }) {
 
 /** What every screen stands in: the theme, the query cache, notices, and a centred column on wide screens. */
 export function Frame({ children }: { children: ReactNode }) {
+  useFollowSystemLanguage();
   return (
     <ThemeProvider>
       <QueryClientProvider client={queryClient}>

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { createContext, type ReactElement, type RefObject, use, useEffect, useLayoutEffect, useRef } from 'react';
+import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '@/lib/tokens';
 
 interface Props<Item> {
@@ -9,7 +9,6 @@ interface Props<Item> {
   /** Rows of one kind are recycled for each other. */
   kindOf?: (item: Item) => string;
   header?: ReactElement;
-
   empty?: ReactElement;
   onEnd?: () => void;
   onOffset?: (top: number) => void;
@@ -21,13 +20,20 @@ const idOf = ({ id }: { id: string }) => id;
 // FlashList would otherwise scroll to keep the top row in place, hiding a row that is added above it.
 const UNANCHORED = { disabled: true };
 
+const LengthContext = createContext<RefObject<number>>({ current: 0 });
+
+/** A row's layout can be reported after the list has shrunk, and FlashList then throws for an index that it no longer has. */
+function Cell({ index, onLayout, ...props }: ViewProps & { index: number }) {
+  const length = use(LengthContext);
+  return <View {...props} onLayout={(event) => index < length.current && onLayout?.(event)} />;
+}
+
 /** A list that draws only the rows in view. */
 export function List<Item extends { id: string }>({
   items,
   row,
   kindOf,
   header,
-
   empty,
   onEnd,
   onOffset,
@@ -35,22 +41,28 @@ export function List<Item extends { id: string }>({
 }: Props<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [restartOn]);
+  const length = useRef(0);
+  useLayoutEffect(() => void (length.current = items.length), [items.length]);
   return (
-    <FlashList
-      ref={list}
-      data={items}
-      renderItem={({ item }) => row(item)}
-      keyExtractor={idOf}
-      getItemType={kindOf}
-      ListHeaderComponent={header}
-      onScroll={onOffset && (({ nativeEvent }) => onOffset(nativeEvent.contentOffset.y))}
-      ListEmptyComponent={empty}
-      onEndReached={onEnd}
-      onEndReachedThreshold={1}
-      maintainVisibleContentPosition={UNANCHORED}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+    <LengthContext value={length}>
+      <FlashList
+        ref={list}
+        data={items}
+        renderItem={({ item }) => row(item)}
+        keyExtractor={idOf}
+        CellRendererComponent={Cell}
+        getItemType={kindOf}
+        ListHeaderComponent={header}
+        onScroll={onOffset && (({ nativeEvent }) => onOffset(nativeEvent.contentOffset.y))}
+        ListEmptyComponent={empty}
+        onEndReached={onEnd}
+        onEndReachedThreshold={1}
+        maintainVisibleContentPosition={UNANCHORED}
+        onScrollBeginDrag={Keyboard.dismiss}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </LengthContext>
   );
 }
 

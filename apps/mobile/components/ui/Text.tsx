@@ -1,4 +1,5 @@
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { unbroken } from '@/lib/platform/unbroken';
 import { typeScale, type TypeStyle } from '@/lib/tokens';
 import { fontOf, themedStyles } from './theme';
 
@@ -15,7 +16,7 @@ interface Props extends TextProps {
 
 const DENSE_SCALE = 1.25;
 
-export function Text({ variant = 'body', tone = 'text', center, dense, style, ...props }: Props) {
+export function Text({ variant = 'body', tone = 'text', center, dense, style, children, ...props }: Props) {
   const styles = useStyles();
   return (
     <NativeText
@@ -23,7 +24,9 @@ export function Text({ variant = 'body', tone = 'text', center, dense, style, ..
       lineBreakStrategyIOS="hangul-word"
       style={[styles.base, styles[dense ? `dense ${variant}` : variant], styles[tone], center && styles.center, style]}
       {...props}
-    />
+    >
+      {unbroken(children)}
+    </NativeText>
   );
 }
 

@@ -1,60 +1,74 @@
-import { dateCandidates } from '@saju/intake/typed';
-import { wordsOf } from '@/lib/search/fold';
-import { namePattern } from '@/lib/search/name-pattern';
-import { CLIENT_ORDERS, CLIENT_ROW, type ClientRow } from '../client-list';
+import { highlight, snippetOf, type Highlighted } from '@/lib/search/highlight';
+import { typedPatterns, unfinishedPatterns } from '@/lib/search/hangul';
+import { termsOf, type Term } from '@/lib/search/terms';
+import { CLIENT_ORDERS, CLIENT_ROW, clientRowParams, type ClientRow } from '../client-list';
 import type { Database } from '../database';
 import { pageOf, paging, type Page } from '../page';
 import { decode } from '../tables';
-import { LONGEST_QUERY, searchTurn, type SearchRequest } from './request';
+import { anyOf, binder, byLunarDate, byName, byPhone, ofClient } from './conditions';
+import { searchTurn, type SearchRequest } from './request';
 
 export type ClientHit = ClientRow & {
-  /** The first of these that matched. */
-  matched: 'name' | 'solarBirthDate' | 'lunarBirthDate' | 'memo' | 'phone';
-  memo: string;
-  phone: string;
+  /** What matched that a row would not otherwise show. */
+  matched: { lunarBirthDate: boolean; phone: boolean; standingNote: Highlighted | null };
+  /** Nobody matched the query as it stands, but this name would once the last syllable is finished. */
+  unfinished: boolean;
 };
 
-/** Fewer digits would match too many numbers, and every date while it is being typed. */
-const SHORTEST_PHONE_END = 4;
+type Found = ClientRow & { byLunarDate: number; byPhone: number; standingNote: string; cursor?: string };
 
-const MATCHED = `
-  CASE
-    WHEN nameKey GLOB $name THEN 'name'
-    WHEN solarBirthDate IN (SELECT value FROM json_each($dates)) THEN 'solarBirthDate'
-    WHEN lunarBirthDate IN (SELECT value FROM json_each($dates)) THEN 'lunarBirthDate'
-    WHEN instr(memoKey, $firstWord)
-      AND NOT EXISTS (SELECT 1 FROM json_each($words) WHERE NOT instr(memoKey, value)) THEN 'memo'
-    WHEN phoneKey GLOB $phoneEnd THEN 'phone'
-  END`;
+async function readMatches(db: Database, terms: Term[], unfinished: boolean, request: SearchRequest) {
+  const { bind, bound } = binder();
+  const { gender, span } = request;
+  const conditions = terms.map((term) =>
+    ofClient(term, bind, unfinished && term === terms.at(-1) ? unfinishedPatterns : typedPatterns),
+  );
+  if (gender) conditions.push(`gender = ${bind(gender)}`);
+  if (span) {
+    conditions.push(`EXISTS (
+      SELECT 1 FROM sessions WHERE clientId = clients.id AND shown AND at >= ${bind(span.from)} AND at < ${bind(span.to)}
+    )`);
+  }
+  const byAny = (condition: typeof byPhone) => anyOf(terms.map((term) => condition(term, bind)));
+  const { cursorColumn, pastCursor, orderAndLimit, params } = paging(
+    { columns: [`NOT ${byAny(byName)}`, ...CLIENT_ORDERS.name.columns], direction: 'ASC' },
+    request,
+  );
+  // The page is chosen first, so that the rest of a row is worked out for that page alone.
+  const source = `
+    SELECT ${CLIENT_ROW}, standingNote, ${byAny(byLunarDate)} AS byLunarDate, ${byAny(byPhone)} AS byPhone, ${cursorColumn}
+    FROM clients WHERE rowid IN (
+      SELECT rowid FROM clients NOT INDEXED WHERE ${conditions.join(' AND ')} AND shown AND ${pastCursor} ${orderAndLimit}
+    ) ${orderAndLimit}`;
+  return decode<Found>(
+    await searchTurn(db, request, (sql) => sql.all(source, { ...params, ...bound, ...clientRowParams(db) })),
+  );
+}
 
 /**
- * Clients, in name order, by any part of the name or its initial consonants, solar or lunar birth date, words of the
- * memo tags, or the last four or more digits of the phone. An empty query finds nobody.
+ * Clients whom every word matches: by name or its initial consonants, birth date or year, day pillar, day stem, 띠,
+ * phone number, tags or standing note. Those matched by name come first, and then they are in name order.
  */
 export async function searchClients(
   db: Database,
   query: string,
   request: SearchRequest = {},
 ): Promise<Page<ClientHit>> {
-  const words = query.length > LONGEST_QUERY ? [] : wordsOf(query);
-  const [firstWord] = words;
-  if (!firstWord) return { items: [], next: null };
+  const terms = termsOf(query);
+  if (terms.length === 0) return { items: [], next: null };
+  const exact = await readMatches(db, terms, false, request);
+  const unfinished = exact.length === 0 && /[가-힣]$/.test(terms.at(-1)?.text ?? '');
+  const { items, next } = pageOf<Found>(unfinished ? await readMatches(db, terms, true, request) : exact, request);
 
-  const digits = query.normalize('NFKC').replace(/[\s().+-]/g, '');
-  const { cursorColumn, pastCursor, orderAndLimit, params } = paging(CLIENT_ORDERS.name, request);
-  const rows = await searchTurn(db, request, (sql) =>
-    sql.all<Record<string, unknown>>(
-      `SELECT ${CLIENT_ROW}, memo, phone, ${MATCHED} AS matched, ${cursorColumn} FROM clients
-       WHERE shown AND ${pastCursor} AND matched IS NOT NULL ${orderAndLimit}`,
-      {
-        ...params,
-        name: namePattern(query),
-        dates: JSON.stringify(dateCandidates(query)),
-        firstWord,
-        words: JSON.stringify(words),
-        phoneEnd: digits.length >= SHORTEST_PHONE_END && /^\d+$/.test(digits) ? `*${digits}` : null,
-      },
-    ),
-  );
-  return pageOf<ClientHit>(decode(rows), request);
+  const words = terms.map(({ text }) => text);
+  const hits = items.map(({ byLunarDate, byPhone, standingNote, ...client }) => {
+    const marked = highlight(standingNote, words);
+    const snippet = marked.ranges.length > 0 ? snippetOf(marked) : null;
+    return {
+      ...client,
+      unfinished,
+      matched: { lunarBirthDate: !!byLunarDate, phone: !!byPhone, standingNote: snippet },
+    };
+  });
+  return { items: hits, next };
 }

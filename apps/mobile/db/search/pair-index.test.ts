@@ -71,7 +71,7 @@ test('upkeep indexes sessions from before the index and after, and the index the
   await db.close();
 
   db = await openTestDatabase({ storage });
-  const candidates = () => db.turn((sql) => findCandidates(sql, ['이사']));
+  const candidates = () => db.turn((sql) => findCandidates(sql, [{ word: '이사', clientIds: null }]));
   const stop = startUpkeep(db, '1.0.0');
   expect(await candidates()).toBe('[1,2]');
   await jest.advanceTimersByTimeAsync(2000);

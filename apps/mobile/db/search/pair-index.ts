@@ -1,5 +1,7 @@
+import { ignoresSpaces } from '@/lib/search/fold';
 import type { Sql } from '../connection';
 import type { Database } from '../database';
+import { binder } from './conditions';
 
 // FTS5's own tokenizers cannot find a two-syllable word inside a longer one, so the index holds each session's pairs of
 // neighbouring characters, without their order. It only narrows the candidates: the scan's own test has the last word.
@@ -27,29 +29,78 @@ export function createPairIndex(sql: Sql): Promise<void> {
     CREATE TRIGGER pairsRemoved AFTER DELETE ON sessions BEGIN ${markStale('old', searchText('old'))} END;`);
 }
 
-/** Each distinct pair within a word, as digits and letters. Changing this takes a migration that drops the index. */
-function tokensOf(text: string): string[] {
-  const pairs = new Set<number>();
-  for (let index = 1; index < text.length; index++) {
-    const first = text.charCodeAt(index - 1);
-    const second = text.charCodeAt(index);
-    if (first > 32 && second > 32) pairs.add((first << 16) | second);
-  }
-  return Array.from(pairs, (pair) => (pair >>> 0).toString(36));
+/** Empties the index, where there is one, and leaves every session to be indexed again. */
+export async function resetPairIndex(sql: Sql): Promise<void> {
+  if (!(await sql.first(`SELECT 1 FROM sqlite_schema WHERE name = 'pairs'`))) return;
+  await sql.exec(`
+    INSERT INTO pairs (pairs) VALUES ('delete-all');
+    DELETE FROM stalePairs;
+    INSERT INTO stalePairs SELECT seq, NULL FROM sessions;`);
 }
+
+const SPACE = 32;
+const isSyllable = (unit: number) => unit >= 0xac00 && unit <= 0xd7a3;
+
+/** A pair with spaces between has a token of its own, so that it is no candidate for a two-syllable word. */
+const APART = 2 ** 32;
+const tokenOf = (pair: number) => pair.toString(36);
+
+/** Each distinct pair within a word, or of syllables across spaces. Changing this takes `resetPairIndex`. */
+function pairsOf(text: string): number[] {
+  const pairs = new Set<number>();
+  let first = 0;
+  let apart = false;
+  for (let index = 0; index < text.length; index++) {
+    const second = text.charCodeAt(index);
+    if (second !== SPACE) {
+      const isPair = apart ? isSyllable(first) && isSyllable(second) : first > SPACE && second > SPACE;
+      if (isPair) pairs.add(first * 0x10000 + second + (apart ? APART : 0));
+      first = second;
+    }
+    apart = second === SPACE;
+  }
+  return [...pairs];
+}
+
+/** In FTS5's syntax. Empty for a word of one character. */
+function queryOf(word: string): string {
+  const either = (pair: number) => `(${tokenOf(pair)} OR ${tokenOf(pair + APART)})`;
+  return pairsOf(word)
+    .map(ignoresSpaces(word) ? either : tokenOf)
+    .join(' AND ');
+}
+
+/** A word that a session must hold, unless it is of one of the clients in `clientIds`, a JSON array. */
+export type Sought = { word: string; clientIds: string | null };
 
 /** Past this many, matches are so dense that the scan fills a page sooner than the candidates can be sorted. */
 const MOST_CANDIDATES = 1500;
 
-/** A JSON array of the `seq` of every session that may hold all the words, or null if the index is of no help. */
-export async function findCandidates(sql: Sql, words: string[]): Promise<string | null> {
-  const tokens = tokensOf(words.join(' '));
-  if (tokens.length === 0) return null;
+/** A JSON array of the `seq` of every session that may match, or null if the index is of no help. */
+export async function findCandidates(sql: Sql, sought: Sought[]): Promise<string | null> {
+  const { bind, bound } = binder();
+  const holding = (query: string) => `SELECT rowid AS seq FROM pairs WHERE pairs MATCH ${bind(query)}`;
+  const indexed = sought.map((one) => ({ ...one, query: queryOf(one.word) })).filter(({ query }) => query);
+  const inText = indexed.filter(({ clientIds }) => !clientIds).map(({ query }) => query);
+
+  const sets = indexed.flatMap(({ query, clientIds }) =>
+    clientIds
+      ? `${holding(query)} UNION ALL
+         SELECT seq FROM sessions WHERE shown AND clientId IN (SELECT value FROM json_each(${bind(clientIds)}))`
+      : [],
+  );
+  if (inText.length > 0) sets.unshift(holding(inText.join(' AND ')));
+  else if (indexed.length === sought.length) sets.unshift(holding(indexed.map(({ query }) => query).join(' OR ')));
+  const [first, ...others] = sets;
+  if (!first) return null;
+
   const row = await sql.first<{ candidates: string }>(
     `SELECT json_group_array(seq) AS candidates FROM (
-       SELECT seq FROM stalePairs UNION ALL SELECT rowid FROM pairs WHERE pairs MATCH $tokens LIMIT ${MOST_CANDIDATES}
+       SELECT seq FROM stalePairs UNION ALL
+       SELECT seq FROM (${first}) WHERE true ${others.map((set) => `AND +seq IN (${set})`).join(' ')}
+       LIMIT ${MOST_CANDIDATES}
      ) HAVING count(*) < ${MOST_CANDIDATES}`,
-    { tokens: tokens.join(' ') },
+    bound,
   );
   return row?.candidates ?? null;
 }
@@ -72,7 +123,9 @@ async function indexSlice(sql: Sql, among: string): Promise<boolean> {
   if (!last) return false;
 
   const entries = (column: 'indexedText' | 'text') =>
-    JSON.stringify(stale.flatMap((row) => (row[column] === null ? [] : [[row.seq, tokensOf(row[column]).join(' ')]])));
+    JSON.stringify(
+      stale.flatMap((row) => (row[column] === null ? [] : [[row.seq, pairsOf(row[column]).map(tokenOf).join(' ')]])),
+    );
   await sql.run(
     `INSERT INTO pairs (pairs, rowid, tokens) SELECT 'delete', value ->> 0, value ->> 1 FROM json_each($entries)`,
     { entries: entries('indexedText') },

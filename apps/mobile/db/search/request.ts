@@ -1,13 +1,15 @@
+import type { Client } from '@saju/records';
+import type { Span } from '@/lib/search/period';
 import type { Sql } from '../connection';
 import type { Database } from '../database';
 import { DbFailure } from '../failure';
 import type { PageRequest } from '../page';
 
-/** Once `signal` is aborted, the search runs no further statement and fails as `aborted`. */
-export type SearchRequest = PageRequest & { signal?: { aborted: boolean } };
+/** What the chips narrow a search to. A client is within a span of time if one of their visits is. */
+export type Narrowing = { gender?: Client['gender']; span?: Span };
 
-/** In UTF-16 units. A longer query finds nothing. */
-export const LONGEST_QUERY = 200;
+/** Once `signal` is aborted, the search runs no further statement and fails as `aborted`. */
+export type SearchRequest = PageRequest & Narrowing & { signal?: { aborted: boolean } };
 
 /** Looks at the signal when the turn comes, so that queries overtaken while they queued cost nothing. */
 export function searchTurn<Result>(db: Database, { signal }: SearchRequest, work: (sql: Sql) => Promise<Result>) {

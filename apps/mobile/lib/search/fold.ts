@@ -27,10 +27,14 @@ export const lowerAscii = (text: string) => text.replace(/[A-Z]+/g, (capitals) =
 /** Names compare without their spaces: 김 민준 is 김민준. */
 export const foldName = (name: string) => foldText(toStoredText(name)).replace(/\s+/g, '');
 
-/** The distinct folded words of typed text. */
-export function wordsOf(query: string): string[] {
-  return [...new Set(foldText(toStoredText(query)).split(/\s+/))].filter(Boolean);
-}
+/** The folded words of typed text. */
+export const wordsOf = (query: string) => foldText(toStoredText(query)).split(/\s+/).filter(Boolean);
+
+/** 재물운 is also "재물 운". A shorter word would be found across any two: 이사 in "같이 사는". */
+export const ignoresSpaces = (word: string) => /^[가-힣]{3,}$/.test(word);
+
+/** Finds the text itself. */
+export const regExpLiteral = (text: string) => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 
 /** Where each folded character starts and ends in the original, or null if every one keeps its place. */
 export function placesInOriginal(text: string): { starts: number[]; ends: number[] } | null {

@@ -1,5 +1,6 @@
 // Hangul as it stands in a field before the word is finished. Patterns here are both GLOBs and regular expressions.
 import { canBeChoseong, combineCharacter, disassemble, disassembleCompleteCharacter } from 'es-hangul';
+import { regExpLiteral } from './fold';
 
 /** Writes a character so that it stands only for itself. */
 type Escape = (character: string) => string;
@@ -43,5 +44,4 @@ export function unfinishedPatterns(word: string, escape: Escape): string[] {
 }
 
 /** Finds a word that may be half typed. Text starts with it if `text.search(pattern)` is 0. */
-export const unfinishedPattern = (word: string) =>
-  new RegExp(unfinishedPatterns(word, (character) => character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&')).join('|'));
+export const unfinishedPattern = (word: string) => new RegExp(unfinishedPatterns(word, regExpLiteral).join('|'));

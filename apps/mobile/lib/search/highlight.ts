@@ -1,4 +1,4 @@
-import { foldText, placesInOriginal } from './fold';
+import { foldText, ignoresSpaces, placesInOriginal, regExpLiteral } from './fold';
 
 /** UTF-16 offsets, as `slice` and a text input's selection take them. `end` is past the last character. */
 export type Range = { start: number; end: number };
@@ -8,6 +8,8 @@ export type Highlighted = { text: string; ranges: Range[] };
 
 /** How much of the text a snippet shows on each side of the match. Both sides fit two lines of a small phone. */
 const CONTEXT = 22;
+/** Matches that touch are one, which may be as long as the note. */
+const LONGEST_MATCH = 60;
 
 /** Every place where one of the folded `words` occurs. */
 export function highlight(text: string, words: string[]): Highlighted {
@@ -15,8 +17,9 @@ export function highlight(text: string, words: string[]): Highlighted {
   const places = placesInOriginal(text);
   const found: Range[] = [];
   for (const word of words) {
-    for (let at = folded.indexOf(word); at >= 0; at = folded.indexOf(word, at + word.length)) {
-      const end = at + word.length;
+    const pattern = new RegExp(ignoresSpaces(word) ? [...word].join(' *') : regExpLiteral(word), 'g');
+    for (const { index: at, 0: match } of folded.matchAll(pattern)) {
+      const end = at + match.length;
       found.push({ start: places?.starts[at] ?? at, end: places?.ends[end - 1] ?? end });
     }
   }
@@ -35,7 +38,7 @@ const splitsPair = (text: string, offset: number) => /[\uDC00-\uDFFF]/.test(text
 /** One line centred on the first match, or the text's opening if there is none, with … where it was cut. */
 export function snippetOf({ text, ranges }: Highlighted): Highlighted {
   const match = ranges[0] ?? { start: 0, end: 0 };
-  const width = match.end - match.start + 2 * CONTEXT;
+  const width = Math.min(match.end - match.start, LONGEST_MATCH) + 2 * CONTEXT;
   let start = Math.max(0, Math.min(match.start - CONTEXT, text.length - width));
   let end = Math.min(text.length, start + width);
   if (splitsPair(text, start)) start--;

@@ -1,4 +1,6 @@
-import { useState } from 'react';
+import { useNavigationState } from 'expo-router/react-navigation';
+import { useEffect, useRef, useState } from 'react';
+import { SearchChips } from '@/components/search/SearchChips';
 import { SearchResults } from '@/components/search/SearchResults';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TabHeader } from '@/components/ui/Header';
@@ -6,19 +8,35 @@ import { Gutter, Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
 import { SearchField } from '@/components/ui/SearchField';
 import { useWords } from '@/store/preferences';
+import type { Chips } from '@/store/search';
+import { useSearchStart } from '@/store/search-start';
 
-export default function SearchScreen() {
+function Search() {
   const t = useWords();
   const [typed, setTyped] = useState('');
+  const [chips, setChips] = useState<Chips>({});
   const query = typed.trim();
+
+  // On coming to this tab, but not on coming back from a result, which the keyboard would hide.
+  const field = useRef<{ focus: () => void }>(null);
+  const isChosenTab = useNavigationState(({ routes, index }) => routes[index]?.name === 'search');
+  useEffect(() => void (isChosenTab && field.current?.focus()), [isChosenTab]);
+
   return (
     <Screen tab>
       <TabHeader title={t.search.title} />
       <Gutter>
-        <SearchField label={t.search.title} placeholder={t.search.placeholder} query={typed} onChange={setTyped} />
+        <SearchField
+          ref={field}
+          label={t.search.title}
+          placeholder={t.search.placeholder}
+          query={typed}
+          onChange={setTyped}
+        />
       </Gutter>
+      <SearchChips chips={chips} onChange={setChips} />
       {query ? (
-        <SearchResults query={query} />
+        <SearchResults query={query} chips={chips} />
       ) : (
         <Scroll>
           <EmptyState icon="search-outline" title={t.search.intro} detail={t.search.introDetail} />
@@ -26,4 +44,8 @@ export default function SearchScreen() {
       )}
     </Screen>
   );
+}
+
+export default function SearchScreen() {
+  return <Search key={useSearchStart()} />;
 }

@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FirstSync } from '@/components/sync/FirstSync';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
+import { Pending } from '@/components/ui/Loaded';
+import { useClientList, useInitials } from '@/store/client-lists';
+import { useProfile } from '@/store/practice';
+import { useWords } from '@/store/preferences';
+import { useFirstSync } from '@/store/sync';
+import { ClientItem } from './ClientItem';
+import { InitialIndex } from './InitialIndex';
+
+function NoClients() {
+  const t = useWords();
+  if (useFirstSync()) return <FirstSync />;
+  return (
+    <EmptyState icon="people-outline" title={t.clients.empty} detail={t.clients.emptyDetail}>
+      <Button
+        kind="secondary"
+        icon="download-outline"
+        label={t.clients.import}
+        onPress={() => router.push('/import')}
+      />
+    </EmptyState>
+  );
+}
+
+/** Every client in the chosen order. By name, it has an index of initials. */
+export function ClientList({ notices }: { notices: ReactElement }) {
+  const sort = useProfile().sortPref;
+  const initials = useInitials().data;
+  const [tapped, setTapped] = useState<string>();
+  const indexed = sort === 'name' && initials && initials.length > 0 ? initials : undefined;
+  const initial = indexed?.find((letter) => letter === tapped);
+  const clients = useClientList(sort, initial);
+  return (
+    <View style={styles.sides}>
+      <View style={styles.list}>
+        <List
+          items={clients.data ?? []}
+          restartOn={`${sort} ${initial}`}
+          onEnd={clients.loadMore}
+          header={notices}
+          empty={clients.data ? <NoClients /> : <Pending of={clients} />}
+          row={(client) => <ClientItem client={client} showsVisit={sort === 'recent'} />}
+        />
+      </View>
+      {indexed && <InitialIndex initials={indexed} chosen={initial} onChange={setTapped} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ sides: { flex: 1, flexDirection: 'row' }, list: { flex: 1 } });
