@@ -21,7 +21,7 @@ export function CompactChart({ pillars, periods, size }: Props) {
   const passing = periods ? periodHeads(t, periods) : [];
   const column = ({ key, position, short, pillar }: ReturnType<typeof natalHeads | typeof periodHeads>[number]) => (
     <View key={key} testID={`column-${key}`} style={styles.column}>
-      <Text variant="micro" tone="muted" dense numberOfLines={1}>
+      <Text variant="micro" tone="muted" dense numberOfLines={1} style={styles.title}>
         {short}
       </Text>
       <PillarTiles {...{ position, pillar, size }} />
@@ -39,5 +39,7 @@ const useStyles = themedStyles(({ colors }) => ({
   chart: { flexDirection: 'row-reverse', flexGrow: 1, flexShrink: 1 },
   group: { flexDirection: 'row', paddingTop: 2, paddingBottom: space.xs + 1 },
   luck: { borderRadius: radius.field, backgroundColor: colors.tint },
+  // A title may reach a little into its neighbours' columns.
+  title: { minWidth: 60, maxWidth: 60, flexShrink: 0, textAlign: 'center', fontWeight: '500' },
   column: { flex: 1, alignItems: 'center', gap: 1 },
 }));

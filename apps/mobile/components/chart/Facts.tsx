@@ -21,6 +21,6 @@ export function Facts({ facts, center }: Props) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap' },
+  line: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap' },
   center: { justifyContent: 'center' },
 });

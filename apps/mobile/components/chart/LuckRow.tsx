@@ -5,7 +5,6 @@ import { themedStyles, useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import type { LuckColumn } from '@/lib/chart/columns';
 import { radius, space, TOUCH_TARGET } from '@/lib/tokens';
-import { useWords } from '@/store/preferences';
 import { PillarTiles } from './PillarTiles';
 
 interface Props {
@@ -18,27 +17,32 @@ interface Props {
   testID: string;
 }
 
-/** The widest of its labels' letters, in points at the usual text size. Columns are equal, so none needs measuring. */
-const LETTER = { ko: 7, en: 7.4 };
+/** About how wide the longest line of a text is at the usual size, so that no column needs measuring. */
+const widthOf = (text: string) =>
+  Math.max(...text.split('\n').map((line) => 7.4 * line.length + 3.6 * (line.match(/[가-힣]/g)?.length ?? 0)));
+
+/** Long English names break before their last word. */
+const stacked = (text: string) => text.replace(/ (?=\S+$)/, '\n');
 
 /**
  * Cycles, years or months, running from right to left. A ring is the chosen one and a dot today's.
  * It opens at the chosen one, or today's, or the first, and follows a choice that is made elsewhere.
  */
 export function LuckRow({ title, columns, selected, onSelect, size = 32, testID }: Props) {
-  const t = useWords();
   const styles = useStyles();
   const { width, scale } = useTheme();
   const scroller = useRef<ScrollView>(null);
   const tapped = useRef(false);
 
   const tile = Math.round(size * Math.min(scale, 1.6));
-  const words = columns.flatMap(({ label, detail = '', note = '' }) => `${label} ${detail} ${note}`.split(' '));
-  const longest = Math.max(...words.map((word) => word.length));
-  const cellWidth = Math.max(TOUCH_TARGET, tile + 12, Math.ceil(longest * LETTER[t.language] * scale) + 6);
-  const twoLines = columns.some(({ label }) => label.includes(' '));
-  const focus = columns.findIndex(({ key, current }) => (selected === undefined ? current : key === selected));
-  const x = Math.max(0, ((focus < 0 ? columns.length - 1 : focus) + 0.5) * cellWidth - width / 2);
+  const cells = columns.map((column) => {
+    const [label, note] = [stacked(column.label), stacked(column.note ?? '')];
+    const words = Math.ceil(widthOf([label, column.detail, note].join('\n')) * scale);
+    return { ...column, label, note, width: Math.max(TOUCH_TARGET, tile + 12, words + 6) };
+  });
+  const focus = cells.findIndex(({ key, current }) => (selected === undefined ? current : key === selected));
+  const upToFocus = cells.slice(0, focus < 0 ? undefined : focus + 1).reduce((sum, cell) => sum + cell.width, 0);
+  const x = Math.max(0, upToFocus - (width + tile) / 2);
   const first = columns[0]?.pillar;
 
   useEffect(() => {
@@ -58,7 +62,7 @@ export function LuckRow({ title, columns, selected, onSelect, size = 32, testID 
       style={styles.row}
       contentContainerStyle={styles.content}
     >
-      {columns.map(({ key, label, detail, note, pillar, current }) => (
+      {cells.map(({ key, label, detail, note, pillar, current, width: cellWidth }) => (
         <Touchable
           key={key}
           aria-pressed={key === selected}
@@ -70,7 +74,7 @@ export function LuckRow({ title, columns, selected, onSelect, size = 32, testID 
           style={[styles.cell, { width: cellWidth }, key === selected && styles.selected]}
         >
           <Text variant="caption" center>
-            {twoLines ? label.replace(/ (?=\S+$)/, '\n') : label}
+            {label}
           </Text>
           <Text variant="micro" tone={key === selected ? 'accent' : 'muted'} center>
             {detail}

@@ -1,8 +1,10 @@
 import { type Chart, sajuMonthAt } from '@saju/engine';
+import { StyleSheet } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { SectionTitle } from '@/components/ui/Header';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/components/ui/theme';
 import { cycleCaption, cycleColumns, luckCaption, monthColumns, withAges, yearColumns } from '@/lib/chart/columns';
 import { choiceOfCycle, type PeriodChoice, type Periods } from '@/lib/chart/periods';
 import { samjaeName, type ShownStars } from '@/lib/chart/stars';
@@ -21,18 +23,21 @@ interface Props {
 export function Cycles({ periods, onChoose, size }: Props) {
   const t = useWords();
   const now = useNow();
+  const { large } = useTheme();
   const { luck, running, cycle, year, month } = periods;
   const thisYear = Math.max(sajuMonthAt(now).sajuYear, luck.birthYear);
   const atToday = year.year === thisYear && !month;
   return (
     <Column gap="none">
-      <Row wrap>
-        <Text role="heading" aria-level={2} variant="heading">
-          {t.chart.luck}
-        </Text>
-        <Text variant="caption" tone="muted" style={{ flexGrow: 1, flexBasis: 70 }}>
-          {luckCaption(t, luck)}
-        </Text>
+      <Row wrap={large}>
+        <Row wrap style={styles.title}>
+          <Text role="heading" aria-level={2} variant="heading">
+            {t.chart.luck}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {luckCaption(t, luck)}
+          </Text>
+        </Row>
         <Chip
           label={atToday ? t.luck.nextYear : t.luck.today}
           onPress={() => onChoose(atToday ? { year: thisYear + 1 } : undefined)}
@@ -54,14 +59,17 @@ export function Cycles({ periods, onChoose, size }: Props) {
 export function Years({ chart, stars, periods, onChoose, size }: Props & { chart: Chart; stars: ShownStars }) {
   const t = useWords();
   const now = useNow();
+  const { large } = useTheme();
   const { luck, cycle, year } = periods;
+  const caption = cycleCaption(t, luck, cycle);
   const columns = withAges(t, chart, yearColumns(luck, cycle, now)).map((column) => ({
     ...column,
     note: samjaeName(t, chart.pillars, column.pillar, stars),
   }));
   return (
     <Column gap="xs">
-      <SectionTitle title={t.chart.years} detail={cycleCaption(t, luck, cycle)} />
+      {/* Large text gives the date a line of its own, so that it does not break. */}
+      <SectionTitle title={t.chart.years} detail={large ? caption.replace(' · ', '\n') : caption} />
       <LuckRow
         testID="years"
         title={t.chart.years}
@@ -97,3 +105,5 @@ export function Months({ periods: { cycle, year, month }, onChoose }: Props) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ title: { flexGrow: 1, flexShrink: 1, rowGap: 0 } });

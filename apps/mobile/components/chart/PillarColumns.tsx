@@ -47,6 +47,7 @@ function Grid({ columns, size, columnWidth, style, ...props }: Props) {
   const english = t.language === 'en';
   const tight = english && columnWidth < ROOMY_COLUMN;
   const fit = (text = '') => (tight ? t.vocabulary.breakable(text) : text);
+  const god = (name: string) => fit(name.replace(' ', '\n'));
   const word = { center: true, variant: english ? 'micro' : 'label' } as const;
   const godStyle = [english && styles.twoLines, tight && styles.tight];
   return (
@@ -59,13 +60,13 @@ function Grid({ columns, size, columnWidth, style, ...props }: Props) {
               {title}
             </Text>
             <Text {...word} tone={position === 'day' ? 'accent' : 'text'} style={godStyle}>
-              {fit(reading?.stemGod ?? t.chart.unknown)}
+              {god(reading?.stemGod ?? t.chart.unknown)}
             </Text>
             <PillarTiles {...{ position, pillar, size }} />
             {reading && (
               <>
                 <Text {...word} style={godStyle}>
-                  {fit(reading.branchGod)}
+                  {god(reading.branchGod)}
                 </Text>
                 <HiddenStems stems={reading.hidden} />
                 <Text variant="micro" tone="muted" center style={[styles.notes, tight && styles.tight]}>
@@ -128,7 +129,7 @@ const useStyles = themedStyles(({ scale }) => {
   return {
     // English gods take one line or two, and every column leaves room for two so that the tiles stay level.
     twoLines: { minHeight: 2 * lineHeight },
-    tight: { fontSize: fontSize - 1, letterSpacing: -0.2, maxWidth: '100%' },
+    tight: { fontSize: fontSize - 1, fontWeight: '500', letterSpacing: -0.3, maxWidth: '100%' },
     notes: { lineHeight: lineHeight + 1 },
   };
 });

@@ -37,6 +37,7 @@ function buildStyles({ scheme, colors }: Theme, size: number, character?: Charac
       large: { width: size, height: size, justifyContent: 'center' },
       hanja: { ...hanja, lineHeight: hanjaSize * 1.15 },
       reading: { ...text, fontWeight: '700', fontSize: readingSize, lineHeight: readingSize * 1.2 },
+      longReading: { fontSize: Math.min(readingSize, size / 4.8) },
     }),
   };
 }
@@ -60,13 +61,14 @@ export function Tile({ character, size, theme }: Props) {
     </NativeText>
   );
   if (!styles.ground) return hanja;
+  const isLong = (character?.reading.length ?? 0) > 4;
   return (
     <View style={styles.large}>
       <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
         <Rect x={0.5} y={0.5} width={size - 1} height={size - 1} {...styles.ground} />
       </Svg>
       {hanja}
-      <NativeText allowFontScaling={false} style={styles.reading}>
+      <NativeText allowFontScaling={false} style={[styles.reading, isLong && styles.longReading]}>
         {character?.reading}
       </NativeText>
     </View>

@@ -16,7 +16,7 @@ import { correctionText } from '@/lib/chart/ledger';
 import { type PhonePart, phoneParts } from '@/lib/chart/phone-numbers';
 import { SCHOOL_PARTS, schoolName } from '@/lib/chart/school';
 import { animalName } from '@/lib/chart/stars';
-import { dotted, firstWords } from '@/lib/format';
+import { firstWords } from '@/lib/format';
 import { tagsOf } from '@/lib/forms/client-form';
 import { placeName } from '@/lib/places';
 import { radius, space } from '@/lib/tokens';
@@ -77,9 +77,12 @@ export function ClientHero({ client }: { client: Client }) {
             <Text role="heading" variant="headline">
               {client.name}
             </Text>
-            <Text variant="detail" tone="secondary">
-              {dotted(t.chart.genders[client.gender], agesText(t, client.solarBirthDate, today))}
-            </Text>
+            <Facts
+              facts={[
+                t.chart.genders[client.gender],
+                ...(agesText(t, client.solarBirthDate, today)?.split(' · ') ?? []),
+              ]}
+            />
           </Row>
           <Facts
             facts={[

@@ -1,7 +1,5 @@
 import { type Birth, type Chart, type SolarTerm, verifyChart } from '@saju/engine';
-import type { BirthFields } from '@saju/records';
 import type { Words } from '../i18n';
-import { chartOf } from './chart-of';
 
 export const termName = (t: Words, term: SolarTerm) => t.vocabulary.terms[term.index] ?? '';
 export const termClock = ({ clock }: SolarTerm) => `${clock.date} ${clock.time}`;
@@ -33,7 +31,3 @@ export function monthCandidates(t: Words, { uncertainty, pillars, yearUncertain 
     }),
   };
 }
-
-/** For screens that show a chart without its candidates. */
-export const monthDoubt = (t: Words, birth: BirthFields) =>
-  chartOf(birth)?.monthUncertain ? t.chart.monthUncertain : undefined;

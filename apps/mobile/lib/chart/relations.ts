@@ -2,12 +2,6 @@ import { BRANCH_HANJA, isPeriod, type Period, type Position, type Relation, STEM
 import { dotted } from '../format';
 import type { Words } from '../i18n';
 
-/** "year 子午 clash", or "month·day 丑未 clash" where the positions differ. */
-export function relationName({ vocabulary }: Words, { positions, part, hanja, kind }: Relation): string {
-  const places = [...new Set(positions)].map((position) => vocabulary.positions[position]).join('·');
-  return `${places}${vocabulary.afterPositions[part]} ${hanja} ${vocabulary.relations[kind]}`;
-}
-
 export interface RelationLine {
   name: string;
   hanja: string;

@@ -145,7 +145,7 @@ export const vocabulary = {
   /** For narrow columns: the long words, with the places where they may break. */
   breakable: both(
     (text: string) => text,
-    (text) => text.replace(/\b(Com|Con|Sever|Re|Pome|Cheon|Hyeon|Hong|Jang|Mun|Geum)(?=[a-z]{3})/g, '$1\u00ad'),
+    (text) => text.replace(/\b(Com|Con|Sever|Pome|Cheon|Hyeon|Hong|Jang|Mun|Geum)(?=[a-z]{3})/g, '$1\u00ad'),
   ),
   hourOf: both(
     (hanja: string) => `${hanja}시`,
