@@ -99,25 +99,28 @@ test('billing: the paywall says what was left undone, and nothing when opened by
 test('billing: a second device restores the same end, and buying there extends it', async ({ phone, other }) => {
   const account = await phone.signIn();
   await other.signIn();
-  const daysLeft = async () =>
-    (Date.parse((await account.call('GET', '/account')).planExpiresAt) - Date.now()) / 86_400_000;
+  const end = async () => (await account.call('GET', '/account')).planExpiresAt;
+  const daysLeft = async () => (Date.parse(await end()) - Date.now()) / 86_400_000;
   async function onPaywall(device, button) {
     await device.tab('More');
     await device.row(/Subscription/);
     await device.tap(button);
-    await expect(device.screen).toContainText('Sign out');
-    return /Pro · until [\d-]+/.exec(await device.screen.textContent())[0];
+  }
+  async function expectServersEnd(device) {
+    const day = await device.page.evaluate((instant) => new Date(instant).toLocaleDateString('sv'), await end());
+    await expect(device.screen).toContainText(new RegExp(`Pro · until ${day}.*Sign out`));
   }
 
-  const firstYear = await onPaywall(phone, 'Subscribe');
+  await onPaywall(phone, 'Subscribe');
   await expect.poll(daysLeft).toBeGreaterThan(364);
-  expect(await onPaywall(other, 'Restore purchases')).toBe(firstYear);
+  await onPaywall(other, 'Restore purchases');
+  await expectServersEnd(other);
 
-  const secondYear = await onPaywall(other, 'Subscribe');
+  await onPaywall(other, 'Subscribe');
   await expect.poll(daysLeft).toBeGreaterThan(729);
   await phone.open();
   await phone.syncNow();
   await phone.tab('More');
-  await expect(phone.screen).toContainText(secondYear);
+  await expectServersEnd(phone);
   expect(await daysLeft()).toBeGreaterThan(729);
 });

@@ -7,7 +7,7 @@ import {
   type Practitioner,
 } from '@saju/records';
 import type { Database } from './database';
-import { checked } from './saves';
+import { checked } from './failure';
 import { readState, writeState } from './state';
 
 const differences = (patch: AccountPatch, from: AccountPatch = {}): AccountPatch =>

@@ -31,6 +31,7 @@ export function problemText(t: Words, error: unknown): string {
   if (error instanceof ApiFailure) return serverProblem(t, error);
   if (!(error instanceof DbFailure)) return t.common.failed;
   const { code } = error;
+  if (code === 'accountGone') return t.account.gone;
   if (code === 'gone') return t.common.missingDetail;
   return t.storage.problems[code === 'newerVersion' || code === 'otherTab' || code === 'diskFull' ? code : 'other'];
 }

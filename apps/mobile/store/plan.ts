@@ -37,14 +37,17 @@ export function useSubscribe() {
   };
 }
 
-/** False, with nothing saved, if the client would be one more than the free tier allows. */
-export async function saveWithinPlan(db: Database, client: ClientInput): Promise<boolean> {
+/** Runs work that adds clients under the plan's cap. False, with nothing saved, if they would pass it. */
+export async function withinPlan(db: Database, work: (cap: number | undefined) => Promise<unknown>): Promise<boolean> {
   const cap = isPro(await getProfile(db), Date.now()) ? undefined : FREE_CLIENTS;
   try {
-    rememberClient(await saveClient(db, client, { cap }));
+    await work(cap);
     return true;
   } catch (error) {
     if (error instanceof DbFailure && error.code === 'clientCap') return false;
     throw error;
   }
 }
+
+export const saveWithinPlan = (db: Database, client: ClientInput) =>
+  withinPlan(db, (cap) => saveClient(db, client, { cap }).then(rememberClient));

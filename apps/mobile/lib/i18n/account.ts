@@ -51,6 +51,10 @@ export const signIn = {
 
 export const account = {
   more: both('더보기', 'More'),
+  sections: both(
+    { records: '기록', charts: '명식', sheet: '고객용 PDF', device: '이 기기', account: '계정' },
+    { records: 'Records', charts: 'Charts', sheet: 'On the PDF', device: 'This device', account: 'Account' },
+  ),
   displayName: both('상호·상담가명', 'Display name'),
   displayNameHint: both('PDF 아래쪽에 실립니다.', 'It is printed at the foot of the PDF.'),
   contactLine: both('연락처 한 줄', 'Contact line'),
@@ -83,6 +87,10 @@ export const account = {
   deleteDetail: both(
     '계정과 모든 고객, 상담 기록이 서버와 이 기기에서 영구히 지워집니다. 되돌릴 수 없습니다.',
     'The account and all its clients and sessions are erased for good, on the server and on this device. This cannot be undone.',
+  ),
+  gone: both(
+    '삭제된 계정이라 저장할 수 없습니다. 기록은 읽고 내보낼 수 있습니다.',
+    'This account was deleted, so nothing can be saved. Its records can still be read and exported.',
   ),
   deleteConfirm: both('확인을 위해 이메일 주소를 입력해 주세요', 'Type your email address to confirm'),
   disclaimer: both(

@@ -1,12 +1,15 @@
 import { router } from 'expo-router';
+import { DefaultPlaceRow } from '@/components/account/DefaultPlaceRow';
+import { DeviceSettings } from '@/components/account/DeviceSettings';
 import { LeaveAccount } from '@/components/account/LeaveAccount';
-import { ProfileSettings } from '@/components/account/ProfileSettings';
+import { ProfileTextRow } from '@/components/account/ProfileTextRow';
 import { SyncNotices } from '@/components/account/SyncNotices';
 import { SyncRow } from '@/components/account/SyncRow';
 import { usePlanText } from '@/components/account/use-plan-text';
 import { LockSettings } from '@/components/lock/LockSettings';
+import { SchoolSettings } from '@/components/school/SchoolSettings';
 import { ListCard } from '@/components/ui/Card';
-import { TabHeader } from '@/components/ui/Header';
+import { SectionTitle, TabHeader } from '@/components/ui/Header';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
@@ -15,6 +18,7 @@ import { useWords } from '@/store/preferences';
 
 export default function MoreScreen() {
   const t = useWords();
+  const { sections } = t.account;
   const plan = usePlanText();
   return (
     <Screen tab>
@@ -26,8 +30,26 @@ export default function MoreScreen() {
           <MenuRow icon="link-outline" title={t.compare.compatibility} onPress={() => router.push('/compatibility')} />
           <MenuRow icon="git-compare-outline" title={t.compare.comparison} onPress={() => router.push('/compare')} />
         </ListCard>
+        <SectionTitle title={sections.records} />
         <ListCard>
           <SyncRow />
+          <MenuRow icon="trash-outline" title={t.bin.title} onPress={() => router.push('/bin')} />
+        </ListCard>
+        <SectionTitle title={sections.charts} />
+        <ListCard>
+          <DefaultPlaceRow />
+          <SchoolSettings />
+        </ListCard>
+        <SectionTitle title={sections.sheet} />
+        <ListCard>
+          <ProfileTextRow field="displayName" />
+          <ProfileTextRow field="contactLine" />
+        </ListCard>
+        <SectionTitle title={sections.device} />
+        <DeviceSettings />
+        <LockSettings />
+        <SectionTitle title={sections.account} />
+        <ListCard>
           <MenuRow
             icon="infinite-outline"
             title={t.billing.title}
@@ -35,8 +57,6 @@ export default function MoreScreen() {
             onPress={() => router.push('/paywall')}
           />
         </ListCard>
-        <ProfileSettings />
-        <LockSettings />
         <LeaveAccount />
         <Text variant="detail" tone="muted" center>
           {t.account.disclaimer}

@@ -1,15 +1,10 @@
 import { useState } from 'react';
-import { PlaceDrawer } from '@/components/entry/PlaceDrawer';
 import { ListCard } from '@/components/ui/Card';
+import { Drawer } from '@/components/ui/Drawer';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Scroll } from '@/components/ui/Scroll';
-import { Drawer } from '@/components/ui/Drawer';
 import { LANGUAGES } from '@/lib/i18n';
-import { placeName } from '@/lib/places';
-import { useProfile } from '@/store/practice';
 import { usePreferences, useWords } from '@/store/preferences';
-import { ProfileTextForm } from './ProfileTextForm';
-import { useSaveProfile } from './use-save-profile';
 
 interface ChoicesProps<Value extends string> {
   title: string;
@@ -40,35 +35,15 @@ function Choices<Value extends string>({ title, values, labels, chosen, onChoose
   );
 }
 
-export function ProfileSettings() {
-  const t = useWords();
-  const words = t.account;
-  const { displayName, contactLine, defaultPlaceId } = useProfile();
-  const saveProfile = useSaveProfile();
+/** Language and theme. */
+export function DeviceSettings() {
+  const words = useWords().account;
   const { language, scheme } = usePreferences();
-  const [open, setOpen] = useState<'displayName' | 'contactLine' | 'place' | 'language' | 'theme'>();
+  const [open, setOpen] = useState<'language' | 'theme'>();
   const close = () => setOpen(undefined);
   return (
     <>
       <ListCard>
-        <MenuRow
-          icon="person-outline"
-          title={words.displayName}
-          detail={displayName || words.notSet}
-          onPress={() => setOpen('displayName')}
-        />
-        <MenuRow
-          icon="call-outline"
-          title={words.contactLine}
-          detail={contactLine || words.notSet}
-          onPress={() => setOpen('contactLine')}
-        />
-        <MenuRow
-          icon="location-outline"
-          title={words.defaultPlace}
-          detail={placeName(t, defaultPlaceId)}
-          onPress={() => setOpen('place')}
-        />
         <MenuRow
           icon="language-outline"
           title={words.language}
@@ -82,19 +57,6 @@ export function ProfileSettings() {
           onPress={() => setOpen('theme')}
         />
       </ListCard>
-      {(open === 'displayName' || open === 'contactLine') && (
-        <Drawer title={words[open]} onClose={close}>
-          <ProfileTextForm field={open} onSaved={close} />
-        </Drawer>
-      )}
-      {open === 'place' && (
-        <PlaceDrawer
-          title={words.defaultPlace}
-          chosenId={defaultPlaceId}
-          onClose={close}
-          onPick={({ id }) => saveProfile({ defaultPlaceId: id })}
-        />
-      )}
       {open === 'language' && (
         <Choices
           title={words.language}
