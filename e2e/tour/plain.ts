@@ -1,4 +1,4 @@
-export async function tour({ phone, t, seen, inScreen, back }) {
+export async function tour({ phone, t, seen, scrolledTo, inScreen, back }) {
   await phone.tab(t.calendar.title);
   await seen('calendar', inScreen('dot'));
   await phone.screen
@@ -11,6 +11,9 @@ export async function tour({ phone, t, seen, inScreen, back }) {
   await phone.tap(t.groups.title);
   await phone.row('춘향이네');
   await seen('group', phone.button(t.groups.addMember));
+  await phone.screen.getByTestId('member').first().hover();
+  await phone.page.mouse.wheel(0, 600);
+  await seen('group-grid', inScreen('pair'));
   await phone.tap(t.groups.newChart);
   await seen('group-new-chart', phone.field(t.form.name));
   await back();
@@ -25,4 +28,5 @@ export async function tour({ phone, t, seen, inScreen, back }) {
     await phone.drawer.getByTestId('client').filter({ hasText: name }).click();
   }
   await seen('compatibility', inScreen('day-stems'));
+  await scrolledTo('compatibility-balance', inScreen('balance'));
 }

@@ -32,14 +32,16 @@ export function AlignedCharts({ people, onRemove }: { people: Person[]; onRemove
     <ListCard>
       {people.map((person, index) => {
         const { client, label, pillars } = person;
+const caveats = caveatsOf(t, person);
         return (
           <Column key={client.id} gap="xs" testID="compared" style={styles.chart}>
             <Row>
               <Column fill gap="none">
                 <Text variant="heading">{client.name}</Text>
                 <Text variant="detail" tone="secondary">
-                  {dotted(t.chart.genders[client.gender], solarText(t, client), caveatsOf(t, person))}
+                  {dotted(t.chart.genders[client.gender], solarText(t, client))}
                 </Text>
+{caveats ? <Text variant="detail" tone={person.otherwise ? 'caution' : 'secondary'}>{caveats}</Text> : null}
               </Column>
               <IconButton bare icon="close" label={t.common.remove(label)} onPress={() => onRemove(client.id)} />
             </Row>

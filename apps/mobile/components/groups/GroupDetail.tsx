@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { goBack, Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { useTheme } from '@/components/ui/theme';
 import { toast } from '@/components/ui/Toasts';
 import { type Member, useGroupWrites } from '@/store/groups';
@@ -18,6 +18,7 @@ import { type Chosen, MemberDrawer } from './MemberDrawer';
 export function GroupDetail({ group }: { group: Group & { members: Member[] } }) {
   const t = useWords();
   const { large } = useTheme();
+  const Buttons = large ? Column : Row;
   const writes = useGroupWrites();
   const { id, name, members } = group;
   const [open, setOpen] = useState<'actions' | { client?: Chosen }>();
@@ -31,10 +32,10 @@ export function GroupDetail({ group }: { group: Group & { members: Member[] } })
   return (
     <Screen
       footer={
-        <Row>
-          <Button fill kind="secondary" icon={large ? undefined : 'add'} label={t.groups.newChart} onPress={addChart} />
-          <Button fill label={t.groups.addMember} onPress={() => setOpen({})} />
-        </Row>
+        <Buttons gap="sm">
+          <Button fill={!large} kind="secondary" label={t.groups.newChart} onPress={addChart} />
+          <Button fill={!large} label={t.groups.addMember} onPress={() => setOpen({})} />
+        </Buttons>
       }
     >
       <Header title={name}>
