@@ -19,12 +19,13 @@ export const useLockSetting = create<{ awayMinutes: number | null }>()(
 
 const useLock = create(() => ({ locked: false, inFront: true }));
 
+export const useLockIsOn = () => useLockSetting(({ awayMinutes }) => awayMinutes !== null);
 export const useLocked = () => useLock(({ locked }) => locked);
 export const useInFront = () => useLock(({ inFront }) => inFront);
 
 /** Whether the screens must be out of sight: locked, or on show in the app switcher. */
 export function useCovered() {
-  const isOn = useLockSetting(({ awayMinutes }) => awayMinutes !== null);
+  const isOn = useLockIsOn();
   return useLock(({ locked, inFront }) => isOn && (locked || !inFront));
 }
 

@@ -32,7 +32,7 @@ export function AlignedCharts({ people, onRemove }: { people: Person[]; onRemove
     <ListCard>
       {people.map((person, index) => {
         const { client, label, pillars } = person;
-const caveats = caveatsOf(t, person);
+        const caveats = caveatsOf(t, person);
         return (
           <Column key={client.id} gap="xs" testID="compared" style={styles.chart}>
             <Row>
@@ -41,7 +41,11 @@ const caveats = caveatsOf(t, person);
                 <Text variant="detail" tone="secondary">
                   {dotted(t.chart.genders[client.gender], solarText(t, client))}
                 </Text>
-{caveats ? <Text variant="detail" tone={person.otherwise ? 'caution' : 'secondary'}>{caveats}</Text> : null}
+                {caveats ? (
+                  <Text variant="detail" tone={person.otherwise ? 'caution' : 'secondary'}>
+                    {caveats}
+                  </Text>
+                ) : null}
               </Column>
               <IconButton bare icon="close" label={t.common.remove(label)} onPress={() => onRemove(client.id)} />
             </Row>

@@ -19,7 +19,10 @@ type Cell = { text: string; uncertain?: boolean }[];
 function entryOf({ vocabulary }: Words, { positions, characters, kind, uncertain }: Meeting): Cell[number] {
   const places = [...new Set(positions)].map((at) => vocabulary.positions[at] + vocabulary.afterPositions.branch);
   const hanja = characters.map((branch) => BRANCH_HANJA[branch]).join('');
-  return { text: `${places.join('–')}\n${hanja} ${vocabulary.relations[kind]}${uncertain ? '\u00a0?' : ''}`, uncertain };
+  return {
+    text: `${places.join('–')}\n${hanja} ${vocabulary.relations[kind]}${uncertain ? '\u00a0?' : ''}`,
+    uncertain,
+  };
 }
 
 /** The day stems, then what each branch of the first person combines or clashes with, anywhere in the other's chart. */

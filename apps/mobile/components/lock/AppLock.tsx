@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
-import { guardApp, isAsking, useCovered, useInFront, useLocked, useLockSetting } from '@/store/lock';
+import { guardApp, isAsking, useCovered, useInFront, useLocked, useLockIsOn } from '@/store/lock';
 import { useWords } from '@/store/preferences';
 import { askToUnlock, Cover } from './Cover';
 import { Topmost } from './Topmost';
@@ -25,7 +25,7 @@ function WhileLocked() {
 
 /** Keeps the screens behind the lock's cover. A drawer is a window of its own, and draws the cover itself. */
 export function AppLock({ children }: { children: ReactNode }) {
-  const isOn = useLockSetting(({ awayMinutes }) => awayMinutes !== null);
+  const isOn = useLockIsOn();
   const covered = useCovered();
   const locked = useLocked();
   useEffect(() => (isOn ? guardApp() : undefined), [isOn]);

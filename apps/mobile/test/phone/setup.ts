@@ -9,6 +9,11 @@ jest.mock('expo-crypto', () => {
   const { randomUUID, getRandomValues } = jest.requireActual('node:crypto');
   return { randomUUID, getRandomValues };
 });
+// The phone presets resolve uuid to its ES module, which Jest does not transform.
+jest.mock('uuid', () => {
+  const { dirname, join } = jest.requireActual('node:path');
+  return jest.requireActual(join(dirname(require.resolve('uuid/package.json')), 'dist/cjs'));
+});
 jest.mock('expo-print', () => ({
   printToFileAsync: jest.fn(jest.requireActual('./files').printToFile),
   printAsync: jest.fn(async () => {}),
