@@ -1,0 +1,84 @@
+// The export's three worksheets. The reader finds its columns by these headers, in either language.
+import type { MemberRelation } from '@saju/records';
+import type { Field } from '../reading';
+
+export type Language = 'ko' | 'en';
+export type InBoth = Record<Language, string>;
+
+type Column = InBoth & { width: number };
+const column = (ko: string, en: string, width = 12): Column => ({ ko, en, width });
+
+const name = column('이름', 'Name');
+const createdAt = column('만든 때', 'Created', 28);
+const clientId = column('고객 ID', 'Client ID', 38);
+
+const CLIENTS = {
+  name,
+  gender: column('성별', 'Gender', 8),
+  calendar: column('양력·음력', 'Calendar'),
+  birthDate: column('생년월일', 'Birth date'),
+  birthTime: column('태어난 시각', 'Birth time'),
+  place: column('출생지', 'Birthplace', 16),
+  phone: column('전화번호', 'Phone', 16),
+  tags: column('태그', 'Tags', 20),
+  note: column('간명 메모', 'Standing note', 50),
+  pillars: column('명식 (연월일시)', 'Pillars (year to hour)', 22),
+  school: column('계산 방식', 'School', 24),
+  termChoice: column('절입 선택', 'Side of the term', 18),
+  repeatedHour: column('두 번 있은 시각', 'Repeated hour', 15),
+  longitude: column('경도', 'Longitude'),
+  timeZone: column('시간대', 'Time zone', 18),
+  placeId: column('출생지 ID', 'Place ID'),
+  noteContinued: column('간명 메모 (계속)', 'Standing note, continued', 24),
+  createdAt,
+  clientId,
+};
+
+const SESSIONS = {
+  name,
+  visitDate: column('상담 일시', 'Visit', 28),
+  topic: column('주제', 'Topic', 20),
+  note: column('상담 메모', 'Note', 70),
+  clientText: column('고객용 글', 'Text for the client', 50),
+  followUp: column('재상담', 'Follow-up'),
+  followUpDone: column('재상담 완료', 'Follow-up done', 15),
+  pillars: column('상담 당시 명식', 'Pillars as read', 22),
+  conflictCopy: column('충돌 사본', 'Conflict copy', 14),
+  noteContinued: column('상담 메모 (계속)', 'Note, continued', 18),
+  clientTextContinued: column('고객용 글 (계속)', 'Text for the client, continued', 28),
+  createdAt,
+  clientId,
+  sessionId: column('상담 ID', 'Session ID', 38),
+};
+
+/** A row for each member. A group without members has one row. */
+const GROUPS = {
+  groupName: column('그룹', 'Group', 20),
+  name,
+  relation: column('관계', 'Relation'),
+  joinedAt: column('추가한 때', 'Added', 28),
+  createdAt,
+  clientId,
+  groupId: column('그룹 ID', 'Group ID', 38),
+};
+
+type Layout = { title: InBoth; columns: Partial<Record<Field, Column>>; knownBy: Field[] };
+
+export const WORKSHEETS = {
+  clients: { title: { ko: '고객', en: 'Clients' }, columns: CLIENTS, knownBy: ['clientId', 'placeId'] },
+  sessions: { title: { ko: '상담', en: 'Sessions' }, columns: SESSIONS, knownBy: ['clientId', 'sessionId'] },
+  groups: { title: { ko: '그룹', en: 'Groups' }, columns: GROUPS, knownBy: ['clientId', 'groupId'] },
+} satisfies Record<string, Layout>;
+
+export type WorksheetKind = keyof typeof WORKSHEETS;
+export type Cells<Kind extends WorksheetKind> = Record<keyof (typeof WORKSHEETS)[Kind]['columns'], string>;
+
+export const RELATIONS_IN_KOREAN: Record<MemberRelation, string> = {
+  self: '본인',
+  parent: '부모',
+  child: '자녀',
+  spouse: '배우자',
+  sibling: '형제자매',
+  friend: '친구',
+  other: '기타',
+};

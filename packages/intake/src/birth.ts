@@ -1,0 +1,140 @@
+// From a row's cells to a person. Cells that disagree are a problem, and nothing is guessed.
+import { lunarFields, TEXT_LIMITS } from '@saju/records';
+import { dateHabits, type Respell, timeHabits } from './list/habits';
+import { parseGender, parseLeap, parseYes } from './list/values';
+import type { Field, Fields, Person, ReadClient, Table } from './reading';
+import { fail, type RowInHand, within } from './rows';
+import {
+  type BirthDate,
+  type BirthTime,
+  type CalendarSaid,
+  dateCandidates,
+  parseBirthTime,
+  parseCalendar,
+  readBirthDate,
+  resolvePlace,
+  splitCell,
+  UNKNOWN_TIME,
+} from './typed';
+
+const DATE_FIELDS: Field[] = ['birthDate', 'solarDate', 'lunarDate', 'day', 'month', 'year'];
+
+/** What the calendar and leap columns say. */
+function calendarBeside({ calendar: word, isLunar, leap: mark = '' }: Fields): CalendarSaid {
+  const said = word ? (parseCalendar(word.replace(/\.$/, '')) ?? fail('calendar', 'unreadable')) : undefined;
+  const ticked = isLunar === undefined ? undefined : (parseYes(isLunar) ?? fail('isLunar', 'unreadable'));
+  const leap = (parseLeap(mark) ?? fail('leap', 'unreadable')) || !!said?.leap;
+  const calendar = said?.calendar ?? (ticked || leap ? 'lunar' : ticked === false ? 'solar' : undefined);
+  return leap && calendar === 'solar' ? fail('leap', 'calendarsDiffer') : { calendar, leap };
+}
+
+/** Year, month and day from columns of their own, or a year beside a birthday. */
+function joinedDate({ year = '', month = '', day = '', birthDate = '' }: Fields): string {
+  const digits = year.replace(/^\d$/, '0$&').replace(/ ?[년年]?생?( ?\(.*\))?$/, '');
+  if (day) return `${digits}년 ${month.replace(/[월月]$/, '')}월 ${day}`;
+  // Excel gives a date typed as "3/14" the year in which it was typed.
+  const birthday = birthDate.replace(/^\d{4}-(?=\d\d-\d\d$)/, '').replace(/^(\d\d?)(\d\d)$/, '$1-$2');
+  return digits && /^\D*\d\d?\D+\d\d?\D*$/.test(birthday) ? `${digits}년 ${birthday}` : '';
+}
+
+function dateIn(row: RowInHand, field: Field, text: string, given: CalendarSaid): BirthDate {
+  const { today } = row;
+  const { value, problem } = readBirthDate(text, { ...given, today });
+  if (problem?.code === 'noCalendar') return dateIn(row, field, text, { calendar: row.ask('calendar', 'calendar') });
+  if (problem) return fail(field, { code: 'date', date: problem });
+  return value.solarBirthDate > today ? fail(field, 'future') : value;
+}
+
+/** A solar date and a lunar one must be the same day. The lunar one need not say that its month is a leap month. */
+function inBothCalendars(
+  row: RowInHand,
+  solar: string,
+  lunar: string,
+  { calendar = 'solar' }: CalendarSaid,
+): BirthDate {
+  const date = dateIn(row, 'solarDate', solar, { calendar: 'solar' });
+  const agrees = dateCandidates(splitCell(lunar).value?.date ?? '').includes(
+    lunarFields(date.solarBirthDate).lunarBirthDate,
+  );
+  return agrees ? { ...date, calendarInput: calendar } : fail('lunarDate', 'calendarsDiffer');
+}
+
+/** The date, and the fields that it came from. */
+function readDate(row: RowInHand, [written, solar, lunar]: string[]): [BirthDate, ...Field[]] {
+  const { fields } = row;
+  const beside = calendarBeside(fields);
+  function read(field: Field, text: string, calendar = beside.calendar): BirthDate {
+    const date = dateIn(row, field, text, { ...beside, calendar });
+    const differs = (beside.calendar && date.calendarInput !== beside.calendar) || (beside.leap && !date.leap);
+    return differs ? fail('calendar', 'calendarsDiffer') : date;
+  }
+  const joined = joinedDate(fields);
+  if (fields.day) return [read('day', joined), 'day', 'month', 'year'];
+  if (written)
+    return joined ? [read('birthDate', joined), 'birthDate', 'year'] : [read('birthDate', written), 'birthDate'];
+  if (solar && lunar) return [inBothCalendars(row, solar, lunar, beside), 'solarDate', 'lunarDate'];
+  if (solar) return [read('solarDate', solar, 'solar'), 'solarDate'];
+  if (lunar) return [read('lunarDate', lunar, 'lunar'), 'lunarDate'];
+  return fail(DATE_FIELDS.find((field) => field in fields) ?? 'birthDate', 'missing');
+}
+
+function timeIn(row: RowInHand, field: Field, text: string): BirthTime {
+  const { value, problem } = parseBirthTime(text, { hourColumn: field === 'birthTime' });
+  if (!problem) return value;
+  if (problem === 'empty') return UNKNOWN_TIME;
+  if (problem !== 'whichRatHour') return fail(field, { code: 'time', time: problem });
+  const answer = row.ask('ratHour', field);
+  return answer === 'unknown' ? UNKNOWN_TIME : { birthTime: null, namedHour: answer };
+}
+
+export const isTimeKnown = ({ birthTime, namedHour }: BirthTime) => birthTime !== null || namedHour !== null;
+
+function readTime(row: RowInHand, hour: string, dateField: Field, afterDate: string): BirthTime {
+  const { minute = '', dayHalf = '' } = row.fields;
+  // Programs fill the minute with 0 beside a named or unknown hour.
+  const isClock = /\d/.test(hour);
+  const hasMinute = /\d/.test(minute) && (/^\D*\d\d?[시時]?$/.test(hour) || +minute !== 0);
+  const clock = hasMinute ? `${hour.replace(/[시時]$/, '')}시 ${minute.replace(/[분分]$/, '')}분` : hour;
+  const own = timeIn(row, 'birthTime', isClock ? `${dayHalf} ${clock}`.trim() : clock);
+  if (!afterDate) return own;
+  const other = timeIn(row, dateField, afterDate);
+  if (!isTimeKnown(own)) return other;
+  const agrees = other.birthTime === own.birthTime && other.namedHour === own.namedHour;
+  return agrees || !isTimeKnown(other) || other.birthTime === '00:00' ? own : fail('birthTime', 'twoTimes');
+}
+
+type Birth = Omit<Person, 'name'> &
+  Pick<ReadClient, 'calendarInput'> & {
+    /** The fields that give the birth again, or say too little of it. */
+    unused: Field[];
+  };
+
+/** The reader of one table's genders and births. */
+export function birthReader(table: Table): (row: RowInHand) => Birth {
+  const dates: Respell[] = (['birthDate', 'solarDate', 'lunarDate'] as const).map((field) => dateHabits(table, field));
+  const hour = timeHabits(table, 'birthTime');
+  return (row) => {
+    const { gender: word } = row.fields;
+    const gender = word ? (parseGender(word) ?? fail('gender', 'unreadable')) : fail('gender', 'missing');
+    const [date, ...used] = readDate(
+      row,
+      dates.map((respell) => respell(row)),
+    );
+    const time = readTime(row, hour(row), used[0] ?? 'birthDate', date.time);
+    const unused = [
+      ...DATE_FIELDS.filter((field) => !used.includes(field)),
+      ...(time.birthTime ? [] : ['dayHalf' as const]),
+    ];
+    return { gender, solarBirthDate: date.solarBirthDate, calendarInput: date.calendarInput, ...time, unused };
+  };
+}
+
+export const checkedName = (name: string) =>
+  name.trim() ? within('name', name, TEXT_LIMITS.clientName) : fail('name', 'missing');
+
+export function readPlace(text = ''): ReadClient['place'] {
+  const { value: place, problem } = resolvePlace(text);
+  if (problem)
+    return problem === 'empty' && !text.trim() ? null : fail('place', problem === 'empty' ? 'unknownPlace' : problem);
+  return { placeId: place.id, longitude: place.longitude, timeZone: place.timeZone };
+}

@@ -1,0 +1,37 @@
+// From what was read to what is stored. Ids derive from the content, so that two devices make the same records.
+import type { Place, School } from '@saju/engine';
+import { chartFieldsOf, derivedId } from '@saju/records';
+import { personKey } from './people';
+import type { ReadClient, ReadGroup, ReadSession } from './reading';
+
+/** For clients of whom the file does not say. */
+export interface Defaults {
+  place: Place;
+  school: School | null;
+}
+
+export const clientIdOf = (accountId: string, client: ReadClient) =>
+  client.exported?.id ?? derivedId(accountId, `client|${personKey(client)}`);
+
+/** `clientId` is what `clientIdOf` gave, even if the session then goes to a client who was here already. */
+export const sessionIdOf = (clientId: string, { exported, date, time, followUp, topic, note }: ReadSession) =>
+  exported?.id ?? derivedId(clientId, [date, time, followUp, topic, note].join('|'));
+
+export const groupIdOf = (accountId: string, { id, name }: ReadGroup) => id ?? derivedId(accountId, `group|${name}`);
+
+export function clientContent(client: ReadClient, id: string, { place: home, school }: Defaults) {
+  const { place, dayPillar: _, sessions: __, exported, ...own } = client;
+  const fields = {
+    ...own,
+    ...(place ?? { placeId: home.id, longitude: home.longitude, timeZone: home.timeZone }),
+    ...{ repeatedHour: null, school, termChoice: null },
+    ...exported,
+  };
+  return { ...fields, ...chartFieldsOf(fields), id };
+}
+
+/** A visit without a time is put at noon, so that it keeps its date in nearby time zones. */
+export function sessionContent({ date, time, exported, ...own }: ReadSession, id: string, clientId: string) {
+  const at = exported?.at ?? new Date(`${date}T${time ?? '12:00'}`).toISOString();
+  return { ...own, clientText: '', pillarsAsRead: null, conflictCopy: false, ...exported, at, id, clientId };
+}

@@ -1,0 +1,122 @@
+// What a spreadsheet is read into, before anything is stored.
+import type { Pillar } from '@saju/engine';
+import type { Client, Group, GroupMember, Session } from '@saju/records';
+import type { Row, Worksheet } from './files/worksheet';
+import type { Meaning } from './list/meanings';
+import type { Calendar, DayProblem, TimeProblem } from './typed';
+
+/** The columns that only an export has. */
+export type BackupField =
+  | 'longitude'
+  | 'timeZone'
+  | 'placeId'
+  | 'repeatedHour'
+  | 'school'
+  | 'termChoice'
+  | 'pillars'
+  | 'clientText'
+  | 'followUpDone'
+  | 'conflictCopy'
+  | 'noteContinued'
+  | 'clientTextContinued'
+  | 'groupName'
+  | 'relation'
+  | 'joinedAt'
+  | 'createdAt'
+  | 'clientId'
+  | 'sessionId'
+  | 'groupId';
+
+export type Field = Meaning | BackupField;
+export type Fields = Partial<Record<Field, string>>;
+
+/** The rows under a header, with each column's meaning. */
+export interface Table<Column extends Field = Field> {
+  worksheet: Worksheet;
+  columns: { header: string; field: Column; sample: string }[];
+  rows: Row[];
+}
+
+/** What the file leaves open, settled once for all its rows. */
+export interface Answers {
+  calendar?: Calendar;
+  /** For 자시 alone: the named hour that opens the date or closes it, or no time at all. */
+  ratHour?: 0 | 12 | 'unknown';
+  /** For 03/04/1990. */
+  dateOrder?: 'dayFirst' | 'monthFirst';
+}
+export type Question = keyof Answers;
+
+export interface ReadOptions {
+  /** `YYYY-MM-DD` */
+  today: string;
+  answers?: Answers;
+  /** Text that the practitioner gave in place of a row's own. */
+  corrections?: ReadonlyMap<Row, Fields>;
+}
+
+export type PlainCause =
+  | 'missing'
+  | 'unreadable'
+  | 'future'
+  | 'twoTimes'
+  | 'calendarsDiffer'
+  | 'hourOrMinutes'
+  | 'serialOrDigits'
+  | 'unknownPlace'
+  | 'whichPlace'
+  | 'noClient';
+
+export type Cause =
+  | { code: PlainCause }
+  | { code: 'question'; question: Question }
+  | { code: 'date'; date: DayProblem }
+  | { code: 'time'; time: TimeProblem }
+  | { code: 'tooLong'; limit: number };
+
+export interface Fault {
+  field: Field;
+  cause: Cause;
+}
+
+/** A row that cannot be imported as it stands, with its first fault. */
+export interface Problem extends Fault {
+  /** As the spreadsheet numbers it. */
+  row: number;
+  source: Row;
+  table: Table;
+  /** As they were read, corrections included. */
+  fields: Fields;
+}
+
+export interface ReadSession extends Pick<Session, 'topic' | 'note' | 'followUp' | 'followUpDone'> {
+  /** On the practitioner's own clock, which is the device's. */
+  date: string;
+  time: string | null;
+  /** The fields that only an export has. */
+  exported?: Partial<Pick<Session, 'id' | 'createdAt' | 'at' | 'clientText' | 'pillarsAsRead' | 'conflictCopy'>>;
+}
+
+export type Person = Pick<Client, 'name' | 'gender' | 'solarBirthDate' | 'birthTime' | 'namedHour'>;
+
+export interface ReadClient extends Person, Pick<Client, 'calendarInput' | 'phone' | 'memo' | 'standingNote'> {
+  /** Null where the file gives no birthplace. */
+  place: Pick<Client, 'placeId' | 'longitude' | 'timeZone'> | null;
+  /** The practitioner's own, to compare with ours. */
+  dayPillar?: Pillar;
+  sessions: ReadSession[];
+  /** The fields that only an export has. */
+  exported?: Partial<Pick<Client, 'id' | 'createdAt' | 'repeatedHour' | 'school' | 'termChoice'>>;
+}
+
+export interface ReadGroup extends Pick<Group, 'name'>, Partial<Pick<Group, 'id' | 'createdAt'>> {
+  members: (Pick<GroupMember, 'relation'> & { client: ReadClient; createdAt?: string })[];
+}
+
+export interface Reading {
+  clients: ReadClient[];
+  groups: ReadGroup[];
+  problems: Problem[];
+  /** How many rows each question bears on, answered or not. */
+  questions: Partial<Record<Question, number>>;
+}
