@@ -1,0 +1,30 @@
+import { Drawer } from '@/components/ui/Drawer';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Scroll } from '@/components/ui/Scroll';
+import { Text } from '@/components/ui/Text';
+
+interface Props<Value> {
+  title: string;
+  detail?: string;
+  options: { value: Value; title: string; detail?: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  onClose: () => void;
+}
+
+export function ChoiceDrawer<Value>({ title, detail, options, value, onChange, onClose }: Props<Value>) {
+  const choose = (chosen: Value) => {
+    onClose();
+    if (chosen !== value) onChange(chosen);
+  };
+  return (
+    <Drawer title={title} onClose={onClose}>
+      <Scroll style={{ gap: 0 }}>
+        {detail ? <Text tone="secondary">{detail}</Text> : null}
+        {options.map(({ value: option, ...words }) => (
+          <MenuRow key={String(option)} {...words} selected={option === value} onPress={() => choose(option)} />
+        ))}
+      </Scroll>
+    </Drawer>
+  );
+}

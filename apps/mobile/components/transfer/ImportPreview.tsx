@@ -1,0 +1,122 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Panel } from '@/components/ui/Card';
+import { Confirm } from '@/components/ui/Confirm';
+import { Drawer } from '@/components/ui/Drawer';
+import { Pending } from '@/components/ui/Loaded';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { useLeaveGuard } from '@/components/ui/use-leave-guard';
+import { dotted, firstWords } from '@/lib/format';
+import { useClientCount } from '@/store/client-lists';
+import { type Choices, type Import, type Preview, usePreview } from '@/store/import';
+import { useWords } from '@/store/preferences';
+import { Columns } from './Columns';
+import { DayPillars } from './DayPillars';
+import { ImportFrame } from './ImportFrame';
+import { ProblemRows } from './ProblemRows';
+import { CalendarQuestion } from './Questions';
+import { Samples } from './Samples';
+
+function Summary({ choices, preview: { counts, reading } }: { choices: Choices; preview: Preview }) {
+  const t = useWords();
+  const groups = reading.groups.length > 0 && t.transfer.groups(reading.groups.length);
+  const notes = [choices.spreadsheet.backup && t.transfer.isExport, counts.known > 0 && t.transfer.known(counts.known)];
+  return (
+    <Panel testID="import-summary">
+      <Text variant="detail" tone="secondary">
+        {firstWords(choices.fileName, 60)}
+      </Text>
+      <Text variant="headline">{dotted(t.transfer.counts(counts.clients, counts.sessions), groups)}</Text>
+      {notes.some(Boolean) && (
+        <Text variant="detail" tone="secondary">
+          {notes.filter(Boolean).join(' ')}
+        </Text>
+      )}
+    </Panel>
+  );
+}
+
+interface StartProps {
+  preview: Preview;
+  cap: number | undefined;
+  busy: boolean;
+  onStart: () => void;
+}
+
+/** The main action, with all that would not be imported told beside it. */
+function Start({ preview: { counts, reading }, cap = Infinity, busy, onStart }: StartProps) {
+  const t = useWords();
+  const total = (useClientCount().data ?? 0) + counts.clients;
+  if (counts.clients > 0 && total > cap) {
+    return (
+      <>
+        <Notice kind="caution" text={t.transfer.overLimit(cap, total)} />
+        <Button
+          label={t.transfer.seePlans}
+          onPress={() => router.push(`/paywall?for=import&count=${counts.clients}`)}
+        />
+      </>
+    );
+  }
+  if (counts.clients + counts.sessions + reading.groups.length === 0) {
+    return (
+      <Button disabled label={counts.known > 0 ? t.transfer.nothingNew : t.transfer.nothingYet} onPress={onStart} />
+    );
+  }
+  return (
+    <>
+      {reading.problems.length > 0 && (
+        <Text variant="detail" tone="caution" center dense>
+          {t.transfer.leftOut(reading.problems.length)}
+        </Text>
+      )}
+      <Button busy={busy} label={t.transfer.start(counts.clients, counts.sessions)} onPress={onStart} />
+    </>
+  );
+}
+
+/** What the file would add, before anything is stored. */
+export function ImportPreview({ work, picked }: { work: Import; picked: Choices }) {
+  const t = useWords();
+  const { query, done, choices, change, defaults, adoptsSchool, adoptSchool } = usePreview(picked);
+  const { data: preview, isFetching } = query;
+  const [leaving, setLeaving] = useState<{ proceed: () => void }>();
+  const stay = () => setLeaving(undefined);
+  const hasCorrections = choices.corrections.size > 0;
+  useLeaveGuard(hasCorrections, (proceed) => setLeaving({ proceed }));
+  const putAway = () => (hasCorrections ? setLeaving({ proceed: work.putAway }) : work.putAway());
+
+  if (!preview) {
+    const progress = query.error ? undefined : { title: t.transfer.checking, done, cancel: work.putAway };
+    return (
+      <ImportFrame job={work.job} progress={progress} action={null}>
+        <Pending of={query} />
+      </ImportFrame>
+    );
+  }
+  const start = () => work.start(choices.fileName, preview, defaults);
+  const said = { preview, choices, onChange: change };
+  return (
+    <ImportFrame job={work.job} action={<Start preview={preview} cap={work.cap} busy={isFetching} onStart={start} />}>
+      <Summary choices={choices} preview={preview} />
+      <CalendarQuestion {...said} />
+      <Columns spreadsheet={choices.spreadsheet} onChange={(spreadsheet) => change({ spreadsheet })} />
+      <Samples clients={preview.fresh} defaults={defaults} />
+      <DayPillars check={preview.dayPillars} adopts={adoptsSchool} onAdopt={adoptSchool} />
+      <ProblemRows {...said} busy={isFetching} onSave={() => work.saveLeftOut(preview.reading.problems)} />
+      <Button kind="quiet" label={t.transfer.pickAnother} onPress={putAway} />
+      {leaving && (
+        <Drawer title={t.transfer.leaveTitle} onClose={stay}>
+          <Confirm
+            detail={t.transfer.leaveDetail}
+            action={t.transfer.leave}
+            onConfirm={leaving.proceed}
+            onCancel={stay}
+          />
+        </Drawer>
+      )}
+    </ImportFrame>
+  );
+}

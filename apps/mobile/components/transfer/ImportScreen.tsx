@@ -1,0 +1,8 @@
+import { useImport } from '@/store/import';
+import { ImportPreview } from './ImportPreview';
+import { ImportStart } from './ImportStart';
+
+export function ImportScreen() {
+  const work = useImport();
+  return work.picked ? <ImportPreview work={work} picked={work.picked} /> : <ImportStart work={work} />;
+}

@@ -1,0 +1,80 @@
+// What the file leaves open, settled once for all the rows that it bears on.
+import type { Answers, Question } from '@saju/intake';
+import { useState } from 'react';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Segmented } from '@/components/ui/Segmented';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { dotted } from '@/lib/format';
+import { rowList } from '@/lib/transfer/causes';
+import type { Choices, Preview } from '@/store/import';
+import { useWords } from '@/store/preferences';
+import { ChoiceDrawer } from './ChoiceDrawer';
+
+export interface Asking {
+  preview: Preview;
+  choices: Choices;
+  onChange: (more: Partial<Choices>) => void;
+}
+
+const OPTIONS = {
+  calendar: ['solar', 'lunar'],
+  ratHour: [0, 12, 'unknown'],
+  dateOrder: ['monthFirst', 'dayFirst'],
+} as const satisfies { [Asked in Question]: Answers[Asked][] };
+
+/** It comes first, since often no row can be read without it. */
+export function CalendarQuestion({ preview, choices: { answers }, onChange }: Asking) {
+  const t = useWords();
+  const rows = preview.reading.questions.calendar;
+  if (!rows) return null;
+  return (
+    <Card>
+      <Column gap="sm">
+        <Text variant="strong">{`${t.transfer.questions.calendar} (${t.transfer.rows(rows)})`}</Text>
+        <Segmented
+          label={t.transfer.asked.calendar}
+          options={OPTIONS.calendar.map((value) => ({ value, label: t.transfer.answers[value] }))}
+          value={answers.calendar ?? null}
+          onChange={(calendar) => onChange({ answers: { ...answers, calendar } })}
+        />
+      </Column>
+    </Card>
+  );
+}
+
+export function QuestionRow({ question, preview, choices: { answers }, onChange }: Asking & { question: Question }) {
+  const t = useWords();
+  const [open, setOpen] = useState(false);
+  const answer = answers[question];
+  const title = dotted(t.transfer.asked[question], t.transfer.rows(preview.reading.questions[question] ?? 0));
+  const options = [...OPTIONS[question], undefined].map((value) => ({
+    value,
+    title: value === undefined ? t.transfer.leaveOut : t.transfer.answers[value],
+  }));
+  const waiting = preview.reading.problems.filter(
+    ({ cause }) => cause.code === 'question' && cause.question === question,
+  );
+  return (
+    <>
+      <MenuRow
+        title={title}
+        detail={answer === undefined ? t.transfer.questions[question] : t.transfer.answers[answer]}
+        trailing={answer === undefined ? undefined : <Icon name="checkmark-circle" tone="accent" />}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <ChoiceDrawer
+          title={title}
+          detail={[t.transfer.questions[question], rowList(t, waiting)].join(' ')}
+          options={options}
+          value={answer}
+          onChange={(value) => onChange({ answers: { ...answers, [question]: value } })}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}

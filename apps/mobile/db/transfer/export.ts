@@ -1,0 +1,39 @@
+import { type Pace, type Practice, stretch } from '@saju/intake';
+import { idOf, type RecordKind, type Records } from '@saju/records';
+import type { Database } from '../database';
+import { readRecords, selectIds } from '../tables';
+import { inSlices } from './slices';
+
+const OF_SHOWN_CLIENT = 'JOIN clients ON clients.id = clientId AND clients.shown';
+const BY_CLIENT = 'clients.name, clients.id';
+
+/** Every record that is not in the bin, as of one moment: clients by name, and each one's sessions by date. */
+export function readPractice(db: Database, pace: Pace): Promise<Practice> {
+  return db.turn(async (sql) => {
+    async function read<Kind extends RecordKind>(kind: Kind, source: string, part: Pace) {
+      const records: Records[Kind][] = [];
+      await inSlices(await selectIds(sql, source), part, async (ids) => {
+        const found = await readRecords({ ...sql, accountId: db.accountId }, kind, ids);
+        const byId = new Map(found.map((record) => [idOf(kind, record), record]));
+        records.push(...ids.flatMap((id) => byId.get(id) ?? []));
+      });
+      return records;
+    }
+    const last = stretch(pace, 1, 1);
+    return {
+      clients: await read('client', `SELECT id FROM clients WHERE shown ORDER BY ${BY_CLIENT}`, stretch(pace, 0, 0.25)),
+      sessions: await read(
+        'session',
+        `SELECT sessions.id FROM sessions ${OF_SHOWN_CLIENT} WHERE sessions.shown ORDER BY ${BY_CLIENT}, at`,
+        stretch(pace, 0.25, 1),
+      ),
+      groups: await read('group', 'SELECT id FROM groups WHERE shown ORDER BY name, id', last),
+      members: await read(
+        'member',
+        `SELECT members.id FROM members ${OF_SHOWN_CLIENT} JOIN groups ON groups.id = groupId AND groups.shown
+         WHERE members.deletedAt IS NULL ORDER BY members.createdAt, members.id`,
+        last,
+      ),
+    };
+  });
+}

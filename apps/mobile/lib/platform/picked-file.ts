@@ -1,0 +1,2 @@
+/** Gives nothing if the picker was closed. `checkSize` throws to refuse a file before it is read. */
+export type PickFile = (checkSize: (bytes: number) => void) => Promise<{ name: string; bytes: Uint8Array } | undefined>;
