@@ -8,11 +8,11 @@ import { createInterface } from 'node:readline';
 const MAIN = join(__dirname, '../../apps/api/src/main.ts');
 
 /** The real API on a free port with a database of its own, also serving the exported app from `WEB_DIR`. */
-export async function startServer() {
+export async function startServer(settings = {}) {
   const dataDir = mkdtempSync(join(tmpdir(), 'saju-e2e-'));
   const limits = { CODE_RESEND_SECONDS: '0', CODES_PER_EMAIL_HOURLY: '1000', CODES_PER_ADDRESS_HOURLY: '100000' };
   const child = spawn(process.env.BUN, [MAIN], {
-    env: { WEB_DIR: process.env.WEB_DIR, PORT: '0', DATA_DIR: dataDir, ...limits },
+    env: { WEB_DIR: process.env.WEB_DIR, PORT: '0', DATA_DIR: dataDir, ...limits, ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const lines = createInterface(child.stdout);

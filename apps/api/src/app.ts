@@ -56,7 +56,7 @@ export async function createApp(context: Context, sendCode: SendCode) {
     .use(healthRoutes(health))
     .use(authRoutes(env, createCodeService(context, sendCode), auth, accounts))
     .use(accountRoutes(auth.asCaller, accounts))
-    .use(syncRoutes(auth.authenticate, createSyncService(context)))
+    .use(syncRoutes(auth.asCaller, createSyncService(context)))
     .use(holidayRoutes())
     .use(env.WEB_DIR ? webRoutes(env.WEB_DIR) : new Elysia());
 }

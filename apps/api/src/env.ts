@@ -33,6 +33,8 @@ const settingsSchema = z.object({
   CORS_ORIGINS: listOf(originSchema, 'http://localhost:8081,http://127.0.0.1:8081'),
   TRUSTED_PROXIES: listOf(rangeSchema, ''),
   AUTH_SECRET: z.string().min(32).optional(),
+  // Fifty thousand notes of 600 characters, twenty busy years, take a quarter of this.
+  ACCOUNT_STORAGE_MB: z.coerce.number().positive().default(500),
   SMTP_HOST: z.string().optional(),
   SMTP_PORT: whole(1, 65_535).default(587),
   SMTP_TLS: z.enum(['starttls', 'implicit', 'none']).optional(),

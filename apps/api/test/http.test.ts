@@ -1,7 +1,8 @@
 import { afterAll, beforeAll, describe, expect, test } from 'bun:test';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { newEmail, outcome, post } from './support/api';
+import { newEmail, outcome, post, signIn } from './support/api';
+import { newClient, newSession } from './support/samples';
 import { serve } from './support/servers';
 import { cleanUp, newFolder, newStore } from './support/stores';
 
@@ -59,6 +60,24 @@ describe('requests', () => {
       expect(headers.get('access-control-allow-headers')).toContain('x-account-id');
       expect(headers.get('cache-control')).toBe('no-store');
     }
+  });
+
+  test.each(['gzip', 'zstd'])('a pull and any other long answer come as %s', async (encoding) => {
+    const phone = await signIn(api);
+    await phone.push([newSession(newClient(), '이사 '.repeat(1000))]);
+    const headers = { 'accept-encoding': encoding, origin: 'http://localhost:8081' };
+    const pulled = await phone.send('GET', '/sync/pull', { headers });
+    const pushed = await phone.send('POST', '/sync/push', { headers, body: { changes: Array(50).fill({}) } });
+    for (const reply of [pulled, pushed]) {
+      expect(reply.headers).toMatchObject({
+        'content-encoding': encoding,
+        'cache-control': 'no-store',
+        'access-control-allow-origin': headers.origin,
+      });
+      expect(Number(reply.headers['content-length'])).toBeLessThan(1000);
+    }
+    expect(pulled.body.changes[0].record.note).toHaveLength(3000);
+    expect(pushed.body.rejected).toHaveLength(50);
   });
 
   test('behind a trusted proxy, each forwarded address has its own limit', async () => {

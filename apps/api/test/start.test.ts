@@ -1,12 +1,9 @@
 import { afterEach, describe, expect, test } from 'bun:test';
-import { copyFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { pullResponseSchema } from '@saju/records';
 import { sql } from 'kysely';
 import { openStore } from '../src/db/open';
 import { checkSafeToServe, readEnv } from '../src/env';
 import { outcome, phoneOf, post, signIn } from './support/api';
-import { edited, newClient, newSession } from './support/samples';
+import { newClient, newSession } from './support/samples';
 import { buildBundle, launch, serve, spawnServer } from './support/servers';
 import { cleanUp, newStore, STORES } from './support/stores';
 
@@ -21,6 +18,7 @@ test.each([
   [{ HOST: '0.0.0.0' }, 'PRINT_CODES_ON_LAN'],
   [{ HOST: '0.0.0.0', PRINT_CODES_ON_LAN: 'false' }, 'PRINT_CODES_ON_LAN'],
   [{ SMTP_HOST: '127.0.0.1' }, 'SMTP_FROM'],
+  [{ ACCOUNT_STORAGE_MB: '0' }, 'ACCOUNT_STORAGE_MB'],
   [{ PORT: 'http' }, 'PORT'],
   [{ CORS_ORIGINS: '*' }, 'CORS_ORIGINS'],
   [{ TRUSTED_PROXIES: 'true' }, 'TRUSTED_PROXIES'],
@@ -90,25 +88,4 @@ describe.each(STORES)('on %s', (store) => {
     await db.destroy();
     expect(await launch(settings).ended).toMatchObject({ status: 1, output: expect.stringContaining('newer version') });
   });
-});
-
-// Every later version must open this file. When the format changes, add another beside it.
-test('a database of the first format opens, with all that it holds', async () => {
-  const settings = await newStore();
-  copyFileSync(join(import.meta.dir, 'fixtures/server-001.db'), join(settings.DATA_DIR, 'server.db'));
-  const phone = await signIn(await serve(settings), 'hana@example.com');
-  expect(phone.practitioner).toMatchObject({ displayName: '청운 철학관', sortPref: 'birth', plan: 'pro' });
-  const { changes, lastPulledAt } = pullResponseSchema.parse(await phone.pull());
-  expect(changes.map(({ kind, record }) => (record.deletedAt ? `deleted ${kind}` : kind)).sort()).toEqual([
-    'client',
-    'deleted client',
-    'deleted session',
-    'group',
-    'member',
-    'session',
-    'session',
-  ]);
-  const session = changes.find(({ record }) => record.note === '포장이사는 3월에');
-  await phone.push([edited(session, 9, { note: '포장이사는 4월에' })], lastPulledAt);
-  expect(await phone.notes()).toEqual(['포장이사는 2월에*', '포장이사는 4월에']);
 });

@@ -23,8 +23,6 @@ export const ERROR_STATUS = {
   rate_limited: 429,
   internal: 500,
   mail_failed: 502,
-  /** The push would take the account past its storage limit. Pulls and deletions go on. */
-  storage_full: 507,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

@@ -16,7 +16,6 @@ const MESSAGES: Record<ErrorCode, string> = {
   rate_limited: 'Too many codes were asked for; try again later',
   internal: 'The server failed; try again later',
   mail_failed: 'The email could not be sent; try again later',
-  storage_full: 'The account has reached its storage limit',
 };
 
 /** An error meant for the caller. It never quotes what was sent. */

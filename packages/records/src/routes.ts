@@ -33,7 +33,10 @@ export type Tokens = z.infer<typeof tokensSchema>;
 // POST /auth/verify
 export const verifyRequestSchema = z.object({
   email: emailSchema,
-  code: z.string().regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `must be ${CODE_LENGTH} digits`),
+  code: z
+    .string()
+    .trim()
+    .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `must be ${CODE_LENGTH} digits`),
 });
 export const verifyResponseSchema = tokensSchema.extend({ practitioner: receivedProfileSchema });
 export type VerifyResponse = z.infer<typeof verifyResponseSchema>;
@@ -54,6 +57,8 @@ export const pushRequestSchema = z.object({
 });
 export type UncheckedPush = z.infer<typeof pushRequestSchema>;
 export type PushRequest = { epoch: string | null; changes: Change[] };
+/** The `reason` of a change that a full account has no room for. It may be sent again later. */
+export const STORAGE_FULL = 'storage_full';
 export const pushResponseSchema = z.object({
   epoch: epochSchema,
   /** By position in `changes`. Every other change is acknowledged, whether it won, lost or was a repeat. */

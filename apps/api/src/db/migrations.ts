@@ -64,19 +64,24 @@ async function createTables(db: Kysely<unknown>) {
     await sql`alter table records set (toast_tuple_target = 8160)`.execute(db);
 }
 
-async function addSettings(db: Kysely<unknown>) {
+async function extendAccounts(db: Kysely<unknown>) {
   const accounts = db.schema.alterTable('accounts');
   const statements = [
     accounts.addColumn('contactLine', 'text', (column) => column.notNull().defaultTo('')),
     accounts.addColumn('defaultSchool', 'text', (column) => column.notNull().defaultTo('null')),
+    accounts.addColumn('storedBytes', 'bigint', (column) => column.notNull().defaultTo(0)),
+    db.schema.dropIndex('recordsByClient'),
+    db.schema.alterTable('records').dropColumn('keptClient'),
   ];
   for (const statement of statements) await statement.execute();
+  await sql`update accounts
+    set "storedBytes" = (select coalesce(sum(bytes), 0) from records where "accountId" = accounts.id)`.execute(db);
 }
 
 /** A released migration never changes: add the next one. */
 const MIGRATIONS: Record<string, Migration> = {
   '001-tables': { up: createTables },
-  '002-shared-server': { up: addSettings },
+  '002-shared-server': { up: extendAccounts },
 };
 
 export async function migrate(db: Db): Promise<void> {

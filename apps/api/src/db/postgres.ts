@@ -3,7 +3,7 @@ import pg from 'pg';
 import { logFailure } from '../common/log';
 import type { Store, Tables } from './schema';
 
-// Every bigint here is a time in milliseconds, which a number holds exactly.
+// Every bigint here is a time in milliseconds or a count, which a number holds exactly.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
 export function connectPostgres(url: string): Store {

@@ -8,6 +8,8 @@ export type Tables = {
     /** As JSON. */
     defaultSchool: string;
     lastStampMs: number;
+    /** The sum of its records' `bytes`. */
+    storedBytes: number;
   };
   /** Tells a phone that its account was deleted from one that a restored backup merely lacks. */
   deletedAccounts: { id: string };
@@ -16,8 +18,6 @@ export type Tables = {
     id: string;
     accountId: string;
     stampMs: number;
-    /** For a live session only: the account's id and the client's. */
-    keptClient: string | null;
     bytes: number;
     /** The JSON that a pull returns, in UTF-8. */
     change: Uint8Array;

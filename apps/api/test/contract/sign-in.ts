@@ -15,11 +15,11 @@ export function signInContract(api) {
     return { email, code, wrong: code === '000000' ? '000001' : '000000' };
   }
 
-  test('an email is one account, whatever its case and spacing', async () => {
+  test('an email is one account, whatever its case and spacing, and its code may have spaces around it', async () => {
     const first = await signIn(api, 'hana@example.com');
     api.wait(60);
     await ask('  Hana@Example.COM ');
-    const { body } = await verify('HANA@example.com', api.lastCode('hana@example.com'));
+    const { body } = await verify('HANA@example.com', ` ${api.lastCode('hana@example.com')}\n`);
     expect(verifyResponseSchema.parse(body).practitioner).toEqual(first.practitioner);
   });
 

@@ -25,8 +25,8 @@ export function newFolder(): string {
   return folder;
 }
 
-async function administer(statement: string) {
-  const client = new pg.Client(POSTGRES_URL);
+export async function administer(statement: string, url = POSTGRES_URL) {
+  const client = new pg.Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }

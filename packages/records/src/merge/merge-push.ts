@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { changeSchema, markerColumns, toWire, type Change } from '../changes';
 import { isKnownKind, keyOf, RECORD_KINDS, schemaOf } from '../kinds';
 import { describeIssues } from '../refusal';
-import { SYNC_LIMITS, type PushResponse } from '../routes';
+import { STORAGE_FULL, SYNC_LIMITS, type PushResponse } from '../routes';
 import { isSameVersion, merge } from './merge';
 import { hasOwnStamps, stamped } from './rows';
 
@@ -10,7 +10,12 @@ import { hasOwnStamps, stamped } from './rows';
 export type Stored = { key: string; stampMs: number; change: Change };
 
 /** One account as it stood before the push. The caller holds its lock until the merge's rows are written. */
-export type MergeSource = { lastStampMs: number; read(keys: string[]): Promise<Stored[]> };
+export type MergeSource = {
+  lastStampMs: number;
+  /** The bytes that it stores, as a share of its limit. */
+  usedShare: number;
+  read(keys: string[]): Promise<Stored[]>;
+};
 
 /** `index` is the change's place in the push. */
 type Checked = { index: number; change: Change };
@@ -45,6 +50,22 @@ export function checkChanges(sent: unknown[], accountId: string) {
   return { changes, rejected };
 }
 
+/** Deleting adds a few bytes of its own, for which there is this much room past the limit. */
+const CEILING = 1.1;
+
+const contentLength = ({ record }: Change) => JSON.stringify({ ...record, binnedAt: null }).length;
+
+type Step = { sent: Change; stored?: Change; merged: Change; keepsLoser: boolean };
+
+/** A full account still takes deletions, moves to and from the bin, and edits that add nothing. */
+function hasRoomFor({ sent, stored, merged, keepsLoser }: Step, usedShare: number): boolean {
+  if (usedShare < 1) return true;
+  const shrinks = (length: (change: Change) => number) =>
+    Boolean(stored && !keepsLoser && length(merged) <= length(stored));
+  if (usedShare >= CEILING) return shrinks((change) => JSON.stringify(change).length);
+  return sent.record.deletedAt !== null || shrinks(contentLength);
+}
+
 type Push = { changes: Checked[]; lastPulledAt?: string | null; nowMs: number };
 
 /** The rows to write for one push: each key once, stamped in order after the account's last stamp. */
@@ -57,8 +78,8 @@ export async function mergePush(source: MergeSource, { changes, lastPulledAt, no
     for (const row of await source.read([...new Set(wanted.map(keyOf))])) before.set(row.key, row);
   };
 
-  /** False, with nothing taken, if the record would grow too large. */
-  async function take(sent: Change): Promise<boolean> {
+  /** Gives the reason, with nothing taken, if the record or the account would grow too large. */
+  async function take(sent: Change, usedShare = 0): Promise<string | undefined> {
     const key = keyOf(sent);
     const row = before.get(key);
     const stored = writes.get(key) ?? (row && stamped(row.change));
@@ -66,7 +87,8 @@ export async function mergePush(source: MergeSource, { changes, lastPulledAt, no
     const incoming = stamped(sent, pulled);
     const [merged, ...kept] = stored ? merge(stored, incoming) : [incoming];
     const change = toWire(merged);
-    if (JSON.stringify(change).length > SYNC_LIMITS.changeLength) return false;
+    if (JSON.stringify(change).length > SYNC_LIMITS.changeLength) return 'record: is too large';
+    if (!hasRoomFor({ sent, stored, merged: change, keepsLoser: kept.length > 0 }, usedShare)) return STORAGE_FULL;
 
     // What keeps a loser is stamped first: whoever pulls the winner then holds it too.
     if (kept.length > 0) await load(kept);
@@ -77,12 +99,13 @@ export async function mergePush(source: MergeSource, { changes, lastPulledAt, no
       writes.delete(key);
       writes.set(key, change);
     }
-    return true;
+    return undefined;
   }
 
   await load(changes.map(({ change }) => change));
   for (const { index, change } of changes) {
-    if (!(await take(change))) rejected.push({ index, reason: 'record: is too large' });
+    const reason = await take(change, source.usedShare);
+    if (reason) rejected.push({ index, reason });
   }
   const firstStampMs = Math.max(nowMs, source.lastStampMs + 1);
   const rows: Stored[] = [...writes].map(([key, change], index) => ({ key, change, stampMs: firstStampMs + index }));

@@ -18,7 +18,7 @@ export async function findAccount(db: Db, by: 'id' | 'email', value: string) {
 export async function addAccount(db: Db, practitioner: Practitioner) {
   await db
     .insertInto('accounts')
-    .values({ ...rowOf(practitioner), lastStampMs: 0 })
+    .values({ ...rowOf(practitioner), lastStampMs: 0, storedBytes: 0 })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }

@@ -17,10 +17,8 @@ import {
 
 const IDLE_LIFE_MS = 180 * 24 * HOUR_MS;
 
-export type Caller = { accountId: string; epoch: string };
-/** Runs a signed-in request's work in its account's turn. */
+export type Caller = { accountId: string; epoch: string; turn: Turn; body: ArrayBuffer };
 export type AsCaller = AuthService['asCaller'];
-export type Authenticate = (request: Request) => Promise<Caller>;
 
 export async function createAuthService({ db, secret, now }: Context) {
   const accessTokens = await createAccessTokens(secret, now);
@@ -60,20 +58,8 @@ export async function createAuthService({ db, secret, now }: Context) {
       throw await refusalFor(db, accountOfRefreshToken(refreshToken));
     },
 
-    async authenticate({ headers }: Request): Promise<Caller> {
-      const { accountId, signInId } = await accessTokens.verify(
-        headers.get('authorization')?.replace(/^Bearer /i, '') ?? '',
-      );
-      const epoch = await repo.epochForSignIn(db, signInId);
-      if (!epoch) throw await refusalFor(db, accountId);
-      checkNamedAccount(headers.get(ACCOUNT_HEADER), accountId);
-      return { accountId, epoch };
-    },
-
-    async asCaller<Result>(
-      request: Request,
-      work: (caller: Caller & { turn: Turn; body: ArrayBuffer }) => Promise<Result>,
-    ): Promise<Result> {
+    /** Runs a signed-in request's work in its account's turn. */
+    async asCaller<Result>(request: Request, work: (caller: Caller) => Promise<Result>): Promise<Result> {
       const { headers } = request;
       const { accountId, signInId } = await accessTokens.verify(
         headers.get('authorization')?.replace(/^Bearer /i, '') ?? '',

@@ -1,6 +1,6 @@
 import type { Change } from '@saju/records';
-import type { MergeSource, Stored } from '@saju/records/server';
-import type { Db } from '../../db/schema';
+import type { Stored } from '@saju/records/server';
+import type { Db, Tables } from '../../db/schema';
 
 const utf8 = new TextDecoder();
 
@@ -15,35 +15,46 @@ const nameOf = (scoped: string) => scoped.slice(scoped.indexOf('/') + 1);
  * Locks the account until the transaction ends, so that stamps become visible in their order and a reader misses
  * none. A write takes the lock on both stores; SQLite has no FOR UPDATE.
  */
-export async function lockAccount(tx: Db, accountId: string): Promise<MergeSource | undefined> {
+export async function lockAccount(tx: Db, accountId: string) {
   const account = await tx
     .updateTable('accounts')
     .set((row) => ({ lastStampMs: row.ref('lastStampMs') }))
     .where('id', '=', accountId)
-    .returning('lastStampMs')
+    .returning(['lastStampMs', 'storedBytes'])
     .executeTakeFirst();
   if (!account) return undefined;
+  const bytesRead = new Map<string, number>();
   return {
-    lastStampMs: account.lastStampMs,
-    async read(keys) {
+    ...account,
+
+    async read(keys: string[]): Promise<Stored[]> {
       const ids = keys.map((key) => within(accountId, key));
       const rows = await tx.selectFrom('records').select(['id', 'stampMs', 'change']).where('id', 'in', ids).execute();
-      return rows.map(({ id, stampMs, change }) => ({
-        key: nameOf(id),
-        stampMs,
-        change: JSON.parse(utf8.decode(change)) as Change,
-      }));
+      return rows.map(({ id, stampMs, change }) => {
+        bytesRead.set(id, change.length);
+        return { key: nameOf(id), stampMs, change: JSON.parse(utf8.decode(change)) as Change };
+      });
+    },
+
+    /** A row that replaces another must have been read first. */
+    async write(rows: Stored[]) {
+      const lastStampMs = rows.at(-1)?.stampMs;
+      if (lastStampMs === undefined) return;
+      const values = rows.map(({ key, stampMs, change }) => {
+        const json = Buffer.from(JSON.stringify(change));
+        return { id: within(accountId, key), accountId, stampMs, bytes: json.length, change: json };
+      });
+      await upsertRecords(tx, values);
+      const storedBytes = values.reduce(
+        (sum, { id, bytes }) => sum + bytes - (bytesRead.get(id) ?? 0),
+        account.storedBytes,
+      );
+      await tx.updateTable('accounts').set({ lastStampMs, storedBytes }).where('id', '=', accountId).execute();
     },
   };
 }
 
-export async function writeRecords(tx: Db, accountId: string, rows: Stored[]) {
-  const last = rows.at(-1);
-  if (!last) return;
-  const values = rows.map(({ key, stampMs, change }) => {
-    const json = Buffer.from(JSON.stringify(change));
-    return { id: within(accountId, key), accountId, stampMs, bytes: json.length, change: json };
-  });
+async function upsertRecords(tx: Db, values: Tables['records'][]) {
   await tx
     .insertInto('records')
     .values(values)
@@ -55,7 +66,6 @@ export async function writeRecords(tx: Db, accountId: string, rows: Stored[]) {
       })),
     )
     .execute();
-  await tx.updateTable('accounts').set({ lastStampMs: last.stampMs }).where('id', '=', accountId).execute();
 }
 
 const recordsAfter = (db: Db, accountId: string, sinceMs: number) =>

@@ -1,16 +1,22 @@
 import { pullQuerySchema, pushRequestSchema } from '@saju/records';
 import { parseRequest } from '@saju/records/server';
 import { Elysia } from 'elysia';
-import { readBody } from '../../common/body';
-import type { Authenticate } from '../auth/auth.service';
+import { parseBody } from '../../common/body';
+import { compressedJson } from '../../common/compress';
+import type { AsCaller } from '../auth/auth.service';
 import type { SyncService } from './sync.service';
 
-export const syncRoutes = (authenticate: Authenticate, sync: SyncService) =>
+export const syncRoutes = (asCaller: AsCaller, sync: SyncService) =>
   new Elysia({ prefix: '/sync' })
-    .post('/push', async ({ request }) =>
-      sync.push(await authenticate(request), await readBody(request, pushRequestSchema)),
+    .post('/push', ({ request }) =>
+      asCaller(request, (caller) => sync.push(caller, parseBody(caller.body, pushRequestSchema))),
     )
-    .get('/pull', async ({ request, query }) => {
-      const page = await sync.pull(await authenticate(request), parseRequest(pullQuerySchema, query));
-      return new Response(page, { headers: { 'content-type': 'application/json;charset=utf-8' } });
-    });
+    .get('/pull', ({ request, query }) =>
+      asCaller(request, async (caller) => {
+        const page = await sync.pull(caller, parseRequest(pullQuerySchema, query));
+        // Compressing is most of a large page's work, so it belongs in the turn.
+        const response = await compressedJson(request, page);
+        if (page.length > caller.turn.stepBytes()) await caller.turn.giveWay();
+        return response;
+      }),
+    );

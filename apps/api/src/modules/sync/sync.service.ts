@@ -7,21 +7,37 @@ import * as repo from './sync.repo';
 
 const COMMA = Buffer.from(',');
 
-export function createSyncService({ db, scrub, now }: Context) {
-  return {
-    async push({ accountId, epoch }: Caller, request: UncheckedPush): Promise<PushResponse> {
-      checkEpoch(request.epoch, epoch);
-      const { changes, rejected } = checkChanges(request.changes, accountId);
-      if (changes.length === 0) return { epoch, rejected };
+/** However short a change is, merging it takes about as long as this many bytes do. */
+const LEAST_CHANGE_BYTES = 1000;
 
-      await db.transaction().execute(async (tx) => {
-        const source = await repo.lockAccount(tx, accountId);
-        if (!source) throw await refusalFor(tx, accountId);
-        const merged = await mergePush(source, { changes, lastPulledAt: request.lastPulledAt, nowMs: now() });
-        await repo.writeRecords(tx, accountId, merged.rows);
-        rejected.push(...merged.rejected);
-      });
-      if (changes.some(({ change }) => change.record.deletedAt !== null)) await scrub();
+export function createSyncService({ db, env, scrub, now }: Context) {
+  const mergeStep = (accountId: string, push: Omit<Parameters<typeof mergePush>[1], 'nowMs'>) =>
+    db.transaction().execute(async (tx) => {
+      const account = await repo.lockAccount(tx, accountId);
+      if (!account) throw await refusalFor(tx, accountId);
+      const usedShare = account.storedBytes / (env.ACCOUNT_STORAGE_MB * 1e6);
+      const { rows, rejected } = await mergePush({ ...account, usedShare }, { ...push, nowMs: now() });
+      await account.write(rows);
+      return rejected;
+    });
+
+  return {
+    /** A large push is stored in steps, as if it had come as several. If one fails, the repeat changes nothing twice. */
+    async push({ accountId, epoch, turn, body }: Caller, request: UncheckedPush): Promise<PushResponse> {
+      checkEpoch(request.epoch, epoch);
+      const { changes: sent, lastPulledAt } = request;
+      const changeBytes = Math.max(body.byteLength / sent.length, LEAST_CHANGE_BYTES);
+      const rejected: PushResponse['rejected'] = [];
+      let hasDeleted = false;
+      for (let start = 0, end = 0; start < sent.length; start = end) {
+        end += Math.ceil(turn.stepBytes() / changeBytes);
+        const { changes, rejected: faulty } = checkChanges(sent.slice(start, end), accountId);
+        const refused = changes.length > 0 ? await mergeStep(accountId, { changes, lastPulledAt }) : [];
+        rejected.push(...[...faulty, ...refused].map(({ index, reason }) => ({ index: start + index, reason })));
+        hasDeleted ||= changes.some(({ change }) => change.record.deletedAt !== null);
+        if (start > 0 || end < sent.length) await turn.giveWay();
+      }
+      if (hasDeleted) await scrub();
       return { epoch, rejected };
     },
 
