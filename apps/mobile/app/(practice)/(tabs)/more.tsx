@@ -8,6 +8,7 @@ import { SyncRow } from '@/components/account/SyncRow';
 import { usePlanText } from '@/components/account/use-plan-text';
 import { LockSettings } from '@/components/lock/LockSettings';
 import { SchoolSettings } from '@/components/school/SchoolSettings';
+import { ExportRow } from '@/components/transfer/ExportRow';
 import { ListCard } from '@/components/ui/Card';
 import { SectionTitle, TabHeader } from '@/components/ui/Header';
 import { MenuRow } from '@/components/ui/MenuRow';
@@ -33,6 +34,8 @@ export default function MoreScreen() {
         <SectionTitle title={sections.records} />
         <ListCard>
           <SyncRow />
+          <MenuRow icon="download-outline" title={t.transfer.importRow} onPress={() => router.push('/import')} />
+          <ExportRow />
           <MenuRow icon="trash-outline" title={t.bin.title} onPress={() => router.push('/bin')} />
         </ListCard>
         <SectionTitle title={sections.charts} />
