@@ -1,6 +1,6 @@
 import { expect, test } from 'bun:test';
 import fc from 'fast-check';
-import { parseBirthTime, parseTime } from '../src/typed';
+import { namedHourText, parseBirthTime, parseTime } from '../src/typed';
 
 test.each([
   '14:30',
@@ -92,6 +92,13 @@ test.each([
   ['오', 'format'],
   ['', 'empty'],
 ])('the birth time "%s" is refused as %s', (text, problem) => expect(parseBirthTime(text)).toEqual({ problem }));
+
+test('every named hour is read back as it is written', () => {
+  const hours = [...Array(13).keys()];
+  for (const hangul of [true, false]) {
+    expect(hours.map((hour) => parseBirthTime(namedHourText(hour, hangul)).value.namedHour)).toEqual(hours);
+  }
+});
 
 test('in a column of hours a name needs no 시', () => {
   const read = (text) => parseBirthTime(text, { hourColumn: true });

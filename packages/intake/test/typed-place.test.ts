@@ -70,6 +70,6 @@ test('the names are of places and regions that exist, and reach all fifty states
   expect(Object.keys(REGION_NAMES).filter((name) => !PLACES.some(({ regionKo }) => regionKo === name))).toEqual([]);
 
   const states =
-    'AL AK AZ AR CA CO CT DE FL GA HI IL IA KS LA ME MD MA MI MN MS MO MT NE NV NH NJ NM NY NC ND OH OK OR PA RI SC SD TN TX UT VT VA WA WV WI WY';
+    'AL AK AZ AR CA CO CT DE FL GA HI ID IL IN IA KS KY LA ME MD MA MI MN MS MO MT NE NV NH NJ NM NY NC ND OH OK OR PA RI SC SD TN TX UT VT VA WA WV WI WY';
   expect(states.split(' ').filter((state) => resolvePlace(`${state}, USA`).problem === 'unknownPlace')).toEqual([]);
 });

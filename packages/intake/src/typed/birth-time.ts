@@ -44,7 +44,9 @@ function clockBeside(namedHour: number, text: string): Parsed<BirthTime, TimePro
 /** A clock time, a named hour or a word for unknown. In an `hourColumn` a name needs no 시 after it. */
 export function parseBirthTime(text: string, { hourColumn = false } = {}): Parsed<BirthTime, TimeProblem> {
   if (text.length > LONGEST_TYPED_VALUE) return { problem: 'format' };
-  const typed = withoutAfterwords(text);
+  const typed = withoutAfterwords(text)
+    .replace(/^자시 ?\(?00?시대\)?/, '조자시')
+    .replace(/^자시 ?\(?23시대\)?/, '야자시');
   if (UNKNOWN.test(typed)) return { value: UNKNOWN_TIME };
   const plain = hourColumn && NAME_ALONE.test(typed) ? `${typed}시` : typed;
 
@@ -60,6 +62,8 @@ export function parseBirthTime(text: string, { hourColumn = false } = {}): Parse
   return namedHour < 0 ? { problem: 'whichRatHour' } : { value: { birthTime: null, namedHour } };
 }
 
-/** What `parseBirthTime` reads back as `hour`. */
-export const namedHourText = (hour: number, hangul: boolean) =>
-  hangul ? `${HANGUL_HOURS[hour]}시` : `${HANJA_HOURS[hour]}時`;
+/** What `parseBirthTime` reads back as `hour`. In Hangul, 야자시 would be taken for the school of that name. */
+export function namedHourText(hour: number, hangul: boolean): string {
+  if (!hangul) return `${HANJA_HOURS[hour]}時`;
+  return hour % 12 ? `${HANGUL_HOURS[hour]}시` : `자시 (${hour ? 23 : 0}시대)`;
+}

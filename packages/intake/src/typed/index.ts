@@ -6,5 +6,6 @@ export { type DateProblem, parseDate, withLeadingZeros, withYear } from './date'
 export { parseLongitude } from './longitude';
 export { parseNearDate } from './near-date';
 export { placeNames, type PlaceProblem, type PlaceReading, placeWords, resolvePlace } from './place';
+export { splitTags } from './tags';
 export { parseTime, type TimeProblem } from './time';
 export { LONGEST_TYPED_VALUE, type Parsed, tidy, twoDigits } from './typed';

@@ -1,6 +1,5 @@
 import { type Place, PLACES } from '@saju/engine';
 import { AREAS, OTHER_NAMES, REGION_NAMES, SOUTH_KOREA } from './place-names';
-import { tidy } from './typed';
 
 export type PlaceProblem = 'empty' | 'unknownPlace' | 'whichPlace';
 
@@ -19,13 +18,15 @@ const LONGEST_ADDRESS = 100;
 /** "United States of America", "Sejong Special Self-Governing City". */
 const MOST_WORDS_IN_A_NAME = 4;
 
-/** The words of a name or an address, without case, accents or punctuation. */
+/** The words of a name or an address, without case, width, accents or punctuation. Lone jamo (ㅂㅅ) stay as typed. */
 export const placeWords = (text: string) =>
-  tidy(text.slice(0, LONGEST_ADDRESS))
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f.'’-]/g, '')
+  text
+    .slice(0, LONGEST_ADDRESS)
+    .replace(/[^ㄱ-ㆎ]+/g, (run) => run.normalize('NFKD'))
+    .replace(/[\u0300-\u036f\u200b-\u200f.'’-]/g, '')
     .normalize('NFC')
-    .split(/[ ,/()·]/)
+    .toLowerCase()
+    .split(/[\s,/()·]/)
     .filter(Boolean);
 
 const keyOf = (name: string) => placeWords(name).join('');
