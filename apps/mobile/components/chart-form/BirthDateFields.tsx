@@ -2,36 +2,54 @@ import { TypedField } from '@/components/entry/TypedField';
 import { Segmented } from '@/components/ui/Segmented';
 import { Row } from '@/components/ui/Stack';
 import { Toggle } from '@/components/ui/Toggle';
+import type { BirthEntry } from '@/lib/forms/birth-entry';
+import { type ClientForm, useFormPart } from '@/store/client-form-state';
 import { useWords } from '@/store/preferences';
-import type { ClientForm } from './use-client-form';
+import { useTextField } from './use-text-field';
 
 const PICKER_START = '1990-01-01';
 
-export function BirthDateFields({ form }: { form: ClientForm }) {
+export function CalendarChoice({ form }: { form: ClientForm }) {
   const t = useWords();
-  const lunar = form.values.calendar === 'lunar';
+  const { calendar, leap } = useFormPart(form, ({ values }) => ({ calendar: values.calendar, leap: values.leap }));
+  const choose = (choice: Partial<BirthEntry>) => {
+    form.settleDate();
+    form.set(choice);
+  };
   return (
-    <>
-      <Row wrap gap="md">
-        <Segmented
-          label={t.form.calendar}
-          value={form.values.calendar}
-          onChange={(calendar) => form.set({ calendar })}
-          options={[
-            { value: 'solar', label: t.chart.solar },
-            { value: 'lunar', label: t.chart.lunar },
-          ]}
-          style={{ flexGrow: 1 }}
-        />
-        {lunar && <Toggle label={t.form.leapMonth} value={form.values.leap} onChange={(leap) => form.set({ leap })} />}
-      </Row>
-      <TypedField
-        mode="date"
-        label={t.form.date}
-        pickFrom={lunar ? undefined : (form.preview?.fields.solarBirthDate ?? PICKER_START)}
-        onPick={(date) => form.replace('date', date)}
-        {...form.textField('date', form.values.timeUnknown ? undefined : 'time')}
+    <Row wrap gap="md">
+      <Segmented
+        label={t.form.calendar}
+        value={calendar}
+        onChange={(chosen) => choose({ calendar: chosen })}
+        options={[
+          { value: 'solar', label: t.chart.solar },
+          { value: 'lunar', label: t.chart.lunar },
+        ]}
+        style={{ flexGrow: 1 }}
       />
-    </>
+      {calendar === 'lunar' && <Toggle label={t.form.leapMonth} value={leap} onChange={(on) => choose({ leap: on })} />}
+    </Row>
+  );
+}
+
+export function BirthDateField({ form }: { form: ClientForm }) {
+  const t = useWords();
+  const { hint, pickFrom, timeUnknown } = useFormPart(form, ({ values, birth }) => ({
+    hint: birth.dateHint,
+    pickFrom: values.calendar === 'lunar' ? undefined : (birth.preview?.fields.solarBirthDate ?? PICKER_START),
+    timeUnknown: values.timeUnknown,
+  }));
+  const field = useTextField(form, 'date', timeUnknown ? undefined : 'time');
+  return (
+    <TypedField
+      mode="date"
+      onKeyboardSwap={() => form.focus('date')}
+      label={t.form.date}
+      hint={hint}
+      pickFrom={pickFrom}
+      onPick={(date) => form.set({ date })}
+      {...field}
+    />
   );
 }

@@ -5,14 +5,15 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import { lunarFields } from '@saju/records';
-import type { BirthPreview as Preview } from '@/lib/forms/birth-entry';
 import { lunarText } from '@/lib/chart/birth-text';
 import { solarTimeLine } from '@/lib/chart/ledger';
+import { type ClientForm, useFormPart } from '@/store/client-form-state';
 import { useWords } from '@/store/preferences';
 
 /** The chart of what has been typed so far, with the date in both calendars. */
-export function BirthPreview({ preview }: { preview?: Preview }) {
+export function BirthPreview({ form }: { form: ClientForm }) {
   const t = useWords();
+  const preview = useFormPart(form, ({ birth }) => birth.preview);
   const size = useTheme().narrow ? 26 : 32;
   if (!preview) {
     return (

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useWords } from '@/store/preferences';
+import { type ClientForm, useFormPart } from '@/store/client-form-state';
 import { useSameClients } from '@/store/client-lists';
+import { useWords } from '@/store/preferences';
 
-export function DuplicateNotice({ id, name, solarBirthDate }: { id: string; name: string; solarBirthDate?: string }) {
+function SameClient({ id, name, solarBirthDate }: { id: string; name: string; solarBirthDate: string }) {
   const t = useWords();
   const same = useSameClients(id, name, solarBirthDate).data?.[0];
   if (!same) return null;
@@ -13,4 +14,12 @@ export function DuplicateNotice({ id, name, solarBirthDate }: { id: string; name
       <Button kind="quiet" label={t.form.openDuplicate} onPress={() => router.push(`/client/${same.id}`)} />
     </Notice>
   );
+}
+
+/** The database is asked only once there are both a name and a date. */
+export function DuplicateNotice({ form, id }: { form: ClientForm; id: string }) {
+  const person = useFormPart(form, ({ values: { name }, birth: { preview }, problems }) =>
+    preview && !problems.name ? { name, solarBirthDate: preview.fields.solarBirthDate } : null,
+  );
+  return person && <SameClient id={id} {...person} />;
 }

@@ -6,42 +6,39 @@ import { FieldPair } from '@/components/ui/FieldPair';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import { degrees } from '@/lib/chart/ledger';
-import { parseLongitude } from '@saju/intake/typed';
+import { placeEntry } from '@/lib/forms/client-form';
+import type { Words } from '@/lib/i18n';
 import { placeName } from '@/lib/places';
+import { type ClientForm, useFormPart } from '@/store/client-form-state';
 import { useWords } from '@/store/preferences';
-import type { ClientForm } from './use-client-form';
+import { useTextField } from './use-text-field';
 
-/** An hour of sun: further than this from the chosen city, a longitude is more likely mistyped than meant. */
-const FAR_DEGREES = 15;
+export const farFromCity = (t: Words, placeId: string) =>
+  t.form.longitudeFar(placeName(t, placeId), degrees(placeById(placeId)?.longitude ?? 0));
 
 export function PlaceFields({ form }: { form: ClientForm }) {
   const t = useWords();
   const [choosing, setChoosing] = useState(false);
-  const { placeId, longitude } = form.values;
-  const name = placeName(t, placeId);
-  const usual = placeById(placeId)?.longitude ?? 0;
-  const far = Math.abs((parseLongitude(longitude) ?? usual) - usual) > FAR_DEGREES;
+  const { placeId, far, problem } = useFormPart(form, ({ values, birth, problems }) => ({
+    placeId: values.placeId,
+    far: birth.farLongitude !== undefined,
+    problem: problems.place,
+  }));
+  const longitude = useTextField(form, 'longitude');
   return (
     <>
-      {/* A number pad has neither a minus nor a W. */}
       <FieldPair>
-        <ChoiceField label={t.form.place} value={name} onPress={() => setChoosing(true)} />
-        <TextField
-          label={t.form.longitude}
-          inputMode={usual < 0 ? 'text' : 'decimal'}
-          {...form.textField('longitude')}
-        />
+        <ChoiceField label={t.form.place} value={placeName(t, placeId)} onPress={() => setChoosing(true)} />
+        <TextField label={t.form.longitude} inputMode="decimal" {...longitude} />
       </FieldPair>
-      {far && <Notice kind="caution" text={t.form.longitudeFar(name, degrees(usual))} />}
+      {problem && <Notice kind="error" text={problem} />}
+      {far && <Notice kind="caution" text={farFromCity(t, placeId)} />}
       {choosing && (
         <PlaceDrawer
           title={t.form.place}
           chosenId={placeId}
           onClose={() => setChoosing(false)}
-          onPick={(place) => {
-            form.set({ placeId: place.id });
-            form.replace('longitude', degrees(place.longitude));
-          }}
+          onPick={(place) => form.set(placeEntry(place))}
         />
       )}
     </>

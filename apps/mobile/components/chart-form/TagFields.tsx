@@ -2,25 +2,32 @@ import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
-import { withTags } from '@/lib/forms/client-form';
+import { allTags } from '@/lib/forms/client-form';
+import { type ClientForm, useFormPart } from '@/store/client-form-state';
 import { useWords } from '@/store/preferences';
-import type { ClientForm } from './use-client-form';
+import { useTextField } from './use-text-field';
 
 export function TagFields({ form }: { form: ClientForm }) {
   const t = useWords();
-  const { tags, nextTag } = form.values;
+  const tags = useFormPart(form, ({ values }) => values.tags);
+  const field = useTextField(form, 'nextTag');
+  // Text past the limit stays in the field, beside its error, so the chips are as few as the limit allows.
   const add = () => {
-    form.set({ tags: withTags(tags, nextTag) });
-    form.replace('nextTag', '');
+    const { values, problems } = form.store.getState();
+    if (!problems.nextTag) form.set({ tags: allTags(values), nextTag: '' });
   };
   return (
     <>
       <TextField
         label={t.form.tags}
         placeholder={t.form.tagsExample}
-        {...form.textField('nextTag')}
+        {...field}
         onSubmitEditing={add}
-        trailing={nextTag ? <IconButton bare icon="add-circle" label={t.form.addTag} onPress={add} /> : null}
+        trailing={
+          field.text ? (
+            <IconButton bare icon="add-circle" label={t.form.addTag} disabled={!!field.error} onPress={add} />
+          ) : null
+        }
       />
       {tags.length > 0 && (
         <Row wrap>

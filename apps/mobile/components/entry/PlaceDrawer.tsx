@@ -13,19 +13,27 @@ import { useWords } from '@/store/preferences';
 
 interface Props {
   title: string;
-  chosenId: string;
+  chosenId?: string;
+  /** The search that it opens with. */
+  startWith?: string;
   onPick: (place: Place) => void;
   onClose: () => void;
 }
 
-export function PlaceDrawer({ title, chosenId, onPick, onClose }: Props) {
+export function PlaceDrawer({ title, chosenId, startWith = '', onPick, onClose }: Props) {
   const t = useWords();
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useState(startWith);
   const places = useMemo(() => findPlaces(query), [query]);
   return (
     <Drawer tall title={title} onClose={onClose}>
       <Gutter>
-        <SearchField label={t.search.title} placeholder={t.entry.findPlace} query={query} onChange={setQuery} />
+        <SearchField
+          autoFocus
+          label={t.search.title}
+          placeholder={t.entry.findPlace}
+          query={query}
+          onChange={setQuery}
+        />
       </Gutter>
       <List
         items={places}

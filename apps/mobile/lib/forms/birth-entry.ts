@@ -1,21 +1,34 @@
 // From what is typed in the form to a birth, or to the reason why it is none.
-import { calculateChart, type Chart, FIRST_YEAR, placeById, SajuError, toLunar, toSolar } from '@saju/engine';
-import type { Client } from '@saju/records';
+import { calculateChart, type Chart, leapMonthOf, placeById, SajuError } from '@saju/engine';
+import {
+  type BirthDate,
+  type BirthTime,
+  type DayProblem,
+  namedHourText,
+  parseBirthTime,
+  type Parsed,
+  parseLongitude,
+  readBirthDate,
+  splitCell,
+  UNKNOWN_TIME,
+} from '@saju/intake/typed';
+import { type BirthFields, birthOf, type Client, lunarFields } from '@saju/records';
 import { localDate } from '../format';
 import type { Words } from '../i18n';
-import { parseBirthTime, parseDate, parseLongitude } from '@saju/intake/typed';
-import type { DayProblem, Parsed } from '@saju/intake/typed';
-import { birthOf, lunarFields } from '@saju/records';
 
-export interface BirthEntry {
+export interface BirthEntry extends Pick<Client, 'placeId' | 'timeZone' | 'school' | 'termChoice'> {
   calendar: Client['calendarInput'];
   leap: boolean;
   date: string;
   time: string;
   timeUnknown: boolean;
   repeatedHour: NonNullable<Client['repeatedHour']>;
-  placeId: string;
   longitude: string;
+}
+
+export interface BirthPreview {
+  fields: Required<BirthFields>;
+  chart: Chart;
 }
 
 /** Why text names no day, in words. */
@@ -38,61 +51,127 @@ export function dayProblemText(t: Words, problem: DayProblem): string {
   }
 }
 
-/** `typedInFull` tells a date that does not exist from one that may be half typed. */
-export type DateReading = Parsed<string, string> & { typedInFull: boolean };
-
-/** The solar date that typed text names. Two-digit years reach no further than the solar date `latest`. */
-export function readDate(t: Words, text: string, latest: string, lunar?: { leap: boolean }): DateReading {
-  const typed = parseDate(text, lunar ? lunarFields(latest).lunarBirthDate : latest);
-  if (typed.problem) return { problem: t.entry.dateProblems[typed.problem], typedInFull: false };
-  const [year = FIRST_YEAR, month = 1, day = 1] = typed.value.split('-').map(Number);
-  try {
-    const solar = lunar ? toSolar({ year, month, day, ...lunar }) : typed.value;
-    toLunar(solar); // Throws for a day that the calendar lacks.
-    return { value: solar, typedInFull: true };
-  } catch (error) {
-    if (error instanceof SajuError) return { problem: dayProblemText(t, error.problem), typedInFull: true };
-    throw error;
-  }
+export function readDate(t: Words, text: string, today: string): Parsed<string, string> & { typedInFull: boolean } {
+  const { value, problem } = readBirthDate(text, { today, calendar: 'solar' });
+  return problem
+    ? { problem: dayProblemText(t, problem), typedInFull: !(problem.code in t.entry.dateProblems) }
+    : { value: value.solarBirthDate, typedInFull: true };
 }
 
-type BirthTime = Pick<Client, 'birthTime' | 'namedHour'>;
-const NO_TIME: BirthTime = { birthTime: null, namedHour: null };
+/** The date and time fields, as they would be typed for a birth. */
+export function momentEntry(t: Words, birth: BirthFields, calendar: BirthEntry['calendar']) {
+  const { solarBirthDate, birthTime, namedHour } = birth;
+  const lunar = calendar === 'lunar' ? lunarFields(solarBirthDate) : undefined;
+  return {
+    calendar,
+    leap: lunar?.lunarLeap ?? false,
+    date: lunar?.lunarBirthDate ?? solarBirthDate,
+    time: birthTime ?? (namedHour === null ? '' : namedHourText(namedHour, t.language === 'ko')),
+    timeUnknown: birthTime === null && namedHour === null,
+    repeatedHour: birth.repeatedHour ?? 'first',
+  };
+}
 
-function readBirthTime(t: Words, { time, timeUnknown }: BirthEntry): Parsed<BirthTime, string> {
-  if (timeUnknown) return { value: NO_TIME };
+/** What else changes with the date field's text: a calendar word sets the calendar, and a time fills the time. */
+export function saidWithDate(before: string, text: string): Partial<BirthEntry> {
+  const cell = splitCell(text).value;
+  if (!cell) return {};
+  const earlier = splitCell(before).value;
+  const leap = cell.leap ?? (earlier?.leap ? false : undefined);
+  const { birthTime, namedHour } = parseBirthTime(cell.time).value ?? {};
+  const timeUnknown = birthTime === null && namedHour === null;
+  return {
+    ...(cell.calendar && { calendar: cell.calendar }),
+    ...(leap !== undefined && { leap }),
+    ...((cell.time || earlier?.time) && { time: timeUnknown ? '' : cell.time, timeUnknown }),
+  };
+}
+
+const readDay = ({ date, calendar, leap }: BirthEntry, now: number) =>
+  readBirthDate(date, { calendar, leap, today: localDate(now) });
+
+/** The date field without the calendar and time that it has handed on, which could later contradict their own fields. */
+export function dateAlone(entry: BirthEntry, now: number): string {
+  const cell = splitCell(entry.date).value;
+  if (!cell || !(cell.calendar || cell.time)) return entry.date;
+  return readDay(entry, now).value?.written ?? cell.date;
+}
+
+/** A two-digit year may have been meant for a birth that is planned, if that would be within this many years. */
+const PLANNING_YEARS = 5;
+
+function dateHint(t: Words, text: string, { written, calendarInput, leap }: BirthDate, now: number) {
+  const [year = 0, month = 0] = written.split('-').map(Number);
+  const mayBePlanned = year + 100 <= +localDate(now).slice(0, 4) + PLANNING_YEARS;
+  if (mayBePlanned && !text.normalize('NFKC').includes(String(year))) return t.form.futureYear(year);
+  return calendarInput === 'lunar' && !leap && leapMonthOf(year) === month ? t.form.alsoLeap(year, month) : undefined;
+}
+
+function readTime(t: Words, { time, timeUnknown }: BirthEntry): Parsed<BirthTime, string> {
+  if (timeUnknown) return { value: UNKNOWN_TIME };
   const { value, problem } = parseBirthTime(time);
-  if (problem) return { problem: problem === 'empty' ? t.form.timeMissing : t.entry.timeProblems[problem] };
-  return { value };
+  return problem ? { problem: problem === 'empty' ? t.form.timeMissing : t.entry.timeProblems[problem] } : { value };
+}
+
+/** A birth with its chart, keeping only the choices that this birth leaves open. */
+export function previewOf(birth: Required<BirthFields>): BirthPreview {
+  const chart = calculateChart(birthOf(birth));
+  const repeatedHour = chart.clockStatus === 'repeated' ? (birth.repeatedHour ?? 'first') : null;
+  const choiceHolds = chart.monthUncertain && birth.termChoice?.solarBirthDate === birth.solarBirthDate;
+  return { chart, fields: { ...birth, repeatedHour, termChoice: choiceHolds ? birth.termChoice : null } };
+}
+
+/** Undefined for a birthplace from a later release whose zone this one lacks too. */
+function previewIfKnown(birth: Required<BirthFields>): BirthPreview | undefined {
+  try {
+    return previewOf(birth);
+  } catch (error) {
+    if (error instanceof SajuError && error.code === 'unknownZone') return undefined;
+    throw error;
+  }
 }
 
 /** Without an exact time the chart stands for a span, which has begun this many hours before its middle. */
 const HOURS_BEFORE: Record<Chart['precision'], number> = { exact: 0, named: 2, unknown: 12 };
 
-/** A valid date is enough for a `preview`; it can be saved once there are no `problems`. */
-export function readBirth(t: Words, entry: BirthEntry, now: number) {
-  const date = readDate(t, entry.date, localDate(now), entry.calendar === 'lunar' ? { leap: entry.leap } : undefined);
-  const time = readBirthTime(t, entry);
-  const longitude = parseLongitude(entry.longitude);
-  const problems = {
-    date: date.problem,
-    time: time.problem,
-    longitude: longitude === undefined ? t.form.longitudeProblem : undefined,
-  };
-  const place = placeById(entry.placeId);
-  if (date.value === undefined || !place) return { problems, dateTypedInFull: date.typedInFull };
+export const isFuture = (chart: Chart, now: number) =>
+  chart.instantUtc - HOURS_BEFORE[chart.precision] * 3_600_000 > now;
 
-  const fields = {
-    solarBirthDate: date.value,
-    ...(time.value ?? NO_TIME),
-    repeatedHour: entry.repeatedHour as Client['repeatedHour'],
-    placeId: place.id,
-    longitude: longitude ?? place.longitude,
-  };
-  const chart = calculateChart(birthOf(fields));
-  if (chart.clockStatus !== 'repeated') fields.repeatedHour = null;
-  if (chart.instantUtc - HOURS_BEFORE[chart.precision] * 3_600_000 > now) problems.date = t.form.future;
-  return { problems, dateTypedInFull: true, preview: { fields, chart } };
+/** An hour of sun: further than this from the chosen city, a longitude is more likely mistyped than meant. */
+const FAR_DEGREES = 15;
+
+export interface BirthReading {
+  problems: Partial<Record<'date' | 'time' | 'place' | 'longitude', string>>;
+  /** Tells a date that does not exist from one that may be half typed. */
+  dateTypedInFull: boolean;
+  dateHint?: string;
+  /** The longitude, if it is far from its city's. */
+  farLongitude?: number;
+  /** A valid date is enough for it; it can be saved once there are no `problems`. */
+  preview?: BirthPreview;
 }
 
-export type BirthPreview = NonNullable<ReturnType<typeof readBirth>['preview']>;
+export function readBirth(t: Words, entry: BirthEntry, now: number): BirthReading {
+  const { placeId, timeZone, school, termChoice, repeatedHour } = entry;
+  const day = readDay(entry, now);
+  const time = readTime(t, entry);
+  const usual = placeById(placeId)?.longitude;
+  const typed = parseLongitude(entry.longitude, usual);
+  const longitude = typed ?? usual ?? 0;
+  const reading: BirthReading = {
+    problems: {
+      date: day.problem && dayProblemText(t, day.problem),
+      time: time.problem,
+      longitude: typed === undefined ? t.form.longitudeProblem : undefined,
+    },
+    dateTypedInFull: !day.problem || !(day.problem.code in t.entry.dateProblems),
+    farLongitude: Math.abs(longitude - (usual ?? longitude)) > FAR_DEGREES ? longitude : undefined,
+  };
+  if (day.problem) return reading;
+
+  const moment = { solarBirthDate: day.value.solarBirthDate, ...(time.value ?? UNKNOWN_TIME), repeatedHour };
+  const preview = previewIfKnown({ ...moment, placeId, longitude, timeZone, school, termChoice });
+  if (!preview) reading.problems.place = t.form.unknownPlace;
+  else if (isFuture(preview.chart, now)) reading.problems.date = t.form.future;
+  return { ...reading, preview, dateHint: dateHint(t, entry.date, day.value, now) };
+}

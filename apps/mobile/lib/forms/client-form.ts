@@ -1,13 +1,12 @@
-import { DEFAULT_PLACE_ID, placeById } from '@saju/engine';
-import { type Client, TEXT_LIMITS } from '@saju/records';
-import { z } from 'zod';
+import { DEFAULT_PLACE_ID, type Place, placeById } from '@saju/engine';
+import { splitTags } from '@saju/intake/typed';
+import { type Client, type Practitioner, TEXT_LIMITS } from '@saju/records';
+import { degrees } from '../chart/ledger';
 import { lengthProblem } from '../format';
 import type { Words } from '../i18n';
-import { namedHourText } from '@saju/intake/typed';
-import { type BirthEntry, readBirth } from './birth-entry';
-import { degrees } from '../chart/ledger';
+import { type BirthEntry, type BirthReading, momentEntry } from './birth-entry';
 
-export interface ClientFormValues extends BirthEntry {
+export interface ClientFormValues {
   name: string;
   /** Never preselected: a wrong one would turn the luck cycles round unnoticed. */
   gender: Client['gender'] | null;
@@ -17,14 +16,20 @@ export interface ClientFormValues extends BirthEntry {
   phone: string;
 }
 
+/** All that the chart form holds. */
+export type ClientEntry = ClientFormValues & BirthEntry;
+
 export const tagsOf = (memo: string) => memo.split('\n').filter(Boolean);
 
-export const withTags = (tags: string[], typed: string) => [
-  ...new Set([...tags, ...typed.split(/[,，、#\n]/).map((tag) => tag.trim().normalize('NFC'))].filter(Boolean)),
-];
+export const allTags = ({ tags, nextTag }: ClientFormValues) => [...new Set([...tags, ...splitTags(nextTag)])];
 
-export function blankForm(placeId: string, date = ''): ClientFormValues {
-  const place = placeById(placeId) ?? placeById(DEFAULT_PLACE_ID);
+export const placeEntry = ({ id, timeZone, longitude }: Place) => ({
+  placeId: id,
+  timeZone,
+  longitude: degrees(longitude),
+});
+
+export function blankEntry({ defaultPlaceId, defaultSchool }: Practitioner, date = ''): ClientEntry {
   return {
     name: '',
     gender: null,
@@ -34,59 +39,67 @@ export function blankForm(placeId: string, date = ''): ClientFormValues {
     time: '',
     timeUnknown: false,
     repeatedHour: 'first',
-    placeId: place?.id ?? DEFAULT_PLACE_ID,
-    longitude: place ? degrees(place.longitude) : '',
+    ...placeEntry(placeById(defaultPlaceId) ?? placeById(DEFAULT_PLACE_ID)!),
+    school: defaultSchool,
+    termChoice: null,
     tags: [],
     nextTag: '',
     phone: '',
   };
 }
 
-export function formOf(t: Words, client: Client): ClientFormValues {
-  const lunar = client.calendarInput === 'lunar';
+export function entryOf(t: Words, client: Client): ClientEntry {
+  const { name, gender, placeId, timeZone, school, termChoice, phone } = client;
   return {
-    name: client.name,
-    gender: client.gender,
-    calendar: client.calendarInput,
-    leap: lunar && client.lunarLeap,
-    date: lunar ? client.lunarBirthDate : client.solarBirthDate,
-    time: client.birthTime ?? (client.namedHour === null ? '' : namedHourText(client.namedHour, t.language === 'ko')),
-    timeUnknown: client.timeUnknown,
-    repeatedHour: client.repeatedHour ?? 'first',
-    placeId: client.placeId,
+    ...{ name, gender, placeId, timeZone, school, termChoice, phone },
+    ...momentEntry(t, client, client.calendarInput),
     longitude: degrees(client.longitude),
     tags: tagsOf(client.memo),
     nextTag: '',
-    phone: client.phone,
   };
 }
 
-/** The form's rules: each field's problem, the preview, and the client's fields once nothing is wrong. */
-export function readClientForm(t: Words, values: ClientFormValues, now: number) {
-  const { gender, phone, calendar: calendarInput } = values;
-  const name = values.name.trim().replace(/\s+/g, ' ');
-  const memo = withTags(values.tags, values.nextTag).join('\n');
-  const birth = readBirth(t, values, now);
-  const problems = {
-    name: name ? lengthProblem(t, name, TEXT_LIMITS.clientName) : t.form.nameMissing,
-    gender: gender ? undefined : t.form.genderMissing,
-    ...birth.problems,
-    nextTag: lengthProblem(t, memo, TEXT_LIMITS.memo),
-    phone: lengthProblem(t, phone, TEXT_LIMITS.phone),
-  };
-  const valid = gender && birth.preview && !Object.values(problems).some(Boolean);
+const nameOf = ({ name }: ClientFormValues) => name.trim().replace(/\s+/g, ' ');
+
+/** What is wrong with each field outside the birth. */
+export function personProblems(t: Words, values: ClientFormValues) {
+  const name = nameOf(values);
   return {
-    ...birth,
-    problems,
-    client: valid ? { ...birth.preview.fields, name, gender, calendarInput, memo, phone } : undefined,
+    name: name ? lengthProblem(t, name, TEXT_LIMITS.clientName) : t.form.nameMissing,
+    gender: values.gender ? undefined : t.form.genderMissing,
+    nextTag: lengthProblem(t, allTags(values).join('\n'), TEXT_LIMITS.memo),
+    phone: lengthProblem(t, values.phone, TEXT_LIMITS.phone),
   };
 }
 
-export const clientFormSchema = (t: Words) =>
-  z.custom<ClientFormValues>().transform((values, context) => {
-    const { problems, client } = readClientForm(t, values, Date.now());
-    for (const [field, message] of Object.entries(problems)) {
-      if (message) context.addIssue({ code: 'custom', path: [field], message });
-    }
-    return client ?? z.NEVER;
-  });
+/** An entry with the reading of its birth. */
+export interface ReadEntry {
+  values: ClientEntry;
+  birth: BirthReading;
+}
+
+/** The client's fields in the parts that are saved separately. A birth is one part, so that two can never be mixed. */
+function partsOf({ values, birth }: ReadEntry) {
+  const { school, termChoice, ...when } = birth.preview?.fields ?? {};
+  return [
+    { name: nameOf(values) },
+    { gender: values.gender },
+    { memo: allTags(values).join('\n') },
+    { phone: values.phone },
+    { school },
+    { termChoice },
+    { ...when, calendarInput: values.calendar },
+  ];
+}
+
+export type ClientFields = Pick<Client, 'name' | 'gender' | 'memo' | 'phone' | 'calendarInput'> &
+  NonNullable<BirthReading['preview']>['fields'];
+
+/** Of an entry without problems. */
+export const fieldsOf = (entry: ReadEntry): ClientFields => Object.assign({}, ...partsOf(entry));
+
+/** The parts that differ from those the form opened with. Another device may have changed the rest meanwhile. */
+export function changedFields(start: ReadEntry, entry: ReadEntry): Partial<ClientFields> {
+  const before = partsOf(start).map((part) => JSON.stringify(part));
+  return Object.assign({}, ...partsOf(entry).filter((part, index) => JSON.stringify(part) !== before[index]));
+}

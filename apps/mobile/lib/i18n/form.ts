@@ -5,6 +5,10 @@ import { both } from './table';
 export const entry = {
   pickDate: both('달력에서 고르기', 'Pick a date'),
   pickTime: both('시계에서 고르기', 'Pick a time'),
+  dateExample: both('예: 870715', 'YYYYMMDD'),
+  timeExample: both('예: 1430', 'HHMM'),
+  keyboards: both({ words: '글자 자판', digits: '숫자 자판' }, { words: 'Letter keyboard', digits: 'Number keyboard' }),
+  keyboardKeys: both({ words: '가', digits: '123' }, { words: 'Aa', digits: '123' }),
   dateProblems: both<Record<WritingProblem, string>>(
     {
       empty: '날짜를 입력해 주세요.',
@@ -38,7 +42,7 @@ export const entry = {
       hour: '0시부터 23시까지 입력해 주세요.',
       minute: '분은 0부터 59까지입니다.',
       midnight: '자정은 어느 날짜인지 알 수 없습니다. 새로 시작되는 날짜에 00시로 입력해 주세요.',
-      whichRatHour: '자시는 하루에 두 번입니다. 조자시(00–01)나 야자시(23–24)를 골라 주세요.',
+      whichRatHour: '자시는 하루에 두 번입니다. ‘12시진 선택’에서 0시대인지 23시대인지 골라 주세요.',
       twoHours: '서로 다른 시각이 함께 적혀 있습니다. 하나만 남겨 주세요.',
     },
     {
@@ -73,7 +77,7 @@ export const entry = {
     (pm: boolean, time: string) => `${pm ? '오후' : '오전'} ${time}`,
     (pm, time) => `${time} ${pm ? 'PM' : 'AM'}`,
   ),
-  findPlace: both('시·군 또는 해외 도시', 'City, county or country'),
+  findPlace: both('시·군·구, 도, 해외 도시나 주', 'City, district, state or country'),
   noPlace: both('일치하는 곳이 없습니다', 'No place matches'),
   noPlaceDetail: both(
     '같은 시간대의 가까운 도시를 고른 뒤 경도를 고쳐 주세요.',
@@ -95,17 +99,33 @@ export const form = {
   calendar: both('양력·음력', 'Calendar'),
   leapMonth: both('윤달', 'Leap month'),
   date: both('생년월일', 'Birth date'),
+  alsoLeap: both(
+    (year: number, month: number) => `${year}년에는 윤${month}월도 있습니다. 윤달생이면 ‘윤달’을 켜 주세요.`,
+    (year, month) => `${year} also has a leap month ${month}. For that one, switch on Leap month.`,
+  ),
+  futureYear: both(
+    (year: number) => `${year}년으로 읽었습니다. ${year + 100}년은 연도를 네 자리로 입력해 주세요.`,
+    (year) => `Read as ${year}. For ${year + 100}, type all four digits of the year.`,
+  ),
   future: both('아직 오지 않은 생년월일시는 저장할 수 없습니다.', 'A birth in the future cannot be saved.'),
   time: both('태어난 시각', 'Birth time'),
   timeMissing: both('시각을 입력하거나 ‘모름’을 켜 주세요.', 'Enter a time, or switch on Unknown.'),
   timeUnknown: both('모름', 'Unknown'),
-  namedHour: both('시진 고르기', 'Named hour'),
+  namedHour: both('12시진 선택', 'Named hour'),
+  lateRatDay: both(
+    { nextDay: '다음 날의 일주를 씁니다', sameDay: '그날의 일주를 씁니다' },
+    { nextDay: 'Takes the next day’s pillar', sameDay: 'Keeps this day’s pillar' },
+  ),
   whichRepeat: both(
     '이날은 시계를 되돌려 이 시각이 두 번 있었습니다.',
     'The clocks went back that day, so this time occurred twice.',
   ),
   repeats: both({ first: '첫 번째', second: '두 번째' }, { first: 'First', second: 'Second' }),
   place: both('출생지', 'Birthplace'),
+  unknownPlace: both(
+    '이 버전에 없는 출생지입니다. 생년월일시를 고치려면 앱을 업데이트하거나 출생지를 다시 골라 주세요.',
+    'This version lacks this birthplace. To change the birth, update the app or choose another place.',
+  ),
   longitude: both('경도', 'Longitude'),
   longitudeProblem: both(
     '경도는 −180부터 180까지입니다. 예: 126.98, 74.0W',
@@ -117,11 +137,19 @@ export const form = {
     (place, longitude) =>
       `That is over 15° from ${place} (${longitude}). Check east and west, or choose a nearer city.`,
   ),
+  longitudeFarTitle: both(
+    (longitude: string) => `경도가 ${longitude} 맞습니까?`,
+    (longitude) => `Is the longitude ${longitude}?`,
+  ),
+  keepLongitude: both('이 경도로 저장', 'Save with this longitude'),
   tags: both('메모 태그', 'Memo tags'),
   tagsExample: both('예: 소개, 전화 상담', 'e.g. referral, by phone'),
   addTag: both('태그 추가', 'Add tag'),
   phone: both('전화번호 (선택)', 'Phone (optional)'),
   previewEmpty: both('생년월일을 입력하면 명식이 바로 나타납니다.', 'Enter a birth date and the chart appears here.'),
+  previewAnyDate: both('2100년까지, 앞날은 연도를 네 자리로', 'Up to 2100; a future year takes four digits'),
+  restored: both('입력하던 내용을 되살렸습니다.', 'What you were entering has been kept.'),
+  startOver: both('처음부터 입력', 'Start over'),
   before: both('수정 전', 'Before'),
   after: both('수정 후', 'After'),
   duplicate: both(
@@ -129,7 +157,31 @@ export const form = {
     'A client with this name and birth date already exists.',
   ),
   openDuplicate: both('그 고객 보기', 'Open that client'),
-  discardTitle: both('입력한 내용을 버릴까요?', 'Discard what you entered?'),
-  discardDetail: both('아직 저장하지 않았습니다.', 'It has not been saved.'),
-  discard: both('버리기', 'Discard'),
+  discardTitle: both('저장하지 않고 나갈까요?', 'Discard what you entered?'),
+  discardDetail: both('입력한 내용이 사라집니다.', 'It has not been saved.'),
+  discard: both('저장 안 함', 'Discard'),
+};
+
+/** The reading of a birth that is not a client. */
+export const unsaved = {
+  title: both('명식 보기', 'Unsaved chart'),
+  open: both('저장하지 않고 자세히 보기', 'Read it without saving'),
+  date: both('날짜', 'Date'),
+  time: both('시각', 'Time'),
+  dayBefore: both('전날', 'Day before'),
+  dayAfter: both('다음 날', 'Day after'),
+  hourBefore: both('앞 시진', 'Hour before'),
+  hourAfter: both('다음 시진', 'Hour after'),
+  onTheClock: both(
+    (span: string) => `시계로 ${span}`,
+    (span) => `${span} on the clock`,
+  ),
+  chooseGender: both('성별을 고르면 대운이 나타납니다.', 'Choose a gender to see the luck cycles.'),
+  hold: both('고정해서 비교', 'Hold'),
+  held: both('고정', 'Held'),
+  shown: both('지금', 'Shown'),
+  swap: both('서로 바꾸기', 'Swap'),
+  letGo: both('고정 풀기', 'Let go'),
+  save: both('고객으로 저장', 'Save as client'),
+  use: both('이 명식으로 수정', 'Use this birth'),
 };

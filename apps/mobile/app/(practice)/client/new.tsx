@@ -1,9 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { ChartForm } from '@/components/chart-form/ChartForm';
-import { blankForm } from '@/lib/forms/client-form';
-import { useProfile } from '@/store/practice';
 
 export default function AddChartScreen() {
-  const { date } = useLocalSearchParams<{ date?: string }>();
-  return <ChartForm start={blankForm(useProfile().defaultPlaceId, date)} />;
+  const { date, family, group } = useLocalSearchParams<{ date?: string; family?: string; group?: string }>();
+  return <ChartForm subject={{ key: [date, family, group].join(), date }} />;
 }
