@@ -1,9 +1,10 @@
 // Opening, keeping and saving the chart form.
-import type { Client } from '@saju/records';
 import { useEffect, useState } from 'react';
+import { changeClient, type OpenedClient } from '@/db/clients';
 import type { Database } from '@/db/database';
 import { blankEntry, changedFields, entryOf, fieldsOf } from '@/lib/forms/client-form';
 import { type ClientForm, createClientForm } from './client-form-state';
+import { rememberClient, useKeptFromPurge } from './clients';
 import { saveWithinPlan } from './plan';
 import { useDb, useProfile } from './practice';
 import { useWords } from './preferences';
@@ -11,7 +12,7 @@ import { useWords } from './preferences';
 /** What a form is opened on. Forms with the same `key` are for the same job. */
 export interface FormSubject {
   key: string;
-  edited?: { client: Client };
+  edited?: OpenedClient;
   date?: string;
 }
 
@@ -62,13 +63,22 @@ export function useOpenForm({ key, edited, date }: FormSubject) {
       if (dirty && !closed) dropped.set(key, open);
     };
   }, [db, key, open]);
+  useKeptFromPurge(edited?.client.id);
   useEffect(() => open.form.reread(t), [open, t]);
 
   return { open, restored, startOver: () => setOpen(fresh()) };
 }
 
-/** The form that a screen above it reads from. */
-export const useShowingForm = (id: string) => forms(useDb()).showing.get(id)?.form;
+/** For a screen opened from a form: that form, and the birth that was typed in it. */
+export function useFormBelow(id: string) {
+  const db = useDb();
+  const [below] = useState(() => {
+    const form = forms(db).showing.get(id)?.form;
+    const typed = form?.store.getState().birth.preview;
+    return form && typed && { form, typed };
+  });
+  return below;
+}
 
 /** Saves a form that has no problems. False, with nothing saved, if the plan has no room for another client. */
 export function useSaveForm({ id, form, edited }: OpenForm) {
@@ -76,6 +86,8 @@ export function useSaveForm({ id, form, edited }: OpenForm) {
   return async () => {
     const entry = form.store.getState();
     if (!edited) return saveWithinPlan(db, { id, ...fieldsOf(entry) });
-    return saveWithinPlan(db, { ...edited.client, ...changedFields(form.start, entry) });
+    const fields = changedFields(form.start, entry);
+    if (Object.keys(fields).length > 0) rememberClient((await changeClient(db, id, fields, edited.seen)).client);
+    return true;
   };
 }

@@ -1,54 +1,81 @@
-import { StyleSheet } from 'react-native';
+import { lunarFields } from '@saju/records';
+import { router } from 'expo-router';
+import { Keyboard, StyleSheet } from 'react-native';
 import { MiniChart } from '@/components/chart/MiniChart';
 import { Panel } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
-import { lunarFields } from '@saju/records';
+import { Touchable } from '@/components/ui/Touchable';
 import { lunarText } from '@/lib/chart/birth-text';
 import { solarTimeLine } from '@/lib/chart/ledger';
-import { type ClientForm, useFormPart } from '@/store/client-form-state';
+import { schoolName } from '@/lib/chart/school';
+import type { BirthPreview as Preview } from '@/lib/forms/birth-entry';
+import { space } from '@/lib/tokens';
+import type { OpenForm } from '@/store/client-form';
+import { useFormPart } from '@/store/client-form-state';
 import { useWords } from '@/store/preferences';
 
-/** The chart of what has been typed so far, with the date in both calendars. */
-export function BirthPreview({ form }: { form: ClientForm }) {
+function Glance({ preview: { fields, chart } }: { preview: Preview }) {
   const t = useWords();
-  const preview = useFormPart(form, ({ birth }) => birth.preview);
-  const size = useTheme().narrow ? 26 : 32;
-  if (!preview) {
-    return (
-      <Panel testID="preview" style={styles.panel}>
-        <Text tone="secondary" center dense>
-          {t.form.previewEmpty}
-        </Text>
-      </Panel>
-    );
-  }
-  const { fields, chart } = preview;
+  const size = useTheme().narrow ? 24 : 32;
   const notes = [
     solarTimeLine(t, chart, fields.solarBirthDate),
     chart.correction?.daylightSavingSeconds && t.chart.daylightSavingApplied,
     chart.precision === 'named' && t.chart.namedAsGiven,
     chart.monthUncertain && t.chart.monthUncertain,
+    fields.school && schoolName(t, chart.school),
   ].filter(Boolean);
   return (
+    <Row gap="xs">
+      <Column fill gap="none">
+        <Text variant="label" dense>
+          {`${t.chart.solar} ${fields.solarBirthDate}`}
+        </Text>
+        <Text variant="label" dense>
+          {lunarText(t, lunarFields(fields.solarBirthDate))}
+        </Text>
+        <Text variant="caption" tone="secondary" dense>
+          {notes.join('\n')}
+        </Text>
+      </Column>
+      <MiniChart pillars={chart.pillars} size={size} />
+      <Icon name="chevron-forward" size={18} />
+    </Row>
+  );
+}
+
+/** The chart of what has been typed so far, with the date in both calendars. A tap opens its whole reading. */
+export function BirthPreview({ open: { form, id } }: { open: OpenForm }) {
+  const t = useWords();
+  const preview = useFormPart(form, ({ birth }) => birth.preview);
+  const read = () => {
+    Keyboard.dismiss();
+    router.push(`/unsaved?form=${id}`);
+  };
+  return (
     <Panel testID="preview" style={styles.panel}>
-      <Row>
-        <Column fill gap="none">
-          <Text variant="label" dense>
-            {t.chart.solar} {fields.solarBirthDate}
+      {preview ? (
+        <Touchable accessibilityHint={t.unsaved.open} onPress={read} style={[styles.content, styles.glance]}>
+          <Glance preview={preview} />
+        </Touchable>
+      ) : (
+        <Column gap="xs" style={styles.content}>
+          <Text tone="secondary" center dense>
+            {t.form.previewEmpty}
           </Text>
-          <Text variant="label" dense>
-            {lunarText(t, lunarFields(fields.solarBirthDate))}
-          </Text>
-          <Text variant="caption" tone="secondary" dense>
-            {notes.join('\n')}
+          <Text variant="caption" tone="secondary" center dense>
+            {t.form.previewAnyDate}
           </Text>
         </Column>
-        <MiniChart pillars={chart.pillars} size={size} />
-      </Row>
+      )}
     </Panel>
   );
 }
 
-const styles = StyleSheet.create({ panel: { minHeight: 94, justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  panel: { paddingHorizontal: 0, paddingVertical: 0 },
+  content: { minHeight: 94, justifyContent: 'center', paddingHorizontal: space.lg, paddingVertical: space.md },
+  glance: { paddingRight: space.xs },
+});

@@ -26,7 +26,7 @@ export function ChartForm({ subject }: { subject: FormSubject }) {
     <Screen key={String(restored)} footer={<SaveButton open={open} onAdded={joining?.join} />}>
       <Header title={form.edited ? t.form.edit : t.form.add} />
       <Pinned>
-        <BirthPreview form={form} />
+        <BirthPreview open={open} />
       </Pinned>
       <Scroll>
         {restored && (

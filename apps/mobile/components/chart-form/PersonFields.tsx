@@ -24,7 +24,12 @@ export function NameAndGender({ form }: { form: ClientForm }) {
       <FieldPair share={t.language === 'ko' ? 0.62 : 0.52}>
         <NameField form={form} />
         <Field label={t.form.gender} error={error}>
-          <GenderChoice form={form} invalid={!!error} style={{ minHeight: 56 }} />
+          <GenderChoice
+            value={gender}
+            onChange={(chosen) => form.set({ gender: chosen })}
+            invalid={!!error}
+            style={{ minHeight: 56 }}
+          />
         </Field>
       </FieldPair>
       {form.edited && gender !== form.edited.gender && <Notice kind="caution" text={t.form.genderChanged} />}

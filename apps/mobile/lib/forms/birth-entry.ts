@@ -1,5 +1,5 @@
 // From what is typed in the form to a birth, or to the reason why it is none.
-import { calculateChart, type Chart, leapMonthOf, placeById, SajuError } from '@saju/engine';
+import { calculateChart, type Chart, leapMonthOf, placeById } from '@saju/engine';
 import {
   type BirthDate,
   type BirthTime,
@@ -13,6 +13,7 @@ import {
   UNKNOWN_TIME,
 } from '@saju/intake/typed';
 import { type BirthFields, birthOf, type Client, lunarFields } from '@saju/records';
+import { chartOf } from '../chart/chart-of';
 import { localDate } from '../format';
 import type { Words } from '../i18n';
 
@@ -114,21 +115,10 @@ function readTime(t: Words, { time, timeUnknown }: BirthEntry): Parsed<BirthTime
 }
 
 /** A birth with its chart, keeping only the choices that this birth leaves open. */
-export function previewOf(birth: Required<BirthFields>): BirthPreview {
-  const chart = calculateChart(birthOf(birth));
+export function previewOf(birth: Required<BirthFields>, chart = calculateChart(birthOf(birth))): BirthPreview {
   const repeatedHour = chart.clockStatus === 'repeated' ? (birth.repeatedHour ?? 'first') : null;
   const choiceHolds = chart.monthUncertain && birth.termChoice?.solarBirthDate === birth.solarBirthDate;
   return { chart, fields: { ...birth, repeatedHour, termChoice: choiceHolds ? birth.termChoice : null } };
-}
-
-/** Undefined for a birthplace from a later release whose zone this one lacks too. */
-function previewIfKnown(birth: Required<BirthFields>): BirthPreview | undefined {
-  try {
-    return previewOf(birth);
-  } catch (error) {
-    if (error instanceof SajuError && error.code === 'unknownZone') return undefined;
-    throw error;
-  }
 }
 
 /** Without an exact time the chart stands for a span, which has begun this many hours before its middle. */
@@ -170,8 +160,9 @@ export function readBirth(t: Words, entry: BirthEntry, now: number): BirthReadin
   if (day.problem) return reading;
 
   const moment = { solarBirthDate: day.value.solarBirthDate, ...(time.value ?? UNKNOWN_TIME), repeatedHour };
-  const preview = previewIfKnown({ ...moment, placeId, longitude, timeZone, school, termChoice });
-  if (!preview) reading.problems.place = t.form.unknownPlace;
-  else if (isFuture(preview.chart, now)) reading.problems.date = t.form.future;
-  return { ...reading, preview, dateHint: dateHint(t, entry.date, day.value, now) };
+  const birth = { ...moment, placeId, longitude, timeZone, school, termChoice };
+  const chart = chartOf(birth);
+  if (!chart) return { ...reading, problems: { ...reading.problems, place: t.form.unknownPlace } };
+  if (isFuture(chart, now)) reading.problems.date = t.form.future;
+  return { ...reading, preview: previewOf(birth, chart), dateHint: dateHint(t, entry.date, day.value, now) };
 }

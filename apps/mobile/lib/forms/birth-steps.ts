@@ -28,7 +28,7 @@ function moved(from: BirthPreview, date: string, time?: { birthTime: string | nu
 /** Undefined past either end of the calendar. */
 export const stepDay = (from: BirthPreview, step: Step) => moved(from, shifted(from.fields.solarBirthDate, step));
 
-export const atNamedHour = (from: BirthPreview, namedHour: number, date = from.fields.solarBirthDate) =>
+const atNamedHour = (from: BirthPreview, namedHour: number, date: string) =>
   moved(from, date, { birthTime: null, namedHour });
 
 /** The date and named hour that a birth falls in by its school's time. An unknown time has no hour. */

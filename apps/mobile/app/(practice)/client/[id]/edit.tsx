@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import { ChartForm } from '@/components/chart-form/ChartForm';
 import { LoadedScreen } from '@/components/ui/Loaded';
-import { useClientForEditing } from '@/store/editing';
+import { useOpenedClient } from '@/store/editing';
 
 export default function EditChartScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <LoadedScreen from={useClientForEditing(id)}>
-      {(client) => <ChartForm subject={{ key: id, edited: { client } }} />}
+    <LoadedScreen from={useOpenedClient(id)}>
+      {(edited) => <ChartForm subject={{ key: id, edited }} />}
     </LoadedScreen>
   );
 }

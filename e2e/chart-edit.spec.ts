@@ -1,0 +1,85 @@
+import { client } from './support/records';
+import { expect, test } from './support/test';
+
+const FLAT_30 = { correction: 'flat30', ratHour: 'nextDay', startingAge: 'exact' };
+
+async function edit(phone, name) {
+  await phone.openClient(name);
+  await phone.tap('Client actions');
+  await phone.tap('Edit');
+}
+
+test('chart: the side of a term that was settled on does not outlast its date', async ({ phone }) => {
+  const termChoice = { side: 'after', solarBirthDate: '2024-02-04' };
+  await phone.signIn(client('성춘향', '2024-02-04', null, { termChoice }));
+  await edit(phone, '성춘향');
+  await phone.expectPillars('preview', '甲辰 丙寅 戊戌 ??');
+  await phone.field('Birth date').fill('2021-02-03');
+  await phone.expectPillars('preview', '庚子 己丑 壬午 ??');
+  await phone.tap('Save');
+  await phone.expectPillars('chart', '庚子 己丑 壬午 ??');
+});
+
+test('school: a new client takes the default school, and an edited one keeps its own', async ({ phone }) => {
+  const account = await phone.signIn(client('홍길동', '1968-11-05', '23:20'));
+  await account.call('PATCH', '/account', { defaultSchool: FLAT_30 });
+  await phone.syncNow();
+  await phone.tap('Add chart');
+  await phone.fillChart({ date: '1968-11-05', time: '23:20' });
+  await phone.expectPillars('preview', /己卯 乙亥$/);
+  await phone.tap('Save');
+  await phone.expectPillars('chart', /己卯 乙亥$/);
+  await phone.tap('Back');
+
+  await edit(phone, '홍길동');
+  await phone.field('Birth time').fill('23:21');
+  await phone.expectPillars('preview', /庚辰 丙子$/);
+  await phone.tap('Save');
+  await phone.expectPillars('chart', /庚辰 丙子$/);
+});
+
+test('chart: Edit saves only what it changed, so a birth corrected elsewhere meanwhile stands', async ({
+  phone,
+  other,
+}) => {
+  await phone.signIn(client('성춘향'));
+  await other.signIn();
+  await edit(phone, '성춘향');
+  await phone.field('Phone (optional)').fill('010-0000-1234');
+
+  await edit(other, '성춘향');
+  await other.field('Birth time').fill('14:30');
+  await other.tap('Save');
+  await other.expectPillars('chart', /壬午$/);
+  await other.tap('Back');
+  await other.syncNow();
+  const pulled = phone.page.waitForResponse(/\/sync\/pull/);
+  await phone.reconnect();
+  await pulled;
+
+  await phone.tap('Save');
+  await expect(phone.screen.getByTestId('hero')).toContainText('010-0000-1234');
+  await phone.expectPillars('chart', /壬午$/);
+});
+
+test('chart: a client born in a place that this release lacks can be edited', async ({ phone }) => {
+  const born = (name, timeZone) => {
+    const made = client(name);
+    Object.assign(made.record, { placeId: 'atlantis', timeZone });
+    return made;
+  };
+  await phone.signIn(born('아는 시간대', 'Asia/Seoul'), born('모르는 시간대', 'Atlantic/Atlantis'));
+  await edit(phone, '아는 시간대');
+  await phone.field('Birth time').fill('14:30');
+  await phone.tap('Save');
+  await phone.expectPillars('chart', '丁卯 丁未 乙丑 壬午');
+  await phone.tap('Back');
+
+  await edit(phone, '모르는 시간대');
+  await phone.field('Birth time').fill('14:30');
+  await expect(phone.screen.getByRole('alert')).toContainText('This version lacks this birthplace');
+  await phone.field('Birth time').fill('10:00');
+  await phone.field('Name').fill('향단');
+  await phone.tap('Save');
+  await expect(phone.screen.getByTestId('hero')).toContainText('향단');
+});
