@@ -2,6 +2,7 @@ import { Field } from '@/components/ui/Field';
 import { FieldPair } from '@/components/ui/FieldPair';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
+import { useTheme } from '@/components/ui/theme';
 import { type ClientForm, useFormPart } from '@/store/client-form-state';
 import { useWords } from '@/store/preferences';
 import { GenderChoice } from './GenderChoice';
@@ -15,13 +16,14 @@ function NameField({ form }: { form: ClientForm }) {
 
 export function NameAndGender({ form }: { form: ClientForm }) {
   const t = useWords();
+  const { narrow } = useTheme();
   const { gender, error } = useFormPart(form, ({ values, problems, submitted }) => ({
     gender: values.gender,
     error: submitted ? problems.gender : undefined,
   }));
   return (
     <>
-      <FieldPair share={t.language === 'ko' ? 0.62 : 0.52}>
+      <FieldPair share={t.language === 'ko' ? 0.62 : narrow ? 0.44 : 0.52}>
         <NameField form={form} />
         <Field label={t.form.gender} error={error}>
           <GenderChoice

@@ -52,13 +52,6 @@ export function dayProblemText(t: Words, problem: DayProblem): string {
   }
 }
 
-export function readDate(t: Words, text: string, today: string): Parsed<string, string> & { typedInFull: boolean } {
-  const { value, problem } = readBirthDate(text, { today, calendar: 'solar' });
-  return problem
-    ? { problem: dayProblemText(t, problem), typedInFull: !(problem.code in t.entry.dateProblems) }
-    : { value: value.solarBirthDate, typedInFull: true };
-}
-
 /** The date and time fields, as they would be typed for a birth. */
 export function momentEntry(t: Words, birth: BirthFields, calendar: BirthEntry['calendar']) {
   const { solarBirthDate, birthTime, namedHour } = birth;

@@ -32,7 +32,11 @@ test.each([
 
 test('a school that keeps the day until midnight has two steps in the 子 hour', () => {
   const school = { correction: 'clock', ratHour: 'sameDay', startingAge: 'exact' };
-  expect(walk(born('2000-01-01', '22:00', { school }), 1, 3).map(dayAndHour)).toEqual(['戊午 甲子', '己未 甲子', '己未 乙丑']);
+  expect(walk(born('2000-01-01', '22:00', { school }), 1, 3).map(dayAndHour)).toEqual([
+    '戊午 甲子',
+    '己未 甲子',
+    '己未 乙丑',
+  ]);
 });
 
 test('an unknown time steps into either end of its own day', () => {

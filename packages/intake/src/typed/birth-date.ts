@@ -2,7 +2,7 @@ import { SajuError, type SajuProblem, toLunar, toSolar } from '@saju/engine';
 import { lunarFields } from '@saju/records';
 import type { Calendar, CalendarSaid } from './calendar';
 import { type CellProblem, splitCell } from './cell';
-import { type DateProblem, dateReadings, latestUpTo } from './date';
+import { type DateProblem, dateReadings } from './date';
 import type { Parsed } from './typed';
 
 export type WritingProblem = DateProblem | CellProblem | 'noCalendar' | 'yearName';
@@ -56,7 +56,8 @@ export function readBirthDate(text: string, given: CalendarSaid & { today: strin
   if (!calendarInput) return { problem: { code: 'noCalendar' } };
   const lunar = calendarInput === 'lunar';
   const leap = lunar && (cell.leap ?? given.leap ?? false);
-  const written = latestUpTo(dates, lunar ? lunarFields(given.today).lunarBirthDate : given.today);
+  const latest = lunar ? lunarFields(given.today).lunarBirthDate : given.today;
+  const written = dates.reduce((chosen, earlier) => (chosen <= latest ? chosen : earlier));
   const solar = solarDay(written, lunar ? { leap } : undefined);
   return solar.problem ? solar : { value: { solarBirthDate: solar.value, calendarInput, leap, written, time } };
 }

@@ -38,7 +38,7 @@ function split(text: string): Parsed<Parts, DateProblem> {
     return +second > 12 ? { value: [third, first, second] } : { problem: 'dayMonthOrder' };
   }
   // A year and a month alone ("1987 07", "2001-01") must not be read as six digits.
-  if (/^(19|20)\d{2}-\d{1,2}$/.test(shape)) return { problem: 'format' };
+  if (/^(19|20|21)\d{2}-\d{1,2}$/.test(shape)) return { problem: 'format' };
   if (/^[\d ]+\.?$/.test(plain) || /^\d{4}-\d{4}$/.test(shape)) return fromDigits(groups.join(''));
   return { problem: 'format' };
 }
@@ -54,15 +54,11 @@ export function dateReadings(text: string): Parsed<string[], DateProblem> {
   return { value: years.map((full) => `${full}-${twoDigits(+month)}-${twoDigits(+day)}`) };
 }
 
-/** A typed solar or lunar date. A two-digit year takes the latest century that keeps it on or before `latest`. */
+/** The latest reading that is not after `latest`. */
 export function parseDate(text: string, latest: string): Parsed<string, DateProblem> {
   const dates = dateReadings(text);
-  return dates.problem ? dates : { value: latestUpTo(dates.value, latest) };
+  return dates.problem ? dates : { value: dates.value.find((date) => date <= latest) ?? '' };
 }
-
-/** Of dates given latest first, the first that is not after `latest`, or else the earliest. */
-export const latestUpTo = (dates: string[], latest: string) =>
-  dates.reduce((chosen, earlier) => (chosen <= latest ? chosen : earlier));
 
 /** A spreadsheet drops the zeros that begin a number: 50314 was typed as 050314. Other text is left as it is. */
 export const withLeadingZeros = (text: string) => (/^\d{3,5}$/.test(tidy(text)) ? tidy(text).padStart(6, '0') : text);

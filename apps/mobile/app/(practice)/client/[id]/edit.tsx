@@ -6,8 +6,6 @@ import { useOpenedClient } from '@/store/editing';
 export default function EditChartScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <LoadedScreen from={useOpenedClient(id)}>
-      {(edited) => <ChartForm subject={{ key: id, edited }} />}
-    </LoadedScreen>
+    <LoadedScreen from={useOpenedClient(id)}>{(edited) => <ChartForm subject={{ key: id, edited }} />}</LoadedScreen>
   );
 }
