@@ -1,35 +1,38 @@
-import { calculateChart, type Chart, type Pillar, pillarHanja, POSITIONS, verifyChart } from '@saju/engine';
-import type { Client, Session } from '@saju/records';
-import { birthOf } from '@saju/records';
-import { agesText, lunarText, solarText } from '@/lib/chart/birth-text';
-import { monthCandidates, timeCautions } from '@/lib/chart/cautions';
-import { correctionLines, correctionText, ledgerLines } from '@/lib/chart/ledger';
+import { calculateChart, verifyChart } from '@saju/engine';
+import { birthOf, type Client, type Practitioner, type Session } from '@saju/records';
+import { ledgerLines, schoolTimeLine } from '@/lib/chart/ledger';
+import { type PeriodChoice, periodsOf } from '@/lib/chart/periods';
+import { NO_STARS, type ShownStars } from '@/lib/chart/stars';
 import { dotted, localDate } from '@/lib/format';
 import { type Language, type Words, wordsIn } from '@/lib/i18n';
-import { A4, type Sheet } from '@/lib/platform/paper';
 import { placeName } from '@/lib/places';
-import { markup } from './markup';
-import { heading, ledgerSection, luckSection, natalSection } from './sections';
-import { STYLES } from './styles';
+import type { Drawn } from './documents';
+import { type FormatName, FORMATS, type Setting } from './formats';
+import { doubts, header } from './header';
+import { luckSections } from './luck';
+import { natalSection } from './natal';
+import { paginate } from './pages';
+import { relationSections } from './relations';
+import { type SessionChoices, sessionSections } from './session';
 
-/** What the practitioner chose in the preview. Nothing else of a client or a session reaches the sheet. */
-export interface SheetChoices {
+/** The parts of the chart that can be added. */
+export type Layout = Record<'months' | 'stages' | 'stars' | 'relations' | 'ledger', boolean>;
+
+/** What the practitioner chose in the preview. Of the client, only the name and the birth reach the sheet. */
+export interface SheetContent {
+  format: FormatName;
   language: Language;
-  clientText: boolean;
-  topic: boolean;
-  note: boolean;
-  stages: boolean;
-  ledger: boolean;
-}
-
-export interface SheetContent extends SheetChoices {
+  layout: Layout;
   client: Client;
+  /** The year to ring. Today's, if none is chosen. */
+  period: PeriodChoice | undefined;
+  /** The stars that the layout's switch adds. */
+  stars: ShownStars;
   session: Session | null;
-  displayName: string;
+  chosen: SessionChoices;
+  practitioner: Pick<Practitioner, 'displayName' | 'contactLine'>;
   now: number;
 }
-
-const LONG_NAME = 12;
 
 /** Letters and digits only, which every file system and messenger takes. */
 function fileNameOf(t: Words, name: string, date: string): string {
@@ -37,56 +40,30 @@ function fileNameOf(t: Words, name: string, date: string): string {
   return `${plain || t.chart.title}_${date}`;
 }
 
-const hanja = (pillar: Pillar) => markup`<span class="hanja">${pillarHanja(pillar)}</span>`;
-
-function uncertainMonth(t: Words, chart: Chart) {
-  const doubt = monthCandidates(t, chart);
-  if (!doubt) return undefined;
-  const sides = doubt.candidates.map(({ title, year, month }) => markup` · ${title}: ${hanja(month)} ${hanja(year)}`);
-  return markup`<p class="caution"><b>${t.chart.monthUncertain}</b>${sides}<br>${doubt.explanation}</p>`;
-}
-
-function sessionSection(t: Words, session: Session, choices: SheetChoices) {
-  const texts = (['clientText', 'note'] as const).filter((name) => choices[name] && session[name].trim());
-  const topic = choices.topic && session.topic;
-  if (texts.length === 0 && !topic) return undefined;
-  return markup`${heading(dotted(t.sheet.session, topic), localDate(session.at))}${texts.map(
-    (name, index) =>
-      markup`${index > 0 && markup`<h3>${t.sessions[name]}</h3>`}<p class="text">${session[name].trimEnd()}</p>`,
-  )}`;
-}
-
-/** The A4 chart sheet as one self-contained page of HTML: the preview shows it, and the PDF is printed from it. */
-export function chartSheet({ client, session, displayName, now, ...choices }: SheetContent): Sheet {
-  const t = wordsIn(choices.language);
+/** The chart sheet, laid out as A4 pages or as pictures. Both hold the same things. */
+export function chartSheet(content: SheetContent): Drawn {
+  const { language, layout, client, period, session, chosen, practitioner, now } = content;
+  const t = wordsIn(language);
+  const { width, ...format } = FORMATS[content.format];
+  const setting: Setting = { ...format, t, room: width - 2 * format.margin.side };
   const today = localDate(now);
   const birth = birthOf(client);
   const chart = calculateChart(birth);
-  const ledger = verifyChart(birth)?.ledger;
-  const place = placeName(t, client.placeId);
-  const fileName = fileNameOf(t, client.name, today);
-
-  const inWords = POSITIONS.flatMap((position) => {
-    const pillar = chart.pillars[position];
-    return pillar ? markup`${hanja(pillar)}${t.sheet.afterPillar[position]} ` : [];
-  });
-  const birthLines = [
-    dotted(t.chart.genders[client.gender], agesText(t, client.solarBirthDate, today)),
-    dotted(solarText(t, client), place),
-    dotted(lunarText(t, client), correctionText(t, chart, client.solarBirthDate)),
-  ];
+  const periods = periodsOf(chart, client.gender, now, period);
+  const shown = { ...layout, stars: layout.stars ? content.stars : NO_STARS };
+  const ledger = layout.ledger ? verifyChart(birth)?.ledger : undefined;
   const corrections =
-    ledger && !choices.ledger && dotted(...correctionLines(t, ledger).map(({ title, value }) => `${title} ${value}`));
+    ledger && ledgerLines(t, ledger, placeName(t, client.placeId)).concat(schoolTimeLine(t, chart) ?? []);
 
-  const { source } = markup`<!doctype html><html lang="${t.language}"><head><meta charset="utf-8">
-<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; font-src data:">
-<meta name="viewport" content="width=${A4.widthPx}"><meta name="format-detection" content="telephone=no, date=no, address=no">
-<title>${fileName}</title><style>${STYLES}</style></head><body><main>
-<header><div class="who"><small><b>${t.sheet.title}</b></small><h1 class="${client.name.length > LONG_NAME && 'long'}">${client.name}</h1><p>${inWords}</p></div>
-<div class="birth">${birthLines.map((line) => markup`<p>${line}</p>`)}<small>${corrections}</small></div></header>
-${timeCautions(t, birth, chart).map((caution) => markup`<p class="caution">${caution}</p>`)}${uncertainMonth(t, chart)}
-<section class="natal">${natalSection(t, chart.pillars, choices.stages)}${choices.ledger && ledger && ledgerSection(ledgerLines(t, ledger, place))}</section>
-${luckSection(t, chart, client.gender, now)}${session && sessionSection(t, session, choices)}
-</main><footer><span>${displayName}</span><span>${today}</span></footer></body></html>`;
-  return { html: source, fileName };
+  const blocks = [
+    header(setting, client, chart, periods.year, today),
+    doubts(setting, client, chart),
+    natalSection(setting, chart.pillars, shown, corrections),
+    luckSections(setting, chart, periods, shown, now),
+    layout.relations ? relationSections(setting, chart.pillars, periods) : [],
+    session ? sessionSections(setting, session, chosen, chart.pillars) : [],
+  ].flat();
+  const from = dotted(practitioner.displayName, practitioner.contactLine);
+  const pages = paginate(setting, blocks, { from, to: client.name });
+  return { language, fileName: fileNameOf(t, client.name, today), width, pages };
 }

@@ -1,26 +1,28 @@
 import type { Element } from '@saju/engine';
 import type { Character } from '@/lib/chart/characters';
 import { ELEMENT_COLORS, tileShape } from '@/lib/chart/tile';
-import { palettes } from '@/lib/tokens';
-import { type Markup, markup } from './markup';
+import { type Block, box, INK, layered, line, moved, stack } from './drawing';
 
-const square = (size: number, fill: string, edge: string, dashes: string, content?: Markup) =>
-  markup`<svg width="${size}" height="${size}"><rect x="0.5" y="0.5" width="${size - 1}" height="${size - 1}" rx="${tileShape(size).corner}" fill="${fill}" stroke="${edge}" stroke-dasharray="${dashes}"/>${content}</svg>`;
-
-export function swatch(element: Element): Markup {
+export function swatch(element: Element, size: number): Block {
   const { fill, edge } = ELEMENT_COLORS.light[element];
-  return square(11, fill, edge, 'none');
+  return box({ width: size, height: size, corner: tileShape(size).corner, fill, edge });
 }
 
-/** The app's tile as SVG, which prints where a CSS background might not. An unknown hour is an empty outline. */
-export function tile(character: Character | undefined, size: number): Markup {
-  if (!character) return square(size, 'none', palettes.light.track, '3 3');
-  const { fill, edge, ink } = ELEMENT_COLORS.light[character.element];
+function face(character: Character, size: number): Block {
   const { hanjaSize, readingSize } = tileShape(size);
-  const baseline = (size - readingSize * 1.2) / 2 + hanjaSize * 0.37;
-  const reading =
-    readingSize > 0 &&
-    markup`<text x="50%" y="${size - readingSize * 0.65}" font-size="${readingSize}" font-weight="700">${character.reading}</text>`;
-  const text = markup`<g fill="${ink}" text-anchor="middle"><text class="hanja" x="50%" y="${baseline}" font-size="${hanjaSize}">${character.hanja}</text>${reading}</g>`;
-  return square(size, fill, edge, 'none', text);
+  const style = { color: ELEMENT_COLORS.light[character.element].ink, align: 'middle', leading: 1.05 } as const;
+  const text = stack(
+    line(character.hanja, { ...style, size: hanjaSize, hanja: true }, size),
+    readingSize > 0 && line(character.reading, { ...style, size: readingSize, bold: true, leading: 1.25 }, size),
+  );
+  return layered(swatch(character.element, size), moved(text, 0, (size - text.height) / 2));
 }
+
+/** The app's tile, in the middle of `width`. An unknown hour is an empty outline. */
+export const tile = (character: Character | undefined, size: number, width: number) =>
+  moved(
+    character
+      ? face(character, size)
+      : box({ width: size, height: size, corner: tileShape(size).corner, edge: INK.track }),
+    (width - size) / 2,
+  );

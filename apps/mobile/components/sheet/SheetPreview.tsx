@@ -1,92 +1,112 @@
+import type { Chart } from '@saju/engine';
 import type { Client } from '@saju/records';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
-import { Notice } from '@/components/ui/Notice';
+import { Later } from '@/components/ui/Later';
 import { Screen } from '@/components/ui/Screen';
-import { Row } from '@/components/ui/Stack';
+import { Scroll } from '@/components/ui/Scroll';
+import { Segmented } from '@/components/ui/Segmented';
+import { Text } from '@/components/ui/Text';
 import { themedStyles } from '@/components/ui/theme';
-import { printPdf, sharePdf } from '@/lib/platform/export-pdf';
+import { periodsOf } from '@/lib/chart/periods';
+import { USUAL_STARS } from '@/lib/chart/stars';
 import { radius, space } from '@/lib/tokens';
-import { chartSheet, type SheetChoices } from '@/sheet/chart-sheet';
-import { useAction } from '@/store/action';
+import { chartSheet } from '@/sheet/chart-sheet';
+import { type Drawn, pagesHtml } from '@/sheet/documents';
+import { firstChange } from '@/sheet/first-change';
+import type { FormatName } from '@/sheet/formats';
+import type { SessionChoices } from '@/sheet/session';
 import { useNow } from '@/store/clock';
 import { useProfile } from '@/store/practice';
 import { useWords } from '@/store/preferences';
+import { usePeriodChoice, useShownStars } from '@/store/reading';
 import { useSession } from '@/store/sessions';
-import { SheetOptions } from './SheetOptions';
+import { changeSheetLayout, useSheetLayout } from '@/store/sheet';
+import { CopyButton } from './CopyButton';
+import { LayoutOptions } from './LayoutOptions';
+import { SendPdf } from './SendPdf';
+import { SendPictures } from './SendPictures';
+import { SessionOptions } from './SessionOptions';
 import { SheetView } from './SheetView';
+import { YearStepper } from './YearStepper';
 
-export function SheetPreview({ client, firstSession }: { client: Client; firstSession?: string }) {
+/** The topic and the note are the practitioner's own: they start off at every export, and with every session picked. */
+const FOR_THE_CLIENT: SessionChoices = { clientText: true, topic: false, note: false };
+
+interface Props {
+  client: Client;
+  chart: Chart;
+  firstSession?: string;
+}
+
+export function SheetPreview({ client, chart, firstSession }: Props) {
   const t = useWords();
   const styles = useStyles();
-  const { displayName } = useProfile();
+  const practitioner = useProfile();
   const now = useNow();
-  const [sessionId, setSessionId] = useState(firstSession);
-  const [chosen, setChosen] = useState<Partial<SheetChoices>>({});
+  const layout = useSheetLayout();
+  const [format, setFormat] = useState<FormatName>('pdf');
+  const shownStars = useShownStars();
+  const [period, setPeriod] = useState(usePeriodChoice(client.id));
+  const [{ sessionId, chosen }, setTaken] = useState({ sessionId: firstSession, chosen: FOR_THE_CLIENT });
   const { data } = useSession(sessionId);
   const session = data?.clientId === client.id ? data : null;
 
-  // The topic and the note are the practitioner's own, and start off at every export.
-  const choices: SheetChoices = {
-    language: t.language,
-    clientText: true,
-    topic: false,
-    note: false,
-    stages: false,
-    ledger: false,
-    ...chosen,
-  };
-  const sheet = chartSheet({ client, session, displayName, now, ...choices });
-  const [lastUsed, setLastUsed] = useState<'share' | 'print'>('share');
-  const send = useAction((how: typeof lastUsed) => {
-    setLastUsed(how);
-    return how === 'share' ? sharePdf(sheet) : printPdf(sheet);
-  });
+  const language = layout.language ?? t.language;
+  const stars = shownStars.kinds.length > 0 ? shownStars : USUAL_STARS;
+  const drawn = chartSheet({ format, language, layout, client, period, stars, session, chosen, practitioner, now });
+  const html = pagesHtml(drawn);
+  const count = drawn.pages.length;
+
+  // The preview shows less than a page, so it turns to whatever a choice has changed.
+  const [before, setBefore] = useState<Drawn>();
+  function choose<Value>(set: (value: Value) => void, value: Value) {
+    setBefore(drawn);
+    set(value);
+  }
 
   return (
     <Screen
       footer={
-        <>
-          {send.error && (
-            <Notice kind="error" text={t.sheet.failed}>
-              <Button kind="quiet" label={t.common.retry} onPress={() => send.run(lastUsed)} />
-            </Notice>
-          )}
-          <Row>
-            <Button
-              fill
-              kind="secondary"
-              icon="print-outline"
-              label={t.sheet.print}
-              busy={send.busy && lastUsed === 'print'}
-              onPress={() => send.run('print')}
-            />
-            <Button
-              fill
-              icon="share-outline"
-              label={t.sheet.share}
-              busy={send.busy && lastUsed === 'share'}
-              onPress={() => send.run('share')}
-            />
-          </Row>
-        </>
+        format === 'pdf' ? <SendPdf sheet={{ html, fileName: drawn.fileName }} /> : <SendPictures drawn={drawn} />
       }
     >
-      <Header title={t.sheet.preview} />
+      <Header title={t.sheet.previews[format]}>
+        {session?.clientText.trim() ? <CopyButton text={session.clientText} /> : null}
+      </Header>
       <View style={styles.page}>
-        <SheetView html={sheet.html} label={t.sheet.preview} />
+        <SheetView html={html} opensAt={before ? firstChange(before, drawn) : 0} label={t.sheet.previews[format]} />
       </View>
+      {count > 1 && (
+        <Text role="status" variant="label" tone="accent" center dense style={styles.count}>
+          {t.sheet.several[format](count)}
+        </Text>
+      )}
       <View style={styles.options}>
-        <SheetOptions
-          {...{ client, session, choices }}
-          onChoose={(changes) => setChosen({ ...chosen, ...changes })}
-          onSession={(id) => {
-            setSessionId(id);
-            setChosen(({ topic: _topic, note: _note, clientText: _clientText, ...kept }) => kept);
-          }}
-        />
+        <Scroll style={styles.choices}>
+          <Segmented
+            label={t.sheet.format}
+            value={format}
+            onChange={setFormat}
+            options={(['pdf', 'picture'] as const).map((value) => ({ value, label: t.sheet.formats[value] }))}
+          />
+          <SessionOptions
+            {...{ client, session, chosen }}
+            onSession={(id) => choose(setTaken, { sessionId: id, chosen: FOR_THE_CLIENT })}
+            onChoose={(changes) => choose(setTaken, { sessionId, chosen: { ...chosen, ...changes } })}
+          />
+          <YearStepper
+            periods={periodsOf(chart, client.gender, now, period)}
+            onChange={(year) => choose(setPeriod, { year })}
+          />
+          <Later>
+            <LayoutOptions
+              hasLedger={client.birthTime !== null}
+              onChange={(changes) => choose(changeSheetLayout, changes)}
+            />
+          </Later>
+        </Scroll>
       </View>
     </Screen>
   );
@@ -94,7 +114,7 @@ export function SheetPreview({ client, firstSession }: { client: Client; firstSe
 
 const useStyles = themedStyles(({ colors }) => ({
   page: {
-    flex: 3,
+    flex: 5,
     marginHorizontal: space.gutter,
     marginTop: space.xs,
     overflow: 'hidden',
@@ -104,5 +124,7 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: '#ffffff',
     boxShadow: colors.shadow,
   },
-  options: { flex: 2, paddingTop: space.xs },
+  count: { flexShrink: 0, paddingTop: space.xs },
+  options: { flex: 4, paddingTop: space.xs },
+  choices: { gap: space.sm },
 }));

@@ -1,19 +1,17 @@
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { exportedFile, shareExported } from './export-file';
-import { A4, type Sheet } from './paper';
+import type { Sheet } from './paper';
 
-const { widthPt, heightPt, marginPt } = A4;
+/** In points. expo-print's own paper is US Letter. */
+const A4 = { width: 595, height: 842 };
 
 /** iOS rejects when its print dialog is closed without printing. */
 const CANCELLED = /PRINT_INCOMPLETE|did not complete/;
 
-export { clearExports } from './export-file';
-
 async function toFile({ html, fileName }: Sheet): Promise<File> {
-  // Android takes its margins from the page's CSS and iOS from here. Android would scale text by the system's size.
-  const margins = { top: marginPt, right: marginPt, bottom: marginPt, left: marginPt };
-  const { uri } = await printToFileAsync({ html, width: widthPt, height: heightPt, margins, textZoom: 100 });
+  // No `margins`: iOS would add them to those that the sheet draws. Android would scale text by the system's size.
+  const { uri } = await printToFileAsync({ html, ...A4, textZoom: 100 });
   const file = new File(uri);
   await file.move(exportedFile(fileName, 'pdf'));
   return file;

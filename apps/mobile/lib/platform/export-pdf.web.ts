@@ -1,10 +1,9 @@
-import { onClearExports } from './export-file.web';
+import { clearExports, onClearExports } from './export-file.web';
 import type { Sheet } from './paper';
-
-export { clearExports } from './export-file';
 
 /** Prints the sheet from a frame of its own. The dialog also saves it as a PDF, named after the page's title. */
 export async function printPdf({ html, fileName }: Sheet): Promise<void> {
+  clearExports();
   const sheet = Object.assign(document.createElement('iframe'), {
     srcdoc: html,
     sandbox: 'allow-same-origin allow-modals',

@@ -1,5 +1,4 @@
-export const A4 = { widthPt: 595, heightPt: 842, marginPt: 40, widthPx: 794 } as const;
-
+/** A document to print on A4. It holds its own margins. */
 export interface Sheet {
   html: string;
   /** Without its extension. */

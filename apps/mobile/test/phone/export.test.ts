@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { printAsync, printToFileAsync } from 'expo-print';
-import { screen, waitFor } from 'expo-router/testing-library';
+import { fireEventAsync, screen, waitFor } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { clearExports, shareFile } from '@/lib/platform/export-file';
 import { see, signInAndAddClient, tap } from './app';
@@ -20,9 +20,9 @@ test('check 12: the previewed HTML goes to expo-print at A4, and the named file 
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   const { html } = screen.UNSAFE_getByType('WebView').props.source;
   expect(html).toMatch(/성춘향.*丁卯.*丁未.*乙丑.*庚辰/s);
-  expect(printToFileAsync).toHaveBeenCalledWith(
-    expect.objectContaining({ html, width: 595, height: 842, textZoom: 100 }),
-  );
+  // The margins are drawn in the page, so neither the options nor the CSS add any.
+  expect(printToFileAsync).toHaveBeenCalledWith({ html, width: 595, height: 842, textZoom: 100 });
+  expect(html).toMatch(/@page { size: A4; margin: 0; }/);
 
   const [uri, options] = shareAsync.mock.lastCall;
   expect(basename(fileURLToPath(uri))).toMatch(/^성춘향_\d{4}-\d\d-\d\d\.pdf$/);
@@ -62,4 +62,44 @@ test('private: clearing leaves no PDF or spreadsheet in the cache, nor a copy th
 
   clearExports();
   expect(readdirSync(Paths.cache.path)).toEqual([]);
+});
+
+/** The web view that paints. Its script needs a real canvas, and is run by the browser tests. */
+const painter = () =>
+  waitFor(() => {
+    const found = screen.UNSAFE_getAllByType('WebView').find(({ props }) => props.onMessage);
+    expect(found).toBeDefined();
+    return found;
+  });
+
+test('picture: the page goes to a painting web view, and its PNG to expo-sharing', async () => {
+  await tap('Picture', 'radio');
+  await tap('Share as a picture');
+  await tap(/Picture 1 \/ 2/);
+  const view = await painter();
+  expect(view.props.source.html).toMatch(/<canvas width="1080".*성춘향.*丁卯.*1 \/ 2/s);
+  const png = Buffer.from([0x89, 0x50, 0x4e, 0x47, 0, 255]);
+  await fireEventAsync(view, 'message', { nativeEvent: { data: png.toString('base64') } });
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+
+  const [uri, options] = shareAsync.mock.lastCall;
+  expect(basename(fileURLToPath(uri))).toMatch(/^성춘향_[\d-]+_1\.png$/);
+  expect(readFileSync(fileURLToPath(uri))).toEqual(png);
+  expect(options).toMatchObject({ mimeType: 'image/png', UTI: 'public.png' });
+  expect(screen.UNSAFE_getAllByType('WebView')).toHaveLength(1);
+  clearExports();
+  expect(readdirSync(Paths.cache.path)).toEqual([]);
+});
+
+test('picture: a web view that dies shares nothing, and offers a retry of that picture', async () => {
+  await tap('Picture', 'radio');
+  await tap('Share as a picture');
+  await tap(/Picture 2 \/ 2/);
+  await fireEventAsync(await painter(), 'renderProcessGone');
+  await see(/The picture could not be made/);
+  expect(shareAsync).not.toHaveBeenCalled();
+  await tap('Try again');
+  expect((await painter()).props.source.html).toContain('2 / 2');
+  await fireEventAsync(await painter(), 'message', { nativeEvent: { data: 'iVBORw==' } });
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
 });
