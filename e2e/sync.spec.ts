@@ -95,7 +95,7 @@ test('sync: a first sync shows its progress, and resumes where it stopped', asyn
   const long = Array.from({ length: 25 }, (_, index) => session(chunhyang, `${index}`, '가'.repeat(20_000)));
   await context.route(/\/sync\/pull\?.*since/, (route) => route.abort());
   await phone.signIn(chunhyang, long);
-  await expect(phone.screen).toContainText(/Fetching your records: \d+ so far/);
+  await expect(phone.screen).toContainText(/Fetching your records.*\d+ of 26/);
   await context.unrouteAll();
   const resumed = context.waitForEvent('request', (request) => request.url().includes('/sync/pull'));
   await phone.killAndRelaunch();

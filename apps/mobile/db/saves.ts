@@ -175,5 +175,3 @@ export async function importRecords<Kind extends RecordKind>(
   await saveFields(tx, kind, binned as Edit<Kind>[]);
   return [...[...added.keys()].map(({ record }) => idOf(kind, record)), ...binned.map(({ id }) => id)];
 }
-
-export { checked } from './failure';

@@ -2,7 +2,8 @@ import { Buffer } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { countClients, deleteClient, getClient } from '@/db/clients';
+import { createFakeApi } from '@saju/records/fake';
+import { changeClient, countClients, deleteClient, getClient } from '@/db/clients';
 import { saveGroup } from '@/db/groups';
 import { listMembers, setMember } from '@/db/members';
 import { getProfile, saveProfile } from '@/db/profile';
@@ -11,7 +12,7 @@ import { deleteSession, getSession } from '@/db/sessions';
 import { hasUnsent, readProgress } from '@/db/sync/progress';
 import { listSetAside, retrySetAside } from '@/db/sync/set-aside';
 import { newDevice, twoDevices } from '@/test/device';
-import { deliverAll, networkError } from '@/test/network';
+import { deliverAll, networkError, NO_CODE_LIMITS } from '@/test/network';
 import { addClient, addSession, editSession } from '@/test/records';
 import { eraseAllDatabases } from '@/test/sqlite';
 
@@ -147,4 +148,23 @@ test('the profile merges by field, and a change made during its request stays qu
   };
   await one.sync();
   expect([(await getProfile(one.db)).sortPref, await hasUnsent(one.db)]).toEqual(['birth', true]);
+});
+
+test('what a full server has no room for stays here, pulls go on, and a deletion makes room', async () => {
+  const small = createFakeApi({ codeLimits: NO_CODE_LIMITS, storageBytes: 7000 });
+  const [full, other] = [await newDevice(small), await newDevice(small)];
+  const owner = await addClient(full.db);
+  const long = await addSession(full.db, owner, { note: '가'.repeat(2000) });
+  await full.sync();
+  await other.sync();
+  await changeClient(other.db, owner.id, { name: '김민' });
+  await other.sync();
+  await addSession(full.db, owner, { note: '나'.repeat(2000) });
+  await full.sync();
+  expect(await readProgress(full.db)).toMatchObject({ overLimit: 1, setAside: 0, pending: 0 });
+  expect([(await getClient(full.db, owner.id)).name, await hasUnsent(full.db)]).toEqual(['김민', true]);
+  await deleteSession(full.db, long.id);
+  await full.sync();
+  await other.sync();
+  expect([await notes(other, owner), await hasUnsent(full.db)]).toEqual([['나'.repeat(200)], false]);
 });

@@ -1,4 +1,4 @@
-import { chartFieldsOf, type Client, countCodePoints, type Rival, TEXT_LIMITS } from '@saju/records';
+import { type Client, countCodePoints, type Rival, TEXT_LIMITS } from '@saju/records';
 import { type ReactNode, useState } from 'react';
 import { ChartPair } from '@/components/chart/ChartPair';
 import { Button } from '@/components/ui/Button';
@@ -9,6 +9,7 @@ import { Scroll } from '@/components/ui/Scroll';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { solarText } from '@/lib/chart/birth-text';
+import { chartOf } from '@/lib/chart/chart-of';
 import { dotted } from '@/lib/format';
 import { placeName } from '@/lib/places';
 import { space } from '@/lib/tokens';
@@ -25,6 +26,8 @@ function TwoBirths({ client, rival, lost }: Props<Extract<Rival['lost'], { place
   const t = useWords();
   const settle = useSettleRival(rival);
   const other = { ...client, ...lost };
+  const chart = chartOf(other);
+  if (!chart) return <Notice kind="caution" text={t.sync.unread} />;
   const title = (label: string, birth: Client) =>
     `${label}\n${dotted(solarText(t, birth), placeName(t, birth.placeId))}`;
   return (
@@ -32,7 +35,7 @@ function TwoBirths({ client, rival, lost }: Props<Extract<Rival['lost'], { place
       <ChartPair
         charts={[
           { title: title(t.sync.inUse, client), pillars: client.pillars, testID: 'birth-in-use' },
-          { title: title(t.sync.rival, other), pillars: chartFieldsOf(other).pillars, testID: 'other-birth' },
+          { title: title(t.sync.rival, other), pillars: chart.pillars, testID: 'other-birth' },
         ]}
       />
       <Row>

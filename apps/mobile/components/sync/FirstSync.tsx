@@ -41,7 +41,7 @@ function Progress() {
           <Text variant="detail" tone="secondary" center>
             {t.sync.fetchWaits}
           </Text>
-          <Button kind="quiet" label={t.common.retry} busy={retry.busy} onPress={retry.run} />
+          <Button kind="quiet" label={t.sync.retry} busy={retry.busy} onPress={retry.run} />
         </>
       )}
     </>

@@ -1,9 +1,7 @@
+import { STORAGE_FULL } from '@saju/records';
 import type { Database } from '../database';
 import { readState } from '../state';
 import { UNREAD } from './inbox';
-
-/** The server's reason for refusing a change that would take the account past its storage limit. */
-export const STORAGE_FULL = 'storage_full';
 
 export type SyncProgress = {
   /** Saved records that wait for the server, and one more for changes to the profile. */

@@ -1,6 +1,5 @@
-import type { RecordKind } from '@saju/records';
+import { STORAGE_FULL, type RecordKind } from '@saju/records';
 import type { Database } from '../database';
-import { STORAGE_FULL } from './progress';
 
 /** A record that the server refused. It stays on the device as it is, and editing it sends it again. */
 export type SetAside = {

@@ -20,6 +20,7 @@ export const sync = {
     (count: string, total: string) => `${total}건 중 ${count}건`,
     (count, total) => `${count} of ${total}`,
   ),
+  retry: both('다시 시도', 'Retry'),
   fetchWaits: both(
     '서버에 연결되면 이어서 받습니다. 그동안에도 명식을 추가할 수 있습니다.',
     'It goes on once the server answers. You can add a chart meanwhile.',
