@@ -28,13 +28,12 @@ export function addRecordFields(sql: Sql): Promise<void> {
 
     CREATE TABLE returns (kind TEXT NOT NULL, id TEXT NOT NULL, PRIMARY KEY (kind, id)) STRICT, WITHOUT ROWID;
 
-    -- When this device first saw each record in the bin.
-    CREATE TABLE binClocks (
+    CREATE TABLE binWatch (
+      id TEXT PRIMARY KEY,
       kind TEXT NOT NULL,
-      id TEXT NOT NULL,
       binnedAt TEXT NOT NULL,
-      serverMs INTEGER NOT NULL,
+      serverMs INTEGER NOT NULL, -- when this device first saw it in the bin, by each clock
       deviceMs INTEGER NOT NULL,
-      PRIMARY KEY (kind, id)
+      checked INTEGER NOT NULL -- it hides no edit that its binning had not seen
     ) STRICT, WITHOUT ROWID;`);
 }

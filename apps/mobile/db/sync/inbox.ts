@@ -24,6 +24,7 @@ import { storeKept } from '../saves';
 import { readState, writeState } from '../state';
 import { AMONG_IDS, decode, selectIds, writeRecords } from '../tables';
 import { readChanges, writeChanges, writeVersions } from '../versions';
+import { recheckBin } from './bin-watch';
 
 /** The kind under which `versions` holds a change that this release cannot read, whole, by its key. */
 export const UNREAD = 'unread';
@@ -108,6 +109,7 @@ async function receive(tx: Transaction, sent: Change[]) {
     if (pulled.length > 0) kept.push(...(await receiveKind(tx, kind, contents, pulled)));
   }
   await storeKept(tx, kept);
+  await recheckBin(tx, [...read, ...kept]);
 }
 
 /** Applies pages and stores the last one's cursor, in one transaction. */

@@ -1,11 +1,11 @@
 // Run once a pull has reached its end, when the device knows all that the server knew after its last push.
 import { childrenOf, idOf, RECORD_KINDS, type RecordKind } from '@saju/records';
-import { deleteExpired, restoreUnseen } from '../bin';
 import type { Database, Transaction } from '../database';
 import { hasParentReturned, makeWhole, readParents, readUnpurged } from '../deletions';
 import { eraseStalePairs } from '../search/pair-index';
 import { readState, writeState } from '../state';
 import { AMONG_IDS, selectIds, tableOf } from '../tables';
+import { deleteExpired, restoreUnseen, watchBin } from './bin-watch';
 
 /**
  * Erases the content of the deletions that the server knows of, leaving their markers. A deleted client stays while a
@@ -50,16 +50,18 @@ async function scrub(db: Database) {
 
 /** Mends what a deletion or the bin did without seeing all, empties the bin of what is due, and purges. It may queue saves. */
 export async function reconcile(db: Database, serverNow: string): Promise<void> {
+  const serverMs = Date.parse(serverNow);
   await db.write('pull', async (tx) => {
     if ((await readState(tx)).reconcileDue) {
       await makeWhole(tx);
+      await watchBin(tx, serverMs);
       await restoreUnseen(tx);
       await writeState(tx, { reconcileDue: false });
       tx.changed('notice');
     }
     const inUse = [...db.inUse].map(({ clientId }) => clientId);
     for (const kind of PARENTS_FIRST) await purge(tx, kind, inUse);
-    await deleteExpired(tx, Date.parse(serverNow));
+    await deleteExpired(tx, serverMs);
   });
   await scrub(db);
 }
