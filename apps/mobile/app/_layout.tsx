@@ -1,19 +1,13 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { useFonts } from 'expo-font';
 import { type ErrorBoundaryProps, SplashScreen, Stack } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { AppLock } from '@/components/lock/AppLock';
 import { Frame, useStackOptions } from '@/components/shell/Frame';
 import { Crashed } from '@/components/shell/Trouble';
-import { HANJA_FONT } from '@/lib/tokens';
 import { useAccount } from '@/store/account';
 import { fetchHolidaysAtSync } from '@/store/holidays';
-import { restoreLock } from '@/store/lock';
-import { restoreSignIn } from '@/store/sign-in';
+import { finishLaunch } from '@/store/launch';
 
 void SplashScreen.preventAutoHideAsync();
-
-const FONTS = { [HANJA_FONT]: require('@/assets/hanja.ttf'), ...Ionicons.font };
 
 function Routes() {
   const signedIn = useAccount(({ practitioner }) => practitioner !== null);
@@ -31,10 +25,8 @@ function Routes() {
 }
 
 export default function RootLayout() {
-  const [fontsLoaded, fontError] = useFonts(FONTS);
-  const [restored, setRestored] = useState(false);
-  const ready = restored && (fontsLoaded || fontError !== null);
-  useEffect(() => void Promise.allSettled([restoreLock(), restoreSignIn()]).then(() => setRestored(true)), []);
+  const [ready, setReady] = useState(false);
+  useEffect(() => void finishLaunch().then(() => setReady(true)), []);
   useEffect(() => void (ready && SplashScreen.hideAsync()), [ready]);
   useEffect(() => fetchHolidaysAtSync(), []);
   return (

@@ -8,6 +8,7 @@ export const COLUMN_WIDTH = 600;
 export const MAX_TEXT_SCALE = 2;
 export const TRANSITION_MS = 260;
 export const HANJA_FONT = 'SajuHanja';
+export const ICON_FONT = 'ionicons';
 
 export const typeScale = {
   display: { size: 32, line: 40, weight: '800' },

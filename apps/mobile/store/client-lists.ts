@@ -1,21 +1,23 @@
 import type { SortPref } from '@saju/records';
 import { useEffect } from 'react';
-import { findNextPlanned, findSameClients, listClients, listInitials } from '@/db/client-list';
+import { type ClientRow, findNextPlanned, findSameClients, listClients, listInitials } from '@/db/client-list';
 import { countClients } from '@/db/clients';
+import type { Database } from '@/db/database';
 import { isPlanned } from '@/lib/forms/session-form';
 import { useNow } from './clock';
-import { refreshQueries, usePages, useRead } from './queries';
+import { type Key, type PageReader, readFirstPage, refreshQueries, usePages, useRead } from './queries';
 
-export type { ClientRow } from '@/db/client-list';
+export type { ClientRow };
+
+const clientPages = (sort: SortPref, initial?: string): [Key, PageReader<ClientRow>] => [
+  [['client', 'session'], 'clients', sort, initial],
+  (db, page) => listClients(db, sort, { ...page, initial }),
+];
 
 export const useClientList = (sort: SortPref, initial?: string) =>
-  usePages(
-    [['client', 'session'], 'clients', sort, initial],
-    (db, page) => listClients(db, sort, { ...page, initial }),
-    {
-      keepLast: true,
-    },
-  );
+  usePages(...clientPages(sort, initial), { keepLast: true });
+
+export const readFirstClients = (db: Database, sort: SortPref) => readFirstPage(db, ...clientPages(sort));
 
 export const useInitials = () => useRead([['client'], 'initials'], listInitials);
 

@@ -1,5 +1,12 @@
 // Screens read the database through these hooks. A query names the kinds of record it shows, and is read again when one changes.
-import { keepPreviousData, type Query, QueryClient, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  type Query,
+  QueryClient,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
 import { createContext, use, useMemo } from 'react';
 import type { Database, DataKind } from '@/db/database';
 import type { Cursor, Page } from '@/db/page';
@@ -48,18 +55,24 @@ export function useRead<Result>(queryKey: Key, read: (db: Database) => Promise<R
   });
 }
 
-export function usePages<Item>(
-  queryKey: Key,
-  read: (db: Database, request: SearchRequest) => Promise<Page<Item>>,
-  { keepLast }: Options = {},
-) {
-  const db = useDb();
-  const { data, error, refetch, hasNextPage, isFetching, isPlaceholderData, fetchNextPage } = useInfiniteQuery({
+export type PageReader<Item> = (db: Database, request: SearchRequest) => Promise<Page<Item>>;
+
+const pagesOf = <Item>(db: Database, queryKey: Key, read: PageReader<Item>) =>
+  infiniteQueryOptions({
     queryKey,
     queryFn: ({ pageParam, signal }) => read(db, { after: pageParam, signal }),
-    enabled: use(InFrontContext),
     initialPageParam: null as Cursor | null,
     getNextPageParam: (page) => page.next,
+  });
+
+/** Has the first page ready for `usePages`. */
+export const readFirstPage = <Item>(db: Database, queryKey: Key, read: PageReader<Item>) =>
+  queryClient.prefetchInfiniteQuery(pagesOf(db, queryKey, read));
+
+export function usePages<Item>(queryKey: Key, read: PageReader<Item>, { keepLast }: Options = {}) {
+  const { data, error, refetch, hasNextPage, isPlaceholderData, fetchNextPage } = useInfiniteQuery({
+    ...pagesOf(useDb(), queryKey, read),
+    enabled: use(InFrontContext),
     placeholderData: keepLast ? keepPreviousData : undefined,
   });
   return {
@@ -69,6 +82,6 @@ export function usePages<Item>(
     hasMore: hasNextPage,
     /** What is shown belongs to an earlier key. */
     outdated: isPlaceholderData,
-    loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()),
+    loadMore: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
   };
 }

@@ -29,8 +29,9 @@ export default function PracticeLayout() {
       <PlannedVisits />
       <Stack screenOptions={options} screenLayout={(screen) => <Scene {...screen} />}>
         <Stack.Screen name="(tabs)" />
-        {/* One editor a session: a second, opened on the same text, would overwrite what the first saved. */}
+        {/* One editor a text: a second, opened on the same text, would overwrite what the first saved. */}
         <Stack.Screen name="session/[id]" dangerouslySingular />
+        <Stack.Screen name="standing-note/[id]" dangerouslySingular />
       </Stack>
     </PracticeContext>
   );

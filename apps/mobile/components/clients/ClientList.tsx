@@ -21,7 +21,7 @@ function NoClients() {
       <Button
         kind="secondary"
         icon="download-outline"
-        label={t.clients.import}
+        label={t.transfer.importRow}
         onPress={() => router.push('/import')}
       />
     </EmptyState>
@@ -31,10 +31,9 @@ function NoClients() {
 /** Every client in the chosen order. By name, it has an index of initials. */
 export function ClientList({ notices }: { notices: ReactElement }) {
   const sort = useProfile().sortPref;
-  const initials = useInitials().data;
+  const initials = useInitials().data ?? [];
   const [tapped, setTapped] = useState<string>();
-  const indexed = sort === 'name' && initials && initials.length > 0 ? initials : undefined;
-  const initial = indexed?.find((letter) => letter === tapped);
+  const initial = sort === 'name' ? initials.find((letter) => letter === tapped) : undefined;
   const clients = useClientList(sort, initial);
   return (
     <View style={styles.sides}>
@@ -48,7 +47,9 @@ export function ClientList({ notices }: { notices: ReactElement }) {
           row={(client) => <ClientItem client={client} showsVisit={sort === 'recent'} />}
         />
       </View>
-      {indexed && <InitialIndex initials={indexed} chosen={initial} onChange={setTapped} />}
+      {sort === 'name' && clients.data?.length !== 0 && (
+        <InitialIndex initials={initials} chosen={initial} onChange={setTapped} />
+      )}
     </View>
   );
 }

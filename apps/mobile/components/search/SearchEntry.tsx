@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { themedStyles } from '@/components/ui/theme';
+import { themedStyles, useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
-import { radius, space } from '@/lib/tokens';
+import { radius, space, TOUCH_TARGET } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import { startNewSearch } from '@/store/search-start';
 
@@ -16,23 +16,27 @@ function openSearch() {
 export function SearchEntry() {
   const t = useWords();
   const styles = useStyles();
+  const { narrow, large } = useTheme();
   return (
-    <Touchable onPress={openSearch} style={styles.entry}>
+    <Touchable aria-label={t.search.entry} onPress={openSearch} style={styles.entry}>
       <Icon name="search-outline" size={18} tone="muted" />
-      <Text dense tone="muted" numberOfLines={1}>
-        {t.search.entry}
-      </Text>
+      {!narrow && !large && (
+        <Text tone="muted" numberOfLines={1}>
+          {t.search.entry}
+        </Text>
+      )}
     </Touchable>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
   entry: {
-    flexGrow: 1,
+    flex: 1,
+    minWidth: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingHorizontal: space.md,
+    paddingHorizontal: 13,
     borderRadius: radius.pill,
     backgroundColor: colors.field,
   },

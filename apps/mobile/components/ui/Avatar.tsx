@@ -1,28 +1,33 @@
-import { View } from 'react-native';
-import { radius } from '@/lib/tokens';
-import { Text } from './Text';
-import { useTheme } from './theme';
+import { Text as NativeText } from 'react-native';
+import { radius, typeScale } from '@/lib/tokens';
+import { themedStyles } from './theme';
 
-/** A person's initial in a circle. */
+/** A person's initial in a circle. It is a single view, since every row of a list has one. */
 export function Avatar({ name, hero }: { name: string; hero?: boolean }) {
-  const { colors } = useTheme();
-  const size = hero ? 56 : 44;
+  const styles = useStyles();
   const [initial = ''] = name;
   return (
-    <View
-      aria-hidden
-      style={{
-        width: size,
-        height: size,
-        alignItems: 'center',
-        justifyContent: 'center',
-        borderRadius: radius.pill,
-        backgroundColor: hero ? colors.primary : colors.tint,
-      }}
-    >
-      <Text variant={hero ? 'title' : 'heading'} tone={hero ? 'onPrimary' : 'accent'} dense>
-        {initial.toUpperCase()}
-      </Text>
-    </View>
+    <NativeText aria-hidden allowFontScaling={false} style={hero ? styles.hero : styles.plain}>
+      {initial.toUpperCase()}
+    </NativeText>
   );
 }
+
+const circle = (size: number, { size: fontSize, weight }: (typeof typeScale)['title' | 'heading']) =>
+  ({
+    width: size,
+    height: size,
+    lineHeight: size,
+    flexShrink: 0,
+    fontSize,
+    fontWeight: weight,
+    textAlign: 'center',
+    includeFontPadding: false,
+    overflow: 'hidden',
+    borderRadius: radius.pill,
+  }) as const;
+
+const useStyles = themedStyles(({ colors }) => ({
+  plain: { ...circle(44, typeScale.heading), color: colors.accent, backgroundColor: colors.tint },
+  hero: { ...circle(56, typeScale.title), color: colors.onPrimary, backgroundColor: colors.primary },
+}));

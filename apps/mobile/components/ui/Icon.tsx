@@ -1,8 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import GLYPHS from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { ICON_FONT } from '@/lib/tokens';
 import type { Tone } from './Text';
 import { useTheme } from './theme';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof GLYPHS;
 
 interface Props {
   name: IconName;
@@ -12,13 +14,17 @@ interface Props {
   label?: string;
 }
 
+/** One character of Ionicons. The library's own component is three deep, and asks after its font each time it is drawn. */
 export function Icon({ name, size = 20, tone = 'text', label }: Props) {
   return (
-    <Ionicons
+    <NativeText
       {...(label ? { role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
-      name={name}
-      size={size}
-      color={useTheme().colors[tone]}
-    />
+      allowFontScaling={false}
+      style={[styles.icon, { fontSize: size, color: useTheme().colors[tone] }]}
+    >
+      {String.fromCodePoint(GLYPHS[name])}
+    </NativeText>
   );
 }
+
+const styles = StyleSheet.create({ icon: { fontFamily: ICON_FONT, fontWeight: 'normal', userSelect: 'none' } });

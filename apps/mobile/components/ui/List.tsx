@@ -20,6 +20,11 @@ const idOf = ({ id }: { id: string }) => id;
 // FlashList would otherwise scroll to keep the top row in place, hiding a row that is added above it.
 const UNANCHORED = { disabled: true };
 
+// Rows drawn beyond the window: a browser's default is twice a phone's.
+const DRAW_DISTANCE = 250;
+// By default the first screenful is drawn two rows at a time, with a layout after each.
+const FIRST_DRAW = { initialDrawBatchSize: 12 };
+
 const LengthContext = createContext<RefObject<number>>({ current: 0 });
 
 /** A row's layout can be reported after the list has shrunk, and FlashList then throws for an index that it no longer has. */
@@ -56,6 +61,8 @@ export function List<Item extends { id: string }>({
         onScroll={onOffset && (({ nativeEvent }) => onOffset(nativeEvent.contentOffset.y))}
         ListEmptyComponent={empty}
         onEndReached={onEnd}
+        drawDistance={DRAW_DISTANCE}
+        overrideProps={FIRST_DRAW}
         onEndReachedThreshold={1}
         maintainVisibleContentPosition={UNANCHORED}
         onScrollBeginDrag={Keyboard.dismiss}

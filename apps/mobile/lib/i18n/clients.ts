@@ -28,7 +28,6 @@ export const clients = {
   ),
   index: both('이름 첫 글자', 'First letter of the name'),
   all: both('전체', 'All'),
-  import: both('엑셀에서 가져오기', 'Import a spreadsheet'),
   noVisit: both('상담 기록 없음', 'No visit yet'),
   sections: both('구분', 'Sections'),
   actions: both('고객 메뉴', 'Client actions'),

@@ -2,7 +2,7 @@ import { both } from './table';
 
 export const search = {
   title: both('검색', 'Search'),
-  entry: both('고객 찾기', 'Find a client'),
+  entry: both('고객 찾기', 'Find'),
   placeholder: both('이름, 생년월일, 상담 속 단어', 'Name, birth date or any word'),
   intro: both('기억나는 대로 찾으세요', 'Search by whatever you remember'),
   introDetail: both(

@@ -1,5 +1,6 @@
 import { useNavigationState } from 'expo-router/react-navigation';
 import { useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
 import { SearchChips } from '@/components/search/SearchChips';
 import { SearchResults } from '@/components/search/SearchResults';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -39,7 +40,10 @@ function Search() {
         <SearchResults query={query} chips={chips} />
       ) : (
         <Scroll>
-          <EmptyState icon="search-outline" title={t.search.intro} detail={t.search.introDetail} />
+          {/* With large text it scrolls, which a keyboard can do only from inside. */}
+          <View tabIndex={0}>
+            <EmptyState icon="search-outline" title={t.search.intro} detail={t.search.introDetail} />
+          </View>
         </Scroll>
       )}
     </Screen>
