@@ -19,11 +19,8 @@ test('check 11: a leap month’s days are marked, and the month pillar is colour
   await expect(day(phone, '2025-07-25')).toContainText('leap 6.1');
   await day(phone, '2025-07-25').click();
   await expect(header(phone, 'month')).toHaveText('癸未');
-  expect(
-    await header(phone, 'month')
-      .locator('rect')
-      .evaluateAll((tiles) => tiles.map((tile) => tile.getAttribute('fill'))),
-  ).toEqual(['#172554', '#facc15']);
+  await expect(header(phone, 'month').getByText('癸')).toHaveCSS('background-color', 'rgb(23, 37, 84)');
+  await expect(header(phone, 'month').getByText('未')).toHaveCSS('background-color', 'rgb(250, 204, 21)');
   await phone.tap('Next month');
   await expect(day(phone, '2025-08-22')).toContainText('leap 6.29');
   await expect(day(phone, '2025-08-23')).not.toContainText('leap');
