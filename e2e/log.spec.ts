@@ -319,6 +319,7 @@ test('log: a follow-up that is done shows so and can be reopened, and a new date
   await expect(done).toBeChecked();
   await done.click();
   await phone.tap('Save');
+  await phone.button('New session').waitFor();
   await phone.tap('Back');
   await phone.row(/1 follow-up/);
   await sessions(phone).click();
@@ -503,6 +504,7 @@ test('sync: a pull changes nothing under the caret, and the editor saves only wh
   await sessions(other).click();
   await other.field('Topic').fill('창업');
   await other.tap('Save');
+  await other.button('New session').waitFor();
   await other.tap('Back');
   await other.syncNow();
   const pulled = page.waitForResponse(

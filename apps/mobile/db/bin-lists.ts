@@ -18,13 +18,13 @@ export interface BinRow {
 
 const inBin = (table: string) => `${table}.binnedAt IS NOT NULL AND ${table}.deletedAt IS NULL`;
 
-const BIN = `
-  SELECT 'client' AS kind, id, binnedAt, name, solarBirthDate AS date, NULL AS about FROM clients WHERE ${inBin('clients')}
-  UNION ALL
-  SELECT 'session', sessions.id, sessions.binnedAt, name, at, iif(topic = '', substr(note, 1, 100), topic)
-  FROM sessions CROSS JOIN clients ON clients.id = clientId WHERE ${inBin('sessions')}
-  UNION ALL
-  SELECT 'group', id, binnedAt, name, NULL, NULL FROM groups WHERE ${inBin('groups')}`;
+const KINDS = [
+  `SELECT 'client' AS kind, id, binnedAt, name, solarBirthDate AS date, NULL AS about
+   FROM clients WHERE ${inBin('clients')}`,
+  `SELECT 'session', sessions.id, sessions.binnedAt, name, at, iif(topic = '', substr(note, 1, 100), topic)
+   FROM sessions CROSS JOIN clients ON clients.id = clientId WHERE ${inBin('sessions')}`,
+  `SELECT 'group', id, binnedAt, name, NULL, NULL FROM groups WHERE ${inBin('groups')}`,
+];
 
 /** What went in last comes first. `name` narrows it to the names that hold that text. */
 export async function listBin(db: Database, name: string, page: PageRequest = {}): Promise<Page<BinRow>> {
@@ -32,9 +32,11 @@ export async function listBin(db: Database, name: string, page: PageRequest = {}
     { columns: ['binnedAt', 'id'], direction: 'DESC' },
     page,
   );
+  // With the filter inside each arm, SQLite merges the three indexes and reads one page of them.
+  const arms = KINDS.map((kind) => `SELECT * FROM (${kind}) WHERE instr(lower(name), lower($name)) AND ${pastCursor}`);
   const rows = await db.all<BinRow>(
     `SELECT *, ${cursorColumn}, (SELECT count(*) FROM sessions WHERE clientId = bin.id AND shown) AS sessions
-     FROM (SELECT * FROM (${BIN}) WHERE instr(lower(name), lower($name)) AND ${pastCursor} ${orderAndLimit}) AS bin`,
+     FROM (${arms.join(' UNION ALL ')} ${orderAndLimit}) AS bin`,
     { ...params, name: name.normalize('NFC').trim() },
   );
   return pageOf(rows, page);

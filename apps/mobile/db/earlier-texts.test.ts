@@ -1,5 +1,6 @@
 import { createFakeApi } from '@saju/records/fake';
 import { newDevice } from '@/test/device';
+import { NO_CODE_LIMITS } from '@/test/network';
 import { addClient, addSession, openTestDatabase } from '@/test/records';
 import { eraseAllDatabases } from '@/test/sqlite';
 import { changeClient, deleteClient } from './clients';
@@ -34,7 +35,7 @@ test('twenty versions of each text are kept', async () => {
 });
 
 test('a first sync keeps none, a pull keeps what it replaces, and a purge leaves none on either device', async () => {
-  const fake = createFakeApi();
+  const fake = createFakeApi({ codeLimits: NO_CODE_LIMITS });
   const [one, other] = [await newDevice(fake), await newDevice(fake)];
   const syncBoth = () => one.sync().then(() => other.sync());
   const counts = () =>

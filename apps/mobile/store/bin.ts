@@ -3,12 +3,10 @@ import { BIN_DAYS, emptyBin, moveToBin, restoreFromBin } from '@/db/bin';
 import { type BinRow, countBin, listBin } from '@/db/bin-lists';
 import { deleteClient } from '@/db/clients';
 import type { DataKind } from '@/db/database';
-import { DbFailure } from '@/db/failure';
 import { deleteGroup } from '@/db/groups';
 import { mergeClients } from '@/db/merge-clients';
 import { deleteSession } from '@/db/sessions';
-import { FREE_CLIENTS } from '@/lib/platform/billing';
-import { useIsPro } from './plan';
+import { withinPlan } from './plan';
 import { useDb } from './practice';
 import { usePages, useRead } from './queries';
 
@@ -28,14 +26,9 @@ export const daysLeft = ({ binnedAt }: BinRow, now: number) =>
 
 export function useBin() {
   const db = useDb();
-  const cap = useIsPro() ? undefined : FREE_CLIENTS;
   return {
     /** False, with nothing restored, if that would be one client more than the free tier allows. */
-    restore: ({ kind, id }: BinRow) =>
-      restoreFromBin(db, kind, id, { cap }).then(
-        () => true,
-        (error) => (error instanceof DbFailure && error.code === 'clientCap' ? false : Promise.reject(error)),
-      ),
+    restore: ({ kind, id }: BinRow) => withinPlan(db, (cap) => restoreFromBin(db, kind, id, { cap })),
     remove: ({ kind, id }: BinRow) => DELETE[kind](db, id),
     empty: () => emptyBin(db),
   };

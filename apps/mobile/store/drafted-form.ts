@@ -30,7 +30,8 @@ interface Subject<Values> {
 export type Outcome = 'unchanged' | 'saved' | 'draft' | 'lost';
 
 interface Status {
-  draftKept: boolean;
+  /** `leftover`: it began at an earlier opening. */
+  draft?: 'leftover' | 'kept';
   failure?: unknown;
 }
 
@@ -77,10 +78,11 @@ function createKeeper<Values extends FieldValues>(
       if (fields) await putDraft(db, { id, clientId, fields: fields as Draft['fields'], seen });
       else if (hasDraft) await discardDraft(db, id);
       hasDraft = fields !== null;
-      report({ draftKept: hasDraft, failure });
+      if (!hasDraft) leftover = null;
+      report({ draft: hasDraft ? (leftover ? 'leftover' : 'kept') : undefined, failure });
       return true;
     } catch (error) {
-      report({ draftKept: false, failure: error });
+      report({ failure: error });
       return false;
     }
   }
@@ -100,7 +102,7 @@ function createKeeper<Values extends FieldValues>(
       try {
         ({ seen } = await subject.write(changed, seen));
         [stored, startsWith, leftover, hasDraft] = [values, undefined, null, false];
-        report({ draftKept: false });
+        report({});
         return 'saved';
       } catch (error) {
         failure = error;
@@ -140,10 +142,10 @@ function createKeeper<Values extends FieldValues>(
     watch,
     save,
     closeWith,
-    discard: () => closeWith(() => discardDraft(db, id)),
-    /** Saves one text in place of what the form shows, which ends the form. */
-    replace: (field: string, text: string) =>
-      closeWith(() => subject.write({ [field]: text } as Partial<Values>, seen)),
+    /** These two end the form, which `next` must replace or leave. */
+    discard: (next: () => unknown) => closeWith(() => discardDraft(db, id).then(next)),
+    replace: (field: string, text: string, next: () => unknown) =>
+      closeWith(() => subject.write({ [field]: text } as Partial<Values>, seen).then(next)),
     isStored: () => startsWith === undefined,
   };
 }
@@ -151,18 +153,24 @@ function createKeeper<Values extends FieldValues>(
 /** A form with a draft that follows it into SQLite until it is saved. */
 export function useDraftedForm<Values extends FieldValues>(
   subject: Subject<Values>,
-  schema: z.ZodType<Values, Values>,
+  schema: () => z.ZodType<Values, Values>,
 ) {
   const db = useDb();
   const form = useForm<Values>({
     defaultValues: { ...subject.stored, ...subject.draft?.fields } as DefaultValues<Values>,
-    resolver: zodResolver(schema) as Resolver<Values>,
+    resolver: (...check) => (zodResolver(schema()) as Resolver<Values>)(...check),
   });
-  const [status, setStatus] = useState<Status>({ draftKept: subject.draft !== null });
-  const [keeper] = useState(() => createKeeper(db, subject, form, setStatus));
+  const [draft, setDraft] = useState<Status['draft']>(subject.draft ? 'leftover' : undefined);
+  const [failure, setFailure] = useState<unknown>();
+  const [keeper] = useState(() =>
+    createKeeper(db, subject, form, (status) => {
+      setDraft(status.draft);
+      setFailure(status.failure);
+    }),
+  );
   useKeptFromPurge(subject.clientId);
   useEffect(() => keeper.watch(), [keeper]);
-  return { form, ...keeper, ...status };
+  return { form, ...keeper, draft, failure };
 }
 
 export type DraftedForm<Values extends FieldValues> = ReturnType<typeof useDraftedForm<Values>>;

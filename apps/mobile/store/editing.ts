@@ -1,10 +1,11 @@
 import type { Client } from '@saju/records';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useId, useState } from 'react';
+import { useId, useState } from 'react';
 import { getClient, openClient, type OpenedClient } from '@/db/clients';
 import type { Database } from '@/db/database';
 import { type OpenedSession, openSession } from '@/db/sessions';
 import { useDb } from './practice';
+import { type Key, queryClient } from './queries';
 
 export type { OpenedClient, OpenedSession };
 
@@ -28,21 +29,34 @@ function useForEditing<Result>(id: string, read: (db: Database) => Promise<Resul
 export const useOpenedClient = (id: string) => useForEditing(id, (db) => openClient(db, id));
 export const useClientForEditing = (id: string) => useForEditing(id, (db) => getClient(db, id));
 
-/** A session that was started a moment ago has nothing to read, so its editor is in the first frame. */
-const justStarted = new Map<string, OpenedSession>();
+/** A session that is read before its screen opens is in the first frame. Any change to it drops this copy. */
+const aheadKey = (id: string): Key => [['session', 'draft'], 'session ahead', id];
 
-/** Gives the id of a new session. */
-export function useStartSession() {
+/** The longest that a tap waits for a busy database before the screen opens without the session. */
+const READ_AHEAD_MS = 150;
+
+/** Each of these is followed at once by opening the editor. */
+export function useSessionAhead() {
   const db = useDb();
-  return (client: Client) => {
-    const id = db.newId();
-    justStarted.set(id, { id, client, session: null, draft: null, seen: {} });
-    return id;
+  return {
+    /** Gives the id of a new session. */
+    start(client: Client) {
+      const id = db.newId();
+      queryClient.setQueryData<OpenedSession>(aheadKey(id), { id, client, session: null, draft: null, seen: {} });
+      return id;
+    },
+    read: (id: string) =>
+      Promise.race([
+        queryClient.prefetchQuery({ queryKey: aheadKey(id), queryFn: () => openSession(db, id), staleTime: 0 }),
+        new Promise((resolve) => setTimeout(resolve, READ_AHEAD_MS)),
+      ]),
   };
 }
 
 /** `newFor` names the client of a session that may never have been saved. */
-export function useSessionForEditing(id: string, newFor?: string) {
-  useEffect(() => void justStarted.delete(id), [id]);
-  return useForEditing(id, (db) => openSession(db, id, newFor), justStarted.get(id));
-}
+export const useSessionForEditing = (id: string, newFor?: string) =>
+  useForEditing(
+    id,
+    (db) => openSession(db, id, newFor),
+    queryClient.getQueryData<OpenedSession>(aheadKey(id)) ?? undefined,
+  );

@@ -6,6 +6,7 @@ import { useDraftedForm } from './drafted-form';
 import type { OpenedSession } from './editing';
 import { useDb } from './practice';
 import { useWords } from './preferences';
+import { rememberSession } from './sessions';
 
 /** A session's form, and all else that the editor can do with the session. */
 export function useSessionEditor({ id, client, session, draft, seen }: OpenedSession) {
@@ -18,14 +19,14 @@ export function useSessionEditor({ id, client, session, draft, seen }: OpenedSes
       ...{ id, clientId, stored, draft, seen },
       startsWith: session ? undefined : 'at',
       joined: ['followUp', 'followUpDone'],
-      write: ({ followUp, ...changes }, known) =>
-        saveSession(
-          db,
-          { ...changes, id, clientId, ...(followUp !== undefined && { followUp: followUp || null }) },
-          known,
-        ),
+      async write({ followUp, ...changes }, known) {
+        const dated = followUp !== undefined && { followUp: followUp || null };
+        const saved = await saveSession(db, { ...changes, ...dated, id, clientId }, known);
+        rememberSession(saved.session, client.name);
+        return saved;
+      },
     },
-    sessionFormSchema(t, session),
+    () => sessionFormSchema(t, session),
   );
   return {
     ...editor,

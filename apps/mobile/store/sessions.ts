@@ -1,3 +1,4 @@
+import type { Session } from '@saju/records';
 import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 import { discardDraft } from '@/db/drafts';
@@ -11,15 +12,16 @@ import {
   listFollowUps,
   listFrequentTopics,
   listSessions,
+  type SessionSummary,
 } from '@/db/session-lists';
 import { changeSession, getSession } from '@/db/sessions';
 import { localDate } from '@/lib/format';
 import { useToday } from './clock';
 import { useDb } from './practice';
-import { usePages, useRead } from './queries';
+import { type Key, queryClient, usePages, useRead } from './queries';
 
 export type { EarlierText } from '@/db/earlier-texts';
-export type { SessionSummary } from '@/db/session-lists';
+export type { SessionSummary };
 
 const DRAFTS_OFFERED = 3;
 const TOPICS_OFFERED = 8;
@@ -31,12 +33,25 @@ export const useSessionList = (clientId: string) =>
 export const useSessionCount = (clientId: string) =>
   useRead([['session'], 'session count', clientId], (db) => countSessions(db, clientId));
 
+const beforeKey = (clientId: string): Key => [['session'], 'session before', clientId];
+
 export const useSessionBefore = (clientId: string, before: string, except?: string) =>
-  useRead(
-    [['session'], 'session before', clientId, before, except],
-    (db) => findSessionBefore(db, clientId, before, except),
-    { keepLast: true },
-  );
+  useRead([...beforeKey(clientId), before, except], (db) => findSessionBefore(db, clientId, before, except), {
+    keepLast: true,
+  });
+
+/** A session that was just saved is its client's latest without being read back, so the old card never shows first. */
+export function rememberSession(session: Session, clientName: string): void {
+  const { clientId, at, note, clientText } = session;
+  const summary: SessionSummary = { ...session, clientName, firstLines: note || clientText };
+  const shown = queryClient.getQueriesData<SessionSummary | null>({ queryKey: beforeKey(clientId) });
+  for (const [key, latest] of shown) {
+    const [before, except] = key.slice(-2) as [string, string | undefined];
+    if (except === undefined && at < before && (latest === null || (latest && at >= latest.at))) {
+      queryClient.setQueryData(key, summary);
+    }
+  }
+}
 
 export const useFrequentTopics = () => useRead([['session'], 'topics'], (db) => listFrequentTopics(db, TOPICS_OFFERED));
 

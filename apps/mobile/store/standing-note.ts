@@ -1,11 +1,13 @@
 import { changeClient } from '@/db/clients';
 import { standingNoteSchema } from '@/lib/forms/session-form';
+import { rememberClient } from './clients';
 import { useDraftedForm } from './drafted-form';
 import type { OpenedClient } from './editing';
 import { useDb } from './practice';
 import { useWords } from './preferences';
 
 export function useStandingNoteEditor({ client: { id, standingNote }, draft, seen }: OpenedClient) {
+  const t = useWords();
   const db = useDb();
   return useDraftedForm(
     {
@@ -14,8 +16,12 @@ export function useStandingNoteEditor({ client: { id, standingNote }, draft, see
       stored: { standingNote },
       draft,
       seen,
-      write: (changes, known) => changeClient(db, id, changes, known),
+      write: (changes, known) =>
+        changeClient(db, id, changes, known).then((saved) => {
+          rememberClient(saved.client);
+          return saved;
+        }),
     },
-    standingNoteSchema(useWords()),
+    () => standingNoteSchema(t),
   );
 }

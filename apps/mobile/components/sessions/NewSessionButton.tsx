@@ -1,12 +1,12 @@
 import type { Client } from '@saju/records';
 import { router } from 'expo-router';
 import { Button } from '@/components/ui/Button';
-import { useStartSession } from '@/store/editing';
+import { useSessionAhead } from '@/store/editing';
 import { useWords } from '@/store/preferences';
 
 export function NewSessionButton({ client }: { client: Client }) {
   const t = useWords();
-  const start = useStartSession();
+  const { start } = useSessionAhead();
   return (
     <Button
       icon="create-outline"

@@ -1,6 +1,7 @@
 import type { Client } from '@saju/records';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
+import { Later } from '@/components/ui/Later';
 import { Column, Row } from '@/components/ui/Stack';
 import { useWords } from '@/store/preferences';
 import { useGroupmates } from '@/store/sessions';
@@ -41,14 +42,16 @@ export function PinnedCharts(props: Props) {
   return (
     <Column gap="none">
       <ChartStrip client={pinned} />
-      <ChipRow inGutter>
-        <Chip
-          icon={pinned.standingNote ? 'bookmark' : 'bookmark-outline'}
-          label={t.standingNote.title}
-          onPress={() => openStandingNote(pinned.id)}
-        />
-        <Groupmates {...props} />
-      </ChipRow>
+      <Later>
+        <ChipRow inGutter>
+          <Chip
+            icon={pinned.standingNote ? 'bookmark' : 'bookmark-outline'}
+            label={t.standingNote.title}
+            onPress={() => openStandingNote(pinned.id)}
+          />
+          <Groupmates {...props} />
+        </ChipRow>
+      </Later>
     </Column>
   );
 }

@@ -14,6 +14,7 @@ import { dotted, firstWords, localDate, shortDate } from '@/lib/format';
 import { isPlanned } from '@/lib/forms/session-form';
 import { space } from '@/lib/tokens';
 import { useNow } from '@/store/clock';
+import { useSessionAhead } from '@/store/editing';
 import { useWords } from '@/store/preferences';
 import type { SessionSummary } from '@/store/sessions';
 
@@ -78,13 +79,14 @@ interface Props {
 export function SessionCard({ session, lead, when, pillars, onPress }: Props) {
   const t = useWords();
   const now = useNow();
+  const { read } = useSessionAhead();
   const { id, at, topic, firstLines, followUp, followUpDone, conflictCopy, pillarsAsRead } = session;
   return (
     <SessionFrame
       title={dotted(lead, topic || t.sessions.untitled)}
       when={when ?? dotted(isPlanned(at, now) && t.sessions.planned, localDate(at))}
       conflictCopy={conflictCopy}
-      onPress={onPress ?? (() => router.push(`/session/${id}`))}
+      onPress={onPress ?? (() => void read(id).then(() => router.push(`/session/${id}`)))}
     >
       {firstLines ? (
         <Text variant="detail" tone="secondary" numberOfLines={2}>

@@ -38,7 +38,7 @@ export function SessionEditor({ opened, reopen, match }: Props) {
   const { form } = editor;
   const { control } = form;
   const saving = useSaving(editor, t.sessions.saved);
-  const [height, setViewport] = useNoteHeight(300);
+  const [height, setViewport] = useNoteHeight(240);
   const [drawer, setDrawer] = useState<OpenDrawer>();
   const close = () => setDrawer(undefined);
   // The texts are read once, but the chart follows a birth that is corrected elsewhere.
@@ -49,7 +49,7 @@ export function SessionEditor({ opened, reopen, match }: Props) {
 
   return (
     <Screen footer={saving.footer}>
-      <Header title={client.name} status={editor.draftKept ? t.sessions.draftKept : t.sessions.one}>
+      <Header title={client.name} status={editor.draft ? t.sessions.draftKept : t.sessions.one}>
         <IconButton icon="eye-outline" label={t.shown.title} onPress={() => router.push(`/show/${pinned.id}`)} />
         <IconButton icon="time-outline" label={t.sessions.earlier} onPress={() => setDrawer({ name: 'earlier' })} />
         <IconButton icon="ellipsis-horizontal" label={t.sessions.actions} onPress={() => setDrawer({ name: 'menu' })} />
@@ -57,35 +57,38 @@ export function SessionEditor({ opened, reopen, match }: Props) {
       <Pinned>
         <PinnedCharts client={client} pinned={pinned} onPin={pin} />
       </Pinned>
-      <Scroll onHeight={setViewport}>
-        {draft && editor.draftKept && (
-          <LeftoverDraft since={draft.updatedAt} onDiscard={() => setDrawer({ name: 'menu', startAt: 'discard' })} />
-        )}
-        {session?.conflictCopy && (
-          <ConflictCopyNotice
-            onKeep={editor.keepAsOrdinary}
-            onDelete={() => setDrawer({ name: 'menu', startAt: 'delete' })}
-          />
-        )}
-        <PillarsAsRead asRead={session?.pillarsAsRead ?? null} now={client.pillars} />
-        <SessionDates control={control} />
-        <TopicInput form={form} />
-        <NoteInput {...{ control, height }} name="note" match={matchIn('note')} autoFocus={!session && !draft} />
-        <Later>
-          <PreviousSession
-            {...{ control, client }}
-            except={id}
-            onRead={(first) => setDrawer({ name: 'earlier', first })}
-          />
-          <NoteInput
-            control={control}
-            name="clientText"
-            height={Math.min(height, 160)}
-            hint={t.sessions.clientTextHint}
-            match={matchIn('clientText')}
-          />
-        </Later>
-      </Scroll>
+      {/* The screen starts to slide in with the name and the chart, and the fields are drawn while it does. */}
+      <Later>
+        <Scroll onHeight={setViewport}>
+          {draft && editor.draft === 'leftover' && (
+            <LeftoverDraft since={draft.updatedAt} onDiscard={() => setDrawer({ name: 'menu', startAt: 'discard' })} />
+          )}
+          {session?.conflictCopy && (
+            <ConflictCopyNotice
+              onKeep={editor.keepAsOrdinary}
+              onDelete={() => setDrawer({ name: 'menu', startAt: 'delete' })}
+            />
+          )}
+          <PillarsAsRead asRead={session?.pillarsAsRead ?? null} now={client.pillars} />
+          <SessionDates control={control} />
+          <TopicInput form={form} />
+          <NoteInput {...{ control, height }} name="note" match={matchIn('note')} autoFocus={!session && !draft} />
+          <Later>
+            <PreviousSession
+              {...{ control, client }}
+              except={id}
+              onRead={(first) => setDrawer({ name: 'earlier', first })}
+            />
+            <NoteInput
+              control={control}
+              name="clientText"
+              height={Math.min(height, 160)}
+              hint={t.sessions.clientTextHint}
+              match={matchIn('clientText')}
+            />
+          </Later>
+        </Scroll>
+      </Later>
       {drawer?.name === 'earlier' && (
         <EarlierSessionsDrawer client={client} except={id} first={drawer.first} onClose={close} />
       )}

@@ -17,7 +17,7 @@ interface Props extends SlipProps<SessionFormValues> {
 export function SessionMenu({ clientId, startAt, ...props }: Props) {
   const t = useWords();
   const { recordId, editor, saving, onClose } = props;
-  const hasRecord = editor.isStored() || editor.draftKept;
+  const hasRecord = editor.isStored() || editor.draft !== undefined;
   const exportPdf = () => router.push({ pathname: '/sheet/[id]', params: { id: clientId, session: recordId } });
 
   async function leaveAfter(work: () => Promise<unknown>, done: string) {

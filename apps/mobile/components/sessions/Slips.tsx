@@ -24,11 +24,7 @@ export interface SlipProps<Values extends FieldValues> {
 
 function DiscardChanges<Values extends FieldValues>({ editor, saving, reopen, onClose }: SlipProps<Values>) {
   const t = useWords();
-  async function discard() {
-    await editor.discard();
-    if (editor.isStored()) await reopen();
-    else saving.leave();
-  }
+  const discard = () => editor.discard(editor.isStored() ? reopen : saving.leave);
   return <Confirm detail={t.slips.discardDetail} action={t.slips.discard} onConfirm={discard} onCancel={onClose} />;
 }
 
@@ -38,8 +34,7 @@ export function slipActions<Values extends FieldValues>(t: Words, props: SlipPro
   // What is on the screen is saved first, and so becomes an earlier version itself.
   async function bringBack(field: NoteField, text: string) {
     if (!(await saving.settle(true))) return onClose();
-    await editor.replace(field, text);
-    await reopen();
+    await editor.replace(field, text, reopen);
     toast(t.slips.broughtBack);
   }
   return [

@@ -32,14 +32,14 @@ export function StandingNoteEditor({ opened, reopen, match }: Props) {
   const onClose = () => setMenu(undefined);
   return (
     <Screen footer={saving.footer}>
-      <Header title={client.name} status={editor.draftKept ? t.sessions.draftKept : t.standingNote.title}>
+      <Header title={client.name} status={editor.draft ? t.sessions.draftKept : t.standingNote.title}>
         <IconButton icon="ellipsis-horizontal" label={t.standingNote.actions} onPress={() => setMenu({})} />
       </Header>
       <Pinned>
         <ChartStrip client={client} />
       </Pinned>
       <Scroll onHeight={setViewport}>
-        {draft && editor.draftKept && (
+        {draft && editor.draft === 'leftover' && (
           <LeftoverDraft since={draft.updatedAt} onDiscard={() => setMenu({ startAt: t.slips.discard })} />
         )}
         <NoteInput

@@ -1,6 +1,8 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import { type ReactNode, startTransition, useEffect, useState } from 'react';
 
-/** Leaves what lies below the fold out of a screen's first paint. */
+/** Leaves its children out of a screen's first paint. One inside another is drawn later still. */
 export function Later({ children }: { children: ReactNode }) {
-  return useDeferredValue(true, false) ? children : null;
+  const [due, setDue] = useState(false);
+  useEffect(() => startTransition(() => setDue(true)), []);
+  return due ? children : null;
 }
