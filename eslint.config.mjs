@@ -5,20 +5,21 @@ import expo from 'eslint-config-expo/flat.js';
 const LAYERS = [['app'], ['components'], ['store'], ['sync', 'sheet'], ['db'], ['lib']];
 const TESTS = ['**/*.test.*', '**/*.spec.*', '**/test/**'];
 
-const forbid = (folders, message) => ({
-  'no-restricted-imports': [
-    'error',
-    { patterns: [{ regex: `^(@|\\.\\.(/\\.\\.)*)/(${folders.join('|')})(/|$)`, message }] },
-  ],
-});
+const forbid = (folders, message) => ({ regex: `^(@|\\.\\.(/\\.\\.)*)/(${folders.join('|')})(/|$)`, message });
 
-const layerRules = LAYERS.slice(1).map((folders, index) => ({
+const upward = (index) =>
+  forbid(LAYERS.slice(0, index).flat(), 'Imports point down: app, components, store, sync and sheet, db, lib.');
+const PAST_THE_STORE = forbid(['db'], 'Screens read and write through store/.');
+
+const layerRules = LAYERS.map((folders, index) => ({
   files: folders.map((folder) => `apps/mobile/${folder}/**`),
   ignores: TESTS,
-  rules: forbid(
-    LAYERS.slice(0, index + 1).flat(),
-    'Imports point down: app, components, store, sync and sheet, db, lib.',
-  ),
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      { patterns: [index > 0 && upward(index), index < 2 && PAST_THE_STORE].filter(Boolean) },
+    ],
+  },
 }));
 
 export default defineConfig([

@@ -85,7 +85,9 @@ export function practitionerActions(phone, ledger) {
     if (!opened || phone.editor) return;
     const use = { clientId: opened.client.id };
     phone.db.inUse.add(use);
-    phone.editor = { ...opened, field, use, shown: 'session' in opened ? opened.session : opened.client };
+    const shown =
+      'session' in opened ? { topic: '', note: '', ...opened.session, ...opened.draft?.fields } : opened.client;
+    phone.editor = { ...opened, field, use, shown };
   }
 
   function close() {
@@ -181,16 +183,12 @@ export function practitionerActions(phone, ledger) {
     /** After a restart, the draft goes back into an editor. */
     async resumeDraft() {
       const id = await idFrom('SELECT id FROM drafts', 0);
-      if (!id || phone.editor) return;
-      const opened = await openSession(phone.db, id);
-      open(opened, 'note');
-      phone.editor.shown = { note: opened.draft.fields.note };
+      if (id) open(await openSession(phone.db, id), 'note');
     },
     /** The draft's text is the one that it was written over, for the ledger. */
     async type() {
       const { id, client, shown, seen, field } = phone.editor ?? {};
-      if (field === 'note')
-        await putDraft(phone.db, { id, clientId: client.id, fields: { note: shown?.note ?? '' }, seen });
+      if (field === 'note') await putDraft(phone.db, { id, clientId: client.id, fields: { note: shown.note }, seen });
     },
     async save() {
       if (phone.editor) await saveEditor();
