@@ -1,5 +1,6 @@
 // One process serves every account, so none may keep it, or the store's connections, to itself.
 import { setImmediate as yieldOnce, setTimeout as sleep } from 'node:timers/promises';
+import { SYNC_LIMITS } from '@saju/records';
 import { Refusal } from '@saju/records/server';
 
 /** An account counts as present for this long after its last request. */
@@ -8,7 +9,8 @@ const PRESENT_MS = 1000;
 const REST_FACTOR = 3;
 const LONGEST_REST_MS = 500;
 const MOST_WAITING = 64;
-const STEP_BYTES = { alone: 384_000, shared: 48_000 };
+/** Alone, a phone's whole batch is one step, since each commit has its cost. */
+const STEP_BYTES = { alone: 1.1 * SYNC_LIMITS.batchBytes, shared: 48_000 };
 
 /** How long work is cut up. */
 export type Turn = {
@@ -25,10 +27,11 @@ export function createTurns() {
   const queues = new Map<string, Queue>();
   const isShared = () => queues.size > 1;
 
-  function startTurn(): Turn {
+  function startTurn(queue: Queue): Turn {
     let sinceMs = performance.now();
     return {
-      stepBytes: () => STEP_BYTES[isShared() ? 'shared' : 'alone'],
+      // Behind a backlog, a newcomer would never find the process idle.
+      stepBytes: () => STEP_BYTES[isShared() || queue.length > 1 ? 'shared' : 'alone'],
       async giveWay() {
         const restMs = Math.min((performance.now() - sinceMs) * REST_FACTOR, LONGEST_REST_MS);
         await (isShared() ? sleep(restMs) : yieldOnce());
@@ -46,7 +49,7 @@ export function createTurns() {
     clearTimeout(queue.leaving);
     queue.length++;
     const done = queue.last.then(async () => {
-      const turn = startTurn();
+      const turn = startTurn(queue);
       try {
         return await work(turn);
       } finally {

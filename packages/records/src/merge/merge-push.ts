@@ -21,7 +21,9 @@ export type MergeSource = {
 type Checked = { index: number; change: Change };
 type Rejected = PushResponse['rejected'];
 
-const inRecord = (schema: z.ZodType) => z.object({ record: schema });
+// Checking is a quarter of a push's work unless it is compiled.
+const ENVELOPE = z.compile(changeSchema);
+const inRecord = (schema: z.ZodType) => z.compile(z.object({ record: schema }));
 const UNKNOWN_KIND = inRecord(z.object({ id: z.string().regex(/^[\w:-]{1,120}$/) }));
 const KNOWN_KINDS = new Map(
   RECORD_KINDS.map((kind) => {
@@ -38,7 +40,7 @@ export function checkChanges(sent: unknown[], accountId: string) {
   const changes: Checked[] = [];
   const rejected: Rejected = [];
   sent.forEach((candidate, index) => {
-    const { data: change, error } = changeSchema.safeParse(candidate);
+    const { data: change, error } = ENVELOPE.safeParse(candidate);
     if (error) return void rejected.push({ index, reason: describeIssues(error) });
     const { kind, record } = change;
     if (isKnownKind(kind) && 'ownerId' in schemaOf(kind).shape) record.ownerId = accountId;
