@@ -57,7 +57,7 @@ test('account: if the answer to Delete account is lost, a retry erases everythin
   await phone.tab('More');
   await phone.row(/Subscription/);
   await phone.tap('Subscribe');
-  expect(await deviceHolds(phone, `billing.${practitioner.id}`)).toBe(true);
+  await expect.poll(() => deviceHolds(phone, `billing.${practitioner.id}`)).toBe(true);
   let lost = false;
   await page.route('**/account', async (route) => {
     if (lost || route.request().method() !== 'DELETE') return route.continue();
@@ -80,25 +80,51 @@ test('account: if the answer to Delete account is lost, a retry erases everythin
   await expect(phone.button('Erase these records')).toBeHidden();
 });
 
-test('account: records left by signing out are erased from the sign-in screen, after a warning', async ({ phone }) => {
-  const { practitioner } = await phone.signIn();
-  await phone.goOffline();
-  await phone.addClient({ name: '이몽룡', date: '870715', time: '1000' });
-  await phone.open('/more');
-  await phone.row(/Sign out/);
-  await phone.tap('Sign out');
-  await expect(phone.screen).toContainText(`The records of ${phone.email}`);
-
+test('account: a device that knows its account is gone saves nothing, even offline after a relaunch', async ({
+  phone,
+}) => {
+  const account = await phone.signIn(client('성춘향'));
+  await account.call('DELETE', '/account');
   await phone.open();
-  await phone.tap('Erase these records');
-  await expect(phone.drawer).toContainText('exist nowhere else');
-  await phone.tap('Cancel');
-  expect(await deviceHolds(phone, '이몽룡')).toBe(true);
-  await phone.tap('Erase these records');
-  await phone.tap('Erase for good');
-  await expect(phone.button('Erase these records')).toBeHidden();
-  for (const text of [practitioner.id, phone.email, '이몽룡']) expect(await deviceHolds(phone, text)).toBe(false);
+  await expect(phone.screen).toContainText('This account was deleted');
+  await phone.goOffline();
+  await phone.open('/more');
+  await expect(phone.screen).toContainText('This account was deleted');
+  await expect(phone.screen).not.toContainText('Sign out');
+
+  await phone.tap('Add chart');
+  await phone.fillChart({ name: '이몽룡', date: '870715', time: '1000' });
+  await phone.tap('Save');
+  await expect(phone.screen).toContainText('This account was deleted, so nothing can be saved');
+  await phone.open();
+  await expect(phone.button('1 / 30')).toBeVisible();
 });
+
+for (const known of ['their email', 'their file alone']) {
+  test(`account: records left by signing out, known by ${known}, are erased from the sign-in screen after a warning`, async ({
+    phone,
+  }) => {
+    const { practitioner } = await phone.signIn();
+    await phone.goOffline();
+    await phone.addClient({ name: '이몽룡', date: '870715', time: '1000' });
+    await phone.open('/more');
+    await phone.row(/Sign out/);
+    await phone.tap('Sign out');
+    await expect(phone.screen).toContainText(`The records of ${phone.email}`);
+
+    if (known === 'their file alone')
+      await phone.page.evaluate((id) => localStorage.removeItem(`kept.${id}`), practitioner.id);
+    await phone.open();
+    await phone.tap('Erase these records');
+    await expect(phone.drawer).toContainText('exist nowhere else');
+    await phone.tap('Cancel');
+    expect(await deviceHolds(phone, '이몽룡')).toBe(true);
+    await phone.tap('Erase these records');
+    await phone.tap('Erase for good');
+    await expect(phone.button('Erase these records')).toBeHidden();
+    for (const text of [practitioner.id, phone.email, '이몽룡']) expect(await deviceHolds(phone, text)).toBe(false);
+  });
+}
 
 test('more: display name, contact line, default birthplace, language and theme are kept', async ({ phone, page }) => {
   const account = await phone.signIn();
@@ -153,13 +179,14 @@ test('bad days: a second tab is told why it cannot open, and opens once the firs
   await expect(phone.screen.getByTestId('client')).toContainText('성춘향');
 });
 
-test('bad days: a screen that crashes says so, and the records are still there', async ({ phone }) => {
-  // The chart of a place that only a later release knows cannot be calculated.
-  const unknown = client('미래');
-  unknown.record.placeId = 'atlantis';
-  await phone.signIn(unknown, client('성춘향'));
+test('bad days: a screen that crashes says so, and the records are still there', async ({ phone, page }) => {
+  await phone.signIn(client('미래'), client('성춘향'));
+  // Writing any date or time now throws.
+  const padStart = await page.evaluateHandle(() => String.prototype.padStart);
+  await page.evaluate(() => void Object.assign(String.prototype, { padStart: null }));
   await phone.openClient('미래');
   await expect(phone.screen).toContainText('This screen could not be shown');
+  await page.evaluate((working) => void Object.assign(String.prototype, { padStart: working }), padStart);
   await phone.tap('Go to Clients');
   await expect(phone.screen.getByTestId('client')).toHaveCount(2);
 });

@@ -14,3 +14,18 @@ export const storage: Storage = {
     return file;
   },
 };
+
+const PATH_BYTES = 512;
+
+/** expo-sqlite keeps a pool of files with random names, each headed by the path that it stands for. */
+export async function listStoredFiles(): Promise<string[]> {
+  const root = await navigator.storage.getDirectory();
+  const pool = await root.getDirectoryHandle('expo-sqlite', { create: true });
+  const names: string[] = [];
+  for await (const entry of pool.values()) {
+    if (entry.kind !== 'file') continue;
+    const header = await (await entry.getFile()).slice(0, PATH_BYTES).text();
+    names.push(header.replace(/\0.*/s, '').replace(/.*\//, ''));
+  }
+  return names;
+}

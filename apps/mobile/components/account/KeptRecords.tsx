@@ -7,17 +7,17 @@ import { localDate } from '@/lib/format';
 import { eraseKept, type KeptAccount, useKeptAccounts } from '@/store/kept-records';
 import { useWords } from '@/store/preferences';
 
-function KeptNotice({ id, email, leftAt }: KeptAccount) {
+function KeptNotice({ id, left }: KeptAccount) {
   const words = useWords().signIn;
   const [asking, setAsking] = useState(false);
   const close = () => setAsking(false);
   return (
-    <Notice text={words.kept(email, localDate(leftAt))}>
+    <Notice text={left ? words.kept(left.email, localDate(left.at)) : words.keptUnnamed}>
       <Button kind="quiet" label={words.eraseKept} onPress={() => setAsking(true)} />
       {asking && (
         <Drawer title={words.eraseKept} onClose={close}>
           <Confirm
-            detail={words.eraseKeptDetail(email)}
+            detail={words.eraseKeptDetail}
             action={words.eraseForGood}
             onConfirm={() => eraseKept(id)}
             onCancel={close}

@@ -27,7 +27,7 @@ export function Notice({ text, kind = 'info', children }: Props) {
     <View role={kind === 'error' ? 'alert' : undefined} style={[styles.notice, styles[kind]]}>
       <Row>
         <Icon name={icon} tone={tone} size={18} />
-        <Text variant="label" tone={tone}>
+        <Text variant="label" tone={tone} style={styles.text}>
           {text}
         </Text>
       </Row>
@@ -38,6 +38,8 @@ export function Notice({ text, kind = 'info', children }: Props) {
 
 const useStyles = themedStyles(({ colors }) => ({
   notice: { gap: space.sm, padding: space.md, borderRadius: radius.field },
+  // Lets a word as long as an email address break.
+  text: { minWidth: 0 },
   info: { backgroundColor: colors.tint },
   caution: { backgroundColor: colors.cautionTint },
   error: { backgroundColor: colors.dangerTint },

@@ -39,12 +39,14 @@ export const signIn = {
     (email, date) =>
       `The records of ${email}, signed out on ${date}, are still on this device. Sign in again to send what is unsent.`,
   ),
+  keptUnnamed: both(
+    '전에 로그아웃한 계정의 기록이 이 기기에 남아 있습니다. 그 계정으로 로그인하면 보내지 못한 변경을 보냅니다.',
+    'The records of an earlier account are still on this device. Sign in to it to send what is unsent.',
+  ),
   eraseKept: both('남은 기록 지우기', 'Erase these records'),
   eraseKeptDetail: both(
-    (email: string) =>
-      `${email} 계정의 기록을 이 기기에서 지웁니다. 보내지 못한 변경과 임시 저장본은 다른 곳에 없어 되살릴 수 없습니다. 서버에 있는 기록은 그대로입니다.`,
-    (email) =>
-      `The records of ${email} are erased from this device. Its unsent changes and drafts exist nowhere else, and cannot be brought back. What is on the server stays.`,
+    '이 계정의 기록을 이 기기에서 지웁니다. 보내지 못한 변경과 임시 저장본은 다른 곳에 없어 되살릴 수 없습니다. 서버에 있는 기록은 그대로입니다.',
+    'The records of this account are erased from this device. Its unsent changes and drafts exist nowhere else, and cannot be brought back. What is on the server stays.',
   ),
   eraseForGood: both('영구히 지우기', 'Erase for good'),
 };
@@ -56,11 +58,11 @@ export const account = {
     { records: 'Records', charts: 'Charts', sheet: 'On the PDF', device: 'This device', account: 'Account' },
   ),
   displayName: both('상호·상담가명', 'Display name'),
-  displayNameHint: both('PDF 아래쪽에 실립니다.', 'It is printed at the foot of the PDF.'),
+  displayNameHint: both('PDF와 사진 아래쪽에 실립니다.', 'It is printed at the foot of the PDF and the picture.'),
   contactLine: both('연락처 한 줄', 'Contact line'),
   contactLineHint: both(
-    '전화번호나 주소 등. PDF 아래쪽에 실립니다.',
-    'A phone number or an address, printed at the foot of the PDF.',
+    '전화번호나 주소 등. PDF와 사진 아래쪽에 실립니다.',
+    'A phone number or an address, printed at the foot of the PDF and the picture.',
   ),
   notSet: both('정하지 않음', 'Not set'),
   defaultPlace: both('기본 출생지', 'Default birthplace'),

@@ -1,8 +1,10 @@
+import { readdirSync } from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEventAsync, screen } from 'expo-router/testing-library';
 import { items as keychain } from 'expo-secure-store';
 import { EMAIL } from '@/test/network';
 import { goOffline, launch, quit, see, signInAndAddClient, tap, type, world } from './app';
+import { Directory, File, Paths } from './files';
 
 // The library's own hook, over a stand-in for the native module that it listens to.
 const mockSystem = { listeners: new Set() };
@@ -59,4 +61,17 @@ test('a code pasted with spaces signs in', async () => {
   const cell = await screen.findByTestId('otp_input_0');
   await fireEventAsync.changeText(cell, ` ${world.fake.lastCode(EMAIL).replace(/.../, '$& ')} `);
   await see('0 / 30');
+});
+
+test('a database that nothing else remembers is found by its file', async () => {
+  Paths.document = Paths.cache;
+  Directory.prototype.list = function () {
+    return readdirSync(this.path).map((name) => new File(this, name));
+  };
+  const folder = new Directory(Paths.document, 'SQLite');
+  folder.create();
+  const name = 'saju-0b5e55ed-0000-4000-8000-000000000001.db';
+  for (const file of [name, `${name}-wal`, 'other.db']) new File(folder, file).write('');
+  launch();
+  await see(/The records of an earlier account/);
 });
