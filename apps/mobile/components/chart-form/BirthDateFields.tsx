@@ -35,9 +35,9 @@ export function CalendarChoice({ form }: { form: ClientForm }) {
 
 export function BirthDateField({ form }: { form: ClientForm }) {
   const t = useWords();
-  const { hint, pickFrom, timeUnknown } = useFormPart(form, ({ values, birth }) => ({
+  const { hint, lunar, timeUnknown } = useFormPart(form, ({ values, birth }) => ({
     hint: birth.dateHint,
-    pickFrom: values.calendar === 'lunar' ? undefined : (birth.preview?.fields.solarBirthDate ?? PICKER_START),
+    lunar: values.calendar === 'lunar',
     timeUnknown: values.timeUnknown,
   }));
   const field = useTextField(form, 'date', timeUnknown ? undefined : 'time');
@@ -47,7 +47,7 @@ export function BirthDateField({ form }: { form: ClientForm }) {
       onKeyboardSwap={() => form.focus('date')}
       label={t.form.date}
       hint={hint}
-      pickFrom={pickFrom}
+      pickFrom={lunar ? undefined : () => form.store.getState().birth.preview?.fields.solarBirthDate ?? PICKER_START}
       onPick={(date) => form.set({ date })}
       {...field}
     />

@@ -1,47 +1,50 @@
 import { lunarFields } from '@saju/records';
 import { router } from 'expo-router';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import { MiniChart } from '@/components/chart/MiniChart';
 import { Panel } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useTheme } from '@/components/ui/theme';
+import { themedStyles, useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { lunarText } from '@/lib/chart/birth-text';
 import { solarTimeLine } from '@/lib/chart/ledger';
 import { schoolName } from '@/lib/chart/school';
-import type { BirthPreview as Preview } from '@/lib/forms/birth-entry';
 import { space } from '@/lib/tokens';
 import type { OpenForm } from '@/store/client-form';
-import { useFormPart } from '@/store/client-form-state';
+import { type ClientForm, useFormPart } from '@/store/client-form-state';
 import { useWords } from '@/store/preferences';
 
-function Glance({ preview: { fields, chart } }: { preview: Preview }) {
+function Glance({ form }: { form: ClientForm }) {
   const t = useWords();
-  const size = useTheme().narrow ? 24 : 32;
+  const preview = useFormPart(form, ({ birth }) => birth.preview);
+  const { narrow, large } = useTheme();
+  if (!preview) return null;
+  const { fields, chart } = preview;
+  const dates = narrow ? 'caption' : 'label';
   const notes = [
+    chart.monthUncertain && t.chart.monthUncertain,
+    schoolName(t, chart.school),
     solarTimeLine(t, chart, fields.solarBirthDate),
     chart.correction?.daylightSavingSeconds && t.chart.daylightSavingApplied,
     chart.precision === 'named' && t.chart.namedAsGiven,
-    chart.monthUncertain && t.chart.monthUncertain,
-    fields.school && schoolName(t, chart.school),
   ].filter(Boolean);
   return (
     <Row gap="xs">
       <Column fill gap="none">
-        <Text variant="label" dense>
+        <Text variant={dates} dense>
           {`${t.chart.solar} ${fields.solarBirthDate}`}
         </Text>
-        <Text variant="label" dense>
+        <Text variant={dates} dense>
           {lunarText(t, lunarFields(fields.solarBirthDate))}
         </Text>
-        <Text variant="caption" tone="secondary" dense>
+        <Text variant={narrow ? 'micro' : 'caption'} tone="secondary" dense numberOfLines={3}>
           {notes.join('\n')}
         </Text>
       </Column>
-      <MiniChart pillars={chart.pillars} size={size} />
-      <Icon name="chevron-forward" size={18} />
+      <MiniChart pillars={chart.pillars} size={narrow ? 22 : large ? 26 : 32} />
+      <Icon name="chevron-forward" size={14} />
     </Row>
   );
 }
@@ -49,16 +52,17 @@ function Glance({ preview: { fields, chart } }: { preview: Preview }) {
 /** The chart of what has been typed so far, with the date in both calendars. A tap opens its whole reading. */
 export function BirthPreview({ open: { form, id } }: { open: OpenForm }) {
   const t = useWords();
-  const preview = useFormPart(form, ({ birth }) => birth.preview);
+  const styles = useStyles();
+  const dated = useFormPart(form, ({ birth }) => birth.preview !== undefined);
   const read = () => {
     Keyboard.dismiss();
     router.push(`/unsaved?form=${id}`);
   };
   return (
     <Panel testID="preview" style={styles.panel}>
-      {preview ? (
+      {dated ? (
         <Touchable accessibilityHint={t.unsaved.open} onPress={read} style={[styles.content, styles.glance]}>
-          <Glance preview={preview} />
+          <Glance form={form} />
         </Touchable>
       ) : (
         <Column gap="xs" style={styles.content}>
@@ -74,8 +78,9 @@ export function BirthPreview({ open: { form, id } }: { open: OpenForm }) {
   );
 }
 
-const styles = StyleSheet.create({
+// One height whatever it shows: the fields below would otherwise jump, and be laid out again, at each key.
+const useStyles = themedStyles(({ scale }) => ({
   panel: { paddingHorizontal: 0, paddingVertical: 0 },
-  content: { minHeight: 94, justifyContent: 'center', paddingHorizontal: space.lg, paddingVertical: space.md },
-  glance: { paddingRight: space.xs },
-});
+  content: { height: 100 * Math.min(scale, 1.25), justifyContent: 'center', paddingHorizontal: space.lg },
+  glance: { paddingLeft: space.md, paddingRight: space.xs },
+}));

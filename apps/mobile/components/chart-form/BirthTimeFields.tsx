@@ -12,22 +12,27 @@ import { useWords } from '@/store/preferences';
 import { NamedHourDrawer, spanOf } from './NamedHourDrawer';
 import { useTextField } from './use-text-field';
 
+/** The time as it was understood, so that 230 typed for the afternoon is noticed. */
+function TimeEcho({ form }: { form: ClientForm }) {
+  const t = useWords();
+  return useFormPart(form, ({ birth }) => {
+    const { birthTime = null, namedHour = null } = birth.preview?.fields ?? {};
+    return birthTime ? twelveHourTime(t, birthTime) : namedHour === null ? '' : spanOf(namedHour);
+  });
+}
+
 function TimeField({ form }: { form: ClientForm }) {
   const t = useWords();
-  const { birthTime, namedHour, timeUnknown } = useFormPart(form, ({ values, birth }) => ({
-    birthTime: birth.preview?.fields.birthTime ?? null,
-    namedHour: birth.preview?.fields.namedHour ?? null,
-    timeUnknown: values.timeUnknown,
-  }));
+  const timeUnknown = useFormPart(form, ({ values }) => values.timeUnknown);
   const field = useTextField(form, 'time');
   return (
     <TypedField
       mode="time"
       onKeyboardSwap={() => form.focus('time')}
       label={t.form.time}
-      pickFrom={birthTime ?? '12:00'}
+      pickFrom={() => form.store.getState().birth.preview?.fields.birthTime ?? '12:00'}
       onPick={(time) => form.set({ time, timeUnknown: false })}
-      aside={birthTime ? twelveHourTime(t, birthTime) : namedHour === null ? undefined : spanOf(namedHour)}
+      aside={<TimeEcho form={form} />}
       {...field}
       {...(timeUnknown && { placeholder: t.chart.timeUnknown })}
     />

@@ -9,7 +9,7 @@ import { useTextField } from './use-text-field';
 
 export function TagFields({ form }: { form: ClientForm }) {
   const t = useWords();
-  const tags = useFormPart(form, ({ values }) => values.tags);
+  const { tags, typing } = useFormPart(form, ({ values }) => ({ tags: values.tags, typing: values.nextTag !== '' }));
   const field = useTextField(form, 'nextTag');
   // Text past the limit stays in the field, beside its error, so the chips are as few as the limit allows.
   const add = () => {
@@ -24,7 +24,7 @@ export function TagFields({ form }: { form: ClientForm }) {
         {...field}
         onSubmitEditing={add}
         trailing={
-          field.text ? (
+          typing ? (
             <IconButton bare icon="add-circle" label={t.form.addTag} disabled={!!field.error} onPress={add} />
           ) : null
         }

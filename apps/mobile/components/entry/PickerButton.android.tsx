@@ -3,10 +3,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { pickedText, PICKER_ICONS, pickerOptions, type PickerProps } from './picker';
 
 /** On Android the picker is the system's dialog. */
-export function PickerButton({ mode, label, value, onPick }: PickerProps) {
+export function PickerButton({ mode, label, startAt, onPick }: PickerProps) {
   const open = () =>
     DateTimePickerAndroid.open({
-      ...pickerOptions(mode, value),
+      ...pickerOptions(mode, startAt()),
       display: 'spinner',
       onValueChange: (_event, date) => onPick(pickedText(mode, date)),
     });

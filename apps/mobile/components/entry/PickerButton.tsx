@@ -9,14 +9,14 @@ import { useWords } from '@/store/preferences';
 import { pickedText, PICKER_ICONS, pickerOptions, type PickerProps } from './picker';
 
 /** On iOS the picker is a view, shown here in a drawer. */
-export function PickerButton({ mode, label, value, onPick }: PickerProps) {
+export function PickerButton({ mode, label, startAt, onPick }: PickerProps) {
   const t = useWords();
   const { scheme } = useTheme();
   const [turnedTo, setTurnedTo] = useState<string>();
   const close = () => setTurnedTo(undefined);
   return (
     <>
-      <IconButton bare icon={PICKER_ICONS[mode]} label={label} onPress={() => setTurnedTo(value)} />
+      <IconButton bare icon={PICKER_ICONS[mode]} label={label} onPress={() => setTurnedTo(startAt())} />
       {turnedTo && (
         <Drawer title={label} onClose={close}>
           <Scroll>

@@ -12,7 +12,7 @@ import { PickerButton } from './PickerButton';
 interface Props extends TextFieldProps {
   mode: PickerProps['mode'];
   /** Where the picker opens. Without it there is none, as no Gregorian picker can hold a lunar date. */
-  pickFrom?: string;
+  pickFrom?: string | PickerProps['startAt'];
   onPick: (text: string) => void;
   /** Adds a key that swaps the number pad for letters, which 음력 or 인시 need. It is told to focus the field again. */
   onKeyboardSwap?: () => void;
@@ -44,7 +44,7 @@ export function TypedField({ mode, pickFrom, onPick, onKeyboardSwap, ...field }:
                 </Text>
               </Touchable>
             )}
-            {pickFrom && <PickerButton {...{ mode, label, onPick }} value={pickFrom} />}
+            {pickFrom && <PickerButton {...{ mode, label, onPick }} startAt={typeof pickFrom === 'string' ? () => pickFrom : pickFrom} />}
           </Row>
         )
       }

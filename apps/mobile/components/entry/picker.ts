@@ -4,8 +4,8 @@ import { FIRST_YEAR, LAST_YEAR } from '@saju/engine';
 export interface PickerProps {
   mode: 'date' | 'time';
   label: string;
-  /** `YYYY-MM-DD` or `HH:MM`, as is the text that `onPick` gets. */
-  value: string;
+  /** Asked as the picker opens. `YYYY-MM-DD` or `HH:MM`, as is the text that `onPick` gets. */
+  startAt: () => string;
   onPick: (text: string) => void;
 }
 

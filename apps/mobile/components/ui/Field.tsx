@@ -15,7 +15,7 @@ export interface FieldProps {
   error?: string;
   hint?: string;
   /** Stands opposite the label: a counter, say. */
-  aside?: string;
+  aside?: ReactNode;
 }
 
 /** A control with its label above, and its error or hint below. */

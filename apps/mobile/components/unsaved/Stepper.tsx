@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { themedStyles } from '@/components/ui/theme';
+import { themedStyles, useTheme } from '@/components/ui/theme';
 import { radius, space } from '@/lib/tokens';
 
 interface Way {
@@ -15,17 +15,20 @@ interface Props {
   value: string;
   back: Way;
   forward: Way;
+  /** The width that its longest value needs. */
+  width: number;
   testID: string;
 }
 
 /** A value between two arrows. Every tap counts, however quick. */
-export function Stepper({ label, value, back, forward, testID }: Props) {
+export function Stepper({ label, value, back, forward, width, testID }: Props) {
   const styles = useStyles();
+  const { large } = useTheme();
   const arrow = (icon: 'chevron-back' | 'chevron-forward', { label: name, onPress }: Way) => (
     <IconButton bare repeats icon={icon} label={name} disabled={!onPress} onPress={() => onPress?.()} />
   );
   return (
-    <View style={styles.box}>
+    <View style={[styles.box, { flexBasis: large ? '100%' : width }]}>
       {arrow('chevron-back', back)}
       <View testID={testID} aria-live="polite" style={styles.middle}>
         <Text variant="caption" tone="muted" center>
@@ -40,10 +43,9 @@ export function Stepper({ label, value, back, forward, testID }: Props) {
   );
 }
 
-const useStyles = themedStyles(({ colors, large }) => ({
+const useStyles = themedStyles(({ colors }) => ({
   box: {
     flexGrow: 1,
-    flexBasis: large ? '100%' : 136,
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',

@@ -30,6 +30,7 @@ export function Steppers({ shown, typedTime, onShow }: Props) {
       <Row wrap style={{ alignItems: 'stretch' }}>
         <Stepper
           testID="shown-date"
+          width={160}
           label={t.unsaved.date}
           value={solarBirthDate}
           back={way(t.unsaved.dayBefore, stepDay(shown, -1))}
@@ -37,6 +38,7 @@ export function Steppers({ shown, typedTime, onShow }: Props) {
         />
         <Stepper
           testID="shown-time"
+          width={112}
           label={t.unsaved.time}
           value={timeText(t, shown)}
           back={way(t.unsaved.hourBefore, stepHour(shown, -1, typedTime))}

@@ -29,9 +29,10 @@ export function UnsavedChart({ form, typed }: { form: ClientForm; typed: BirthPr
     form.store.setState({ saveAsked: !form.edited });
     goBack();
   };
+  const dayText = (date: string) => (date.startsWith(shown.fields.solarBirthDate.slice(0, 4)) ? date.slice(5) : date);
   const titled = (testID: 'held' | 'shown', birth: BirthPreview) => ({
     testID,
-    title: `${t.unsaved[testID]}\n${birth.fields.solarBirthDate} ${timeText(t, birth)}`,
+    title: `${t.unsaved[testID]} ${dayText(birth.fields.solarBirthDate)}\n${timeText(t, birth)}`,
     pillars: birth.chart.pillars,
   });
 

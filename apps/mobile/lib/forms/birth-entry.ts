@@ -81,22 +81,22 @@ export function saidWithDate(before: string, text: string): Partial<BirthEntry> 
   };
 }
 
-const readDay = ({ date, calendar, leap }: BirthEntry, now: number) =>
-  readBirthDate(date, { calendar, leap, today: localDate(now) });
+const readDay = ({ date, calendar, leap }: BirthEntry, today: string) =>
+  readBirthDate(date, { calendar, leap, today });
 
 /** The date field without the calendar and time that it has handed on, which could later contradict their own fields. */
 export function dateAlone(entry: BirthEntry, now: number): string {
   const cell = splitCell(entry.date).value;
   if (!cell || !(cell.calendar || cell.time)) return entry.date;
-  return readDay(entry, now).value?.written ?? cell.date;
+  return readDay(entry, localDate(now)).value?.written ?? cell.date;
 }
 
 /** A two-digit year may have been meant for a birth that is planned, if that would be within this many years. */
 const PLANNING_YEARS = 5;
 
-function dateHint(t: Words, text: string, { written, calendarInput, leap }: BirthDate, now: number) {
+function dateHint(t: Words, text: string, { written, calendarInput, leap }: BirthDate, today: string) {
   const [year = 0, month = 0] = written.split('-').map(Number);
-  const mayBePlanned = year + 100 <= +localDate(now).slice(0, 4) + PLANNING_YEARS;
+  const mayBePlanned = year + 100 <= +today.slice(0, 4) + PLANNING_YEARS;
   if (mayBePlanned && !text.normalize('NFKC').includes(String(year))) return t.form.futureYear(year);
   return calendarInput === 'lunar' && !leap && leapMonthOf(year) === month ? t.form.alsoLeap(year, month) : undefined;
 }
@@ -136,7 +136,8 @@ export interface BirthReading {
 
 export function readBirth(t: Words, entry: BirthEntry, now: number): BirthReading {
   const { placeId, timeZone, school, termChoice, repeatedHour } = entry;
-  const day = readDay(entry, now);
+  const today = localDate(now);
+  const day = readDay(entry, today);
   const time = readTime(t, entry);
   const usual = placeById(placeId)?.longitude;
   const typed = parseLongitude(entry.longitude, usual);
@@ -157,5 +158,5 @@ export function readBirth(t: Words, entry: BirthEntry, now: number): BirthReadin
   const chart = chartOf(birth);
   if (!chart) return { ...reading, problems: { ...reading.problems, place: t.form.unknownPlace } };
   if (isFuture(chart, now)) reading.problems.date = t.form.future;
-  return { ...reading, preview: previewOf(birth, chart), dateHint: dateHint(t, entry.date, day.value, now) };
+  return { ...reading, preview: previewOf(birth, chart), dateHint: dateHint(t, entry.date, day.value, today) };
 }
