@@ -44,7 +44,12 @@ export function TypedField({ mode, pickFrom, onPick, onKeyboardSwap, ...field }:
                 </Text>
               </Touchable>
             )}
-            {pickFrom && <PickerButton {...{ mode, label, onPick }} startAt={typeof pickFrom === 'string' ? () => pickFrom : pickFrom} />}
+            {pickFrom && (
+              <PickerButton
+                {...{ mode, label, onPick }}
+                startAt={typeof pickFrom === 'string' ? () => pickFrom : pickFrom}
+              />
+            )}
           </Row>
         )
       }

@@ -81,8 +81,7 @@ export function saidWithDate(before: string, text: string): Partial<BirthEntry> 
   };
 }
 
-const readDay = ({ date, calendar, leap }: BirthEntry, today: string) =>
-  readBirthDate(date, { calendar, leap, today });
+const readDay = ({ date, calendar, leap }: BirthEntry, today: string) => readBirthDate(date, { calendar, leap, today });
 
 /** The date field without the calendar and time that it has handed on, which could later contradict their own fields. */
 export function dateAlone(entry: BirthEntry, now: number): string {
