@@ -53,7 +53,7 @@ export const pagesHtml = ({ language, fileName, width, pages }: Drawn) =>
 /** 360 wide becomes the 1080 pixels that messengers keep. */
 const PIXELS_PER_UNIT = 3;
 
-// Drawing the SVG as an image would be shorter, but WebKit does not wait for an image's embedded font.
+// Drawing the SVG as an image would be shorter, but WebKit may not wait for an image's embedded font.
 const PAINT = new Markup(`
 const canvas = document.querySelector('canvas');
 const answer = (text) => window.ReactNativeWebView ? ReactNativeWebView.postMessage(text) : parent.postMessage(text, '*');

@@ -40,7 +40,7 @@ export interface Block {
 }
 
 type Maybe = Block | false | null | undefined;
-export const present = (blocks: Maybe[]) => blocks.filter((block): block is Block => Boolean(block));
+const present = (blocks: Maybe[]) => blocks.filter((block): block is Block => Boolean(block));
 
 export const gap = (height: number): Block => ({ height, shapes: [] });
 

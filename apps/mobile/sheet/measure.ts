@@ -1,5 +1,5 @@
 // Lines are broken here rather than by the web view, so that every phone prints the same pages and their number is known
-// beforehand. No font can be measured from here: each width is that of the widest system face likely to draw the character.
+// beforehand. No font can be measured from here, so widths are generous estimates, and the margin takes up any excess.
 
 export interface Face {
   size: number;

@@ -10,7 +10,7 @@ const A4 = { width: 595, height: 842 };
 const CANCELLED = /PRINT_INCOMPLETE|did not complete/;
 
 async function toFile({ html, fileName }: Sheet): Promise<File> {
-  // No `margins`: iOS would add them to those that the sheet draws. Android would scale text by the system's size.
+  // No `margins`, since the sheet draws its own. Android would scale text by the system's size.
   const { uri } = await printToFileAsync({ html, ...A4, textZoom: 100 });
   const file = new File(uri);
   await file.move(exportedFile(fileName, 'pdf'));
