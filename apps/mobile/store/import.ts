@@ -11,7 +11,6 @@ import {
   type Problem,
   readOpened,
   type Row,
-  shareProblems,
   type Spreadsheet,
   stretch,
   writeProblems,
@@ -32,6 +31,7 @@ import { useIsPro } from './plan';
 import { usePractice } from './practice';
 import { useWords } from './preferences';
 import { useRead } from './queries';
+import { useFirstSync } from './sync';
 
 export type { LastImport } from '@/db/transfer/undo';
 
@@ -52,7 +52,6 @@ async function makePreview(db: Database, choices: Choices, defaults: Defaults, p
     reading,
     fresh,
     counts: countPlan(plan),
-    shared: shareProblems(reading.problems),
     dayPillars: await checkDayPillars(reading.clients, defaults, stretch(pace, 0.9, 1)),
   };
 }
@@ -75,8 +74,10 @@ export function usePreview(picked: Choices) {
   const [{ choices, revision }, setState] = useState(() => ({ choices: picked, revision: nextRevision() }));
   const [adoptsSchool, adoptSchool] = useState(false);
   const [done, setDone] = useState(0);
+  // Until an account's clients have arrived, there is no telling who is here already.
+  const isFetchingAccount = useFirstSync();
   const query = useQuery({
-    queryKey: [[], 'import preview', revision],
+    queryKey: [[], 'import preview', revision, isFetchingAccount],
     queryFn: ({ signal }) => makePreview(db, choices, own, paceOf(signal, setDone)),
     placeholderData: keepPreviousData,
     structuralSharing: false,

@@ -17,6 +17,23 @@ import {
   UNKNOWN_TIME,
 } from './typed';
 
+/** All that gender and birth are read from. */
+export const BIRTH_FIELDS: Field[] = [
+  'gender',
+  'calendar',
+  'isLunar',
+  'leap',
+  'birthDate',
+  'solarDate',
+  'lunarDate',
+  'year',
+  'month',
+  'day',
+  'dayHalf',
+  'birthTime',
+  'minute',
+];
+
 const DATE_FIELDS: Field[] = ['birthDate', 'solarDate', 'lunarDate', 'day', 'month', 'year'];
 
 /** What the calendar and leap columns say. */
@@ -113,7 +130,7 @@ type Birth = Omit<Person, 'name'> &
 export function birthReader(table: Table): (row: RowInHand) => Birth {
   const dates: Respell[] = (['birthDate', 'solarDate', 'lunarDate'] as const).map((field) => dateHabits(table, field));
   const hour = timeHabits(table, 'birthTime');
-  return (row) => {
+  function read(row: RowInHand): Birth {
     const { gender: word } = row.fields;
     const gender = word ? (parseGender(word) ?? fail('gender', 'unreadable')) : fail('gender', 'missing');
     const [date, ...used] = readDate(
@@ -126,6 +143,14 @@ export function birthReader(table: Table): (row: RowInHand) => Birth {
       ...(time.birthTime ? [] : ['dayHalf' as const]),
     ];
     return { gender, solarBirthDate: date.solarBirthDate, calendarInput: date.calendarInput, ...time, unused };
+  }
+  // Each visit repeats its client's birth. A row that asks a question is read every time, so that it is counted.
+  const known = new Map<string, Birth>();
+  return (row) => {
+    const key = BIRTH_FIELDS.map((field) => row.fields[field] ?? '\0').join('\0');
+    const birth = known.get(key) ?? read(row);
+    if (row.asked.size === 0) known.set(key, birth);
+    return birth;
   };
 }
 

@@ -13,9 +13,16 @@ export interface Defaults {
 export const clientIdOf = (accountId: string, client: ReadClient) =>
   client.exported?.id ?? derivedId(accountId, `client|${personKey(client)}`);
 
+/** Enough to tell apart one client's notes of one day. Hashing whole notes into their ids took a tenth of an import. */
+function digest(text: string): string {
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < text.length; index++) hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+  return `${text.length}:${hash}`;
+}
+
 /** `clientId` is what `clientIdOf` gave, even if the session then goes to a client who was here already. */
 export const sessionIdOf = (clientId: string, { exported, date, time, followUp, topic, note }: ReadSession) =>
-  exported?.id ?? derivedId(clientId, [date, time, followUp, topic, note].join('|'));
+  exported?.id ?? derivedId(clientId, [date, time, followUp, topic, digest(note)].join('|'));
 
 export const groupIdOf = (accountId: string, { id, name }: ReadGroup) => id ?? derivedId(accountId, `group|${name}`);
 

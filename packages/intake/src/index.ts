@@ -8,6 +8,6 @@ export { type Meaning, MEANINGS } from './list/meanings';
 export { parseGender, pillarsText } from './list/values';
 export { eachPaced, type Pace, stretch } from './pace';
 export { peopleIndex } from './people';
-export { correctableFields, type SharedProblem, shareProblems, writeProblems } from './problems';
+export { commonCause, correctableFields, type SharedProblem, shareProblems, writeProblems } from './problems';
 export type * from './reading';
 export { openSpreadsheet, readOpened, readSpreadsheet, type Spreadsheet } from './spreadsheet';

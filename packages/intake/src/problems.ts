@@ -1,3 +1,4 @@
+import { BIRTH_FIELDS } from './birth';
 import { type TableToWrite, writeXlsx } from './files/write-xlsx';
 import type { Pace } from './pace';
 import type { Field, Problem } from './reading';
@@ -25,41 +26,33 @@ const BY_WORD: Field[] = [
 ];
 const OF_THE_VISIT: Field[] = ['visitDate', 'visitTime', 'note', 'other', 'topic', 'clientText'];
 
-const PERSON_FIELDS: Field[] = [
-  'surname',
-  'name',
-  'gender',
-  'calendar',
-  'isLunar',
-  'leap',
-  'birthDate',
-  'solarDate',
-  'lunarDate',
-  'year',
-  'month',
-  'day',
-  'dayHalf',
-  'birthTime',
-  'minute',
-];
+const PERSON_FIELDS: Field[] = ['surname', 'name', ...BIRTH_FIELDS];
 
 const personIn = ({ fields }: Problem) => PERSON_FIELDS.map((field) => fields[field]).join('|');
 
-function causeKey(problem: Problem): string {
-  const { field, cause, fields, table, row } = problem;
+/** The question that a row waits on, or the word at fault if it means the same for anyone. */
+export function commonCause({ field, cause, fields }: Problem): string | undefined {
+  if (cause.code === 'question') return cause.question;
   const isWord = BY_WORD.includes(field) && fields[field] && !/twoTimes|calendarsDiffer/.test(cause.code);
-  const isAlone = OF_THE_VISIT.includes(field) || !fields.name;
-  return [table.worksheet.name, field, cause.code, isWord ? fields[field] : isAlone ? row : personIn(problem)].join(
-    '|',
-  );
+  return isWord ? `${field}|${fields[field]}` : undefined;
 }
 
-/** The commonest cause first. Rows that wait for the answer to a question are not among them. */
-export function shareProblems(problems: Problem[]): SharedProblem[] {
+function ownCause(problem: Problem): string {
+  const { field, cause, fields, row } = problem;
+  return [field, cause.code, OF_THE_VISIT.includes(field) || !fields.name ? row : personIn(problem)].join('|');
+}
+
+/**
+ * The commonest cause first, without the rows that wait on a question. The common causes that are taken `apart`,
+ * questions included, are listed person by person.
+ */
+export function shareProblems(problems: Problem[], apart: (string | undefined)[] = []): SharedProblem[] {
   const shared = new Map<string, SharedProblem>();
   for (const problem of problems) {
-    if (problem.cause.code === 'question') continue;
-    const key = causeKey(problem);
+    const common = commonCause(problem);
+    const isTogether = common && !apart.includes(common);
+    if (isTogether && problem.cause.code === 'question') continue;
+    const key = `${problem.table.worksheet.name}|${isTogether ? common : ownCause(problem)}`;
     const group = shared.get(key) ?? { first: problem, problems: [], onePerson: true };
     group.problems.push(problem);
     group.onePerson &&= personIn(group.first) === personIn(problem);

@@ -36,6 +36,8 @@ export interface RowInHand {
   /** The cells that have no field, each as "header: value". */
   others: string[];
   today: string;
+  /** The questions that it has asked so far. */
+  asked: ReadonlySet<Question>;
   /** A field's text as "header: value", for when it has no other place. */
   labelled(field: Field): string;
   /** The practitioner's answer. Without one the row is a problem. */
@@ -68,6 +70,7 @@ export function readRows(
       fields,
       others,
       today,
+      asked,
       labelled: (field) => `${headers.get(field)}: ${fields[field]}`,
       ask(question, field) {
         if (!asked.has(question)) reading.questions[question] = (reading.questions[question] ?? 0) + 1;

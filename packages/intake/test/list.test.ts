@@ -2,6 +2,7 @@ import { describe, expect, test } from 'bun:test';
 import { placeById } from '@saju/engine';
 import {
   checkDayPillars,
+  commonCause,
   correctableFields,
   openSpreadsheet,
   readOpened,
@@ -229,6 +230,9 @@ describe('problems', () => {
       ['place'],
       ['name', 'gender', 'calendar', 'birthDate', 'birthTime'],
     ]);
+
+    const { problems } = shared[0];
+    expect(shareProblems(problems, [commonCause(problems[0])]).map(({ onePerson }) => onePerson)).toEqual([true, true]);
 
     const corrections = new Map(shared[0].problems.map(({ source }) => [source, { place: '부산' }]));
     const { clients } = await readOpened(opened, { today: TODAY, corrections });

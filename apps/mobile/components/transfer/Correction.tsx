@@ -1,4 +1,5 @@
 import { correctableFields, type Field, type Fields, parseGender, type SharedProblem } from '@saju/intake';
+import { parseCalendar } from '@saju/intake/typed';
 import { useState } from 'react';
 import { PlaceDrawer } from '@/components/entry/PlaceDrawer';
 import { Button } from '@/components/ui/Button';
@@ -9,6 +10,7 @@ import { Scroll } from '@/components/ui/Scroll';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import type { Words } from '@/lib/i18n';
 import { regionName } from '@/lib/places';
 import { causeText, fieldName, rowList } from '@/lib/transfer/causes';
 import { useWords } from '@/store/preferences';
@@ -18,12 +20,27 @@ interface Props {
   shared: SharedProblem;
   busy: boolean;
   onCorrect: (fields: Fields) => void;
+  /** One correction does not fit all the rows. */
+  onApart: () => void;
   onClose: () => void;
 }
 
 const LONG_TEXTS: Field[] = ['note', 'clientText', 'tags'];
 
-function CorrectionForm({ shared, busy, onCorrect, onClose }: Props) {
+/** The fields that are chosen, not typed. Each option's value is a word that the reader knows. */
+function choiceOf({ chart }: Words, field: Field, text: string) {
+  const among = (labels: Record<string, string>, value?: string) => ({
+    options: Object.entries(labels).map(([word, label]) => ({ value: word, label })),
+    value: value ?? null,
+  });
+  if (field === 'gender') return among(chart.genders, parseGender(text));
+  if (field !== 'calendar') return undefined;
+  const said = parseCalendar(text);
+  const labels = { solar: chart.solar, lunar: chart.lunar, leap: `${chart.lunar} ${chart.leap}` };
+  return among(labels, said?.leap ? 'leap' : said?.calendar);
+}
+
+function CorrectionForm({ shared, busy, onCorrect, onApart, onClose }: Props) {
   const t = useWords();
   const { first, problems } = shared;
   const [typed, setTyped] = useState<Fields>({});
@@ -34,14 +51,14 @@ function CorrectionForm({ shared, busy, onCorrect, onClose }: Props) {
     const label = fieldName(t, first, field);
     const error = field === first.field ? causeText(t, first) : undefined;
     const type = (next: string) => setTyped({ ...typed, [field]: next });
-    if (field !== 'gender') {
+    const choice = choiceOf(t, field, text);
+    if (!choice) {
       const height = LONG_TEXTS.includes(field) ? 180 : undefined;
       return <TextField key={field} {...{ label, error, text, height }} onChangeText={type} />;
     }
-    const options = (['M', 'F'] as const).map((value) => ({ value, label: t.chart.genders[value] }));
     return (
       <Labelled key={field} label={label} error={error}>
-        <Segmented label={label} options={options} value={parseGender(text) ?? null} onChange={type} />
+        <Segmented label={label} {...choice} onChange={type} />
       </Labelled>
     );
   }
@@ -53,6 +70,7 @@ function CorrectionForm({ shared, busy, onCorrect, onClose }: Props) {
       {fields.length === 0 && <Notice kind="caution" text={causeText(t, first)} />}
       {fields.map(input)}
       {fields.length > 0 && <Button busy={busy} label={t.transfer.correct} onPress={() => onCorrect(typed)} />}
+      {!shared.onePerson && <Button kind="secondary" label={t.transfer.oneByOne} onPress={onApart} />}
       <Button kind="secondary" label={t.transfer.leaveOut} onPress={onClose} />
     </Scroll>
   );
@@ -67,6 +85,7 @@ export function Correction(props: Props) {
       <PlaceDrawer
         title={title}
         chosenId=""
+        startWith={shared.first.cause.code === 'whichPlace' ? shared.first.fields.place : undefined}
         onPick={(place) => onCorrect({ place: `${place[t.language]} (${regionName(t, place)})` })}
         onClose={onClose}
       />

@@ -12,6 +12,7 @@ import { dotted, firstWords } from '@/lib/format';
 import { useClientCount } from '@/store/client-lists';
 import { type Choices, type Import, type Preview, usePreview } from '@/store/import';
 import { useWords } from '@/store/preferences';
+import { useFirstSync } from '@/store/sync';
 import { Columns } from './Columns';
 import { DayPillars } from './DayPillars';
 import { ImportFrame } from './ImportFrame';
@@ -49,6 +50,7 @@ interface StartProps {
 function Start({ preview: { counts, reading }, cap = Infinity, busy, onStart }: StartProps) {
   const t = useWords();
   const total = (useClientCount().data ?? 0) + counts.clients;
+  if (useFirstSync()) return <Button disabled label={t.sync.fetching} onPress={onStart} />;
   if (counts.clients > 0 && total > cap) {
     return (
       <>

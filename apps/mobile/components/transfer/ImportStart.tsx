@@ -50,17 +50,15 @@ export function ImportStart({ work: { job, outcome, pick, undo, saveLeftOut } }:
   const { data: last } = useLastImport();
   const imported = outcome?.did === 'import';
   const leftOut = outcome?.leftOut ?? [];
-  const action = imported ? (
-    <Button label={t.common.toClients} onPress={() => router.dismissTo('/')} />
-  ) : (
-    <Button icon="document-outline" label={t.transfer.pick} onPress={pick} />
-  );
+  const action = imported && <Button label={t.common.toClients} onPress={() => router.dismissTo('/')} />;
   return (
     <ImportFrame job={job} action={action}>
       {imported ? (
         <EmptyState icon="checkmark" title={t.transfer.imported} />
       ) : (
-        <EmptyState icon="grid-outline" title={t.transfer.invitation} detail={t.transfer.invitationDetail} />
+        <EmptyState icon="grid-outline" title={t.transfer.invitation} detail={t.transfer.invitationDetail}>
+          <Button icon="document-outline" label={t.transfer.pick} onPress={pick} />
+        </EmptyState>
       )}
       {outcome?.did === 'undo' && <Notice text={t.transfer.undone} />}
       {leftOut.length > 0 && (

@@ -1,4 +1,4 @@
-import type { Fields, Row, SharedProblem } from '@saju/intake';
+import { commonCause, type Fields, type Row, type SharedProblem, shareProblems } from '@saju/intake';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
@@ -29,13 +29,15 @@ export function ProblemRows({ busy, onSave, ...asking }: Asking & { busy: boolea
   const { preview, choices, onChange } = asking;
   const { problems, questions } = preview.reading;
   const [count, setCount] = useState(PAGE);
+  const [apart, setApart] = useState<(string | undefined)[]>([]);
+  const causes = shareProblems(problems, apart);
   // The drawer follows its row from one fault to the next, and closes when none is left.
   const [row, setRow] = useState<Row>();
-  const open = row && preview.shared.find((shared) => shared.problems.some(({ source }) => source === row));
+  const open = row && causes.find((shared) => shared.problems.some(({ source }) => source === row));
   if (row && !open) setRow(undefined);
 
-  const asked = (['ratHour', 'dateOrder'] as const).filter((question) => questions[question]);
-  if (asked.length + preview.shared.length === 0) return null;
+  const asked = (['calendar', 'ratHour', 'dateOrder'] as const).filter((question) => questions[question]);
+  if (asked.length + causes.length === 0) return null;
 
   const title = (shared: SharedProblem) => titleOf(t, shared, !!choices.spreadsheet.backup);
   function correct(shared: SharedProblem, fields: Fields) {
@@ -48,9 +50,9 @@ export function ProblemRows({ busy, onSave, ...asking }: Asking & { busy: boolea
       <SectionTitle title={t.transfer.problems(problems.length)} />
       <ListCard testID="import-problems">
         {asked.map((question) => (
-          <QuestionRow key={question} question={question} {...asking} />
+          <QuestionRow key={question} question={question} onApart={() => setApart([...apart, question])} {...asking} />
         ))}
-        {preview.shared.slice(0, count).map((shared, index) => (
+        {causes.slice(0, count).map((shared, index) => (
           <MenuRow
             key={index}
             title={title(shared)}
@@ -58,7 +60,7 @@ export function ProblemRows({ busy, onSave, ...asking }: Asking & { busy: boolea
             onPress={() => setRow(shared.first.source)}
           />
         ))}
-        {preview.shared.length > count && (
+        {causes.length > count && (
           <Button kind="quiet" label={t.common.showMore} onPress={() => setCount(count + PAGE)} />
         )}
       </ListCard>
@@ -71,6 +73,7 @@ export function ProblemRows({ busy, onSave, ...asking }: Asking & { busy: boolea
           shared={open}
           busy={busy}
           onCorrect={(fields) => correct(open, fields)}
+          onApart={() => setApart([...apart, commonCause(open.first)])}
           onClose={() => setRow(undefined)}
         />
       )}

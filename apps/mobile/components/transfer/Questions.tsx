@@ -45,18 +45,28 @@ export function CalendarQuestion({ preview, choices: { answers }, onChange }: As
   );
 }
 
-export function QuestionRow({ question, preview, choices: { answers }, onChange }: Asking & { question: Question }) {
+interface RowProps extends Asking {
+  question: Question;
+  /** One answer does not fit all its rows. */
+  onApart: () => void;
+}
+
+export function QuestionRow({ question, preview, choices: { answers }, onChange, onApart }: RowProps) {
   const t = useWords();
   const [open, setOpen] = useState(false);
   const answer = answers[question];
   const title = dotted(t.transfer.asked[question], t.transfer.rows(preview.reading.questions[question] ?? 0));
-  const options = [...OPTIONS[question], undefined].map((value) => ({
+  const options = [...OPTIONS[question], 'apart' as const].map((value) => ({
     value,
-    title: value === undefined ? t.transfer.leaveOut : t.transfer.answers[value],
+    title: value === 'apart' ? t.transfer.oneByOne : t.transfer.answers[value],
   }));
   const waiting = preview.reading.problems.filter(
     ({ cause }) => cause.code === 'question' && cause.question === question,
   );
+  function choose(value?: Answers[Question] | 'apart') {
+    if (value === 'apart') onApart();
+    onChange({ answers: { ...answers, [question]: value === 'apart' ? undefined : value } });
+  }
   return (
     <>
       <MenuRow
@@ -71,7 +81,7 @@ export function QuestionRow({ question, preview, choices: { answers }, onChange 
           detail={[t.transfer.questions[question], rowList(t, waiting)].join(' ')}
           options={options}
           value={answer}
-          onChange={(value) => onChange({ answers: { ...answers, [question]: value } })}
+          onChange={choose}
           onClose={() => setOpen(false)}
         />
       )}

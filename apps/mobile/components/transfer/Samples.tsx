@@ -24,17 +24,18 @@ function Sample({ client, defaults }: { client: ReadClient; defaults: Defaults }
       <Column fill gap="none">
         <Text variant="heading">{name}</Text>
         <Text variant="detail" tone="secondary">
-          {dotted(t.chart.genders[gender], solarText(t, stored), visits)}
+          {dotted(t.chart.genders[gender], solarText(t, stored), client.place && placeName(t, placeId))}
         </Text>
+        {calendarInput === 'lunar' && (
+          <Text variant="detail" tone="secondary">
+            {lunarText(t, stored)}
+          </Text>
+        )}
         <Text variant="detail" tone="muted">
-          {dotted(
-            calendarInput === 'lunar' && lunarText(t, stored),
-            client.place && placeName(t, placeId),
-            pillarsText(pillars),
-          )}
+          {dotted(pillarsText(pillars), visits)}
         </Text>
       </Column>
-      <PillarTiles position="day" pillar={pillars.day} size={30} across={!large} />
+      {!large && <PillarTiles position="day" pillar={pillars.day} size={30} across />}
     </Row>
   );
 }

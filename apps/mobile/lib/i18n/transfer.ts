@@ -190,6 +190,7 @@ export const transfer = {
       dayFirst: 'Day first (03/04 is 3 April)',
     },
   ),
+  oneByOne: both('한 사람씩 고치기', 'Correct one by one'),
   leaveOut: both('빼고 가져오기', 'Leave out'),
 
   problems: both(

@@ -2,7 +2,7 @@
 import { toStoredText } from '@saju/records';
 import { columnLetter, type Row, type Worksheet } from '../files/worksheet';
 import type { Table } from '../reading';
-import { parseBirthTime, parseCalendar, parseDate, splitCell } from '../typed';
+import { dateReadings, parseBirthTime, parseCalendar, splitCell } from '../typed';
 import { headerMeanings } from './headers';
 import { isShared, type Meaning } from './meanings';
 import { isDayHalf, isPhone, parseGender, parseLeap, parseYes } from './values';
@@ -12,7 +12,7 @@ const SAMPLES = 40;
 
 function isDate(text: string): boolean {
   const cell = splitCell(text).value;
-  return !!cell && parseDate(cell.date, '2100').problem !== 'format' && /\d/.test(cell.date);
+  return !!cell && dateReadings(cell.date).problem !== 'format' && /\d/.test(cell.date);
 }
 
 function isTime(text: string): boolean {

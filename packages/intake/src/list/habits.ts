@@ -2,7 +2,7 @@
 import { serialParts } from '../files/number-text';
 import type { Field, Table } from '../reading';
 import { fail, type RowInHand } from '../rows';
-import { parseDate, withLeadingZeros } from '../typed';
+import { dateReadings, withLeadingZeros } from '../typed';
 
 /** How many cells it takes to show a habit. */
 const ENOUGH = 3;
@@ -15,7 +15,7 @@ function valuesOf({ columns, rows }: Table, field: Field): string[] {
   return column < 0 ? [] : rows.map(({ cells }) => cells[column]?.trim() ?? '').filter(Boolean);
 }
 
-const isTypedDate = (digits: string) => !parseDate(withLeadingZeros(digits), '2100').problem;
+const isTypedDate = (digits: string) => !dateReadings(withLeadingZeros(digits)).problem;
 
 export type Respell = (row: RowInHand) => string;
 

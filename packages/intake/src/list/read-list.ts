@@ -5,8 +5,9 @@ import type { Pace } from '../pace';
 import { peopleIndex, personKey } from '../people';
 import type { Field, Fields, ReadClient, Reading, ReadOptions, ReadSession, Table } from '../reading';
 import { fits, readRows, type RowInHand, within, withLines } from '../rows';
+import { splitTags } from '../typed';
 import { followUpReader, visitReader } from '../visit';
-import { parsePillar, phoneOf, splitTags } from './values';
+import { parsePillar, phoneOf } from './values';
 
 const oneLine = (text: string) =>
   text

@@ -49,9 +49,3 @@ export const pillarsText = (pillars: Pillars | null) =>
 export const phoneOf = (text: string) => (/^(1[016-9]\d{7,8}|[2-7]\d{7,9})$/.test(text) ? `0${text}` : text);
 
 export const isPhone = (text: string) => /^(\+82 ?|0)1[016-9][-. ]?\d{3,4}[-. ]?\d{4}$/.test(phoneOf(text));
-
-export const splitTags = (text: string) =>
-  text
-    .split(/[,，、\n]|(?:^|\s)#/)
-    .map((tag) => tag.trim())
-    .filter(Boolean);
