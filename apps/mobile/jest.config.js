@@ -9,6 +9,13 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
+  // Jest cannot run the `import()` that loads the spreadsheet libraries on first use.
+  transform: {
+    '/WhenLoaded\\.tsx$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform }, plugins: ['@babel/plugin-transform-dynamic-import'] },
+    ],
+  },
   setupFilesAfterEnv: ['<rootDir>/test/phone/setup.ts'],
 });
 
