@@ -25,9 +25,9 @@ type Queue = { last: Promise<unknown>; length: number; leaving?: Timer };
 /** Gives a function that runs each account's requests one at a time. One that waits holds no connection. */
 export function createTurns() {
   const queues = new Map<string, Queue>();
-  const isShared = () => queues.size > 1;
 
-  function startTurn(queue: Queue): Turn {
+  function startTurn(accountId: string, queue: Queue): Turn {
+    const isShared = () => queues.size > (queues.has(accountId) ? 1 : 0);
     let sinceMs = performance.now();
     return {
       // Behind a backlog, a newcomer would never find the process idle.
@@ -49,7 +49,7 @@ export function createTurns() {
     clearTimeout(queue.leaving);
     queue.length++;
     const done = queue.last.then(async () => {
-      const turn = startTurn(queue);
+      const turn = startTurn(accountId, queue);
       try {
         return await work(turn);
       } finally {

@@ -1,7 +1,9 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { NEW_PROFILE, patchProfile, type AccountPatch, type Practitioner } from '@saju/records';
 import { Refusal } from '@saju/records/server';
 import { v4 as uuidFrom } from 'uuid';
 import type { Context } from '../../common/context';
+import { logFailure } from '../../common/log';
 import type { Turn } from '../../common/turns';
 import type { Db } from '../../db/schema';
 import { keyedHash } from '../auth/tokens';
@@ -9,6 +11,8 @@ import { sizesAfter } from '../sync/sync.repo';
 import * as repo from './account.repo';
 
 const STEP_ROWS = 200;
+/** The app gives up after 15 s, so a longer erasing goes on behind the answer. */
+const ERASE_WAIT_MS = 5000;
 const BEFORE_SERVING: Turn = { stepBytes: () => Infinity, giveWay: async () => {} };
 
 /** A phone offers to erase its copy on `account_deleted`, so an account that is merely missing never gets it. */
@@ -66,7 +70,8 @@ export function createAccountService({ db, scrub, secret }: Context) {
     /** The account ends at once. Its records go in steps, so that a large one stalls nobody. */
     async erase(id: string, turn: Turn): Promise<void> {
       await db.transaction().execute((tx) => repo.closeAccount(tx, id));
-      await eraseRecords(id, turn);
+      const erasing = eraseRecords(id, turn).catch((error) => logFailure('Erasing an account', error));
+      await Promise.race([erasing, sleep(ERASE_WAIT_MS, undefined, { ref: false })]);
     },
 
     async finishErasing(): Promise<void> {
