@@ -27,7 +27,7 @@ interface Subject<Values> {
 }
 
 /** `draft`: it could not be saved, but the text is safe. `lost`: the text is only on the screen. */
-export type Outcome = 'unchanged' | 'saved' | 'draft' | 'lost';
+type Outcome = 'unchanged' | 'saved' | 'draft' | 'lost';
 
 interface Status {
   /** `leftover`: it began at an earlier opening. */
@@ -48,7 +48,6 @@ function createKeeper<Values extends FieldValues>(
   const { id, clientId, joined = [] } = subject;
   let { stored, seen, startsWith } = subject;
   let leftover = subject.draft && { ...stored, ...subject.draft.fields };
-  let hasDraft = leftover !== null;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let closed = false;
 
@@ -75,11 +74,9 @@ function createKeeper<Values extends FieldValues>(
     if (closed) return true;
     const fields = changes(false);
     try {
-      if (fields) await putDraft(db, { id, clientId, fields: fields as Draft['fields'], seen });
-      else if (hasDraft) await discardDraft(db, id);
-      hasDraft = fields !== null;
-      if (!hasDraft) leftover = null;
-      report({ draft: hasDraft ? (leftover ? 'leftover' : 'kept') : undefined, failure });
+      await (fields ? putDraft(db, { id, clientId, fields: fields as Draft['fields'], seen }) : discardDraft(db, id));
+      if (!fields) leftover = null;
+      report({ draft: fields ? (leftover ? 'leftover' : 'kept') : undefined, failure });
       return true;
     } catch (error) {
       report({ failure: error });
@@ -88,12 +85,12 @@ function createKeeper<Values extends FieldValues>(
   }
 
   /** Unless the practitioner `asked` for it, this saves neither a leftover draft nor a new record with nothing in it. */
-  async function save(asked: boolean): Promise<Outcome> {
+  async function saveNow(asked: boolean): Promise<Outcome> {
     if (closed) return 'unchanged';
     const values = { ...form.getValues() };
     const changed = !asked && isUntouched() ? null : changes(asked);
     if (!changed) {
-      if (timer || hasDraft) await writeDraft();
+      if (timer || (asked && leftover)) await writeDraft();
       return 'unchanged';
     }
     let failure: unknown;
@@ -101,7 +98,7 @@ function createKeeper<Values extends FieldValues>(
       stopTimer();
       try {
         ({ seen } = await subject.write(changed, seen));
-        [stored, startsWith, leftover, hasDraft] = [values, undefined, null, false];
+        [stored, startsWith, leftover] = [values, undefined, null];
         report({});
         return 'saved';
       } catch (error) {
@@ -110,6 +107,9 @@ function createKeeper<Values extends FieldValues>(
     }
     return (await writeDraft(failure)) ? 'draft' : 'lost';
   }
+
+  let lastSave: Promise<Outcome> = Promise.resolve('unchanged');
+  const save = (asked: boolean) => (lastSave = lastSave.then(() => saveNow(asked)));
 
   /** Ends the form with `work`, after which nothing more is kept. */
   async function closeWith(work: () => Promise<unknown>) {

@@ -1,7 +1,7 @@
 import type { Client } from '@saju/records';
 import { useQuery } from '@tanstack/react-query';
 import { useId, useState } from 'react';
-import { getClient, openClient, type OpenedClient } from '@/db/clients';
+import { openClient, type OpenedClient } from '@/db/clients';
 import type { Database } from '@/db/database';
 import { type OpenedSession, openSession } from '@/db/sessions';
 import { useDb } from './practice';
@@ -27,7 +27,6 @@ function useForEditing<Result>(id: string, read: (db: Database) => Promise<Resul
 }
 
 export const useOpenedClient = (id: string) => useForEditing(id, (db) => openClient(db, id));
-export const useClientForEditing = (id: string) => useForEditing(id, (db) => getClient(db, id));
 
 /** A session that is read before its screen opens is in the first frame. Any change to it drops this copy. */
 const aheadKey = (id: string): Key => [['session', 'draft'], 'session ahead', id];

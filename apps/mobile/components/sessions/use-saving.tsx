@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { goBack } from '@/components/ui/Header';
@@ -13,6 +13,7 @@ import { useWords } from '@/store/preferences';
 export function useSaving<Values extends FieldValues>(editor: DraftedForm<Values>, savedText: string) {
   const t = useWords();
   const [trapped, setTrapped] = useState(false);
+  const left = useRef(false);
 
   async function save(asked: boolean) {
     const outcome = await editor.save(asked);
@@ -20,20 +21,30 @@ export function useSaving<Values extends FieldValues>(editor: DraftedForm<Values
     return outcome;
   }
 
-  const { run } = useAction(async (navigate: () => void, asked: boolean) => {
+  async function finish(navigate: () => void, asked: boolean) {
     const outcome = await save(asked);
     if (outcome === 'lost' || (outcome === 'draft' && asked)) return;
     navigate();
     if (outcome === 'saved') toast(savedText);
     if (outcome === 'draft') toast(t.sessions.keptAsDraft);
-  });
-  const pastGuard = useLeaveGuard(true, (proceed) => run(proceed, false));
-  const leave = () => pastGuard(goBack);
+  }
+
+  function leaveOnce(navigate: () => void) {
+    if (left.current) return;
+    left.current = true;
+    navigate();
+  }
+
+  // Apart, so that Back is not dropped while a Save that was refused is still writing its draft.
+  const saveAnd = useAction((navigate: () => void) => finish(navigate, true)).run;
+  const back = useAction((proceed: () => void) => finish(() => leaveOnce(proceed), false)).run;
+  const pastGuard = useLeaveGuard(true, back);
+  const leave = () => leaveOnce(() => pastGuard(goBack));
 
   return {
     /** Whether what is on the screen is now safe in the record. If not, the screen shows why. */
     settle: async (asked: boolean) => ['saved', 'unchanged'].includes(await save(asked)),
-    saveAnd: (navigate: () => void) => run(navigate, true),
+    saveAnd,
     leave,
     footer: (
       <>
@@ -42,7 +53,7 @@ export function useSaving<Values extends FieldValues>(editor: DraftedForm<Values
             {trapped && <Button kind="quiet" label={t.sessions.leaveUnsaved} onPress={leave} />}
           </Notice>
         )}
-        <Button label={t.common.save} onPress={() => run(leave, true)} />
+        <Button label={t.common.save} onPress={() => saveAnd(leave)} />
       </>
     ),
   };

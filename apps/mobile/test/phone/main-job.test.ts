@@ -78,3 +78,21 @@ test('the date picker reaches back to 1900 and works in UTC', async () => {
   if (Platform.OS === 'ios') await tap('Done');
   expect(await labelled('Birth date')).toHaveDisplayValue('1957-02-04');
 });
+
+test('a note opened from Search is a real input, and a slip in it is discarded', async () => {
+  await signInAndAddClient();
+  await tap('New session');
+  await type('Note', '포장이사 견적');
+  await tap('Save');
+  await see('New session');
+  act(() => router.back());
+  await tap('Search', 'tab');
+  fireEvent.changeText(await labelled('Search'), '이사');
+  await tap(/포장이사 견적/);
+  await type('Note', '');
+  await tap('Session actions');
+  await tap('Discard changes');
+  await see('Cancel');
+  await tap('Discard changes');
+  await waitFor(async () => expect(await labelled('Note')).toHaveDisplayValue('포장이사 견적'));
+});
