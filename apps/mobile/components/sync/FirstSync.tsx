@@ -1,18 +1,15 @@
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
+import { ProgressTrack } from '@/components/ui/ProgressTrack';
 import { Text } from '@/components/ui/Text';
-import { themedStyles } from '@/components/ui/theme';
 import { withCommas } from '@/lib/format';
-import { radius } from '@/lib/tokens';
 import { useSyncStatus } from '@/store/account';
 import { useWords } from '@/store/preferences';
 import { useSyncNow } from '@/store/sync';
 
 function Progress() {
   const t = useWords();
-  const styles = useStyles();
   const { status } = useSyncStatus();
   const retry = useSyncNow();
   const count = status?.firstSyncCount ?? 0;
@@ -21,16 +18,7 @@ function Progress() {
     <>
       {total > 0 && (
         <>
-          <View
-            role="progressbar"
-            aria-label={t.sync.fetching}
-            aria-valuemin={0}
-            aria-valuemax={total}
-            aria-valuenow={count}
-            style={styles.track}
-          >
-            <View style={[styles.done, { width: `${(100 * count) / total}%` }]} />
-          </View>
+          <ProgressTrack label={t.sync.fetching} done={count} total={total} />
           <Text variant="detail" tone="secondary" center>
             {t.sync.fetched(withCommas(count), withCommas(total))}
           </Text>
@@ -68,8 +56,3 @@ export function FirstSyncNotice() {
     </Notice>
   );
 }
-
-const useStyles = themedStyles(({ colors }) => ({
-  track: { height: 6, borderRadius: radius.pill, backgroundColor: colors.line, overflow: 'hidden' },
-  done: { height: 6, backgroundColor: colors.accent },
-}));

@@ -121,6 +121,8 @@ export function applyPages(db: Database, pages: PullResponse[]): Promise<void> {
       await writeState(tx, {
         epoch,
         lastPulledAt,
+        // A server that answers has the account, as one restored from an older backup may again.
+        accountGone: false,
         firstSyncCount: hasMore && firstSyncCount !== null ? firstSyncCount + changes.length : null,
         ...(total !== undefined && { firstSyncTotal: total }),
         ...(changes.length > 0 && { reconcileDue: true }),
