@@ -4,12 +4,13 @@ import { createFakeApi } from '@saju/records/fake';
 import { newDevice } from '@/test/device';
 import { addClient, addSession, readAll } from '@/test/records';
 import { eraseAllDatabases, newStorage } from '@/test/sqlite';
+import { countDays } from './calendar';
 import { findNextPlanned, findSameClients, listClients, listInitials } from './client-list';
 import { deleteClient } from './clients';
 import { listGroupsOfClient, saveGroup } from './groups';
 import { listMembers, setMember } from './members';
 import { searchSessions } from './search/sessions';
-import { countFollowUps, listFollowUps, listSessions, listSessionsBetween } from './session-lists';
+import { countFollowUps, listFollowUps, listSessions } from './session-lists';
 import { readProgress } from './sync/progress';
 import { listSetAside } from './sync/set-aside';
 
@@ -43,7 +44,11 @@ test('lists, saves and sync read no large table whole, and lists sort no more th
     for (const sort of SORT_PREFS) await readAll((page) => listClients(db, sort, page), 1);
     await Promise.all([listClients(db, 'name', { initial: 'ㄱ' }), listInitials(db), findNextPlanned(db)]);
     await readAll((page) => listSessions(db, client.id, page), 1);
-    await Promise.all([listSessionsBetween(db, '0', '9'), listFollowUps(db, '9', 1), countFollowUps(db, '9')]);
+    await Promise.all([
+      countDays(db, [{ date: '2026-03-01', from: '0', to: '9' }]),
+      listFollowUps(db, '9', 1),
+      countFollowUps(db, '9'),
+    ]);
     await findSameClients(db, client);
     await searchSessions({ ...db, hasPairIndex: false }, '이사');
   });

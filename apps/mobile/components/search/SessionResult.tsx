@@ -9,20 +9,21 @@ import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { lunarText } from '@/lib/chart/birth-text';
-import { dotted, localDate } from '@/lib/format';
+import { dotted } from '@/lib/format';
 import { space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import type { SessionHit } from '@/store/search';
-import { openAtMatch } from './HistoryResult';
+import { useFoundSession } from './use-found-session';
 
 /** A session found among everyone's: whose it is, and then the words that matched. */
 export function SessionResult({ hit }: { hit: SessionHit }) {
   const t = useWords();
   const { large } = useTheme();
-  const { name, gender, calendarInput, solarBirthDate, memo, dayPillar, at, topic, snippet, conflictCopy } = hit;
+  const { name, gender, calendarInput, solarBirthDate, memo, dayPillar, topic, snippet, conflictCopy } = hit;
+  const { when, open } = useFoundSession(hit);
   const birth = calendarInput === 'lunar' ? lunarText(t, hit) : solarBirthDate;
   return (
-    <Touchable testID="session" onPress={() => openAtMatch(hit)} style={styles.target}>
+    <Touchable testID="session" onPress={open} style={styles.target}>
       <Card style={styles.card}>
         <Row>
           <Column fill gap="none">
@@ -39,7 +40,7 @@ export function SessionResult({ hit }: { hit: SessionHit }) {
         </Row>
         <Text variant="detail">
           <Text variant="label" tone="muted">
-            {`${localDate(at)} `}
+            {`${when} `}
           </Text>
           <Marked {...snippet} />
         </Text>
