@@ -55,7 +55,9 @@ test('check 5: verification mode removes daylight saving, reaches 08:22 and show
   );
   await phone.expectPillars('solar-chart', '丁卯 丁未 乙丑 庚辰');
   await phone.expectPillars('clock-chart', '丁卯 丁未 乙丑 辛巳');
-  await expect(phone.screen.getByRole('img', { name: /differs/ })).toHaveCount(2);
+  for (const chart of ['solar-chart', 'clock-chart']) {
+    await expect(phone.screen.getByTestId(chart).getByRole('img', { name: /differs/ })).toHaveAccessibleName(/^hour/);
+  }
   await phone.expectPillars('chart', '丁卯 丁未 乙丑 庚辰');
 });
 

@@ -1,6 +1,6 @@
 import { changedFields, entryOf } from '@/lib/forms/client-form';
 import { wordsIn } from '@/lib/i18n';
-import { createClientForm } from './client-form-state';
+import { createClientForm } from '@/store/client-form-state';
 
 const t = wordsIn('en');
 const BIRTH = {
