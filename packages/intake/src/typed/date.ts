@@ -54,12 +54,6 @@ export function dateReadings(text: string): Parsed<string[], DateProblem> {
   return { value: years.map((full) => `${full}-${twoDigits(+month)}-${twoDigits(+day)}`) };
 }
 
-/** The latest reading that is not after `latest`. */
-export function parseDate(text: string, latest: string): Parsed<string, DateProblem> {
-  const dates = dateReadings(text);
-  return dates.problem ? dates : { value: dates.value.find((date) => date <= latest) ?? '' };
-}
-
 /** A spreadsheet drops the zeros that begin a number: 50314 was typed as 050314. Other text is left as it is. */
 export const withLeadingZeros = (text: string) => (/^\d{3,5}$/.test(tidy(text)) ? tidy(text).padStart(6, '0') : text);
 

@@ -2,7 +2,7 @@ export { type BirthDate, type DayProblem, readBirthDate, type WritingProblem } f
 export { type BirthTime, namedHourText, parseBirthTime, UNKNOWN_TIME } from './birth-time';
 export { type Calendar, type CalendarSaid, parseCalendar } from './calendar';
 export { type Cell, dateCandidates, splitCell } from './cell';
-export { type DateProblem, dateReadings, parseDate, withLeadingZeros } from './date';
+export { type DateProblem, dateReadings, withLeadingZeros } from './date';
 export { parseLongitude } from './longitude';
 export { parseNearDate } from './near-date';
 export { placeNames, type PlaceProblem, type PlaceReading, placeWords, resolvePlace } from './place';
