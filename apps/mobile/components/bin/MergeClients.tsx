@@ -26,7 +26,7 @@ function BirthChoice({ client, chosen, onPress }: { client: Client; chosen: bool
     <Touchable role="radio" aria-checked={chosen} onPress={onPress}>
       <Card style={chosen && { borderColor: colors.accent }}>
         <Row wrap spread>
-          <Column gap="none">
+          <Column gap="none" style={{ flexShrink: 1 }}>
             <Row>
               <Icon name={chosen ? 'radio-button-on' : 'radio-button-off'} tone={chosen ? 'accent' : 'muted'} />
               <Text variant="strong">{dotted(client.name, t.chart.genders[client.gender])}</Text>

@@ -19,7 +19,7 @@ function Reader({ id, client }: { id: string; client: Client }) {
   return (
     <Loaded from={useSession(id)}>
       {({ topic, at, note, clientText, pillarsAsRead }) => (
-        <Scroll>
+        <Scroll textOnly>
           <SectionTitle title={topic || t.sessions.untitled} detail={localDate(at)} />
           <PillarsAsRead asRead={pillarsAsRead} now={client.pillars} />
           <Text variant="prose" selectable>

@@ -29,7 +29,7 @@ export function EarlierTexts({ recordId, onBringBack }: Props) {
   if (reading) {
     return (
       <>
-        <Scroll>
+        <Scroll textOnly>
           <SectionTitle title={noteLabel(t, reading.field)} detail={dateAndTime(reading.savedAt)} />
           <Text variant="prose" selectable>
             {reading.text}

@@ -42,16 +42,16 @@ export function PinnedCharts(props: Props) {
   return (
     <Column gap="none">
       <ChartStrip client={pinned} />
-      <Later>
-        <ChipRow inGutter>
-          <Chip
-            icon={pinned.standingNote ? 'bookmark' : 'bookmark-outline'}
-            label={t.standingNote.title}
-            onPress={() => openStandingNote(pinned.id)}
-          />
+      <ChipRow inGutter>
+        <Chip
+          icon={pinned.standingNote ? 'bookmark' : 'bookmark-outline'}
+          label={t.standingNote.title}
+          onPress={() => openStandingNote(pinned.id)}
+        />
+        <Later>
           <Groupmates {...props} />
-        </ChipRow>
-      </Later>
+        </Later>
+      </ChipRow>
     </Column>
   );
 }

@@ -57,38 +57,35 @@ export function SessionEditor({ opened, reopen, match }: Props) {
       <Pinned>
         <PinnedCharts client={client} pinned={pinned} onPin={pin} />
       </Pinned>
-      {/* The screen starts to slide in with the name and the chart, and the fields are drawn while it does. */}
-      <Later>
-        <Scroll onHeight={setViewport}>
-          {draft && editor.draft === 'leftover' && (
-            <LeftoverDraft since={draft.updatedAt} onDiscard={() => setDrawer({ name: 'menu', startAt: 'discard' })} />
-          )}
-          {session?.conflictCopy && (
-            <ConflictCopyNotice
-              onKeep={editor.keepAsOrdinary}
-              onDelete={() => setDrawer({ name: 'menu', startAt: 'delete' })}
-            />
-          )}
-          <PillarsAsRead asRead={session?.pillarsAsRead ?? null} now={client.pillars} />
-          <SessionDates control={control} />
-          <TopicInput form={form} />
-          <NoteInput {...{ control, height }} name="note" match={matchIn('note')} autoFocus={!session && !draft} />
-          <Later>
-            <PreviousSession
-              {...{ control, client }}
-              except={id}
-              onRead={(first) => setDrawer({ name: 'earlier', first })}
-            />
-            <NoteInput
-              control={control}
-              name="clientText"
-              height={Math.min(height, 160)}
-              hint={t.sessions.clientTextHint}
-              match={matchIn('clientText')}
-            />
-          </Later>
-        </Scroll>
-      </Later>
+      <Scroll onHeight={setViewport}>
+        {draft && editor.draft === 'leftover' && (
+          <LeftoverDraft since={draft.updatedAt} onDiscard={() => setDrawer({ name: 'menu', startAt: 'discard' })} />
+        )}
+        {session?.conflictCopy && (
+          <ConflictCopyNotice
+            onKeep={editor.keepAsOrdinary}
+            onDelete={() => setDrawer({ name: 'menu', startAt: 'delete' })}
+          />
+        )}
+        <PillarsAsRead asRead={session?.pillarsAsRead ?? null} now={client.pillars} />
+        <SessionDates control={control} />
+        <TopicInput form={form} />
+        <NoteInput {...{ control, height }} name="note" match={matchIn('note')} autoFocus={!session && !draft} />
+        <Later>
+          <PreviousSession
+            {...{ control, client }}
+            except={id}
+            onRead={(first) => setDrawer({ name: 'earlier', first })}
+          />
+          <NoteInput
+            control={control}
+            name="clientText"
+            height={Math.min(height, 160)}
+            hint={t.sessions.clientTextHint}
+            match={matchIn('clientText')}
+          />
+        </Later>
+      </Scroll>
       {drawer?.name === 'earlier' && (
         <EarlierSessionsDrawer client={client} except={id} first={drawer.first} onClose={close} />
       )}

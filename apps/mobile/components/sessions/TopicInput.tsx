@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
+import { Later } from '@/components/ui/Later';
 import { useTheme } from '@/components/ui/theme';
 import type { SessionFormValues } from '@/lib/forms/session-form';
 import { space } from '@/lib/tokens';
@@ -38,5 +39,17 @@ export function TopicInput({ form: { control, setValue } }: { form: UseFormRetur
     setValue('topic', topic);
     setRevision(revision + 1);
   };
-  return <NoteInput {...{ control, revision }} name="topic" trailing={empty && <FrequentTopics onPick={pick} />} />;
+  return (
+    <NoteInput
+      {...{ control, revision }}
+      name="topic"
+      trailing={
+        empty && (
+          <Later>
+            <FrequentTopics onPick={pick} />
+          </Later>
+        )
+      }
+    />
+  );
 }

@@ -17,11 +17,13 @@ interface Props {
   children: ReactNode;
   onHeight?: (height: number) => void;
   onOffset?: (top: number) => void;
+  /** It holds nothing that takes the focus, so it takes it itself and a keyboard can scroll it. */
+  textOnly?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The scrolling body of a screen or drawer. It keeps the field being typed in clear of the keyboard. */
-export function Scroll({ children, onHeight, onOffset, style }: Props) {
+export function Scroll({ children, onHeight, onOffset, textOnly, style }: Props) {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const viewport = useRef({ top: 0, height: 0 });
@@ -42,6 +44,7 @@ export function Scroll({ children, onHeight, onOffset, style }: Props) {
   return (
     <ScrollView
       ref={scroller}
+      tabIndex={textOnly ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={32}
       onScroll={({ nativeEvent: { contentOffset } }) => {

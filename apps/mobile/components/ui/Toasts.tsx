@@ -11,7 +11,7 @@ function Message({ text }: { text?: string }) {
   useAnnounce(text);
   return text ? (
     <View role="status" style={styles.toast}>
-      <Text variant="strong" tone="page" center>
+      <Text variant="strong" tone="page" center dense>
         {text}
       </Text>
     </View>
@@ -19,6 +19,9 @@ function Message({ text }: { text?: string }) {
 }
 
 const config: ToastConfig = { message: ({ text1, isVisible }) => <Message text={isVisible ? text1 : undefined} /> };
+
+/** Short, since outside iOS each of its frames is JavaScript's work, just as the next screen is drawn. */
+const SLIDE = { type: 'timing', duration: 150 } as const;
 
 /** The height of a screen's main button or of the tab bar with its raised button, and a margin. */
 const ABOVE_FOOTER = 92;
@@ -31,7 +34,13 @@ export function Toasts() {
   return (
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
       <View style={styles.room}>
-        <Toast config={config} position="bottom" bottomOffset={bottom + ABOVE_FOOTER} avoidKeyboard={false} />
+        <Toast
+          config={config}
+          position="bottom"
+          bottomOffset={bottom + ABOVE_FOOTER}
+          avoidKeyboard={false}
+          animationConfig={SLIDE}
+        />
       </View>
     </KeyboardAvoidingView>
   );
