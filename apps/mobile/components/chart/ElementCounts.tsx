@@ -1,33 +1,42 @@
 import { type Element, elementCounts, ELEMENTS, type Pillars } from '@saju/engine';
-import { View } from 'react-native';
+import { type ViewStyle } from 'react-native';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useTheme } from '@/components/ui/theme';
+import { themedStyles } from '@/components/ui/theme';
 import { ELEMENT_COLORS } from '@/lib/chart/tile';
+import { LeafView } from '@/lib/platform/leaves';
+import { space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 
-export function Swatch({ element }: { element: Element }) {
-  const { fill, edge } = ELEMENT_COLORS[useTheme().scheme][element];
-  return (
-    <View
-      style={{ width: 12, height: 12, borderRadius: 4, borderWidth: 1, backgroundColor: fill, borderColor: edge }}
-    />
-  );
+export function Swatch({ element, spaced }: { element: Element; spaced?: boolean }) {
+  const styles = useStyles();
+  return <LeafView style={[styles[element], spaced && styles.spaced]} />;
 }
 
 export function ElementCounts({ pillars }: { pillars: Pillars }) {
   const t = useWords();
+  const styles = useStyles();
   const counts = elementCounts(pillars);
   return (
-    <Row wrap gap="xs" testID="element-counts" style={{ justifyContent: 'space-around' }}>
+    <Row wrap gap="xs" testID="element-counts" style={styles.counts}>
       {ELEMENTS.map((element) => (
-        <Row key={element} gap="xs">
-          <Swatch element={element} />
-          <Text variant="detail">
-            {t.vocabulary.elements[element]} <Text variant="label">{counts[element]}</Text>
-          </Text>
+        <Row key={element} gap="none">
+          <Swatch element={element} spaced />
+          <Text variant="detail">{`${t.vocabulary.elements[element]}\u00a0`}</Text>
+          <Text variant="label">{counts[element]}</Text>
         </Row>
       ))}
     </Row>
   );
 }
+
+const useStyles = themedStyles<Record<string, ViewStyle>>(({ scheme }) => ({
+  counts: { justifyContent: 'space-around' },
+  spaced: { marginRight: space.xs },
+  ...Object.fromEntries(
+    Object.entries(ELEMENT_COLORS[scheme]).map(([element, { fill, edge }]) => [
+      element,
+      { width: 12, height: 12, borderRadius: 4, borderWidth: 1, backgroundColor: fill, borderColor: edge },
+    ]),
+  ),
+}));

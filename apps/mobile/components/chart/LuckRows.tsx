@@ -59,17 +59,14 @@ export function Cycles({ periods, onChoose, size }: Props) {
 export function Years({ chart, stars, periods, onChoose, size }: Props & { chart: Chart; stars: ShownStars }) {
   const t = useWords();
   const now = useNow();
-  const { large } = useTheme();
   const { luck, cycle, year } = periods;
-  const caption = cycleCaption(t, luck, cycle);
   const columns = withAges(t, chart, yearColumns(luck, cycle, now)).map((column) => ({
     ...column,
     note: samjaeName(t, chart.pillars, column.pillar, stars),
   }));
   return (
     <Column gap="xs">
-      {/* Large text gives the date a line of its own, so that it does not break. */}
-      <SectionTitle title={t.chart.years} detail={large ? caption.replace(' · ', '\n') : caption} />
+      <SectionTitle title={t.chart.years} detail={cycleCaption(t, luck, cycle)} />
       <LuckRow
         testID="years"
         title={t.chart.years}

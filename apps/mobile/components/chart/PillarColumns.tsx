@@ -1,4 +1,4 @@
-import { StyleSheet, Text as NativeText, View, type ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { fontOf, themedStyles, useTheme } from '@/components/ui/theme';
@@ -6,6 +6,7 @@ import type { Character } from '@/lib/chart/characters';
 import type { ChartColumn } from '@/lib/chart/columns';
 import { ELEMENT_COLORS } from '@/lib/chart/tile';
 import { dotted } from '@/lib/format';
+import { LeafText, LeafView } from '@/lib/platform/leaves';
 import { HANJA_FONT, space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import { PillarTiles } from './PillarTiles';
@@ -21,20 +22,16 @@ const ROOMY_COLUMN = 68;
 
 function HiddenStems({ stems }: { stems: Character[] }) {
   const t = useWords();
-  const colors = ELEMENT_COLORS[useTheme().scheme];
+  const styles = useHanjaStyles();
+  const label = `${t.chart.hiddenStems}: ${stems.map(({ spoken }) => spoken).join('; ')}`;
   return (
-    <Text
-      role="img"
-      aria-label={`${t.chart.hiddenStems}: ${stems.map(({ spoken }) => spoken).join('; ')}`}
-      variant="detail"
-      style={plain.hanja}
-    >
+    <LeafView accessible role="img" aria-label={label} style={plain.hidden}>
       {stems.map(({ hanja, element }) => (
-        <NativeText key={hanja} style={{ color: colors[element].text }}>
+        <LeafText key={hanja} allowFontScaling={false} style={styles[element]}>
           {hanja}
-        </NativeText>
+        </LeafText>
       ))}
-    </Text>
+    </LeafView>
   );
 }
 
@@ -51,11 +48,11 @@ function Grid({ columns, size, columnWidth, style, ...props }: Props) {
   const word = { center: true, variant: english ? 'micro' : 'label' } as const;
   const godStyle = [english && styles.twoLines, tight && styles.tight];
   return (
-    <View style={[plain.grid, style]} {...props}>
+    <LeafView style={[plain.grid, style]} {...props}>
       {columns.map((column) => {
         const { key, position, title, pillar, reading } = column;
         return (
-          <View key={key} testID={`column-${key}`} style={[plain.column, { width: columnWidth }]}>
+          <LeafView key={key} testID={`column-${key}`} style={[plain.column, { width: columnWidth }]}>
             <Text variant={english ? 'micro' : 'caption'} tone="muted" numberOfLines={1} style={tight && styles.tight}>
               {title}
             </Text>
@@ -74,10 +71,10 @@ function Grid({ columns, size, columnWidth, style, ...props }: Props) {
                 </Text>
               </>
             )}
-          </View>
+          </LeafView>
         );
       })}
-    </View>
+    </LeafView>
   );
 }
 
@@ -86,17 +83,17 @@ function Listed({ columns, size, columnWidth, style, ...props }: Props) {
   const t = useWords();
   return (
     <Column style={[plain.listed, style]} {...props}>
-      <View style={plain.grid}>
+      <LeafView style={plain.grid}>
         {columns.map(({ key, position, pillar }) => (
-          <View key={key} style={[plain.column, { width: columnWidth }]}>
+          <LeafView key={key} style={[plain.column, { width: columnWidth }]}>
             <PillarTiles {...{ position, pillar, size }} />
-          </View>
+          </LeafView>
         ))}
-      </View>
+      </LeafView>
       {columns.map((column) => {
         const { key, title, reading } = column;
         return (
-          <View key={key} testID={`column-${key}`} style={plain.line}>
+          <LeafView key={key} testID={`column-${key}`} style={plain.line}>
             <Row wrap>
               <Text variant="strong">{title}</Text>
               {reading && <HiddenStems stems={reading.hidden} />}
@@ -104,7 +101,7 @@ function Listed({ columns, size, columnWidth, style, ...props }: Props) {
             <Text variant="detail">
               {reading ? dotted(reading.stemGod, reading.branchGod, ...notesOf(column, t.chart.void)) : t.chart.unknown}
             </Text>
-          </View>
+          </LeafView>
         );
       })}
     </Column>
@@ -117,12 +114,21 @@ export function PillarColumns(props: Props) {
 }
 
 const plain = StyleSheet.create({
-  hanja: { fontFamily: HANJA_FONT, flexShrink: 0 },
+  hidden: { flexDirection: 'row' },
   grid: { flexDirection: 'row', justifyContent: 'center', paddingVertical: space.xs },
   column: { alignItems: 'center', gap: 2 },
   listed: { paddingBottom: space.sm },
   line: { paddingHorizontal: space.sm },
 });
+
+const useHanjaStyles = themedStyles(({ scheme, scale }) =>
+  Object.fromEntries(
+    Object.entries(ELEMENT_COLORS[scheme]).map(([element, { text }]) => [
+      element,
+      { ...fontOf('detail', scale), fontFamily: HANJA_FONT, color: text },
+    ]),
+  ),
+);
 
 const useStyles = themedStyles(({ scale }) => {
   const { fontSize = 0, lineHeight = 0 } = fontOf('micro', scale);

@@ -1,17 +1,18 @@
 import type { Pillar, Position } from '@saju/engine';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from '@/components/ui/theme';
 import { characterOf, PARTS } from '@/lib/chart/characters';
 import { tileShape } from '@/lib/chart/tile';
+import { LeafView } from '@/lib/platform/leaves';
 import { useWords } from '@/store/preferences';
-import { Tile } from './Tile';
+import { TILE_GAP, Tiles } from './Tiles';
 
 interface Props {
   pillar: Pillar | undefined;
   size: number;
   /** Its place in a chart. A pillar of luck has none. */
   position?: Position;
-  /** Stem beside branch, rather than above it. */
+  /** Stem beside branch, rather than above it. For small tiles. */
   across?: boolean;
   /** Ringed, as differing from another chart. */
   marked?: boolean;
@@ -29,25 +30,25 @@ export function PillarTiles({ pillar, size, position, across, marked, current }:
       `${place}${place && `${t.vocabulary.parts[part]}, `}${characters[index]?.spoken ?? t.chart.unknown}`,
   );
   return (
-    <View
+    <LeafView
       accessible
       role="img"
       aria-label={[...spoken, marked && t.verify.differs, current && t.chart.current].filter(Boolean).join('; ')}
       testID={position && `pillar-${position}`}
       style={[styles.pillar, across && styles.across]}
     >
-      {characters.map((character, index) => (
-        <Tile key={index} character={character} size={size} theme={theme} />
-      ))}
+      <Tiles {...{ characters, size, theme }} />
       {marked && (
-        <View style={[styles.ring, { borderRadius: tileShape(size).corner + 4, borderColor: theme.colors.accent }]} />
+        <LeafView
+          style={[styles.ring, { borderRadius: tileShape(size).corner + 4, borderColor: theme.colors.accent }]}
+        />
       )}
-    </View>
+    </LeafView>
   );
 }
 
 const styles = StyleSheet.create({
-  pillar: { gap: 3 },
+  pillar: { gap: TILE_GAP },
   across: { flexDirection: 'row' },
   ring: { position: 'absolute', inset: -4, borderWidth: 2 },
 });

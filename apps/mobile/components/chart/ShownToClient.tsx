@@ -18,19 +18,20 @@ import { natalColumns } from '@/lib/chart/columns';
 import type { PeriodChoice } from '@/lib/chart/periods';
 import { schoolName } from '@/lib/chart/school';
 import { animalName, NO_STARS } from '@/lib/chart/stars';
+import { dotted } from '@/lib/format';
+import { holdAddress } from '@/lib/platform/host';
 import { space } from '@/lib/tokens';
 import type { useClient } from '@/store/clients';
 import { useWords } from '@/store/preferences';
 import { choosePeriods, usePeriods, useShownStars } from '@/store/reading';
 import { ElementCounts } from './ElementCounts';
-import { Facts } from './Facts';
 import { Cycles, Months, Years } from './LuckRows';
 import { PillarColumns } from './PillarColumns';
 
 const LARGEST_TILE = 112;
 const LUCK_TILE = 42;
 
-/** It is given the birth alone, so that nothing else of the client can reach the screen. */
+/** The private fields are typed away, so that no later change draws one by accident. */
 type Shown = Omit<Client, 'memo' | 'phone' | 'standingNote'>;
 
 function LargeChart({ client }: { client: Shown }) {
@@ -50,16 +51,15 @@ function LargeChart({ client }: { client: Shown }) {
         <Text role="heading" variant="display" center>
           {client.name}
         </Text>
-        <Facts
-          center
-          facts={[
+        <Text tone="secondary" center>
+          {dotted(
             t.shown.genders[client.gender],
             animalName(t, pillars, usual),
             solarText(t, client),
             schoolName(t, client.school),
             chart?.monthUncertain && t.chart.monthUncertain,
-          ]}
-        />
+          )}
+        </Text>
       </Column>
       <PillarColumns
         testID="shown-chart"
@@ -85,12 +85,20 @@ function LargeChart({ client }: { client: Shown }) {
 export function ShownToClient({ from }: { from: ReturnType<typeof useClient> }) {
   const t = useWords();
   const leave = useLeaveGuard(true, () => {});
+  useEffect(() => {
+    holdAddress('/show/');
+    return () => holdAddress(null);
+  }, []);
   // The keyboard's suggestions repeat what was being typed.
   useEffect(() => Keyboard.dismiss(), []);
+  function close() {
+    holdAddress(null);
+    leave(goBack);
+  }
   return (
     <Screen>
       <View style={styles.bar}>
-        <IconButton icon="close" label={t.shown.leave} onPress={() => leave(goBack)} />
+        <IconButton icon="close" label={t.shown.leave} onPress={close} />
       </View>
       <Loaded from={from}>{(client) => <LargeChart client={client} />}</Loaded>
     </Screen>

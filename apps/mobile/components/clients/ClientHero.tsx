@@ -1,7 +1,6 @@
 import type { Client } from '@saju/records';
 import { LinearGradient } from 'expo-linear-gradient';
 import { Linking, StyleSheet } from 'react-native';
-import { Facts } from '@/components/chart/Facts';
 import { Avatar } from '@/components/ui/Avatar';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
@@ -16,7 +15,7 @@ import { correctionText } from '@/lib/chart/ledger';
 import { type PhonePart, phoneParts } from '@/lib/chart/phone-numbers';
 import { SCHOOL_PARTS, schoolName } from '@/lib/chart/school';
 import { animalName } from '@/lib/chart/stars';
-import { firstWords } from '@/lib/format';
+import { dotted, firstWords } from '@/lib/format';
 import { tagsOf } from '@/lib/forms/client-form';
 import { placeName } from '@/lib/places';
 import { radius, space } from '@/lib/tokens';
@@ -68,6 +67,10 @@ export function ClientHero({ client }: { client: Client }) {
   const tags = tagsOf(client.memo);
   // With an exact time the correction is named beside that time.
   const school = schoolName(t, client.school, chart?.correction ? ['ratHour', 'startingAge'] : SCHOOL_PARTS);
+  const lines = [
+    dotted(solarText(t, client), placeName(t, client.placeId), animalName(t, chart?.pillars ?? client.pillars, stars)),
+    dotted(lunarText(t, client), chart && correctionText(t, chart, client.solarBirthDate), school),
+  ];
   return (
     <LinearGradient colors={colors.soft} style={styles.hero} testID="hero">
       <Row gap="md">
@@ -77,23 +80,13 @@ export function ClientHero({ client }: { client: Client }) {
             <Text role="heading" variant="headline">
               {client.name}
             </Text>
-            <Facts
-              facts={[
-                t.chart.genders[client.gender],
-                ...(agesText(t, client.solarBirthDate, today)?.split(' · ') ?? []),
-              ]}
-            />
+            <Text variant="detail" tone="secondary">
+              {dotted(t.chart.genders[client.gender], agesText(t, client.solarBirthDate, today))}
+            </Text>
           </Row>
-          <Facts
-            facts={[
-              solarText(t, client),
-              placeName(t, client.placeId),
-              animalName(t, chart?.pillars ?? client.pillars, stars),
-            ]}
-          />
-          <Facts
-            facts={[lunarText(t, client), chart ? correctionText(t, chart, client.solarBirthDate) : undefined, school]}
-          />
+          <Text variant="detail" tone="secondary">
+            {lines.join('\n')}
+          </Text>
         </Column>
       </Row>
       {(tags.length > 0 || client.phone !== '') && (

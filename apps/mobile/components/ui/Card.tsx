@@ -1,11 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { Children, Fragment, type ReactNode } from 'react';
-import { type StyleProp, View, type ViewProps, type ViewStyle } from 'react-native';
+import { type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
+import { LeafView } from '@/lib/platform/leaves';
 import { radius, space } from '@/lib/tokens';
 import { themedStyles, useTheme } from './theme';
 
 export function Card({ style, ...props }: ViewProps) {
-  return <View style={[useStyles().card, style]} {...props} />;
+  return <LeafView style={[useStyles().card, style]} {...props} />;
 }
 
 /** A card of rows with a line between each two. */
@@ -24,7 +25,7 @@ export function ListCard({ children, testID }: { children: ReactNode; testID?: s
 }
 
 export function Divider() {
-  return <View style={useStyles().divider} />;
+  return <LeafView style={useStyles().divider} />;
 }
 
 interface GradientProps {

@@ -1,5 +1,6 @@
 import GLYPHS from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
-import { Text as NativeText, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { LeafText } from '@/lib/platform/leaves';
 import { ICON_FONT } from '@/lib/tokens';
 import type { Tone } from './Text';
 import { useTheme } from './theme';
@@ -17,13 +18,13 @@ interface Props {
 /** One character of Ionicons. The library's own component is three deep, and asks after its font each time it is drawn. */
 export function Icon({ name, size = 20, tone = 'text', label }: Props) {
   return (
-    <NativeText
+    <LeafText
       {...(label ? { role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
       allowFontScaling={false}
       style={[styles.icon, { fontSize: size, color: useTheme().colors[tone] }]}
     >
       {String.fromCodePoint(GLYPHS[name])}
-    </NativeText>
+    </LeafText>
   );
 }
 

@@ -1,4 +1,5 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
+import { LeafView } from '@/lib/platform/leaves';
 import { space } from '@/lib/tokens';
 
 interface Props extends ViewProps {
@@ -7,16 +8,18 @@ interface Props extends ViewProps {
   fill?: boolean;
 }
 
-const gapOf = (gap: NonNullable<Props['gap']>) => ({ gap: gap === 'none' ? 0 : space[gap] });
+const GAPS = StyleSheet.create(
+  Object.fromEntries(Object.entries({ none: 0, ...space }).map(([name, gap]) => [name, { gap }])),
+);
 
 export function Column({ gap = 'md', fill, style, ...props }: Props) {
-  return <View style={[gapOf(gap), fill && styles.fill, style]} {...props} />;
+  return <LeafView style={[GAPS[gap], fill && styles.fill, style]} {...props} />;
 }
 
 export function Row({ gap = 'sm', fill, wrap, spread, style, ...props }: Props & { wrap?: boolean; spread?: boolean }) {
   return (
-    <View
-      style={[styles.row, gapOf(gap), fill && styles.fill, wrap && styles.wrap, spread && styles.spread, style]}
+    <LeafView
+      style={[styles.row, GAPS[gap], fill && styles.fill, wrap && styles.wrap, spread && styles.spread, style]}
       {...props}
     />
   );

@@ -1,4 +1,5 @@
-import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { type TextProps, type TextStyle } from 'react-native';
+import { LeafText } from '@/lib/platform/leaves';
 import { unbroken } from '@/lib/platform/unbroken';
 import { typeScale, type TypeStyle } from '@/lib/tokens';
 import { fontOf, themedStyles } from './theme';
@@ -19,14 +20,14 @@ const DENSE_SCALE = 1.25;
 export function Text({ variant = 'body', tone = 'text', center, dense, style, children, ...props }: Props) {
   const styles = useStyles();
   return (
-    <NativeText
+    <LeafText
       allowFontScaling={false}
       lineBreakStrategyIOS="hangul-word"
       style={[styles.base, styles[dense ? `dense ${variant}` : variant], styles[tone], center && styles.center, style]}
       {...props}
     >
       {unbroken(children)}
-    </NativeText>
+    </LeafText>
   );
 }
 

@@ -98,10 +98,6 @@ export const cycleColumns = ({ cycles }: Luck, current: LuckCycle | null): LuckC
     }))
     .reverse();
 
-/** The latest cycle to have begun: the running one, none before the first, and the last after the tenth. */
-export const cycleAt = ({ cycles }: Luck, now: number): LuckCycle | undefined =>
-  cycles.filter((cycle) => cycle.startUtc <= now).pop();
-
 export const yearColumns = (luck: Luck, cycle: LuckCycle | undefined, now: number): LuckColumn[] =>
   yearsOf(luck, cycle, now)
     .map(({ year, pillar, current }) => ({ key: year, label: String(year), pillar, current }))

@@ -51,7 +51,7 @@ export interface LedgerLine {
 }
 
 /** The three corrections, which take the clock to the sundial. */
-export function correctionLines(t: Words, ledger: Ledger): LedgerLine[] {
+function correctionLines(t: Words, ledger: Ledger): LedgerLine[] {
   const period = ledger.daylightSavingPeriod;
   return [
     {

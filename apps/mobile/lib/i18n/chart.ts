@@ -94,8 +94,8 @@ export const chart = {
     (pillar, date, approximate) => `${pillar} cycle · from ${approximate ? 'about ' : ''}${date}`,
   ),
   beforeFirstCycle: both(
-    (date: string) => `첫 대운 이전 · ${date}까지`,
-    (date) => `Before the first cycle · until ${date}`,
+    (date: string) => `첫 대운(${date}) 이전`,
+    (date) => `Before the first cycle (${date})`,
   ),
   current: both('현재', 'current'),
 };

@@ -10,3 +10,6 @@ export function matchHost(_words: Words, scheme: Scheme | 'system'): void {
 
 /** Starts the app again at Clients. */
 export const restart = () => void reloadAppAsync();
+
+/** A phone has no address bar: a screen's leave guard alone holds it. */
+export function holdAddress(_prefix: string | null): void {}

@@ -9,3 +9,18 @@ export function matchHost(t: Words, scheme: Scheme | 'system'): void {
 }
 
 export const restart = () => location.assign('/');
+
+let heldPrefix: string | null = null;
+
+// The router takes the browser's Back as done before it asks any guard, so it must not hear of it. A window's listeners
+// run in the order in which they were added, and this file loads before the router adds its own.
+addEventListener('popstate', (event) => {
+  if (heldPrefix === null) return;
+  event.stopImmediatePropagation();
+  if (!location.pathname.startsWith(heldPrefix)) history.forward();
+});
+
+/** Undoes the browser's Back whenever it leaves the addresses that start with `prefix`. Null lets go. */
+export function holdAddress(prefix: string | null): void {
+  heldPrefix = prefix;
+}
