@@ -16,8 +16,12 @@ export async function restoreSignIn(): Promise<void> {
   else if (!practice) await openPractice(practitioner);
 }
 
+/** The sign-in screen shows while the last account is still being erased. */
+let leaving: Promise<unknown> = Promise.resolve();
+
 export async function signIn(email: string, code: string): Promise<void> {
   const { practitioner, ...tokens } = await publicApi.verify(email, code);
+  await leaving;
   await tokensOf(practitioner.id).writeTokens(tokens);
   const { practice } = useAccount.getState();
   if (practice?.db.accountId === practitioner.id) {
@@ -30,7 +34,13 @@ export async function signIn(email: string, code: string): Promise<void> {
   await openPractice(practitioner);
 }
 
-async function leave({ db }: Practice, records: 'keep' | 'erase') {
+function leave(practice: Practice, records: 'keep' | 'erase'): Promise<void> {
+  const left = closeAccount(practice, records);
+  leaving = left.catch(() => undefined);
+  return left;
+}
+
+async function closeAccount({ db }: Practice, records: 'keep' | 'erase') {
   // Marked first, so that an erasing which is cut short can be finished from the sign-in screen.
   await markKept(await getProfile(db));
   const tokens = tokensOf(db.accountId);
