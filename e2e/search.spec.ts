@@ -310,10 +310,10 @@ test('search: the chosen sort chip is in view after a relaunch on a narrow phone
 test('search: an empty list offers Import, but only once the first fetch has ended', async ({ phone, page }) => {
   await page.route(/\/sync\/pull/, (route) => route.abort());
   await phone.signIn();
-  await expect(phone.button('Try again')).toBeVisible();
+  await expect(phone.button('Retry')).toBeVisible();
   await expect(phone.screen).not.toContainText('No clients yet');
   await page.unroute(/\/sync\/pull/);
-  await phone.tap('Try again');
+  await phone.tap('Retry');
   await phone.row(/Import/);
   await expect(page).toHaveURL(/\/import$/);
 });
