@@ -69,16 +69,6 @@ export async function countSessions(db: Database, clientId: string): Promise<num
   return row?.count ?? 0;
 }
 
-/** Sessions from the instant `from` up to but not including `to`, earliest first. */
-export async function listSessionsBetween(db: Database, from: string, to: string): Promise<SessionSummary[]> {
-  return decode(
-    await db.all(`SELECT ${SUMMARY} FROM ${SHOWN_SESSIONS} AND at >= $from AND at < $to ORDER BY at, seq`, {
-      from,
-      to,
-    }),
-  );
-}
-
 /** Follow-ups not yet done that are due on or before `until` (YYYY-MM-DD), the longest overdue first. */
 export async function listFollowUps(db: Database, until: string, limit: number): Promise<SessionSummary[]> {
   return decode(
