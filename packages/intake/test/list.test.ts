@@ -152,6 +152,7 @@ describe('a question', () => {
   });
 
   test('settles the order of day and month, also with short years', async () => {
+    expect(causes(await read(solar('1/31/24,', '11/25/23,', '12/05/24,')))).toEqual(['4 birthDate dateOrder']);
     const file = solar('03/04/1990,', '7/15/87,', '1/31/90,', '03/04/12,');
     expect(causes(await read(file))).toEqual(['2 birthDate dateOrder', '5 birthDate dateOrder']);
     expect(births(await read(file, { answers: { dateOrder: 'monthFirst' } }))).toEqual([

@@ -32,13 +32,12 @@ export function dateHabits(table: Table, field: Field): Respell {
   // A program that writes 00:00 after every date knows no times.
   const midnightIsPadding = count(MIDNIGHT) >= ENOUGH && count(MIDNIGHT) === count(/\d:\d\d/);
 
-  const parts = values.flatMap((text) => {
-    const [, , first, , , year = ''] = YEAR_LAST.exec(text) ?? [];
-    return first ? [{ first: +first, year: +year }] : [];
+  // 03/04/12 starts with its year, unless the column has the like of 03/04/90 and 1/31/24, and none like 87/07/15.
+  const short = values.flatMap((text) => {
+    const [, , first = '', , second = '', last = ''] = YEAR_LAST.exec(text) ?? [];
+    return last.length === 2 ? [{ leads: +first > 31, ends: +last > 31 || +second > 12 || first.length === 1 }] : [];
   });
-  // 03/04/12 starts with its year, unless the column also has the like of 03/04/90.
-  const shortYearIsLast =
-    parts.filter(({ year }) => year > 31 && year < 100).length >= 2 && !parts.some(({ first }) => first > 31);
+  const shortYearIsLast = short.filter(({ ends }) => ends).length >= 2 && !short.some(({ leads }) => leads);
 
   return ({ fields, today, ask }) => {
     const text = fields[field] ?? '';
