@@ -19,7 +19,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { Database } from '@/db/database';
 import { runImport } from '@/db/transfer/import';
-import { countPlan, planImport } from '@/db/transfer/plan';
+import { countPlan, planGroups, planImport } from '@/db/transfer/plan';
 import { getLastImport, undoImport } from '@/db/transfer/undo';
 import { today } from '@/lib/format';
 import { FREE_CLIENTS } from '@/lib/platform/billing';
@@ -51,7 +51,7 @@ async function makePreview(db: Database, choices: Choices, defaults: Defaults, p
   return {
     reading,
     fresh,
-    counts: countPlan(plan),
+    counts: { ...countPlan(plan), groups: (await planGroups(db, reading, plan)).groups.length },
     dayPillars: await checkDayPillars(reading.clients, defaults, stretch(pace, 0.9, 1)),
   };
 }

@@ -20,9 +20,9 @@ import { ProblemRows } from './ProblemRows';
 import { CalendarQuestion } from './Questions';
 import { Samples } from './Samples';
 
-function Summary({ choices, preview: { counts, reading } }: { choices: Choices; preview: Preview }) {
+function Summary({ choices, preview: { counts } }: { choices: Choices; preview: Preview }) {
   const t = useWords();
-  const groups = reading.groups.length > 0 && t.transfer.groups(reading.groups.length);
+  const groups = counts.groups > 0 && t.transfer.groups(counts.groups);
   const notes = [choices.spreadsheet.backup && t.transfer.isExport, counts.known > 0 && t.transfer.known(counts.known)];
   return (
     <Panel testID="import-summary">
@@ -62,7 +62,7 @@ function Start({ preview: { counts, reading }, cap = Infinity, busy, onStart }: 
       </>
     );
   }
-  if (counts.clients + counts.sessions + reading.groups.length === 0) {
+  if (counts.clients + counts.sessions + counts.groups === 0) {
     return (
       <Button disabled label={counts.known > 0 ? t.transfer.nothingNew : t.transfer.nothingYet} onPress={onStart} />
     );

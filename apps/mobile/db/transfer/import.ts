@@ -1,7 +1,6 @@
 import {
   clientContent,
   type Defaults,
-  groupIdOf,
   type Pace,
   type Reading,
   sessionContent,
@@ -15,7 +14,7 @@ import type { Database, Transaction } from '../database';
 import { DbFailure } from '../failure';
 import { type Edit, importRecords, saveFields } from '../saves';
 import { AMONG_IDS, selectIds, tableOf } from '../tables';
-import { countPlan, type PlannedClient, planImport } from './plan';
+import { countPlan, planGroups, type PlannedClient, planImport } from './plan';
 import { inSlices } from './slices';
 
 type Contents<Kind extends RecordKind> = Parameters<typeof importRecords<Kind>>[2];
@@ -64,22 +63,6 @@ async function leaveUndoneSessions(tx: Transaction, plan: PlannedClient[]): Prom
   await binRecords(tx, 'session', stale);
 }
 
-async function addGroups(tx: Transaction, { groups }: Reading, plan: PlannedClient[], pace: Pace): Promise<void> {
-  const clientIds = new Map(plan.map(({ client, id }) => [client, id]));
-  await inSlices(groups, pace, async (slice) => {
-    const withIds = slice.map((group) => ({ ...group, id: groupIdOf(tx.accountId, group) }));
-    await add(
-      tx,
-      'group',
-      withIds.map(({ members: _, ...group }) => group),
-    );
-    const members = withIds.flatMap(({ id: groupId, members }) =>
-      members.map(({ client, ...member }) => ({ ...member, groupId, clientId: clientIds.get(client) })),
-    );
-    await add(tx, 'member', members);
-  });
-}
-
 export interface ImportRequest {
   fileName: string;
   reading: Reading;
@@ -115,7 +98,9 @@ export function runImport(db: Database, { fileName, reading, defaults, cap }: Im
       ),
     );
     await leaveUndoneSessions(tx, fresh);
-    await addGroups(tx, reading, plan, stretch(pace, 1, 1));
+    const { groups, members } = await planGroups(tx, reading, plan);
+    await inSlices(groups, stretch(pace, 1, 1), (slice) => add(tx, 'group', slice));
+    await inSlices(members, stretch(pace, 1, 1), (slice) => add(tx, 'member', slice));
     await pace(1);
 
     if (!(await tx.first('SELECT 1 FROM imported WHERE undone = 0 LIMIT 1'))) {

@@ -2,6 +2,7 @@
 import {
   clientIdOf,
   eachPaced,
+  groupIdOf,
   type Pace,
   peopleIndex,
   type Person,
@@ -11,6 +12,7 @@ import {
   sessionIdOf,
   stretch,
 } from '@saju/intake';
+import { idOf } from '@saju/records';
 import { localDate } from '@/lib/format';
 import { AMONG_IDS, type Reader, selectIds } from '../tables';
 import { inSlices } from './slices';
@@ -79,6 +81,24 @@ export async function planImport(sql: Reader, { clients }: Reading, pace: Pace):
   const known = plan.filter(({ isNew }) => !isNew);
   await inSlices(known, stretch(pace, 0.2, 1), (slice) => dropKnownVisits(sql, slice));
   return plan;
+}
+
+/** The groups that would be added or would gain a member, with all their memberships. */
+export async function planGroups(sql: Reader, reading: Reading, plan: PlannedClient[]) {
+  const clientIds = new Map(plan.map(({ client, id }) => [client, id]));
+  const here = new Set(
+    await selectIds(sql, 'SELECT id FROM groups WHERE shown UNION ALL SELECT id FROM members WHERE deletedAt IS NULL'),
+  );
+  const changing = reading.groups.flatMap((read) => {
+    const { members: joined, ...group } = { ...read, id: groupIdOf(sql.accountId, read) };
+    const members = joined.map(({ client, ...rest }) => ({
+      ...rest,
+      groupId: group.id,
+      clientId: clientIds.get(client),
+    }));
+    return here.has(group.id) && members.every((member) => here.has(idOf('member', member))) ? [] : { group, members };
+  });
+  return { groups: changing.map(({ group }) => group), members: changing.flatMap(({ members }) => members) };
 }
 
 export function countPlan(plan: PlannedClient[]) {
