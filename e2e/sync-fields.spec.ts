@@ -91,9 +91,9 @@ test('sync: a client deleted on one device and edited on the other comes back wh
   await editChart(other, 'Phone (optional)', '010-0000-1234');
   await meet(phone, other);
   for (const device of [phone, other]) {
-    await expect(device.screen).toContainText('brought back whole');
+    await expect(device.screen).toContainText('brought back');
     await device.tap('OK');
-    await expect(device.screen).not.toContainText('brought back whole');
+    await expect(device.screen).not.toContainText('brought back');
     await device.openClient('성춘향');
     for (const name of ['Sessions 1', 'Groups 1']) await expect(device.page.getByRole('tab', { name })).toBeVisible();
   }

@@ -1,8 +1,8 @@
 // The bin is a field of the record, so it syncs like any other. A client's sessions and memberships are hidden with it.
-import { CAME_BACK, childrenOf, seenOf, stampsByField, type Change, type Stamp } from '@saju/records';
+import { CAME_BACK, childrenOf, digestOf, keyOf, stampsByField, type Change } from '@saju/records';
 import { countClients } from './clients';
 import type { Database, Transaction } from './database';
-import { deleteRecords } from './deletions';
+import { deleteWithDrafts } from './deletions';
 import { DbFailure } from './failure';
 import { saveFields } from './saves';
 import { childIds, readRecords, selectIds, tableOf } from './tables';
@@ -17,14 +17,17 @@ export const IN_BIN = 'binnedAt IS NOT NULL AND deletedAt IS NULL';
 
 const idsInBin = (tx: Transaction, kind: BinKind) => selectIds(tx, `SELECT id FROM ${tableOf(kind)} WHERE ${IN_BIN}`);
 
-/** For each record, the edits that the bin hides: its own and its children's. What a file brought is no edit. */
+/** For each record, a digest of its own edits and of each child's. What a file brought is no edit. */
 export async function editsWithin(
   tx: Transaction,
   kind: BinKind,
   records: Map<string, Change>,
-): Promise<Map<string, Stamp[]>> {
-  const editsOf = (change: Change) =>
-    [...stampsByField(change)].filter(([field, { at }]) => field !== 'binnedAt' && at > 0).map(([, stamp]) => stamp);
+): Promise<Map<string, string[]>> {
+  function editsOf(change: Change) {
+    const edits = [...stampsByField(change)].filter(([field, { at }]) => field !== 'binnedAt' && at > 0);
+    const stamps = new Set(edits.map(([, { at, by }]) => `${at} ${by}`));
+    return stamps.size > 0 ? [digestOf(keyOf(change) + [...stamps].sort().join())] : [];
+  }
   const edits = new Map([...records].map(([id, change]) => [id, editsOf(change)]));
   for (const child of childrenOf(kind)) {
     const children = await readChanges(tx, child.kind, await childIds(tx, child, [...records.keys()]));
@@ -33,14 +36,15 @@ export async function editsWithin(
   return edits;
 }
 
+/** The bin's stamp lists, as `seen`, the digests of all that it hides. */
 export async function binRecords(tx: Transaction, kind: BinKind, ids: string[]): Promise<void> {
   const found = await readChanges(tx, kind, ids);
   const shown = new Map([...found].filter(([, { record }]) => record.deletedAt === null && !record.binnedAt));
   const fields = { binnedAt: new Date(tx.now()).toISOString() };
-  const edits = [...(await editsWithin(tx, kind, shown))].map(([id, stamps]) => ({
+  const edits = [...(await editsWithin(tx, kind, shown))].map(([id, digests]) => ({
     id,
     fields,
-    seen: { binnedAt: { at: 0, by: CAME_BACK, seen: seenOf(stamps) } },
+    seen: { binnedAt: { at: 0, by: CAME_BACK, seen: Object.fromEntries(digests.map((digest) => [digest, 0])) } },
   }));
   await saveFields(tx, kind, edits);
 }
@@ -63,6 +67,6 @@ export function restoreFromBin(db: Database, kind: BinKind, id: string, { cap }:
 
 export function emptyBin(db: Database): Promise<void> {
   return db.write('save', async (tx) => {
-    for (const kind of BIN_KINDS) await deleteRecords(tx, kind, await idsInBin(tx, kind));
+    for (const kind of BIN_KINDS) await deleteWithDrafts(tx, kind, await idsInBin(tx, kind));
   });
 }

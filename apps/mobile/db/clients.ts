@@ -2,7 +2,7 @@ import { placeById } from '@saju/engine';
 import { chartFieldsOf, toStoredText, type BirthFields, type Client } from '@saju/records';
 import type { Sql } from './connection';
 import type { Database, Transaction } from './database';
-import { deleteRecords, makeWhole } from './deletions';
+import { deleteWithDrafts, makeWhole } from './deletions';
 import { getDraft, removeDraft, seenWithDraft, type Draft } from './drafts';
 import { DbFailure } from './failure';
 import { saveFields, saveRecord, seenIn, type Seen } from './saves';
@@ -112,8 +112,5 @@ export async function countClients(db: Pick<Sql, 'all'>): Promise<number> {
 
 /** Deletes a client with its sessions, drafts and memberships. */
 export function deleteClient(db: Database, id: string): Promise<void> {
-  return db.write('save', async (tx) => {
-    await deleteRecords(tx, 'client', [id]);
-    if (await tx.run('DELETE FROM drafts WHERE clientId = $id', { id })) tx.changed('draft');
-  });
+  return db.write('save', (tx) => deleteWithDrafts(tx, 'client', [id]));
 }

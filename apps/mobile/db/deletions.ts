@@ -3,6 +3,7 @@ import {
   childrenOf,
   describe,
   idOf,
+  isBare,
   RECORD_KINDS,
   returnAfter,
   withTimes,
@@ -13,7 +14,7 @@ import {
 import type { Transaction } from './database';
 import { noteReturns } from './returns';
 import { stamper } from './saves';
-import { childIds, selectIds, tableOf, type Reader } from './tables';
+import { AMONG_IDS, childIds, selectIds, tableOf, type Reader } from './tables';
 import { readChanges, writeChanges } from './versions';
 
 /** Deletes records, in the bin or not. Their content stays, hidden, until sync purges it. */
@@ -48,6 +49,15 @@ export async function deleteRecords(tx: Transaction, kind: RecordKind, ids: stri
   tx.changed('purge');
 }
 
+/** For what the practitioner deletes on this device. A deletion from elsewhere, or by the calendar, spares typed text. */
+export async function deleteWithDrafts(tx: Transaction, kind: RecordKind, ids: string[]): Promise<void> {
+  await deleteRecords(tx, kind, ids);
+  const drafts = await tx.run(`DELETE FROM drafts WHERE id ${AMONG_IDS} OR clientId ${AMONG_IDS}`, {
+    ids: JSON.stringify(ids),
+  });
+  if (drafts > 0) tx.changed('draft');
+}
+
 /** The deleted records that still have their content. */
 export async function readUnpurged(sql: Reader, kind: RecordKind): Promise<Map<string, Change>> {
   return readChanges(sql, kind, await selectIds(sql, `SELECT id FROM ${tableOf(kind)} WHERE deletedAt IS NOT NULL`));
@@ -63,14 +73,25 @@ export async function readParents(sql: Reader, kind: RecordKind, changes: Change
   return parents;
 }
 
-/** Whether the parent that a record was deleted with has come back since. */
-export const hasParentReturned = ({ life }: Change, parents: Map<string, Change>) => {
-  const parent = parents.get(life?.with ?? '');
-  return parent?.record.deletedAt === null && (parent.life?.at ?? 0) > (life?.at ?? 0);
-};
+/** A bare row cannot name the parent that it was deleted with, but is dated within moments of it. */
+const SAME_DELETION_MS = 2000;
+
+/** The parent with which a record was deleted, and whether that has come back since. */
+export function deletedWith({ kind, record, life }: Change, parents: Map<string, Change>) {
+  if (!life) return undefined;
+  for (const [column, parentKind] of Object.entries(describe(kind).parents)) {
+    const key = `${parentKind}:${String(record[column])}`;
+    const parent = parents.get(key);
+    const sinceMs = (parent?.life?.at ?? 0) - life.at;
+    if (parent && (isBare(life) ? Math.abs(sinceMs) <= SAME_DELETION_MS : life.with === key)) {
+      return { parent, hasReturned: parent.record.deletedAt === null && (isBare(life) || sinceMs > 0) };
+    }
+  }
+  return undefined;
+}
 
 const returned = (change: Change, by?: string) =>
-  withTimes({ ...change, life: change.life && returnAfter(change.life, by) });
+  withTimes({ ...change, life: change.life && returnAfter(change.life, change, by) });
 
 async function bringBackParents(tx: Transaction, kind: RecordKind) {
   const deleted = await readUnpurged(tx, kind);
@@ -86,13 +107,13 @@ async function bringBackParents(tx: Transaction, kind: RecordKind) {
 }
 
 async function bringBackChildren(tx: Transaction, kind: RecordKind) {
-  const deleted = [...(await readUnpurged(tx, kind)).values()].filter(({ life }) => life?.with);
+  const deleted = [...(await readUnpurged(tx, kind)).values()];
   const parents = await readParents(tx, kind, deleted);
   const hasAllParents = ({ record }: Change) =>
     Object.entries(describe(kind).parents).every(
       ([column, parent]) => parents.get(`${parent}:${String(record[column])}`)?.record.deletedAt === null,
     );
-  const back = deleted.filter((change) => hasParentReturned(change, parents) && hasAllParents(change));
+  const back = deleted.filter((change) => deletedWith(change, parents)?.hasReturned && hasAllParents(change));
   await writeChanges(
     tx,
     kind,

@@ -14,7 +14,9 @@ export type Draft = DraftInput & { updatedAt: string };
 export function putDraft(db: Database, { id, clientId, fields, seen }: DraftInput): Promise<void> {
   return db.write('device', async (tx) => {
     await tx.run(
-      'REPLACE INTO drafts (id, clientId, updatedAt, fields, seen) VALUES ($id, $clientId, $updatedAt, $fields, $seen)',
+      // Another device may have moved the session since the editor opened.
+      `REPLACE INTO drafts (id, clientId, updatedAt, fields, seen)
+       VALUES ($id, coalesce((SELECT clientId FROM sessions WHERE id = $id), $clientId), $updatedAt, $fields, $seen)`,
       {
         id,
         clientId,

@@ -69,6 +69,8 @@ export function mergeClients(db: Database, ids: { keepId: string; otherId: strin
       ids.birthOfId === other.id ? Object.fromEntries(CHART.map((column) => [column, other[column]])) : {};
     const { fields, overflow } = mergedTexts(keep, other);
     await editClient(tx, keep.id, { ...chart, ...fields });
+    // Were another device to merge the two the other way round, this keeps both from staying in the bin.
+    await saveRecord(tx, 'client', { id: keep.id, fields: {}, reaffirms: 'name' });
     for (const standingNote of overflow) {
       await saveRecord(tx, 'rival', { id: tx.newId(), fields: { clientId: keep.id, lost: { standingNote } } });
     }

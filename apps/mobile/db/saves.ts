@@ -1,6 +1,7 @@
 // A save stamps the fields that it changes, and merges them into the stored record as another device's would be.
 import {
   describe,
+  digestOf,
   fieldsOf,
   idOf,
   lastChangeMs,
@@ -49,6 +50,8 @@ export type Edit<Kind extends RecordKind> = {
   fields: Partial<Content<Kind>>;
   /** Without it, the edit is made on what is stored. */
   seen?: Seen;
+  /** A field that counts as saved even though its value stays. */
+  reaffirms?: string;
 };
 
 function created(tx: Transaction, kind: RecordKind, fields: object, stamp: Stamp): Change {
@@ -58,16 +61,16 @@ function created(tx: Transaction, kind: RecordKind, fields: object, stamp: Stamp
 }
 
 /** The edit over `stored`, and the stamps of the fields that it changes. */
-function edited(stored: Change, { fields, seen }: Edit<RecordKind>, stamp: Stamp) {
+function edited(stored: Change, { fields, seen, reaffirms }: Edit<RecordKind>, stamp: Stamp) {
   const { kind, record } = stored;
   const before = contentOf(kind as RecordKind, stored);
   const after = { ...before, ...fields };
   const [columns, stamps, known] = [fieldsOf(kind, after), stampsByField(stored), seen ?? seenIn(stored)];
   const changed = new Map<string, Stamp>();
   const entered = { ...record };
-  for (const field of fieldsOf(kind, fields).keys()) {
+  for (const field of [...fieldsOf(kind, fields).keys(), ...(reaffirms ? [reaffirms] : [])]) {
     const joined = columns.get(field) ?? [];
-    if (valueOf(before, joined) === valueOf(after, joined)) continue;
+    if (field !== reaffirms && valueOf(before, joined) === valueOf(after, joined)) continue;
     const base = known[field];
     changed.set(field, base ? { ...stamp, seen: seenOf([base]) } : stamp);
     for (const column of joined) entered[column] = after[column as keyof typeof after];
@@ -140,9 +143,7 @@ function importStamp({ kind, record }: Change): Stamp {
   const text = describe(kind)
     .kept.map((field) => valueOf(record, fields.get(field) ?? []))
     .join();
-  let hash = 0;
-  for (let index = 0; index < text.length; index++) hash = (Math.imul(hash, 31) + text.charCodeAt(index)) | 0;
-  return { at: 0, by: `file-${(hash >>> 0).toString(36)}` };
+  return { at: 0, by: `file-${digestOf(text)}` };
 }
 
 /**

@@ -1,7 +1,7 @@
 import { toStoredText, type Client, type Session } from '@saju/records';
 import { editClient } from './clients';
 import type { Database } from './database';
-import { deleteRecords } from './deletions';
+import { deleteWithDrafts } from './deletions';
 import { getDraft, removeDraft, seenWithDraft, type Draft } from './drafts';
 import { DbFailure } from './failure';
 import { saveRecord, seenIn, type Seen } from './saves';
@@ -72,10 +72,7 @@ export function openSession(db: Database, id: string, newFor?: string): Promise<
 
 /** Deletes a session and its draft; for one that was never saved, the draft alone. */
 export function deleteSession(db: Database, id: string): Promise<void> {
-  return db.write('save', async (tx) => {
-    await deleteRecords(tx, 'session', [id]);
-    await removeDraft(tx, id);
-  });
+  return db.write('save', (tx) => deleteWithDrafts(tx, 'session', [id]));
 }
 
 /** Ticks a follow-up, keeps a conflict copy as an ordinary session, or moves a session to another client. Fails as `gone`. */
@@ -92,7 +89,6 @@ export function changeSession(
     // A session under the wrong client was not read with that client's pillars.
     const moved = clientId !== undefined && clientId !== stored.clientId && { pillarsAsRead: client.pillars };
     await saveRecord(tx, 'session', { id, fields: { ...fields, ...moved } });
-    if (moved && (await tx.run('UPDATE drafts SET clientId = $clientId WHERE id = $id', { id, clientId })))
-      tx.changed('draft');
+    if (moved) tx.changed('draft');
   });
 }

@@ -69,8 +69,9 @@ function historyOf({ record, stamps, life }: Change, content: object | undefined
   };
 }
 
-/** Parents reach the server before their children, and their deletions after. */
-const turnOf = ({ kind, record }: Change) => (childrenOf(kind).length === 0 ? 1 : record.deletedAt === null ? 0 : 2);
+/** Parents reach the server before their children; their deletion, or move to the bin, after. */
+const turnOf = ({ kind, record }: Change) =>
+  childrenOf(kind).length === 0 ? 1 : record.deletedAt || record.binnedAt ? 2 : 0;
 
 type Write = {
   /** Puts the records at the end of the queue for the server. One that was set aside gets another try. */

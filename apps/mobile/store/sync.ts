@@ -2,7 +2,7 @@
 import type { Rival } from '@saju/records';
 import type { ClientFields } from '@/db/clients';
 import { dismissReturns, listReturns } from '@/db/returns';
-import { listClientsWithRivals, listRivals, settleRival } from '@/db/rivals';
+import { confirmBirth, isBirthInDoubt, listClientsWithRivals, listRivals, settleRival } from '@/db/rivals';
 import { hasUnread } from '@/db/sync/inbox';
 import { deleteOrphan, listOrphans, type Orphan, rehomeOrphan } from '@/db/sync/orphans';
 import { listSetAside, retrySetAside } from '@/db/sync/set-aside';
@@ -43,8 +43,14 @@ export const useClientsWithRivals = () =>
 export const useConflicts = (clientId: string) =>
   useRead([['rival', 'notice'], 'conflicts', clientId], async (db) => ({
     rivals: await listRivals(db, clientId),
+    isBirthInDoubt: await isBirthInDoubt(db, clientId),
     isOutdated: await hasUnread(db, 'client', clientId),
   })).data;
+
+export function useConfirmBirth(clientId: string) {
+  const db = useDb();
+  return useAction(() => confirmBirth(db, clientId));
+}
 
 export function useSettleRival(rival: Rival) {
   const db = useDb();

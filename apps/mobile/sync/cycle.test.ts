@@ -168,3 +168,14 @@ test('what a full server has no room for stays here, pulls go on, and a deletion
   await other.sync();
   expect([await notes(other, owner), await hasUnsent(full.db)]).toEqual([['나'.repeat(200)], false]);
 });
+
+test('a deletion that a full server refuses is sent once, not for ever', async () => {
+  const tiny = createFakeApi({ codeLimits: NO_CODE_LIMITS, storageBytes: 10 });
+  const full = await newDevice(tiny);
+  const owner = await addClient(full.db);
+  await full.sync();
+  await deleteSession(full.db, (await addSession(full.db, owner)).id);
+  full.link.requests.length = 0;
+  await full.sync();
+  expect(full.link.requests).toEqual(['POST /sync/push', 'GET /sync/pull', 'GET /account']);
+});

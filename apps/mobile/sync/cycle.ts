@@ -40,7 +40,9 @@ export function createCycle({ db, api, isStopped, onProgress }: CycleOptions) {
         () => batch.isFull,
       );
       await acknowledge(db, batch, answer);
-      hasDeleted ||= request.changes.some(({ record }) => record.deletedAt !== null);
+      hasDeleted ||= request.changes.some(
+        ({ record }, at) => record.deletedAt && answer.rejected.every(({ index }) => index !== at),
+      );
       onProgress();
     }
     // A deletion may have made room on a server that was full.

@@ -7,13 +7,14 @@ import { deleteGroup, listGroups, saveGroup } from '@/db/groups';
 import { setMember } from '@/db/members';
 import { mergeClients } from '@/db/merge-clients';
 import { dismissReturns, listReturns } from '@/db/returns';
-import { listRivals } from '@/db/rivals';
-import { deleteSession, openSession } from '@/db/sessions';
+import { confirmBirth, isBirthInDoubt, listRivals } from '@/db/rivals';
+import { changeSession, deleteSession, openSession } from '@/db/sessions';
+import { readState } from '@/db/state';
 import { deleteOrphan, listOrphans, rehomeOrphan } from '@/db/sync/orphans';
 import { hasUnsent } from '@/db/sync/progress';
 import { newDevice, twoDevices } from '@/test/device';
 import { deliverAll, networkError } from '@/test/network';
-import { addClient, addSession, editSession } from '@/test/records';
+import { addClient, addSession, clientInput, editSession } from '@/test/records';
 import { eraseAllDatabases } from '@/test/sqlite';
 
 const DAY_MS = 86_400_000;
@@ -81,6 +82,54 @@ test('a client deleted elsewhere waits for a draft, whose saving brings it back 
   await addSession(two.db, client, { id, note: '쓰던 글' });
   await syncAll();
   expect([await notes(one), await members(one)]).toEqual([['쓰던 글', '처음'], [1]]);
+});
+
+test('a client that comes back from before a correction says so, until the birth is confirmed', async () => {
+  await changeClient(one.db, client.id, clientInput({ id: client.id, birthTime: '14:30' }));
+  await deleteClient(one.db, client.id);
+  await one.sync();
+  await changeClient(two.db, client.id, { phone: '1' });
+  await syncAll();
+  expect([await isBirthInDoubt(one.db, client.id), await isBirthInDoubt(two.db, client.id)]).toEqual([true, true]);
+  await confirmBirth(two.db, client.id);
+  await syncAll();
+  expect(await isBirthInDoubt(one.db, client.id)).toBe(false);
+});
+
+test('a deletion by bare rows that meets an edit also ends whole', async () => {
+  const times = (ms) => ({
+    updatedAt: new Date(clock.ms + ms).toISOString(),
+    deletedAt: new Date(clock.ms + ms).toISOString(),
+  });
+  const marker = (kind, record, ms) => ({ kind, record: { ...record, ...times(ms) } });
+  const { lastPulledAt } = await readState(one.db);
+  await one.api.push({ lastPulledAt, changes: [marker('session', session, 10), marker('client', client, 11)] });
+  clock.ms += 60_000;
+  await changeClient(two.db, client.id, { phone: '1' });
+  await syncAll();
+  expect([await notes(one), await isBirthInDoubt(one.db, client.id)]).toEqual([['처음'], false]);
+});
+
+test('a draft follows its session to another client, and outlasts the deletion of the first', async () => {
+  await putDraft(two.db, { id: session.id, clientId: client.id, fields: { note: '쓰던 글' }, seen: {} });
+  const home = await addClient(one.db);
+  await changeSession(one.db, session.id, { clientId: home.id });
+  await syncAll();
+  await deleteClient(two.db, client.id);
+  await syncAll();
+  expect(await openSession(two.db, session.id)).toMatchObject({
+    client: { id: home.id },
+    draft: { fields: { note: '쓰던 글' } },
+  });
+});
+
+test('two devices that merge a pair in opposite ways do not bin both', async () => {
+  const [first, second] = [(await addClient(one.db)).id, (await addClient(one.db)).id];
+  await syncAll();
+  await mergeClients(one.db, { keepId: first, otherId: second, birthOfId: first });
+  await mergeClients(two.db, { keepId: second, otherId: first, birthOfId: second });
+  await syncAll();
+  expect(await countClients(one.db)).toBeGreaterThan(1);
 });
 
 test('a device whose sync broke off after its push is not erased by signing out', async () => {
@@ -155,11 +204,28 @@ describe('the bin', () => {
     expect(await notes(two)).toEqual(['처음']);
   });
 
-  test('can be emptied at once', async () => {
+  test('gives up a session that it had not seen, even from a device that once wrote under a clock far ahead', async () => {
+    two.skewMs = 4000 * DAY_MS;
+    await editSession(two.db, session, { note: '앞선 시계' });
+    two.skewMs = 0;
+    await syncAll();
+    await moveToBin(one.db, 'client', [client.id]);
+    await addSession(two.db, client, { note: '새 상담' });
+    await syncAll();
+    expect(await notes(one)).toEqual(['새 상담', '앞선 시계']);
+  });
+
+  test('can be emptied at once, drafts and all', async () => {
+    await putDraft(one.db, { id: session.id, clientId: client.id, fields: { note: '쓰던 글' }, seen: {} });
     await moveToBin(one.db, 'session', [session.id]);
     await emptyBin(one.db);
     await syncAll();
-    expect([await two.db.all('SELECT 1 FROM sessions'), await countClients(two.db)]).toEqual([[], 1]);
+    for (const { db } of [one, two]) {
+      expect([await db.all('SELECT id FROM sessions UNION SELECT id FROM drafts'), await countClients(db)]).toEqual([
+        [],
+        1,
+      ]);
+    }
   });
 });
 

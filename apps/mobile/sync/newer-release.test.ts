@@ -70,3 +70,9 @@ test.each([
   await rereadUnknown(third.db, 'next');
   expect([await notes(third), (await readProgress(third.db)).unread]).toEqual([['처음'], 0]);
 });
+
+test('a bare row that changes the birthplace takes that place’s zone, whatever zone it still names', async () => {
+  await push('client', { ...client, placeId: 'new-york', longitude: -74.006 });
+  await two.sync();
+  expect(pillarHanja((await getClient(two.db, client.id)).pillars.hour)).toBe('庚辰');
+});

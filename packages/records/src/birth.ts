@@ -17,7 +17,7 @@ export function birthOf(client: BirthFields): Birth {
     time: client.birthTime,
     namedHour: client.namedHour,
     repeatedHour: client.repeatedHour,
-    place: { longitude: client.longitude, timeZone: client.timeZone ?? placeById(placeId)?.timeZone ?? placeId },
+    place: { longitude: client.longitude, timeZone: placeById(placeId)?.timeZone ?? client.timeZone ?? placeId },
     school: client.school,
     termSide: termChoice?.solarBirthDate === solarBirthDate ? termChoice.side : null,
   };

@@ -26,6 +26,8 @@ const lifeSchema = stampSchema.extend({
   saw: stampsSchema.optional(),
   /** On a deletion: the key of the parent with which it went. */
   with: z.string().max(200).optional(),
+  /** On a client's return: the stamp of a later birth, which was purged with the deletion. */
+  missedBirth: stampSchema.optional(),
 });
 
 const rowSchema = z.looseObject({

@@ -45,7 +45,7 @@ export const clientSchema = z.object({
   repeatedHour: z.enum(['first', 'second']).nullable().default(null),
   placeId: placeIdSchema,
   longitude: z.number().min(-180).max(180),
-  /** The birthplace's IANA zone, so that a release which lacks the place can still draw the chart. Null: the place's. */
+  /** The birthplace's IANA zone, so that a release which lacks the place can still draw the chart. */
   timeZone: limitedText(80).nullable().default(null),
   /** Null is the default school: true solar time, the day turning at 23:00, the exact starting age. */
   school: schoolSchema.nullable().default(null),

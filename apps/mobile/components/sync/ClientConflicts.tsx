@@ -14,7 +14,7 @@ import { dotted } from '@/lib/format';
 import { placeName } from '@/lib/places';
 import { space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
-import { useConflicts, useSettleRival } from '@/store/sync';
+import { useConfirmBirth, useConflicts, useSettleRival } from '@/store/sync';
 
 interface Props<Lost> {
   client: Client;
@@ -99,6 +99,16 @@ function Conflict({ client, rival }: { client: Client; rival: Rival }) {
   return <TwoTexts {...{ client, rival }} field="standingNote" lost={lost.standingNote} />;
 }
 
+function BirthInDoubt({ client }: { client: Client }) {
+  const t = useWords();
+  const confirm = useConfirmBirth(client.id);
+  return (
+    <Notice kind="caution" text={confirm.problem ?? t.sync.birthInDoubt}>
+      <Button kind="quiet" label={t.sync.birthIsRight} onPress={confirm.run} />
+    </Notice>
+  );
+}
+
 /** What lost when two devices changed the same thing of a client. Usually nothing. */
 export function ClientConflicts({ client }: { client: Client }) {
   const t = useWords();
@@ -106,6 +116,7 @@ export function ClientConflicts({ client }: { client: Client }) {
   return (
     <>
       {conflicts?.isOutdated && <Notice kind="caution" text={t.sync.clientUnread} />}
+      {conflicts?.isBirthInDoubt && <BirthInDoubt client={client} />}
       {conflicts?.rivals.map((rival) => (
         <Conflict key={rival.id} client={client} rival={rival} />
       ))}

@@ -28,7 +28,9 @@ const VERSIONS = `
   DELETE FROM state WHERE name = 'lastPulledAt';
 
   ALTER TABLE drafts RENAME sessionId TO id;
-  ALTER TABLE drafts ADD seen TEXT NOT NULL DEFAULT '{}';`;
+  ALTER TABLE drafts ADD seen TEXT NOT NULL DEFAULT '{}';
+  CREATE TRIGGER draftFollows AFTER UPDATE OF clientId ON sessions WHEN old.clientId <> new.clientId
+    BEGIN UPDATE drafts SET clientId = new.clientId WHERE id = new.id; END;`;
 
 type Drafted = { id: string; fields: string; stored: string; updatedAt: string; editIds: string };
 

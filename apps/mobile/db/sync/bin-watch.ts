@@ -1,5 +1,5 @@
 // What sync does to the bin. `binWatch` has a row for each record in it.
-import { CAME_BACK, covers, describe, isBare, packStamps, stampsByField, withTimes, type Change } from '@saju/records';
+import { CAME_BACK, describe, isBare, packStamps, stampsByField, withTimes, type Change } from '@saju/records';
 import { BIN_DAYS, BIN_KINDS, editsWithin, IN_BIN } from '../bin';
 import type { Transaction } from '../database';
 import { deleteRecords } from '../deletions';
@@ -41,7 +41,7 @@ export async function restoreUnseen(tx: Transaction): Promise<void> {
     for (const [id, change] of binned) {
       const stamps = stampsByField(change);
       const bin = stamps.get('binnedAt');
-      if (!bin || isBare(bin) || edits.get(id)?.every((edit) => covers(bin, edit))) continue;
+      if (!bin || isBare(bin) || edits.get(id)?.every((digest) => bin.seen?.[digest] === 0)) continue;
       stamps.set('binnedAt', { at: bin.at + 1, by: CAME_BACK });
       back.set(id, withTimes({ ...change, record: { ...change.record, binnedAt: null }, stamps: packStamps(stamps) }));
     }

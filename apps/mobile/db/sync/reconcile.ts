@@ -1,7 +1,7 @@
 // Run once a pull has reached its end, when the device knows all that the server knew after its last push.
 import { childrenOf, idOf, RECORD_KINDS, type RecordKind } from '@saju/records';
 import type { Database, Transaction } from '../database';
-import { hasParentReturned, makeWhole, readParents, readUnpurged } from '../deletions';
+import { deletedWith, makeWhole, readParents, readUnpurged } from '../deletions';
 import { eraseStalePairs } from '../search/pair-index';
 import { readState, writeState } from '../state';
 import { AMONG_IDS, selectIds, tableOf } from '../tables';
@@ -22,7 +22,10 @@ async function purge(tx: Transaction, kind: RecordKind, inUse: string[]) {
   const parents = await readParents(tx, kind, [...deleted.values()]);
   const ids = [...deleted.values()]
     .filter(({ record }) => !needed.has(idOf(kind, record)) && !inUse.includes(String(record.clientId)))
-    .filter((change) => !parents.get(change.life?.with ?? '')?.stamps || hasParentReturned(change, parents))
+    .filter((change) => {
+      const along = deletedWith(change, parents);
+      return !along?.parent.stamps || along.hasReturned;
+    })
     .map(({ record }) => idOf(kind, record));
   if (ids.length === 0) return;
   const params = { ids: JSON.stringify(ids) };

@@ -40,8 +40,8 @@ export const sync = {
       `The server has no room for ${plural(count, 'change')}. Nothing is lost on this device. Delete what you don't need, or ask whoever runs the server.`,
   ),
   cameBack: both(
-    '삭제하거나 휴지통에 넣는 사이 다른 기기에서 수정되어, 모두 되살렸습니다.',
-    'Changed on another device while being deleted or binned, and so brought back whole.',
+    '삭제하거나 휴지통에 넣는 사이 다른 기기에서 수정되어, 그 기기에 있던 대로 되살렸습니다.',
+    'Changed on another device while being deleted or binned, and so brought back as that device had it.',
   ),
   kinds: both(
     { client: '고객', session: '상담', group: '그룹' },
@@ -68,6 +68,11 @@ export const sync = {
       memo: 'Two devices saved different tags.',
     },
   ),
+  birthInDoubt: both(
+    '삭제되기 전에 생년월일시가 수정되었으나, 수정 전의 것으로 되살아났습니다. 생년월일시를 확인해 주세요.',
+    'This client came back with the birth as it was before a correction. Check the birth.',
+  ),
+  birthIsRight: both('이대로 맞습니다', 'It is right as it is'),
   inUse: both('지금 쓰는 것', 'In use'),
   rival: both('다른 것', 'The other'),
   keepInUse: both('지금 것 유지', 'Keep this one'),

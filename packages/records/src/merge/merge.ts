@@ -93,8 +93,19 @@ function mergeFields(one: Change, other: Change): Merged {
   return [merged, ...[one, other].flatMap((side) => keep(side, lostBy(side), merged))];
 }
 
-/** The life of a record that returns because its deletion did not know all. */
-export const returnAfter = (deletion: Stamp, by = CAME_BACK): Life => ({ at: deletion.at + 1, by });
+/** The life of a record that returns, as `content` has it, because its deletion did not know all. */
+export function returnAfter(deletion: Life, content: Change, by = CAME_BACK): Life {
+  const held = stampsByField(content).get('birth');
+  const deleted = deletion.saw && !isBare(deletion) && stampIn(deletion.saw, 'birth');
+  const isBehind = held && deleted && compareStamps(deleted, held) > 0;
+  return { at: deletion.at + 1, by, ...(isBehind && { missedBirth: deleted }) };
+}
+
+/** Whether a client came back with a birth that had been corrected, and nobody has looked at it since. */
+export function hasOutdatedBirth(change: Change): boolean {
+  const [held, missed] = [stampsByField(change).get('birth'), change.life?.missedBirth];
+  return Boolean(held && missed && compareStamps(missed, held) > 0);
+}
 
 /**
  * A deletion holds only over what it saw. That of a bare row cannot tell what it saw, so it also holds over older
@@ -109,7 +120,7 @@ function meetDeletion(content: Change, life: Life): Merged {
   );
   const isTextWithoutCopy = (field: string) => keptAs === 'rival' && kept.includes(field) && content.record[field];
   if (unseen.some(([field, { at }]) => !isBare(life) || at > life.at || isTextWithoutCopy(field))) {
-    return [{ ...content, life: returnAfter(life) }];
+    return [{ ...content, life: returnAfter(life, content) }];
   }
   const fields = keptAs === 'copy' ? unseen.map(([field]) => field) : [];
   return [{ ...content, life }, ...keep(content, fields, content)];
