@@ -1,4 +1,4 @@
-import { SyncNotices } from '@/components/account/SyncNotices';
+import { SyncNotices } from '@/components/sync/SyncNotices';
 import { ClientCounter } from '@/components/clients/ClientCounter';
 import { ClientList } from '@/components/clients/ClientList';
 import { SortChips } from '@/components/clients/SortChips';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { FirstSyncNotice } from '@/components/sync/FirstSync';
-import { OrphanNotice } from '@/components/sync/Orphans';
-import { ReturnsNotice, RivalsNotice, SetAsideNotice } from '@/components/sync/RecordNotices';
+import { FirstSyncNotice } from './FirstSync';
+import { OrphanNotice } from './Orphans';
+import { ReturnsNotice, RivalsNotice, SetAsideNotice } from './RecordNotices';
 import { Button } from '@/components/ui/Button';
 import { Confirm } from '@/components/ui/Confirm';
 import { Later } from '@/components/ui/Later';
