@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getLocales, type Locale, useLocales } from 'expo-localization';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { type Language, type Words, wordsIn } from '@/lib/i18n';
+import { getSystemLanguage, useSystemLanguage } from '@/lib/platform/system-language';
 import type { Scheme } from '@/lib/tokens';
 
 /** What belongs to this phone rather than to the account. */
@@ -15,7 +15,7 @@ interface Preferences {
   systemLanguage: Language;
 }
 
-const languageIn = ({ languageCode }: Locale): Language => (languageCode === 'ko' ? 'ko' : 'en');
+const languageIn = (code: string | null): Language => (code === 'ko' ? 'ko' : 'en');
 
 export const usePreferences = create<Preferences>()(
   persist(
@@ -23,7 +23,7 @@ export const usePreferences = create<Preferences>()(
       language: 'system',
       scheme: 'system',
       verificationMode: false,
-      systemLanguage: languageIn(getLocales()[0]),
+      systemLanguage: languageIn(getSystemLanguage()),
     }),
     {
       name: 'preferences',
@@ -36,7 +36,7 @@ export const usePreferences = create<Preferences>()(
 
 /** Called once, at the root. iOS restarts an app when the system's language changes, but Android keeps it running. */
 export function useFollowSystemLanguage(): void {
-  const systemLanguage = languageIn(useLocales()[0]);
+  const systemLanguage = languageIn(useSystemLanguage());
   useEffect(() => {
     // Any setState is written to storage, which at launch would overwrite preferences that are not read yet.
     if (systemLanguage !== usePreferences.getState().systemLanguage) usePreferences.setState({ systemLanguage });
