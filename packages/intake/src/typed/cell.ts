@@ -16,8 +16,10 @@ export interface Cell extends CalendarSaid {
 const YEAR_NAME = new RegExp(`\\([${STEMS}]([${BRANCHES}])[년年]?생?\\)|[${STEMS}]([${BRANCHES}])[년年]생?`);
 const ANIMAL = /\(?(쥐|소|호랑이|범|토끼|용|뱀|말|양|원숭이|닭|개|돼지)띠\)?/;
 export const WEEKDAY = /\([월화수목금토일](요일)?\)|[월화수목금토일]요일/;
+// Not inside `String.raw`: Korean there stays unescaped in the web app's script, which then takes twice as long to read in.
+const MONTH_AND_DAY = /\d+ ?[-./월] ?\d/.source;
 /** "1987.7.15 (음 6.20)" gives the day in both calendars, and its 6.20 is no time. */
-const SECOND_DATE = new RegExp(String.raw`(\d\D+\d+\D+\d+|\d{6})\D*(${CALENDAR_WORD})\D*(\d+ ?[-./월] ?\d|\d{3,}\))`);
+const SECOND_DATE = new RegExp(String.raw`(\d\D+\d+\D+\d+|\d{6})\D*(${CALENDAR_WORD})\D*(${MONTH_AND_DAY}|\d{3,}\))`);
 
 /** 198707151000, with or without seconds. Ten digits that begin like a year could be cut in two places. */
 const spaced = (text: string) =>

@@ -4,7 +4,7 @@ export type TimeProblem = 'empty' | 'format' | 'hour' | 'minute' | 'midnight' | 
 
 const PERIOD = 'am|pm|새벽|아침|낮|저녁|밤';
 // A hyphen is no separator: 15-17 is a span of hours, not 15:17.
-const CLOCK = String.raw`(\d{1,2})(?:(?:[:;.h]| |시 ?|時 ?)(\d{1,2}|반)(?:분|分|:\d\d)?|시|時)?`;
+const CLOCK = /(\d{1,2})(?:(?:[:;.h]| |시 ?|時 ?)(\d{1,2}|반)(?:분|分|:\d\d)?|시|時)?/.source;
 const TIME = new RegExp(`^(?:(${PERIOD}) ?)?${CLOCK}(?: ?(${PERIOD}))?$`);
 
 /** The hours that each word for a part of the day can stand with, on the 24-hour clock. */
