@@ -101,12 +101,8 @@ export async function saveFields<Kind extends RecordKind>(
   kind: Kind,
   edits: Edit<Kind>[],
 ): Promise<Saved<Kind>[]> {
-  const stampAfter = await stamper(tx);
-  const found = await readChanges(
-    tx,
-    kind,
-    edits.map(({ id }) => id),
-  );
+  const ids = edits.map(({ id }) => id);
+  const [stampAfter, found] = await Promise.all([stamper(tx), readChanges(tx, kind, ids)]);
   const writes: Change[] = [];
   const kept: Change[] = [];
   const saved = edits.map((edit) => {

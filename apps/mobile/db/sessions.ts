@@ -5,7 +5,7 @@ import { deleteWithDrafts } from './deletions';
 import { getDraft, removeDraft, seenWithDraft, type Draft } from './drafts';
 import { DbFailure } from './failure';
 import { saveRecord, seenIn, type Seen } from './saves';
-import { isShown, readRecords, type Reader } from './tables';
+import { isShown, readRecords, selectIds, type Reader } from './tables';
 import { contentOf, readChanges } from './versions';
 
 /** The fields that the editor changed. `id` is made when it opens, and is its draft's key too. A new session needs `at`. */
@@ -20,10 +20,13 @@ const TEXTS = ['topic', 'note', 'clientText'] as const;
  */
 export function saveSession(db: Database, { id, clientId, ...entered }: SessionInput, seen?: Seen) {
   return db.write('save', async (tx): Promise<{ session: Session; seen: Seen }> => {
-    const [stored] = await readRecords(tx, 'session', [id]);
+    const [[stored], [named]] = await Promise.all([
+      readRecords(tx, 'session', [id]),
+      readRecords(tx, 'client', [clientId]),
+    ]);
     // Another device may have moved the session since the editor opened.
     const ownerId = stored?.clientId ?? clientId;
-    const [owner] = await readRecords(tx, 'client', [ownerId]);
+    const [owner] = ownerId === clientId ? [named] : await readRecords(tx, 'client', [ownerId]);
     const client = isShown(owner) ? owner : (await editClient(tx, ownerId, {})).client;
     const blank = stored ? {} : { topic: '', note: '', followUp: null, pillarsAsRead: client.pillars };
     const fields: Partial<Session> = { ...blank, ...entered, clientId: client.id, binnedAt: null };
@@ -68,6 +71,12 @@ export function openSession(db: Database, id: string, newFor?: string): Promise<
     const isOpenable = draft !== null || (isShown(client) && (change ? isShown(session ?? undefined) : true));
     return client && isOpenable ? { id, client, session, draft, seen: seenWithDraft(seenIn(change), draft) } : null;
   });
+}
+
+/** A blank session of any one client. Null if there is no client. */
+export async function openSampleSession(db: Database): Promise<OpenedSession | null> {
+  const [clientId] = await selectIds(db, 'SELECT id FROM clients WHERE shown LIMIT 1');
+  return clientId ? openSession(db, db.newId(), clientId) : null;
 }
 
 /** Deletes a session and its draft; for one that was never saved, the draft alone. */

@@ -2,11 +2,17 @@ import type { Client } from '@saju/records';
 import { useEffect } from 'react';
 import { getClient, getClients } from '@/db/clients';
 import { useDb } from './practice';
-import { type Key, queryClient, useRead } from './queries';
+import { type Key, queryClient, readAhead, useRead } from './queries';
 
 const clientKey = (id: string): Key => [['client'], 'client', id];
 
 export const useClient = (id: string) => useRead(clientKey(id), (db) => getClient(db, id));
+
+/** Followed at once by opening the client. */
+export function useClientAhead() {
+  const db = useDb();
+  return (id: string) => readAhead(clientKey(id), () => getClient(db, id));
+}
 
 /** A client that was just saved is shown without being read back. */
 export const rememberClient = (client: Client) => queryClient.setQueryData(clientKey(client.id), client);

@@ -5,7 +5,7 @@ import { openClient, type OpenedClient } from '@/db/clients';
 import type { Database } from '@/db/database';
 import { type OpenedSession, openSession } from '@/db/sessions';
 import { useDb } from './practice';
-import { type Key, queryClient } from './queries';
+import { type Key, queryClient, readAhead } from './queries';
 
 export type { OpenedClient, OpenedSession };
 
@@ -28,11 +28,8 @@ function useForEditing<Result>(id: string, read: (db: Database) => Promise<Resul
 
 export const useOpenedClient = (id: string) => useForEditing(id, (db) => openClient(db, id));
 
-/** A session that is read before its screen opens is in the first frame. Any change to it drops this copy. */
+/** A session that was read ahead. Any change to it drops this copy. */
 const aheadKey = (id: string): Key => [['session', 'draft'], 'session ahead', id];
-
-/** The longest that a tap waits for a busy database before the screen opens without the session. */
-const READ_AHEAD_MS = 150;
 
 /** Each of these is followed at once by opening the editor. */
 export function useSessionAhead() {
@@ -44,11 +41,7 @@ export function useSessionAhead() {
       queryClient.setQueryData<OpenedSession>(aheadKey(id), { id, client, session: null, draft: null, seen: {} });
       return id;
     },
-    read: (id: string) =>
-      Promise.race([
-        queryClient.prefetchQuery({ queryKey: aheadKey(id), queryFn: () => openSession(db, id), staleTime: 0 }),
-        new Promise((resolve) => setTimeout(resolve, READ_AHEAD_MS)),
-      ]),
+    read: (id: string) => readAhead(aheadKey(id), () => openSession(db, id), 0),
   };
 }
 

@@ -55,6 +55,16 @@ export function useRead<Result>(queryKey: Key, read: (db: Database) => Promise<R
   });
 }
 
+/** The longest that a tap waits for a busy database before the screen opens without its record. */
+const READ_AHEAD_MS = 150;
+
+/** A record that is read before its screen opens is in the first frame. */
+export const readAhead = (queryKey: Key, queryFn: () => Promise<unknown>, staleTime = Infinity) =>
+  Promise.race([
+    queryClient.prefetchQuery({ queryKey, queryFn, staleTime }),
+    new Promise((resolve) => setTimeout(resolve, READ_AHEAD_MS)),
+  ]);
+
 export type PageReader<Item> = (db: Database, request: SearchRequest) => Promise<Page<Item>>;
 
 const pagesOf = <Item>(db: Database, queryKey: Key, read: PageReader<Item>) =>

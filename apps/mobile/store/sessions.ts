@@ -16,7 +16,8 @@ import {
 } from '@/db/session-lists';
 import { changeSession, getSession } from '@/db/sessions';
 import { localDate } from '@/lib/format';
-import { useToday } from './clock';
+import { plannedFrom } from '@/lib/forms/session-form';
+import { useNow, useToday } from './clock';
 import { useDb } from './practice';
 import { type Key, queryClient, usePages, useRead } from './queries';
 
@@ -39,6 +40,9 @@ export const useSessionBefore = (clientId: string, before: string, except?: stri
   useRead([...beforeKey(clientId), before, except], (db) => findSessionBefore(db, clientId, before, except), {
     keepLast: true,
   });
+
+/** The last visit that has happened. */
+export const useLatestSession = (clientId: string) => useSessionBefore(clientId, plannedFrom(useNow())).data;
 
 /** A session that was just saved is its client's latest without being read back, so the old card never shows first. */
 export function rememberSession(session: Session, clientName: string): void {

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { useMemo } from 'react';
 import { useStackOptions } from '@/components/shell/Frame';
+import { Rehearsal } from '@/components/shell/Rehearsal';
 import { Scene } from '@/components/shell/Scene';
 import { CannotOpen } from '@/components/shell/Trouble';
 import { useAccount } from '@/store/account';
@@ -27,6 +28,7 @@ export default function PracticeLayout() {
   return (
     <PracticeContext key={open.db.accountId} value={open}>
       <PlannedVisits />
+      <Rehearsal />
       <Stack screenOptions={options} screenLayout={(screen) => <Scene {...screen} />}>
         <Stack.Screen name="(tabs)" />
         {/* One editor a text: a second, opened on the same text, would overwrite what the first saved. */}

@@ -2,8 +2,8 @@ import type { Client } from '@saju/records';
 import { useEffect, useState } from 'react';
 import { ClientGroups } from '@/components/groups/ClientGroups';
 import { DraftOffers } from '@/components/sessions/DraftOffers';
-import { LatestSession } from '@/components/sessions/LatestSession';
 import { NewSessionButton } from '@/components/sessions/NewSessionButton';
+import { SessionCard } from '@/components/sessions/SessionCard';
 import { SessionHistory } from '@/components/sessions/SessionHistory';
 import { StandingNoteEntry } from '@/components/sessions/StandingNoteEntry';
 import { ClientConflicts } from '@/components/sync/ClientConflicts';
@@ -16,7 +16,7 @@ import { space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import { useGroupsOf } from '@/store/groups';
 import { choosePeriods } from '@/store/reading';
-import { useSessionCount } from '@/store/sessions';
+import { useLatestSession, useSessionCount } from '@/store/sessions';
 import { ClientChart } from './ClientChart';
 import { ClientHeader } from './ClientHeader';
 import { ClientHero } from './ClientHero';
@@ -55,6 +55,9 @@ function SectionTabs({
 }
 
 export function ClientDetail({ client }: { client: Client }) {
+  const t = useWords();
+  // Read at once, though drawn late: a session saved from here can then take its place without being read back.
+  const latest = useLatestSession(client.id);
   // The periods chosen here carry into the editor and the sheet, and end with the visit.
   useEffect(() => () => choosePeriods(client.id), [client.id]);
   const [section, setSection] = useState<Section>('chart');
@@ -87,7 +90,7 @@ export function ClientDetail({ client }: { client: Client }) {
       {section === 'chart' && (
         <ClientChart client={client} top={top} onOffset={onOffset}>
           {standingNote}
-          <LatestSession client={client} />
+          {latest && <SessionCard session={latest} lead={t.sessions.latest} pillars={client.pillars} />}
         </ClientChart>
       )}
       {section === 'sessions' && <SessionHistory client={client} header={top} onOffset={onOffset} />}

@@ -13,6 +13,7 @@ import type { Words } from '@/lib/i18n';
 import { numbersIn } from '@/lib/search/phone';
 import { space } from '@/lib/tokens';
 import type { ClientRow } from '@/store/client-lists';
+import { useClientAhead } from '@/store/clients';
 import { useToday } from '@/store/clock';
 import { useWords } from '@/store/preferences';
 import type { ClientHit } from '@/store/search';
@@ -40,6 +41,8 @@ export function ClientItem({ client, showsVisit, onPress }: Props) {
   const styles = useStyles();
   const { large, narrow } = useTheme();
   const { id, name, gender, solarBirthDate, calendarInput, dayPillar, memo, phone, matched } = client;
+  const readAhead = useClientAhead();
+  const open = () => readAhead(id).then(() => router.push(`/client/${id}`));
   const age = ages(solarBirthDate, useToday());
   const inFull = client.hasNamesake || matched !== undefined;
   const phoneEnd = inFull && numbersIn(phone)[0]?.slice(-4);
@@ -50,7 +53,7 @@ export function ClientItem({ client, showsVisit, onPress }: Props) {
     (inFull || showsVisit) && visitsText(t, client),
   );
   return (
-    <Touchable testID="client" onPress={onPress ?? (() => router.push(`/client/${id}`))} style={styles.row}>
+    <Touchable testID="client" onPress={onPress ?? open} style={styles.row}>
       {!large && !narrow && <Avatar name={name} />}
       <Column fill gap="none">
         <Text variant="heading" numberOfLines={2}>
