@@ -69,9 +69,8 @@ test('account: if the answer to Delete account is lost, a retry erases everythin
   await phone.field('Type your email address to confirm').fill(phone.email);
   await phone.tap('Delete account');
   await expect(phone.drawer).toContainText('The server cannot be reached');
-  const told = page.waitForResponse((response) => response.status() === 401);
   await page.evaluate(() => ['offline', 'online'].forEach((name) => window.dispatchEvent(new Event(name))));
-  await told;
+  await expect(page.getByText('This account was deleted').last()).toBeAttached();
 
   await phone.tap('Delete account');
   await expect(phone.field('Email')).toBeVisible();

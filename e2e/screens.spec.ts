@@ -68,6 +68,7 @@ for (const { language, colorScheme, width, height, textScale } of VIEWS) {
           await page.waitForFunction(() => document.getAnimations().length === 0);
           await check(name);
         }
+        // eslint-disable-next-line @typescript-eslint/no-require-imports -- Playwright compiles only what is required.
         const { tour, records, beforeSignIn } = require(`./tour/${area}`);
         await beforeSignIn?.({ phone, t, seen });
         const account = await phone.signIn(samplePractice(), records?.() ?? []);

@@ -1,6 +1,7 @@
 // Two devices that change the same records, and a device that is older, slower or newer than the rest.
 import { randomUUID } from 'node:crypto';
 import { client, daysFromNow, group, session } from './support/records';
+import { rewrite } from './support/rewrite';
 import { expect, test } from './support/test';
 
 const chunhyang = client('성춘향');
@@ -26,15 +27,6 @@ async function editChart(phone, label, text) {
   await phone.tap('Client actions');
   await phone.tap('Edit');
   await phone.field(label).fill(text);
-  await phone.tap('Save');
-  await phone.button('New session').waitFor();
-  await phone.tap('Back');
-}
-
-async function rewrite(phone, note) {
-  await phone.openClient('성춘향');
-  await phone.screen.getByTestId('session').click();
-  await phone.field('Note').fill(note);
   await phone.tap('Save');
   await phone.button('New session').waitFor();
   await phone.tap('Back');

@@ -1,17 +1,9 @@
 import { client, group, session } from './support/records';
+import { rewrite } from './support/rewrite';
 import { expect, test } from './support/test';
 
 const chunhyang = client('성춘향');
 const first = session(chunhyang, '이사', '처음 쓴 글');
-
-async function rewrite(phone, note) {
-  await phone.openClient('성춘향');
-  await phone.screen.getByTestId('session').click();
-  await phone.field('Note').fill(note);
-  await phone.tap('Save');
-  await phone.button('New session').waitFor();
-  await phone.tap('Back');
-}
 
 /** Whether any of the browser's database files holds this text. */
 const isStored = (phone, text) =>

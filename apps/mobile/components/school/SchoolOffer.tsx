@@ -50,6 +50,7 @@ export function SchoolOffer({ school, effect: { ids, changes }, onDone }: Props)
   return (
     <>
       <List
+        textOnly
         items={changes}
         row={(change) => <Change {...change} />}
         header={

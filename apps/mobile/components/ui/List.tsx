@@ -14,6 +14,8 @@ interface Props<Item> {
   onOffset?: (top: number) => void;
   /** The list goes back to its top when this changes. */
   restartOn?: string;
+  /** No row takes the focus, so the list does, and a keyboard can scroll it. */
+  textOnly?: boolean;
 }
 
 const idOf = ({ id }: { id: string }) => id;
@@ -43,6 +45,7 @@ export function List<Item extends { id: string }>({
   onEnd,
   onOffset,
   restartOn,
+  textOnly,
 }: Props<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [restartOn]);
@@ -52,6 +55,7 @@ export function List<Item extends { id: string }>({
     <LengthContext value={length}>
       <FlashList
         ref={list}
+        tabIndex={textOnly ? 0 : undefined}
         data={items}
         renderItem={({ item }) => row(item)}
         keyExtractor={idOf}
