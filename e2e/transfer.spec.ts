@@ -94,9 +94,11 @@ test('import: problem rows are corrected in place, settled together, or left out
 
   await phone.row(/子 hour · 2 rows/);
   await phone.choose('End of that day (23–24)');
+  await expect(phone.screen).toContainText('Rows to check: 4');
   await phone.row(/아틀란티스 · 2 rows/);
   await phone.drawer.getByRole('textbox').or(phone.drawer.getByRole('searchbox')).fill('Busan');
   await phone.choose(/^Busan/);
+  await expect(phone.screen).toContainText('Rows to check: 2');
   await phone.row(/Row 4 · 심청/);
   await phone.choose('Female');
   await phone.tap('Correct');
