@@ -1,5 +1,6 @@
 // Run once a pull has reached its end, when the device knows all that the server knew after its last push.
 import { childrenOf, idOf, RECORD_KINDS, type RecordKind } from '@saju/records';
+import { BIN_KINDS, IN_BIN } from '../bin';
 import type { Database, Transaction } from '../database';
 import { deletedWith, makeWhole, readParents, readUnpurged } from '../deletions';
 import { eraseStalePairs } from '../search/pair-index';
@@ -51,16 +52,27 @@ async function scrub(db: Database) {
   });
 }
 
+const ANYTHING_HIDDEN = `${[
+  ...RECORD_KINDS.map((kind) => `SELECT 1 FROM ${tableOf(kind)} WHERE deletedAt IS NOT NULL`),
+  ...BIN_KINDS.map((kind) => `SELECT 1 FROM ${tableOf(kind)} WHERE ${IN_BIN}`),
+  'SELECT 1 FROM binWatch',
+].join(' UNION ALL ')} LIMIT 1`;
+
 /** Mends what a deletion or the bin did without seeing all, empties the bin of what is due, and purges. It may queue saves. */
 export async function reconcile(db: Database, serverNow: string): Promise<void> {
   const serverMs = Date.parse(serverNow);
   await db.write('pull', async (tx) => {
-    if ((await readState(tx)).reconcileDue) {
+    const { reconcileDue } = await readState(tx);
+    if (reconcileDue) {
+      await writeState(tx, { reconcileDue: false });
+      tx.changed('notice');
+    }
+    // Most syncs end here, and the screens' reads wait in the same queue.
+    if (!(await tx.first(ANYTHING_HIDDEN))) return;
+    if (reconcileDue) {
       await makeWhole(tx);
       await watchBin(tx, serverMs);
       await restoreUnseen(tx);
-      await writeState(tx, { reconcileDue: false });
-      tx.changed('notice');
     }
     const inUse = [...db.inUse].map(({ clientId }) => clientId);
     for (const kind of PARENTS_FIRST) await purge(tx, kind, inUse);
