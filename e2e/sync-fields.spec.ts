@@ -77,11 +77,13 @@ test('sync: a client deleted on one device and edited on the other comes back wh
   phone,
   other,
 }) => {
-  await apart(phone, other, group('춘향이네', [chunhyang]));
+  const account = await apart(phone, other, group('춘향이네', [chunhyang]));
   await phone.openClient('성춘향');
   await phone.deleteFrom('Client actions');
   await editChart(other, 'Phone (optional)', '010-0000-1234');
   await meet(phone, other);
+  await expect.poll(() => account.records('session')).toMatchObject([{ note: '처음 쓴 글' }]);
+  await phone.syncNow();
   for (const device of [phone, other]) {
     await expect(device.screen).toContainText('brought back');
     await device.tap('OK');

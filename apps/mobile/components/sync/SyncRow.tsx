@@ -10,7 +10,9 @@ function standing(t: Words, status: SyncStatus | null): [title: string, icon: Ic
   const isOffline = status?.state === 'offline';
   if (status?.pending)
     return [t.sync.pending(status.pending), isOffline ? 'cloud-offline-outline' : 'cloud-upload-outline'];
-  if (!status || status.state === 'syncing') return [t.sync.running, 'sync-outline'];
+  // A routine sync stays `idle` while it runs.
+  const isUnderWay = status?.state === 'syncing' || (status?.state === 'idle' && status.unfinished);
+  if (!status || isUnderWay) return [t.sync.running, 'sync-outline'];
   if (isOffline) return [t.sync.unreachable, 'cloud-offline-outline'];
   const isWhole = status.state === 'idle' && status.setAside + status.overLimit === 0;
   return isWhole ? [t.sync.upToDate, 'cloud-done-outline'] : [t.sync.stopped, 'alert-circle-outline'];
