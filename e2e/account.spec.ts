@@ -180,9 +180,11 @@ test('bad days: a second tab is told why it cannot open, and opens once the firs
 
 test('bad days: a screen that crashes says so, and the records are still there', async ({ phone, page }) => {
   await phone.signIn(client('미래'), client('성춘향'));
-  // Writing any date or time now throws.
+  // From the tap on, writing any date or time throws. Any sooner, and the list could crash before it is tapped.
   const padStart = await page.evaluateHandle(() => String.prototype.padStart);
-  await page.evaluate(() => void Object.assign(String.prototype, { padStart: null }));
+  await page.evaluate(() =>
+    addEventListener('click', () => Object.assign(String.prototype, { padStart: null }), { capture: true, once: true }),
+  );
   await phone.openClient('미래');
   await expect(phone.screen).toContainText('This screen could not be shown');
   await page.evaluate((working) => void Object.assign(String.prototype, { padStart: working }), padStart);
