@@ -1,7 +1,7 @@
 import type { Session } from '@saju/records';
 import type { Database } from './database';
 import { pageOf, paging, type Order, type Page, type PageRequest } from './page';
-import { decode } from './tables';
+import { decode } from './decode';
 
 /** A session in a list: never its whole note. */
 export type SessionSummary = Pick<
@@ -100,13 +100,18 @@ export interface DraftOffer {
 const draftText = (...names: string[]) =>
   `substr(coalesce(${names.map((name) => `nullif(fields ->> '${name}', '')`).join(', ')}, ''), 1, 200)`;
 
+/** A draft goes to the bin with its record, and comes back with it. One typed afterwards is still offered. */
+const binnedSince = (table: string) => `(${table}.deletedAt IS NULL AND ${table}.binnedAt >= drafts.updatedAt) IS TRUE`;
+
 /** How the latest drafts begin, of one client or of all. A draft may be of any length, so none is read whole. */
 export function listDraftOffers(db: Database, clientId: string | undefined, limit: number): Promise<DraftOffer[]> {
   return db.all(
-    `SELECT drafts.id, clientId, name AS clientName, count(*) OVER () AS total,
+    `SELECT drafts.id, drafts.clientId, name AS clientName, count(*) OVER () AS total,
        ${draftText('topic')} AS topic, ${draftText('note', 'clientText', 'standingNote')} AS firstLines
-     FROM drafts LEFT JOIN clients ON clients.id = clientId
-     WHERE $clientId IS NULL OR clientId = $clientId ORDER BY drafts.updatedAt DESC LIMIT $limit`,
+     FROM drafts LEFT JOIN clients ON clients.id = drafts.clientId LEFT JOIN sessions ON sessions.id = drafts.id
+     WHERE ($clientId IS NULL OR drafts.clientId = $clientId)
+       AND NOT ${binnedSince('clients')} AND NOT ${binnedSince('sessions')}
+     ORDER BY drafts.updatedAt DESC LIMIT $limit`,
     { clientId: clientId ?? null, limit },
   );
 }
