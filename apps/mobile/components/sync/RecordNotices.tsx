@@ -36,7 +36,7 @@ export function ReturnsNotice() {
   return (
     <Notice text={t.sync.cameBack}>
       {returns.map(({ kind, id, name }) => (
-        <MenuRow key={id} title={name} detail={t.sync.kinds[kind]} onPress={() => open({ kind, id, clientId: id })} />
+        <MenuRow key={id} title={name} detail={t.bin.kinds[kind]} onPress={() => open({ kind, id, clientId: id })} />
       ))}
       <Button kind="quiet" label={t.sync.understood} onPress={dismiss.run} />
     </Notice>

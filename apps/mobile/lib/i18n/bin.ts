@@ -1,3 +1,4 @@
+import { withCommas } from '../format';
 import { both, plural } from './table';
 
 export const bin = {
@@ -13,7 +14,7 @@ export const bin = {
     { client: 'Client', session: 'Session', group: 'Group' },
   ),
   sessions: both(
-    (count: number) => `상담 ${count}건`,
+    (count: number) => `상담 ${withCommas(count)}건`,
     (count) => plural(count, 'session'),
   ),
   count: both(

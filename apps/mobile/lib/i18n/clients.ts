@@ -1,4 +1,5 @@
 import type { SortPref } from '@saju/records';
+import { withCommas } from '../format';
 import { both, plural } from './table';
 
 export const clients = {
@@ -9,7 +10,7 @@ export const clients = {
     { name: 'Name', recent: 'Recently consulted', birth: 'Birth date', created: 'Created' },
   ),
   count: both(
-    (count: number) => `${count}명`,
+    (count: number) => `${withCommas(count)}명`,
     (count) => plural(count, 'client'),
   ),
   empty: both('아직 고객이 없습니다 — 명식을 추가해 보세요', 'No clients yet — add a chart'),
@@ -23,8 +24,8 @@ export const clients = {
     (date) => `Planned ${date}`,
   ),
   phoneEnd: both(
-    (digits: string) => `뒷번호 ${digits}`,
-    (digits) => `Phone …${digits}`,
+    (digits: string) => `뒷번호\u00a0${digits}`,
+    (digits) => `Phone\u00a0…${digits}`,
   ),
   index: both('이름 첫 글자', 'First letter of the name'),
   all: both('전체', 'All'),

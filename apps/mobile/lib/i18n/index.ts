@@ -17,6 +17,6 @@ function pick(language: Language): Words {
   return { ...Object.fromEntries(sections), language };
 }
 
-const WORDS = { ko: pick('ko'), en: pick('en') };
+const picked: Partial<Record<Language, Words>> = {};
 
-export const wordsIn = (language: Language): Words => WORDS[language];
+export const wordsIn = (language: Language): Words => (picked[language] ??= pick(language));

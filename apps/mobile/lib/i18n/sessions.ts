@@ -1,3 +1,4 @@
+import { withCommas } from '../format';
 import { both, plural } from './table';
 
 export const sessions = {
@@ -70,7 +71,7 @@ export const sessions = {
   ),
   followUps: both('재상담', 'Follow-ups'),
   followUpsDue: both(
-    (count: number) => `재상담 ${count}건`,
+    (count: number) => `재상담 ${withCommas(count)}건`,
     (count) => plural(count, 'follow-up'),
   ),
   overdue: both('예정일 지남', 'Overdue'),

@@ -1,3 +1,4 @@
+import { withCommas } from '../format';
 import { both, plural } from './table';
 
 export const sync = {
@@ -7,7 +8,7 @@ export const sync = {
   upToDate: both('모두 동기화됨', 'All synced'),
   unreachable: both('서버에 연결할 수 없음', 'Server not reachable'),
   pending: both(
-    (count: number) => `동기화 대기 ${count}건`,
+    (count: number) => `동기화 대기 ${withCommas(count)}건`,
     (count) => `Sync pending · ${plural(count, 'change')}`,
   ),
   last: both(
@@ -42,10 +43,6 @@ export const sync = {
   cameBack: both(
     '삭제하거나 휴지통에 넣는 사이 다른 기기에서 수정되어, 그 기기에 있던 대로 되살렸습니다.',
     'Changed on another device while being deleted or binned, and so brought back as that device had it.',
-  ),
-  kinds: both(
-    { client: '고객', session: '상담', group: '그룹' },
-    { client: 'Client', session: 'Session', group: 'Group' },
   ),
   understood: both('확인', 'OK'),
   orphans: both('삭제된 고객 앞으로 쓰인 글이 있습니다.', 'Some text was written for a client who has been deleted.'),

@@ -1,3 +1,5 @@
+import { withCommas } from '../format';
+
 export const LANGUAGES = ['ko', 'en'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
@@ -6,4 +8,4 @@ export function both<Entry>(ko: Entry, en: NoInfer<Entry>): Record<Language, Ent
   return { ko, en };
 }
 
-export const plural = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+export const plural = (count: number, noun: string) => `${withCommas(count)} ${noun}${count === 1 ? '' : 's'}`;
