@@ -1,1 +1,10 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  overrides: [
+    // As React Native's own index does, the browser's then loads each component when it is first asked for.
+    {
+      test: (path = '') => /react-native-web[\\/]dist[\\/]index\.js$/.test(path),
+      presets: [['babel-preset-expo', { disableImportExportTransform: false, lazyImports: () => true }]],
+    },
+  ],
+};

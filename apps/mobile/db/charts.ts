@@ -1,18 +1,7 @@
-import { SajuError } from '@saju/engine';
-import { chartFieldsOf, type Client } from '@saju/records';
+import { withFreshChart } from '@saju/records';
 import type { Database, Transaction } from './database';
 import { readState, writeState } from './state';
 import { readRecords, writeRecords } from './tables';
-
-/** The client with this release's chart, or null for a birth that this release cannot calculate. */
-export function withFreshChart(client: Client): Client | null {
-  try {
-    return { ...client, ...chartFieldsOf(client) };
-  } catch (error) {
-    if (error instanceof SajuError) return null;
-    throw error;
-  }
-}
 
 const SLICE = 200;
 

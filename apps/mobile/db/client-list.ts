@@ -4,7 +4,7 @@ import { foldName } from '@/lib/search/fold';
 import { INITIALS } from '@/lib/search/initials';
 import type { Database } from './database';
 import { pageOf, paging, type Order, type Page, type PageRequest } from './page';
-import { decode } from './tables';
+import { decode } from './decode';
 
 /** What tells a client from others wherever they are listed. */
 export type ClientFacts = Pick<

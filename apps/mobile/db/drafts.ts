@@ -1,7 +1,7 @@
 import type { Sql } from './connection';
 import type { Database, Transaction } from './database';
 import type { Seen } from './saves';
-import { decode } from './tables';
+import { decode } from './decode';
 
 /**
  * An editor's changed fields as typed, of any length, with the `seen` that it opened with. It is not a save and never

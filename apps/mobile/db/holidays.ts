@@ -1,6 +1,6 @@
 import type { HolidaysResponse } from '@saju/records';
 import type { Database } from './database';
-import { decode } from './tables';
+import { decode } from './decode';
 
 export type Holiday = HolidaysResponse['holidays'][number];
 

@@ -2,7 +2,7 @@ import { differingPositions, isSameSchool, type Pillars, type School } from '@sa
 import type { BirthFields, Client } from '@saju/records';
 import { chartOf } from '@/lib/chart/chart-of';
 import type { Database } from './database';
-import { decode } from './tables';
+import { decode } from './decode';
 
 export interface SchoolChange extends Pick<Client, 'id' | 'name' | 'solarBirthDate'> {
   before: Pillars;

@@ -1,17 +1,8 @@
 // A table for each kind of record, with a column for each column of its schema.
-import {
-  childrenOf,
-  describe,
-  idColumns,
-  idOf,
-  RECORD_KINDS,
-  schemaOf,
-  type RecordKind,
-  type Records,
-} from '@saju/records';
-import type { z } from 'zod';
+import { childrenOf, describe, idColumns, idOf, schemaOf, type RecordKind, type Records } from '@saju/records';
 import type { Sql } from './connection';
 import type { Transaction } from './database';
+import { decode } from './decode';
 import { CLIENT_KEYS, SESSION_KEYS } from './search/keys';
 
 export type Reader = Pick<Sql, 'all'> & { accountId: string };
@@ -24,29 +15,6 @@ const columnsOf = (kind: RecordKind) => Object.keys(schemaOf(kind).shape).filter
 type Derived<Kind extends RecordKind> = Record<string, (record: Records[Kind]) => string | number | null>;
 
 const KEYS: { [Kind in RecordKind]?: Derived<Kind> } = { client: CLIENT_KEYS, session: SESSION_KEYS };
-
-function typeOf({ _zod: { def } }: z.core.$ZodType): string {
-  return 'innerType' in def ? typeOf(def.innerType as z.core.$ZodType) : def.type;
-}
-
-const columnsOfType = (...types: string[]) =>
-  RECORD_KINDS.flatMap((kind) =>
-    Object.entries<z.core.$ZodType>(schemaOf(kind).shape).flatMap(([column, schema]) =>
-      types.includes(typeOf(schema)) ? column : [],
-    ),
-  );
-
-const FLAG_COLUMNS = [...columnsOfType('boolean'), 'hasNamesake'];
-const JSON_COLUMNS = [...columnsOfType('object', 'union'), 'dayPillar', 'fields', 'seen', 'names', 'history', 'marker'];
-
-/** Turns the columns that SQLite holds as 0 and 1, or as JSON text, back into values. */
-export function decode<Item>(rows: Record<string, unknown>[]): Item[] {
-  for (const row of rows) {
-    for (const column of FLAG_COLUMNS) if (column in row) row[column] = row[column] === 1;
-    for (const column of JSON_COLUMNS) if (typeof row[column] === 'string') row[column] = JSON.parse(row[column]);
-  }
-  return rows as Item[];
-}
 
 /** The condition that a column is one of the values in the JSON array `$ids`. */
 export const AMONG_IDS = 'IN (SELECT value FROM json_each($ids))';

@@ -12,7 +12,8 @@ import {
 } from '@saju/records';
 import type { Transaction } from './database';
 import { checked } from './failure';
-import { AMONG_IDS, decode, readRecords, writeRecords, type Reader } from './tables';
+import { decode } from './decode';
+import { AMONG_IDS, readRecords, writeRecords, type Reader } from './tables';
 
 /** With these, a record leaves the device exactly as it came, whichever release wrote it. */
 type History = Pick<Change, 'stamps' | 'life' | 'editIds'> & {

@@ -1,10 +1,10 @@
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 import { countCodePoints } from '@saju/records';
 import type { Words } from './i18n';
 
 /** The date of an instant on this phone's clock. For sessions and today only: a birth never passes through a `Date`. */
-export const localDate = (instant: string | number | Date) => format(instant, 'yyyy-MM-dd');
-export const localTime = (instant: string | number | Date) => format(instant, 'HH:mm');
+export const localDate = (instant: string | number | Date) => lightFormat(instant, 'yyyy-MM-dd');
+export const localTime = (instant: string | number | Date) => lightFormat(instant, 'HH:mm');
 export const dateAndTime = (instant: string) => `${localDate(instant)} ${localTime(instant)}`;
 export const today = () => localDate(Date.now());
 

@@ -1,7 +1,5 @@
 import { loadAsync } from 'expo-font';
 import { HANJA_FONT, ICON_FONT } from '@/lib/tokens';
-import { useAccount } from './account';
-import { readFirstClients } from './client-lists';
 import { restoreLock } from './lock';
 import { restoreSignIn } from './sign-in';
 
@@ -10,17 +8,10 @@ const FONTS = {
   [ICON_FONT]: require('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf'),
 };
 
-/** With its first rows already read, Clients is drawn once, and they do not queue behind its counts and notices. */
-async function openLastAccount() {
-  await restoreSignIn();
-  const { practice, practitioner } = useAccount.getState();
-  if (practice && practitioner) await readFirstClients(practice.db, practitioner.sortPref);
-}
-
 let begun: Promise<unknown> | undefined;
 
 /** Starts all that the first screen waits for. It never fails: each part has its own way to show trouble. */
-export const beginLaunch = () => (begun ??= Promise.allSettled([restoreLock(), openLastAccount(), loadAsync(FONTS)]));
+export const beginLaunch = () => (begun ??= Promise.allSettled([restoreLock(), restoreSignIn(), loadAsync(FONTS)]));
 
 /** Waits for the launch, beginning it if need be. Android can start the screens again without reloading the code. */
 export const finishLaunch = () => beginLaunch().then(() => void (begun = undefined));

@@ -1,4 +1,4 @@
-import type { Practitioner, Tokens } from '@saju/records';
+import { NEW_PROFILE, type Practitioner, type Tokens } from '@saju/records';
 import Constants from 'expo-constants';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
@@ -17,6 +17,7 @@ import { SERVER_ADDRESS } from '@/lib/platform/server-address';
 import { vault } from '@/lib/platform/vault';
 import { createSync } from '@/sync/runner';
 import { useAccount, useSyncStatus } from './account';
+import { readFirstClients } from './client-lists';
 import { tickClock } from './clock';
 import { recordPlan } from './plan';
 import { queryClient, refreshQueries } from './queries';
@@ -33,14 +34,14 @@ export function tokensOf(accountId: string) {
   };
 }
 
-/** Long enough for the first screen to have read what it needs. */
-const AFTER_LAUNCH_MS = 300;
+/** Long enough for a slow phone to have drawn the first screen, and to have got the next ones ready. */
+const AFTER_LAUNCH_MS = 1200;
 const CLOCK_TICK_MS = 60_000;
 
 let stopWatching = () => {};
 
 /** Ties an open database to the screens, the network and the app's comings and goings. */
-function start(db: Database, practitioner: Practitioner) {
+function start(db: Database, practitioner: Practitioner, quietMs: number) {
   const api = createAccountApi({ ...server, accountId: db.accountId, ...tokensOf(db.accountId) });
   const sync = createSync({
     db,
@@ -51,11 +52,16 @@ function start(db: Database, practitioner: Practitioner) {
     },
   });
 
+  async function followProfile() {
+    const profile = await getProfile(db);
+    const isNews = JSON.stringify(profile) !== JSON.stringify(useAccount.getState().practitioner);
+    if (isNews) useAccount.setState({ practitioner: profile });
+  }
+
   const unsubscribe = db.subscribe(({ kinds }) => {
     refreshQueries(kinds);
     if (kinds.includes('purge')) clearExports();
-    if (kinds.includes('profile'))
-      void getProfile(db).then((profile) => useAccount.setState({ practitioner: profile }));
+    if (kinds.includes('profile')) void followProfile();
   });
   // Android also reports each change of bandwidth, which is no reconnection.
   let wasConnected = false;
@@ -72,14 +78,15 @@ function start(db: Database, practitioner: Practitioner) {
   const clock = setInterval(tickClock, CLOCK_TICK_MS);
   const launch = setTimeout(() => {
     clearExports();
-    // Neither is needed to go on working, and both are tried again at the next launch.
+    // None is needed to go on working, and each is tried again at the next launch.
     void Promise.allSettled([
+      followProfile(),
       sync.request(),
       localBilling(db.accountId)
         .getStatus()
         .then((status) => recordPlan(db, status)),
     ]);
-  }, AFTER_LAUNCH_MS);
+  }, quietMs);
 
   stopWatching = () => {
     sync.stop();
@@ -93,12 +100,18 @@ function start(db: Database, practitioner: Practitioner) {
   useAccount.setState({ practitioner, practice: { db, sync, api }, failure: null });
 }
 
-/** Opens the account's database. A failure is kept for the screen that explains it. */
-export async function openPractice(practitioner: Practitioner): Promise<void> {
+/**
+ * Opens the account's database. A failure is kept for the screen that explains it.
+ * A launch starts from the profile that the last run `remembered`, and reads the database's once the first screen is up.
+ */
+export async function openPractice(practitioner: Practitioner, { remembered = false } = {}): Promise<void> {
   let db: Database | undefined;
   try {
     db = await openDatabase({ storage, practitioner, now: Date.now, newId: newRecordId });
-    start(db, await getProfile(db));
+    const profile = remembered ? { ...NEW_PROFILE, ...practitioner } : await getProfile(db);
+    // With its first rows already read, Clients is drawn once, and they do not queue behind its counts and notices.
+    await readFirstClients(db, profile.sortPref);
+    start(db, profile, remembered ? AFTER_LAUNCH_MS : 0);
   } catch (failure) {
     await db?.close();
     useAccount.setState({ practitioner, failure });

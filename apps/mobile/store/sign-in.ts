@@ -13,7 +13,7 @@ export async function restoreSignIn(): Promise<void> {
   await Promise.all([usePreferences.persist.rehydrate(), useAccount.persist.rehydrate()]);
   const { practitioner, practice } = useAccount.getState();
   if (!practitioner) await findKeptAccounts();
-  else if (!practice) await openPractice(practitioner);
+  else if (!practice) await openPractice(practitioner, { remembered: true });
 }
 
 /** The sign-in screen shows while the last account is still being erased. */

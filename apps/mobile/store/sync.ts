@@ -18,8 +18,8 @@ export type { SyncStatus } from '@/sync/status';
 /** The records that a notice names. Once those are seen to, it names the next. */
 const NAMED = 5;
 
-/** True until this device has once had all that the server has. */
-export const useFirstSync = () => useSyncStatus(({ status }) => status?.firstSyncCount !== null);
+/** True until this device has once had all that the server has. Undefined for a moment at launch. */
+export const useFirstSync = () => useSyncStatus(({ status }) => (status ? status.firstSyncCount !== null : undefined));
 
 export function useSyncNow() {
   const { db, sync } = usePractice();

@@ -1,5 +1,5 @@
 // The one way from a client to its chart. The lunar date, true solar time and pillars stored with it are a cache.
-import { type Birth, calculateChart, placeById, toLunar, trueSolarTime } from '@saju/engine';
+import { type Birth, calculateChart, placeById, SajuError, toLunar, trueSolarTime } from '@saju/engine';
 import type { Client } from './records';
 
 /** All that a chart depends on. A birth that is not a client yet may leave out the last three. */
@@ -40,4 +40,14 @@ export function chartFieldsOf(birth: BirthFields) {
     correctedBirthAt: trueSolarTime(chart),
     pillars: chart.pillars,
   };
+}
+
+/** The client with this release's chart, or null for a birth that this release cannot calculate. */
+export function withFreshChart(client: Client): Client | null {
+  try {
+    return { ...client, ...chartFieldsOf(client) };
+  } catch (error) {
+    if (error instanceof SajuError) return null;
+    throw error;
+  }
 }

@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 /** Every error the API gives, with its HTTP status. */
 export const ERROR_STATUS = {
   invalid_request: 400,
@@ -27,13 +25,5 @@ export const ERROR_STATUS = {
 
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
-export const errorBodySchema = z.object({
-  error: z.object({
-    code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
-    message: z.string(),
-    retryAfterSeconds: z.int().optional(),
-    epoch: z.string().optional(),
-  }),
-});
-
-export type ErrorBody = z.infer<typeof errorBodySchema>;
+/** The `reason` of a change that a full account has no room for. It may be sent again later. */
+export const STORAGE_FULL = 'storage_full';

@@ -1,8 +1,7 @@
 import { z } from 'zod';
+import { NEW_PROFILE, SORT_PREFS } from './profile';
 import { instantSchema, placeIdSchema, schoolSchema } from './records';
 import { limitedText, TEXT_LIMITS } from './text';
-
-export const SORT_PREFS = ['name', 'recent', 'birth', 'created'] as const;
 
 export const practitionerSchema = z.object({
   id: z.uuid(),
@@ -17,16 +16,6 @@ export const practitionerSchema = z.object({
   plan: z.enum(['free', 'pro']),
   planExpiresAt: instantSchema.nullable(),
 });
-
-export const NEW_PROFILE: Omit<Practitioner, 'id' | 'email'> = {
-  displayName: '',
-  contactLine: '',
-  defaultPlaceId: 'seoul',
-  defaultSchool: null,
-  sortPref: 'name',
-  plan: 'free',
-  planExpiresAt: null,
-};
 
 const { shape } = practitionerSchema;
 
@@ -47,10 +36,3 @@ export const receivedProfileSchema = practitionerSchema.extend({
 
 export type Practitioner = z.infer<typeof practitionerSchema>;
 export type SortPref = Practitioner['sortPref'];
-
-/** A subscription's end never moves back: a patch with an earlier one comes from a device that missed a purchase. */
-export function patchProfile(profile: Practitioner, patch: Partial<Practitioner>): Practitioner {
-  const patched = { ...profile, ...patch };
-  const { plan, planExpiresAt } = profile;
-  return (patched.planExpiresAt ?? '') < (planExpiresAt ?? '') ? { ...patched, plan, planExpiresAt } : patched;
-}

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
-import { ERROR_STATUS, type ErrorBody, type ErrorCode } from './errors';
+import { ERROR_STATUS, type ErrorCode } from './errors';
+import type { ErrorBody } from './routes';
 
 const MESSAGES: Record<ErrorCode, string> = {
   invalid_request: 'The request is malformed',

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { changeSchema, type Change } from './changes';
+import { ERROR_STATUS, type ErrorCode } from './errors';
 import { practitionerSchema, receivedProfileSchema } from './practitioner';
 import { instantSchema } from './records';
 
@@ -21,6 +22,17 @@ export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email
 
 /** The answer of the routes that have nothing to return: request-code, logout, DELETE /account and GET /health. */
 export const OK = { ok: true } as const;
+export const okSchema = z.object({ ok: z.literal(true) });
+
+export const errorBodySchema = z.object({
+  error: z.object({
+    code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
+    message: z.string(),
+    retryAfterSeconds: z.int().optional(),
+    epoch: z.string().optional(),
+  }),
+});
+export type ErrorBody = z.infer<typeof errorBodySchema>;
 
 // POST /auth/request-code
 export const requestCodeSchema = z.object({ email: emailSchema });
@@ -57,8 +69,6 @@ export const pushRequestSchema = z.object({
 });
 export type UncheckedPush = z.infer<typeof pushRequestSchema>;
 export type PushRequest = { epoch: string | null; changes: Change[] };
-/** The `reason` of a change that a full account has no room for. It may be sent again later. */
-export const STORAGE_FULL = 'storage_full';
 export const pushResponseSchema = z.object({
   epoch: epochSchema,
   /** By position in `changes`. Every other change is acknowledged, whether it won, lost or was a repeat. */

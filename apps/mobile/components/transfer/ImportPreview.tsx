@@ -50,7 +50,7 @@ interface StartProps {
 function Start({ preview: { counts, reading }, cap = Infinity, busy, onStart }: StartProps) {
   const t = useWords();
   const total = (useClientCount().data ?? 0) + counts.clients;
-  if (useFirstSync()) return <Button disabled label={t.sync.fetching} onPress={onStart} />;
+  if (useFirstSync() !== false) return <Button disabled label={t.sync.fetching} onPress={onStart} />;
   if (counts.clients > 0 && total > cap) {
     return (
       <>

@@ -4,7 +4,7 @@ import { termsOf, type Term } from '@/lib/search/terms';
 import { CLIENT_ORDERS, CLIENT_ROW, clientRowParams, type ClientRow } from '../client-list';
 import type { Database } from '../database';
 import { pageOf, paging, type Page } from '../page';
-import { decode } from '../tables';
+import { decode } from '../decode';
 import { anyOf, binder, byLunarDate, byName, byPhone, ofClient } from './conditions';
 import { searchTurn, type SearchRequest } from './request';
 

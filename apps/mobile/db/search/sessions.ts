@@ -6,7 +6,7 @@ import type { Sql } from '../connection';
 import type { Database } from '../database';
 import { PAGE_SIZE, pageOf, paging, type Cursor, type Page } from '../page';
 import { NEWEST_FIRST, SHOWN_SESSIONS } from '../session-lists';
-import { decode } from '../tables';
+import { decode } from '../decode';
 import { anyOf, binder, holding, ofClient, type Bind } from './conditions';
 import { findCandidates, type Sought } from './pair-index';
 import { searchTurn, type SearchRequest } from './request';

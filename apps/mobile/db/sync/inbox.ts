@@ -16,13 +16,14 @@ import {
   type PullResponse,
   type RecordKind,
   type Records,
+  withFreshChart,
 } from '@saju/records';
-import { withFreshChart } from '../charts';
 import type { Database, Transaction } from '../database';
 import { noteReturns } from '../returns';
 import { storeKept } from '../saves';
 import { readState, writeState } from '../state';
-import { AMONG_IDS, decode, selectIds, writeRecords } from '../tables';
+import { decode } from '../decode';
+import { AMONG_IDS, selectIds, writeRecords } from '../tables';
 import { readChanges, writeChanges, writeVersions } from '../versions';
 import { recheckBin } from './bin-watch';
 

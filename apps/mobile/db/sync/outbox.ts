@@ -10,6 +10,7 @@ import {
 import type { Database } from '../database';
 import { readState, writeState } from '../state';
 import { readChanges } from '../versions';
+import { UNREAD } from './inbox';
 
 type Queued = { kind: string; id: string; unsent: number; bytes: number; unread: string | null };
 
@@ -17,7 +18,7 @@ type Queued = { kind: string; id: string; unsent: number; bytes: number; unread:
 const RECORD_BYTES = 800;
 
 const OLDEST_UNSENT = `
-  SELECT kind, versions.id, unsent, iif(kind = 'unread', history, NULL) AS unread,
+  SELECT kind, versions.id, unsent, iif(kind = '${UNREAD}', history, NULL) AS unread,
     ${RECORD_BYTES} + octet_length(history) + coalesce(
       octet_length(note) + octet_length(clientText), octet_length(standingNote), octet_length(lost), 0) AS bytes
   FROM versions

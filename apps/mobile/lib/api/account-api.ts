@@ -1,5 +1,6 @@
 import {
   ACCOUNT_HEADER,
+  okSchema,
   pullResponseSchema,
   pushResponseSchema,
   receivedProfileSchema,
@@ -12,7 +13,7 @@ import {
 import type { AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
 import { ApiFailure, failedWith } from './failure';
-import { createHttp, okSchema, type Server } from './http';
+import { createHttp, type Server } from './http';
 
 type AccountApiOptions = Server & {
   /** The account of the database that asks. The server refuses a token of any other. */

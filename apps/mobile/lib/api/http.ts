@@ -1,5 +1,5 @@
-import axios, { isAxiosError, type AxiosAdapter, type AxiosRequestConfig } from 'axios';
-import { z } from 'zod';
+import { create, isAxiosError, type AxiosAdapter, type AxiosRequestConfig } from 'axios';
+import type { z } from 'zod';
 import { ApiFailure, failureOf } from './failure';
 
 export type Server = {
@@ -10,17 +10,13 @@ export type Server = {
 
 const TIMEOUT_MS = 15_000;
 
-export const okSchema = z.object({ ok: z.literal(true) });
-
 /** Gives a function that sends a request and checks the answer against a schema. */
 export function createHttp({ baseUrl, adapter }: Server) {
-  const http = axios.create({ baseURL: baseUrl, adapter });
-
   return async function send<Answer>(schema: z.ZodType<Answer>, request: AxiosRequestConfig): Promise<Answer> {
     // Timed here, since React Native on Android reports its own timeout as a network error.
     const deadline = new AbortController();
     const timer = setTimeout(() => deadline.abort(), TIMEOUT_MS);
-    const response = await http
+    const response = await create({ baseURL: baseUrl, adapter })
       .request({ ...request, signal: deadline.signal })
       .catch((error: unknown) => {
         if (deadline.signal.aborted) throw new ApiFailure('timeout');

@@ -1,5 +1,5 @@
-import { holidaysResponseSchema, verifyResponseSchema } from '@saju/records';
-import { createHttp, okSchema, type Server } from './http';
+import { holidaysResponseSchema, okSchema, verifyResponseSchema } from '@saju/records';
+import { createHttp, type Server } from './http';
 
 /** The routes that need no access token. */
 export function createPublicApi(server: Server) {

@@ -75,3 +75,18 @@ test('a database that nothing else remembers is found by its file', async () => 
   launch();
   await see(/The records of an earlier account/);
 });
+
+test('a launch that remembers an outdated profile catches up with the database', async () => {
+  await signInAndAddClient();
+  const outdated = await AsyncStorage.getItem('session');
+  await tap('Back');
+  await tap('Birth date', 'radio');
+  await screen.findByRole('radio', { name: 'Birth date', checked: true });
+  await quit();
+
+  await AsyncStorage.setItem('session', outdated);
+  goOffline();
+  launch();
+  await see('성춘향');
+  expect(await screen.findByRole('radio', { name: 'Birth date', checked: true }, { timeout: 20_000 })).toBeTruthy();
+});

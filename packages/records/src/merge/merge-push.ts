@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { changeSchema, markerColumns, toWire, type Change } from '../changes';
 import { isKnownKind, keyOf, RECORD_KINDS, schemaOf } from '../kinds';
 import { describeIssues } from '../refusal';
-import { STORAGE_FULL, SYNC_LIMITS, type PushResponse } from '../routes';
+import { STORAGE_FULL } from '../errors';
+import { SYNC_LIMITS, type PushResponse } from '../routes';
 import { isSameVersion, merge } from './merge';
 import { hasOwnStamps, stamped } from './rows';
 

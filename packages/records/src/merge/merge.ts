@@ -1,6 +1,5 @@
 // Two versions of a record become one. The server and every device merge by this one function, in any order.
-import { SajuError } from '@saju/engine';
-import { chartFieldsOf } from '../birth';
+import { withFreshChart } from '../birth';
 import type { Change, Life, Row, Stamp } from '../changes';
 import { CHART_COLUMNS, describe } from '../kinds';
 import type { Client } from '../records';
@@ -50,14 +49,7 @@ const winnerFirst = (one: Candidate, other: Candidate) =>
   (one.value === other.value ? other.columns.length - one.columns.length : one.value < other.value ? 1 : -1);
 
 /** The cache follows the merged birth and school. A birth that this release cannot calculate keeps its own. */
-function withChart(record: Row): Row {
-  try {
-    return { ...record, ...chartFieldsOf(record as Client) };
-  } catch (error) {
-    if (error instanceof SajuError) return record;
-    throw error;
-  }
-}
+const withChart = (record: Row): Row => withFreshChart(record as Client) ?? record;
 
 function mergeFields(one: Change, other: Change): Merged {
   const { kind } = one;
