@@ -3,6 +3,8 @@ import { useEffect, useState } from 'react';
 import { AppLock } from '@/components/lock/AppLock';
 import { Frame, useStackOptions } from '@/components/shell/Frame';
 import { Crashed } from '@/components/shell/Trouble';
+import { Later } from '@/components/ui/Later';
+import { Toasts } from '@/components/ui/Toasts';
 import { useAccount } from '@/store/account';
 import { fetchHolidaysAtSync } from '@/store/holidays';
 import { finishLaunch } from '@/store/launch';
@@ -34,6 +36,9 @@ export default function RootLayout() {
       {ready && (
         <AppLock>
           <Routes />
+          <Later>
+            <Toasts />
+          </Later>
         </AppLock>
       )}
     </Frame>

@@ -36,21 +36,26 @@ export function problemText(t: Words, error: unknown): string {
   return t.storage.problems[code === 'newerVersion' || code === 'otherTab' || code === 'diskFull' ? code : 'other'];
 }
 
-/** Something that a tap sets off. A second tap while it runs does nothing, and a failure is put into words. */
+/** Something that a tap sets off, and that shows its own failures. A second tap while it runs does nothing. */
+export function useOneAtATime<Values extends unknown[]>(action: (...values: Values) => Promise<unknown>) {
+  const running = useRef(false);
+  return (...values: Values) => {
+    if (running.current) return;
+    running.current = true;
+    const end = () => void (running.current = false);
+    action(...values).then(end, end);
+  };
+}
+
+/** The same, with its progress, and its failure put into words. */
 export function useAction<Values extends unknown[]>(action: (...values: Values) => unknown) {
   const t = useWords();
-  const running = useRef(false);
-  const { mutate, isPending, error } = useMutation({
+  const { mutateAsync, isPending, error } = useMutation({
     mutationFn: async (start: () => unknown) => start(),
-    onSettled: () => void (running.current = false),
     gcTime: 0,
   });
   return {
-    run(...values: Values) {
-      if (running.current) return;
-      running.current = true;
-      mutate(() => action(...values));
-    },
+    run: useOneAtATime((...values: Values) => mutateAsync(() => action(...values))),
     busy: isPending,
     error,
     problem: error ? problemText(t, error) : undefined,

@@ -2,6 +2,7 @@
 import {
   infiniteQueryOptions,
   keepPreviousData,
+  notifyManager,
   type Query,
   QueryClient,
   useInfiniteQuery,
@@ -12,6 +13,9 @@ import type { Database, DataKind } from '@/db/database';
 import type { Cursor, Page } from '@/db/page';
 import type { SearchRequest } from '@/db/search/request';
 import { useDb } from './practice';
+
+// With the default timer, a screen that a save returns to would be painted once more with its old data.
+notifyManager.setScheduler((notify) => queueMicrotask(notify));
 
 export const queryClient = new QueryClient({
   defaultOptions: {

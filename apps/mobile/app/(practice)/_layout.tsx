@@ -1,15 +1,12 @@
 import { Stack } from 'expo-router';
 import { useMemo } from 'react';
 import { useStackOptions } from '@/components/shell/Frame';
-import { Rehearsal } from '@/components/shell/Rehearsal';
 import { Scene } from '@/components/shell/Scene';
 import { CannotOpen } from '@/components/shell/Trouble';
+import { Later } from '@/components/ui/Later';
 import { useAccount } from '@/store/account';
 import { useVisitsComingDue } from '@/store/client-lists';
 import { PracticeContext } from '@/store/practice';
-
-/** A screen opened by its address has the tabs behind it. */
-export const unstable_settings = { anchor: '(tabs)' };
 
 function PlannedVisits() {
   useVisitsComingDue();
@@ -27,8 +24,9 @@ export default function PracticeLayout() {
   if (!open) return null;
   return (
     <PracticeContext key={open.db.accountId} value={open}>
-      <PlannedVisits />
-      <Rehearsal />
+      <Later>
+        <PlannedVisits />
+      </Later>
       <Stack screenOptions={options} screenLayout={(screen) => <Scene {...screen} />}>
         <Stack.Screen name="(tabs)" />
         {/* One editor a text: a second, opened on the same text, would overwrite what the first saved. */}

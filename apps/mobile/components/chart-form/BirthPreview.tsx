@@ -1,5 +1,6 @@
 import { lunarFields } from '@saju/records';
 import { router } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { Keyboard } from 'react-native';
 import { MiniChart } from '@/components/chart/MiniChart';
 import { Panel } from '@/components/ui/Card';
@@ -11,17 +12,15 @@ import { Touchable } from '@/components/ui/Touchable';
 import { lunarText } from '@/lib/chart/birth-text';
 import { solarTimeLine } from '@/lib/chart/ledger';
 import { schoolName } from '@/lib/chart/school';
+import type { BirthPreview as Preview } from '@/lib/forms/birth-entry';
 import { space } from '@/lib/tokens';
 import type { OpenForm } from '@/store/client-form';
-import { type ClientForm, useFormPart } from '@/store/client-form-state';
+import { useFormPart } from '@/store/client-form-state';
 import { useWords } from '@/store/preferences';
 
-function Glance({ form }: { form: ClientForm }) {
+function Glance({ preview: { fields, chart } }: { preview: Preview }) {
   const t = useWords();
-  const preview = useFormPart(form, ({ birth }) => birth.preview);
   const { narrow, large } = useTheme();
-  if (!preview) return null;
-  const { fields, chart } = preview;
   const dates = narrow ? 'caption' : 'label';
   const notes = [
     chart.monthUncertain && t.chart.monthUncertain,
@@ -53,16 +52,17 @@ function Glance({ form }: { form: ClientForm }) {
 export function BirthPreview({ open: { form, id } }: { open: OpenForm }) {
   const t = useWords();
   const styles = useStyles();
-  const dated = useFormPart(form, ({ birth }) => birth.preview !== undefined);
+  // A key shows at once and its chart just after, so that quick typing on a slow phone skips the charts in between.
+  const preview = useDeferredValue(useFormPart(form, ({ birth }) => birth.preview));
   const read = () => {
     Keyboard.dismiss();
     router.push(`/unsaved?form=${id}`);
   };
   return (
     <Panel testID="preview" style={styles.panel}>
-      {dated ? (
+      {preview ? (
         <Touchable accessibilityHint={t.unsaved.open} onPress={read} style={[styles.content, styles.glance]}>
-          <Glance form={form} />
+          <Glance preview={preview} />
         </Touchable>
       ) : (
         <Column gap="xs" style={styles.content}>

@@ -1,18 +1,25 @@
 import type { Pillars } from '@saju/engine';
 import { Text } from '@/components/ui/Text';
-import { themedStyles } from '@/components/ui/theme';
+import { denseFontOf, themedStyles } from '@/components/ui/theme';
 import { natalHeads, periodHeads } from '@/lib/chart/columns';
 import type { Periods } from '@/lib/chart/periods';
 import { LeafView } from '@/lib/platform/leaves';
 import { radius, space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import { PillarTiles } from './PillarTiles';
+import { TILE_GAP } from './Tiles';
 
 interface Props {
   pillars: Pillars;
   periods?: Periods;
   size: number;
 }
+
+const [ABOVE, BETWEEN, BELOW] = [2, 1, space.xs + 1];
+
+/** With small tiles of this size, and text at this scale. */
+export const compactHeight = (size: number, scale: number) =>
+  ABOVE + (denseFontOf('micro', scale).lineHeight ?? 0) + BETWEEN + 2 * size + TILE_GAP + BELOW;
 
 /** The chosen periods and the four pillars as tiles alone, low enough to stay in view over something else. */
 export function CompactChart({ pillars, periods, size }: Props) {
@@ -39,9 +46,9 @@ export function CompactChart({ pillars, periods, size }: Props) {
 
 const useStyles = themedStyles(({ colors }) => ({
   chart: { flexDirection: 'row-reverse', flexGrow: 1, flexShrink: 1 },
-  group: { flexDirection: 'row', paddingTop: 2, paddingBottom: space.xs + 1 },
+  group: { flexDirection: 'row', paddingTop: ABOVE, paddingBottom: BELOW },
   luck: { borderRadius: radius.field, backgroundColor: colors.tint },
   // A title may reach a little into its neighbours' columns.
   title: { minWidth: 60, maxWidth: 60, flexShrink: 0, textAlign: 'center', fontWeight: '500' },
-  column: { flex: 1, alignItems: 'center', gap: 1 },
+  column: { flex: 1, alignItems: 'center', gap: BETWEEN },
 }));

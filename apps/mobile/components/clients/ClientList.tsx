@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { FirstSync } from '@/components/sync/FirstSync';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { Pending } from '@/components/ui/Loaded';
+import { LeafView } from '@/lib/platform/leaves';
 import { useClientList, useInitials } from '@/store/client-lists';
 import { useProfile } from '@/store/practice';
 import { useWords } from '@/store/preferences';
@@ -13,9 +14,13 @@ import { useFirstSync } from '@/store/sync';
 import { ClientItem } from './ClientItem';
 import { InitialIndex } from './InitialIndex';
 
+const SCREENFUL = 9;
+
 function NoClients() {
   const t = useWords();
-  if (useFirstSync()) return <FirstSync />;
+  const isFirstSync = useFirstSync();
+  if (isFirstSync === undefined) return null;
+  if (isFirstSync) return <FirstSync />;
   return (
     <EmptyState icon="people-outline" title={t.clients.empty} detail={t.clients.emptyDetail}>
       <Button
@@ -36,21 +41,22 @@ export function ClientList({ notices }: { notices: ReactElement }) {
   const initial = sort === 'name' ? initials.find((letter) => letter === tapped) : undefined;
   const clients = useClientList(sort, initial);
   return (
-    <View style={styles.sides}>
-      <View style={styles.list}>
+    <LeafView style={styles.sides}>
+      <LeafView style={styles.list}>
         <List
           items={clients.data ?? []}
           restartOn={`${sort} ${initial}`}
           onEnd={clients.loadMore}
           header={notices}
+          atOnce={SCREENFUL}
           empty={clients.data ? <NoClients /> : <Pending of={clients} />}
           row={(client) => <ClientItem client={client} showsVisit={sort === 'recent'} />}
         />
-      </View>
+      </LeafView>
       {sort === 'name' && clients.data?.length !== 0 && (
         <InitialIndex initials={initials} chosen={initial} onChange={setTapped} />
       )}
-    </View>
+    </LeafView>
   );
 }
 

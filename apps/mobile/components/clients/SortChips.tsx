@@ -1,5 +1,5 @@
 import { SORT_PREFS } from '@saju/records';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { useSaveProfile } from '@/components/account/use-save-profile';
 import { Chip } from '@/components/ui/Chip';
@@ -15,12 +15,15 @@ export function SortChips() {
   const chosen = useProfile().sortPref;
   const saveProfile = useSaveProfile();
   const row = useRef<ScrollView>(null);
-  const [widths, setWidths] = useState<Record<string, number>>({});
+  const widths = useRef<Record<string, number>>({});
 
   // From widths, since a browser reports a chip's change of size but not of place.
-  const upToChosen = SORT_PREFS.slice(0, SORT_PREFS.indexOf(chosen) + 1);
-  const overhang = upToChosen.reduce((end, sort) => end + space.sm + (widths[sort] ?? 0), -space.sm - width);
-  useEffect(() => void row.current?.scrollTo({ x: Math.max(0, overhang), animated: false }), [overhang]);
+  function showChosen() {
+    const upToChosen = SORT_PREFS.slice(0, SORT_PREFS.indexOf(chosen) + 1);
+    const overhang = upToChosen.reduce((end, sort) => end + space.sm + (widths.current[sort] ?? 0), -space.sm - width);
+    row.current?.scrollTo({ x: Math.max(0, overhang), animated: false });
+  }
+  useEffect(showChosen, [chosen, width]);
 
   return (
     <ChipRow ref={row} role="radiogroup" aria-label={t.clients.sortBy}>
@@ -30,7 +33,10 @@ export function SortChips() {
           label={t.clients.sorts[sort]}
           selected={sort === chosen}
           onPress={() => saveProfile({ sortPref: sort })}
-          onLayout={({ nativeEvent: { layout } }) => setWidths((known) => ({ ...known, [sort]: layout.width }))}
+          onLayout={({ nativeEvent: { layout } }) => {
+            widths.current[sort] = layout.width;
+            showChosen();
+          }}
         />
       ))}
     </ChipRow>

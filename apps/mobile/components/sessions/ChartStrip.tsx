@@ -1,9 +1,10 @@
 import type { Client } from '@saju/records';
 import { useState } from 'react';
-import { CompactChart } from '@/components/chart/CompactChart';
+import { CompactChart, compactHeight } from '@/components/chart/CompactChart';
 import { ClientChart } from '@/components/clients/ClientChart';
 import { Drawer } from '@/components/ui/Drawer';
 import { Icon } from '@/components/ui/Icon';
+import { Later } from '@/components/ui/Later';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { themedStyles } from '@/components/ui/theme';
@@ -14,6 +15,8 @@ import { dotted } from '@/lib/format';
 import { radius, space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import { usePeriods } from '@/store/reading';
+
+const TILE = 28;
 
 /** The chart with the chosen periods, small enough to stay above the keyboard. It opens to the whole reading. */
 export function ChartStrip({ client }: { client: Client }) {
@@ -26,9 +29,11 @@ export function ChartStrip({ client }: { client: Client }) {
   return (
     <>
       <Touchable testID="chart-strip" onPress={() => setOpen(true)} style={styles.strip}>
-        <Row gap="none">
-          <CompactChart pillars={chart?.pillars ?? client.pillars} periods={periods} size={28} />
-          <Icon name="chevron-down" label={t.sessions.wholeChart} />
+        <Row gap="none" style={styles.chart}>
+          <Later>
+            <CompactChart pillars={chart?.pillars ?? client.pillars} periods={periods} size={TILE} />
+            <Icon name="chevron-down" label={t.sessions.wholeChart} />
+          </Later>
         </Row>
         {remark !== '' && (
           <Text variant="caption" tone={chart?.monthUncertain ? 'caution' : 'muted'} center dense>
@@ -45,7 +50,9 @@ export function ChartStrip({ client }: { client: Client }) {
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, scale }) => ({
+  // Its room is kept while it is being drawn, so that the fields below do not move.
+  chart: { minHeight: compactHeight(TILE, scale) },
   strip: {
     padding: space.xs,
     borderRadius: radius.panel,

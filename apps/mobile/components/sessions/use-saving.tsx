@@ -5,7 +5,7 @@ import { goBack } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { toast } from '@/components/ui/Toasts';
 import { useLeaveGuard } from '@/components/ui/use-leave-guard';
-import { problemText, useAction } from '@/store/action';
+import { problemText, useOneAtATime } from '@/store/action';
 import type { DraftedForm } from '@/store/drafted-form';
 import { useWords } from '@/store/preferences';
 
@@ -36,8 +36,8 @@ export function useSaving<Values extends FieldValues>(editor: DraftedForm<Values
   }
 
   // Apart, so that Back is not dropped while a Save that was refused is still writing its draft.
-  const saveAnd = useAction((navigate: () => void) => finish(navigate, true)).run;
-  const back = useAction((proceed: () => void) => finish(() => leaveOnce(proceed), false)).run;
+  const saveAnd = useOneAtATime((navigate: () => void) => finish(navigate, true));
+  const back = useOneAtATime((proceed: () => void) => finish(() => leaveOnce(proceed), false));
   const pastGuard = useLeaveGuard(true, back);
   const leave = () => leaveOnce(() => pastGuard(goBack));
 

@@ -4,7 +4,6 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemeProvider, useTheme } from '@/components/ui/theme';
-import { Toasts } from '@/components/ui/Toasts';
 import { matchHost } from '@/lib/platform/host';
 import { COLUMN_WIDTH, TRANSITION_MS } from '@/lib/tokens';
 import { useFollowSystemLanguage, usePreferences, useWords } from '@/store/preferences';
@@ -20,12 +19,11 @@ function Column({ children }: { children: ReactNode }) {
     <View style={[styles.window, { backgroundColor: colors.page }]}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <View style={styles.column}>{children}</View>
-      <Toasts />
     </View>
   );
 }
 
-/** What every screen stands in: the theme, the query cache, notices, and a centred column on wide screens. */
+/** What every screen stands in: the theme, the query cache, and a centred column on wide screens. */
 export function Frame({ children }: { children: ReactNode }) {
   useFollowSystemLanguage();
   return (

@@ -1,10 +1,35 @@
 import { Suspense, use, useEffect } from 'react';
+import { ChartForm } from '@/components/chart-form/ChartForm';
 import { ClientDetail } from '@/components/clients/ClientDetail';
 import { SessionEditor } from '@/components/sessions/SessionEditor';
 import { AtOnce } from '@/components/ui/Later';
-import { useSample } from '@/store/rehearsal';
+import type { OpenedSession } from '@/store/editing';
+import { useRehearsal } from '@/store/rehearsal';
 
 const NEVER = new Promise<null>(() => undefined);
+
+/** The first comparison loads the system's collator, which the router would otherwise do as the editor opens. */
+function Collator() {
+  'a'.localeCompare('b');
+  return null;
+}
+
+/** In the order in which they are likely to be opened. */
+const SCREENS = [
+  ({ client }: OpenedSession) => <ClientDetail client={client} />,
+  () => <Collator />,
+  (sample: OpenedSession) => (
+    <AtOnce value>
+      <SessionEditor opened={sample} reopen={() => NEVER} />
+    </AtOnce>
+  ),
+  ({ client }: OpenedSession) => <ChartForm subject={{ key: 'rehearsal', date: client.solarBirthDate }} />,
+  ({ client }: OpenedSession) => (
+    <AtOnce value>
+      <ClientDetail client={client} />
+    </AtOnce>
+  ),
+];
 
 const Withhold = () => use(NEVER);
 
@@ -14,18 +39,16 @@ function Done({ onDone }: { onDone: () => void }) {
 }
 
 /**
- * Renders Client detail and the editor once, in the background, so that the first tap on each finds its code loaded
- * and its styles made. React throws away a tree that suspends: nothing is shown, and no effect or query runs.
+ * Renders the main screens once, in the background, so that the first tap on each finds its code loaded and its styles
+ * made. React throws away a tree that suspends: nothing is shown, and no effect or query runs.
  */
 export function Rehearsal() {
-  const [sample, finish] = useSample();
+  const { sample, step, next } = useRehearsal();
+  const screen = sample && SCREENS[step]?.(sample);
   return (
-    sample && (
-      <Suspense fallback={<Done onDone={finish} />}>
-        <AtOnce value>
-          <ClientDetail client={sample.client} />
-          <SessionEditor opened={sample} reopen={() => NEVER} />
-        </AtOnce>
+    screen && (
+      <Suspense key={step} fallback={<Done onDone={next} />}>
+        {screen}
         <Withhold />
       </Suspense>
     )

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { themedStyles, useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Words } from '@/lib/i18n';
+import { LeafView } from '@/lib/platform/leaves';
 import { radius, space } from '@/lib/tokens';
 import { tappedDay } from '@/store/calendar';
 import { useWords } from '@/store/preferences';
@@ -61,23 +62,23 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         <Text variant="micro" tone={chosen ? 'accent' : 'muted'} dense numberOfLines={1}>
           {title(t)}
         </Text>
-        <View style={[styles.dot, chosen && { backgroundColor: colors.accent }]} />
+        <LeafView style={[styles.dot, chosen && { backgroundColor: colors.accent }]} />
       </Touchable>
     );
   });
 
   return (
     <View role="navigation" style={[styles.bar, { height, paddingBottom: insets.bottom }]}>
-      <View style={styles.ground}>
+      <LeafView style={styles.ground}>
         <Svg width={width + 2 * space.gutter} height={height}>
           <Path d={outline(width + 2 * space.gutter, height)} fill={colors.card} stroke={colors.line} />
         </Svg>
-      </View>
-      <View role="tablist" style={styles.tabs}>
+      </LeafView>
+      <LeafView role="tablist" style={styles.tabs}>
         {tabs.slice(0, 2)}
-        <View style={styles.tab} />
+        <LeafView style={styles.tab} />
         {tabs.slice(2)}
-      </View>
+      </LeafView>
       <Touchable onPress={addChart} style={styles.add}>
         <Gradient kind="strong" style={styles.plus}>
           <Icon name="add" size={30} tone="onPrimary" />

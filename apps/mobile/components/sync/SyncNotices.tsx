@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { FirstSyncNotice } from './FirstSync';
 import { OrphanNotice } from './Orphans';
 import { ReturnsNotice, RivalsNotice, SetAsideNotice } from './RecordNotices';
 import { Button } from '@/components/ui/Button';
 import { Confirm } from '@/components/ui/Confirm';
-import { Later } from '@/components/ui/Later';
 import { Notice } from '@/components/ui/Notice';
 import { Drawer } from '@/components/ui/Drawer';
 import { useAccount, useSyncStatus } from '@/store/account';
@@ -38,9 +38,19 @@ function DeletedNotice() {
 /** What about sync needs the practitioner's eye or hand. Usually nothing. */
 export function SyncNotices() {
   const t = useWords();
-  const { status } = useSyncStatus();
+  // Every sync changes the status, and few change any of this.
+  const { isDeleted, isDiskFull, isFetching, overLimit, unread, setAside } = useSyncStatus(
+    useShallow(({ status }) => ({
+      isDeleted: status?.state === 'accountDeleted',
+      isDiskFull: status?.state === 'diskFull',
+      isFetching: Boolean(status?.firstSyncCount),
+      overLimit: status?.overLimit ?? 0,
+      unread: status?.unread ?? 0,
+      setAside: status?.setAside ?? 0,
+    })),
+  );
   const expired = useAccount((account) => account.expired);
-  if (status?.state === 'accountDeleted') return <DeletedNotice />;
+  if (isDeleted) return <DeletedNotice />;
   return (
     <>
       {expired && (
@@ -48,16 +58,14 @@ export function SyncNotices() {
           <Button label={t.signIn.title} onPress={() => router.push('/sign-in')} />
         </Notice>
       )}
-      {status?.state === 'diskFull' && <Notice kind="error" text={t.storage.problems.diskFull} />}
-      {status?.firstSyncCount ? <FirstSyncNotice /> : null}
-      {status?.overLimit ? <Notice kind="caution" text={t.sync.overLimit(status.overLimit)} /> : null}
-      {status?.unread ? <Notice kind="caution" text={t.sync.unread} /> : null}
-      {status?.setAside ? <SetAsideNotice count={status.setAside} /> : null}
-      <Later>
-        <RivalsNotice />
-        <ReturnsNotice />
-        <OrphanNotice />
-      </Later>
+      {isDiskFull && <Notice kind="error" text={t.storage.problems.diskFull} />}
+      {isFetching && <FirstSyncNotice />}
+      {overLimit > 0 && <Notice kind="caution" text={t.sync.overLimit(overLimit)} />}
+      {unread > 0 && <Notice kind="caution" text={t.sync.unread} />}
+      {setAside > 0 && <SetAsideNotice count={setAside} />}
+      <RivalsNotice />
+      <ReturnsNotice />
+      <OrphanNotice />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { Text as NativeText } from 'react-native';
+import { LeafText } from '@/lib/platform/leaves';
 import { radius, typeScale } from '@/lib/tokens';
 import { themedStyles } from './theme';
 
@@ -7,9 +7,9 @@ export function Avatar({ name, hero }: { name: string; hero?: boolean }) {
   const styles = useStyles();
   const [initial = ''] = name;
   return (
-    <NativeText aria-hidden allowFontScaling={false} style={hero ? styles.hero : styles.plain}>
+    <LeafText aria-hidden allowFontScaling={false} style={hero ? styles.hero : styles.plain}>
       {initial.toUpperCase()}
-    </NativeText>
+    </LeafText>
   );
 }
 

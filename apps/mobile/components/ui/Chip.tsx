@@ -1,5 +1,6 @@
-import { View, type ViewProps } from 'react-native';
+import type { ViewProps } from 'react-native';
 import { firstWords } from '@/lib/format';
+import { LeafView } from '@/lib/platform/leaves';
 import { radius, space, TOUCH_TARGET } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import { Icon, type IconName } from './Icon';
@@ -33,14 +34,14 @@ export function Chip({ label: whole, onPress, selected, removes, icon, opens, to
   const tone = selected ? 'page' : 'text';
   const role = selected === undefined || opens ? 'button' : toggles ? 'checkbox' : 'radio';
   const pill = (
-    <View style={[styles.pill, !onPress && styles.label, selected && styles.selected]}>
+    <LeafView style={[styles.pill, !onPress && styles.label, selected && styles.selected]}>
       {icon && <Icon name={icon} size={16} tone={tone} />}
       <Text variant="label" tone={tone}>
         {label}
       </Text>
       {removes && <Icon name="close" size={16} tone="muted" />}
       {opens && <Icon name="chevron-down" size={14} tone={tone} />}
-    </View>
+    </LeafView>
   );
   if (!onPress) return pill;
   return (

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { LeafView } from '@/lib/platform/leaves';
 import { space, TOUCH_TARGET } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import { IconButton } from './IconButton';
@@ -19,7 +20,7 @@ export function Header({ title, status, children }: { title?: string; status?: s
   return (
     <Row style={styles.bar}>
       <IconButton repeats icon="chevron-back" label={t.common.back} onPress={goBack} />
-      <View style={styles.title}>
+      <LeafView style={styles.title}>
         {title ? (
           <Text role="heading" variant="heading" center dense numberOfLines={status ? 1 : 2}>
             {title}
@@ -30,7 +31,7 @@ export function Header({ title, status, children }: { title?: string; status?: s
             {status}
           </Text>
         ) : null}
-      </View>
+      </LeafView>
       <Row style={styles.actions}>{children}</Row>
     </Row>
   );

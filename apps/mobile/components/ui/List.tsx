@@ -1,7 +1,17 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { createContext, type ReactElement, type RefObject, use, useEffect, useLayoutEffect, useRef } from 'react';
+import {
+  createContext,
+  Fragment,
+  type ReactElement,
+  type RefObject,
+  use,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+} from 'react';
 import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '@/lib/tokens';
+import { useIsDue } from './Later';
 
 interface Props<Item> {
   items: readonly Item[];
@@ -9,6 +19,8 @@ interface Props<Item> {
   /** Rows of one kind are recycled for each other. */
   kindOf?: (item: Item) => string;
   header?: ReactElement;
+  /** This many rows are drawn with the header, and the rest later. FlashList lays a screen out three times before it shows its own. */
+  atOnce?: number;
   empty?: ReactElement;
   onEnd?: () => void;
   onOffset?: (top: number) => void;
@@ -41,6 +53,7 @@ export function List<Item extends { id: string }>({
   row,
   kindOf,
   header,
+  atOnce = 0,
   empty,
   onEnd,
   onOffset,
@@ -49,22 +62,31 @@ export function List<Item extends { id: string }>({
 }: Props<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [restartOn]);
+  const isDue = useIsDue(atOnce > 0);
+  const rest = isDue ? items.slice(atOnce) : [];
   const length = useRef(0);
-  useLayoutEffect(() => void (length.current = items.length), [items.length]);
+  useLayoutEffect(() => void (length.current = rest.length), [rest.length]);
   return (
     <LengthContext value={length}>
       <FlashList
         ref={list}
         tabIndex={textOnly ? 0 : undefined}
-        data={items}
+        data={rest}
         renderItem={({ item }) => row(item)}
         keyExtractor={idOf}
         CellRendererComponent={Cell}
         getItemType={kindOf}
-        ListHeaderComponent={header}
+        ListHeaderComponent={
+          <>
+            {header}
+            {items.slice(0, atOnce).map((item) => (
+              <Fragment key={item.id}>{row(item)}</Fragment>
+            ))}
+          </>
+        }
         onScroll={onOffset && (({ nativeEvent }) => onOffset(nativeEvent.contentOffset.y))}
-        ListEmptyComponent={empty}
-        onEndReached={onEnd}
+        ListEmptyComponent={items.length === 0 ? empty : undefined}
+        onEndReached={isDue ? onEnd : undefined}
         drawDistance={DRAW_DISTANCE}
         overrideProps={FIRST_DRAW}
         onEndReachedThreshold={1}

@@ -1,4 +1,5 @@
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, type ViewStyle } from 'react-native';
+import { LeafView } from '@/lib/platform/leaves';
 import { radius, space, TOUCH_TARGET } from '@/lib/tokens';
 import { Text } from './Text';
 import { themedStyles } from './theme';
@@ -26,7 +27,7 @@ export function Segmented<Value extends string>({
 }: Props<Value>) {
   const styles = useStyles();
   return (
-    <View
+    <LeafView
       role={tabs ? 'tablist' : 'radiogroup'}
       aria-label={label}
       style={[styles.track, invalid && styles.invalid, style]}
@@ -46,7 +47,7 @@ export function Segmented<Value extends string>({
           </Touchable>
         );
       })}
-    </View>
+    </LeafView>
   );
 }
 

@@ -1,8 +1,7 @@
 import { type TextProps, type TextStyle } from 'react-native';
 import { LeafText } from '@/lib/platform/leaves';
-import { unbroken } from '@/lib/platform/unbroken';
 import { typeScale, type TypeStyle } from '@/lib/tokens';
-import { fontOf, themedStyles } from './theme';
+import { denseFontOf, fontOf, themedStyles } from './theme';
 
 const TONES = ['text', 'secondary', 'muted', 'accent', 'onPrimary', 'danger', 'caution', 'page'] as const;
 export type Tone = (typeof TONES)[number];
@@ -15,9 +14,7 @@ interface Props extends TextProps {
   dense?: boolean;
 }
 
-const DENSE_SCALE = 1.25;
-
-export function Text({ variant = 'body', tone = 'text', center, dense, style, children, ...props }: Props) {
+export function Text({ variant = 'body', tone = 'text', center, dense, style, ...props }: Props) {
   const styles = useStyles();
   return (
     <LeafText
@@ -25,9 +22,7 @@ export function Text({ variant = 'body', tone = 'text', center, dense, style, ch
       lineBreakStrategyIOS="hangul-word"
       style={[styles.base, styles[dense ? `dense ${variant}` : variant], styles[tone], center && styles.center, style]}
       {...props}
-    >
-      {unbroken(children)}
-    </LeafText>
+    />
   );
 }
 
@@ -38,7 +33,7 @@ const useStyles = themedStyles<Record<string, TextStyle>>(({ colors, scale }) =>
   ...Object.fromEntries(
     (Object.keys(typeScale) as TypeStyle[]).flatMap((variant) => [
       [variant, fontOf(variant, scale)],
-      [`dense ${variant}`, fontOf(variant, Math.min(scale, DENSE_SCALE))],
+      [`dense ${variant}`, denseFontOf(variant, scale)],
     ]),
   ),
 }));

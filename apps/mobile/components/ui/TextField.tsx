@@ -1,5 +1,6 @@
 import { type ReactNode, type Ref, useRef, useState } from 'react';
-import { type TextInput, type TextInputProps, View } from 'react-native';
+import { type TextInput, type TextInputProps } from 'react-native';
+import { LeafView } from '@/lib/platform/leaves';
 import type { Range } from '@/lib/search/highlight';
 import { space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
@@ -48,7 +49,7 @@ export function TextField({
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const { show, follow } = useRevealer();
-  const field = useRef<View>(null);
+  const field = useRef<LeafView>(null);
   const [focused, setFocused] = useState(false);
   const inputProps: OwnedInputProps = {
     'aria-label': label,
@@ -72,8 +73,8 @@ export function TextField({
   };
   return (
     <Field ref={field} onLayout={() => focused && show(field.current)} {...{ label, hideLabel, error, hint, aside }}>
-      <View style={[box.box, focused && box.focused, !!error && box.invalid]}>
-        {leading && <View style={styles.leading}>{leading}</View>}
+      <LeafView style={[box.box, focused && box.focused, !!error && box.invalid]}>
+        {leading && <LeafView style={styles.leading}>{leading}</LeafView>}
         {match && height ? (
           <MatchedInput key={revision} {...{ match, height }} {...inputProps} style={[styles.input, styles.area]} />
         ) : (
@@ -88,8 +89,8 @@ export function TextField({
             ]}
           />
         )}
-        {trailing && <View style={styles.trailing}>{trailing}</View>}
-      </View>
+        {trailing && <LeafView style={styles.trailing}>{trailing}</LeafView>}
+      </LeafView>
     </Field>
   );
 }

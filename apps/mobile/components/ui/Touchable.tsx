@@ -1,4 +1,5 @@
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { LeafPressable } from '@/lib/platform/leaves';
 import { isSecondTap } from '@/lib/platform/second-tap';
 import { TOUCH_TARGET } from '@/lib/tokens';
 
@@ -11,7 +12,7 @@ interface Props extends Omit<PressableProps, 'style'> {
 /** Everything that can be tapped: tall enough for a thumb, and dimmed while pressed. */
 export function Touchable({ style, repeats, onPress, ...props }: Props) {
   return (
-    <Pressable
+    <LeafPressable
       role="button"
       onPress={(event) => (!isSecondTap(event) || repeats) && onPress?.(event)}
       style={({ pressed }) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]}

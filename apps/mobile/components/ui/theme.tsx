@@ -67,3 +67,7 @@ export function fontOf(variant: TypeStyle, scale: number): TextStyle {
   const fontSize = size + Math.min(size, typeScale.heading.size) * (scale - 1);
   return { fontSize, lineHeight: Math.round((line * fontSize) / size), fontWeight: weight };
 }
+
+const DENSE_SCALE = 1.25;
+
+export const denseFontOf = (variant: TypeStyle, scale: number) => fontOf(variant, Math.min(scale, DENSE_SCALE));

@@ -1,10 +1,36 @@
 // react-native-web prepares every view and text for gestures, measuring and refs, at several times the cost of the
 // element itself. One that only has a style and a name needs none of that, and is drawn here as a bare element.
-import type { CSSProperties, ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps, View, type ViewProps } from 'react-native';
+import { type CSSProperties, type ReactNode, useState } from 'react';
+import {
+  type GestureResponderEvent,
+  Pressable,
+  type PressableProps,
+  StyleSheet,
+  Text,
+  type TextProps,
+  View,
+  type ViewProps,
+} from 'react-native';
+import { unbroken } from './unbroken';
 
 /** In the browser `StyleSheet` is also a function, from styles to a class name and what is left inline. */
-const resolve = StyleSheet as unknown as (styles: unknown[]) => [string, CSSProperties | null];
+const resolve = StyleSheet as unknown as (styles: object[]) => Resolved;
+type Resolved = [className: string, inline: CSSProperties | null];
+
+/** A tree of the lists of styles met so far. react-native-web would work each out again at every use. */
+type Known = { resolved?: Resolved; next: WeakMap<object, Known> };
+const known: Known = { next: new WeakMap() };
+
+function resolveOnce(nested: unknown[]): Resolved {
+  const styles = nested.flat(Infinity).filter(Boolean) as object[];
+  let place = known;
+  for (const style of styles) {
+    const next = place.next.get(style) ?? { next: new WeakMap() };
+    place.next.set(style, next);
+    place = next;
+  }
+  return (place.resolved ??= resolve(styles));
+}
 
 /** The last three mean nothing in a browser. */
 const BARE_PROPS = new Set([
@@ -12,12 +38,14 @@ const BARE_PROPS = new Set([
   ...['accessible', 'allowFontScaling', 'lineBreakStrategyIOS'],
 ]);
 
-// Other roles bring an element of their own, such as a heading.
-const isBare = (props: ViewProps | TextProps) =>
-  (props.role === undefined || props.role === 'img') && Object.keys(props).every((name) => BARE_PROPS.has(name));
+/** Other roles bring an element of their own, such as a heading. */
+const BARE_ROLES = new Set([undefined, 'img', 'radiogroup', 'tablist']);
 
-function attributes(reset: object, props: ViewProps | TextProps) {
-  const [className, style] = resolve([reset, props.style]);
+const isBare = (props: ViewProps | TextProps) =>
+  BARE_ROLES.has(props.role) && Object.keys(props).every((name) => BARE_PROPS.has(name));
+
+function attributes(reset: unknown, props: ViewProps | TextProps) {
+  const [className, style] = resolveOnce([reset, props.style]);
   return {
     className,
     style: style ?? undefined,
@@ -35,29 +63,71 @@ export function LeafView(props: ViewProps) {
 /** Text inside it would not know that it is nested. */
 const isPlain = (children: ReactNode) => typeof children !== 'object';
 
-export function LeafText(props: TextProps) {
-  return isBare(props) && isPlain(props.children) ? (
-    <span dir="auto" {...attributes(resets.text$raw, props)}>
-      {props.children}
+export function LeafText({ numberOfLines, children, ...props }: TextProps) {
+  const clip =
+    numberOfLines === 1 ? resets.oneLine : numberOfLines && [resets.lines, { WebkitLineClamp: numberOfLines }];
+  return isBare(props) && isPlain(children) ? (
+    <span dir="auto" {...attributes([resets.text$raw, clip], props)}>
+      {unbroken(children)}
     </span>
   ) : (
-    <Text {...props} />
+    <Text numberOfLines={numberOfLines} {...props}>
+      {unbroken(children)}
+    </Text>
+  );
+}
+
+/** One that must be measured is react-native-web's. Its `aria-` props pass as they are; the phone's own are dropped. */
+export function LeafPressable(props: PressableProps & { children?: ReactNode }) {
+  const { style, onPress, disabled, children, onLayout, accessibilityHint, accessibilityState, testID, ...aria } =
+    props;
+  const [pressed, setPressed] = useState(false);
+  if (onLayout) return <Pressable {...props} />;
+  const state = { pressed, hovered: false };
+  const release = () => setPressed(false);
+  return (
+    <button
+      type="button"
+      {...attributes(resets.button$raw, { testID, style: typeof style === 'function' ? style(state) : style })}
+      {...(aria as object)}
+      disabled={disabled ?? undefined}
+      onPointerDown={() => setPressed(true)}
+      onPointerUp={release}
+      onPointerLeave={release}
+      onClick={(event) => {
+        event.stopPropagation();
+        onPress?.(event as unknown as GestureResponderEvent);
+      }}
+    >
+      {children}
+    </button>
   );
 }
 
 // The defaults of React Native's own. `$raw` makes a style one class, which every other style overrides.
 const SHARED = { border: '0 solid black', boxSizing: 'border-box', position: 'relative' } as const;
+const CLIPPED = { maxWidth: '100%', textOverflow: 'ellipsis' };
+const VIEW = {
+  ...SHARED,
+  display: 'flex',
+  flexDirection: 'column',
+  flexShrink: 0,
+  alignContent: 'flex-start',
+  minWidth: 0,
+  minHeight: 0,
+  zIndex: 0,
+} as const;
 const resets = StyleSheet.create({
-  view$raw: {
-    ...SHARED,
-    display: 'flex',
-    flexDirection: 'column',
-    flexShrink: 0,
-    alignContent: 'flex-start',
-    minWidth: 0,
-    minHeight: 0,
-    zIndex: 0,
-  },
+  view$raw: VIEW,
+  button$raw: {
+    ...VIEW,
+    alignItems: 'stretch',
+    margin: 0,
+    padding: 0,
+    backgroundColor: 'transparent',
+    cursor: 'pointer',
+    touchAction: 'manipulation',
+  } as object,
   text$raw: {
     ...SHARED,
     font: '14px System',
@@ -65,4 +135,6 @@ const resets = StyleSheet.create({
     whiteSpace: 'pre-wrap',
     wordWrap: 'break-word',
   } as object,
+  oneLine: { ...CLIPPED, overflow: 'hidden', whiteSpace: 'nowrap', wordWrap: 'normal' } as object,
+  lines: { ...CLIPPED, overflow: 'clip', display: '-webkit-box', WebkitBoxOrient: 'vertical' } as object,
 });

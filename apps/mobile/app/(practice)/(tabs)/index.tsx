@@ -5,16 +5,20 @@ import { SortChips } from '@/components/clients/SortChips';
 import { SearchEntry } from '@/components/search/SearchEntry';
 import { DraftOffers } from '@/components/sessions/DraftOffers';
 import { FollowUpBanner } from '@/components/sessions/FollowUps';
+import { Rehearsal } from '@/components/shell/Rehearsal';
 import { TabHeader } from '@/components/ui/Header';
+import { Later } from '@/components/ui/Later';
 import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
 import { useWords } from '@/store/preferences';
 
 const notices = (
   <Column gap="sm" style={{ paddingTop: 4 }}>
-    <SyncNotices />
-    <DraftOffers />
-    <FollowUpBanner />
+    <Later>
+      <SyncNotices />
+      <DraftOffers />
+      <FollowUpBanner />
+    </Later>
   </Column>
 );
 
@@ -24,10 +28,15 @@ export default function ClientsScreen() {
     <Screen tab>
       <TabHeader title={t.clients.title}>
         <SearchEntry />
-        <ClientCounter />
+        <Later>
+          <ClientCounter />
+        </Later>
       </TabHeader>
       <SortChips />
       <ClientList notices={notices} />
+      <Later>
+        <Rehearsal />
+      </Later>
     </Screen>
   );
 }
