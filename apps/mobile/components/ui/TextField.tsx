@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, useRef, useState } from 'react';
-import { type TextInput, type TextInputProps } from 'react-native';
+import type { TextInput, TextInputProps, View } from 'react-native';
 import { LeafView } from '@/lib/platform/leaves';
 import type { Range } from '@/lib/search/highlight';
 import { space } from '@/lib/tokens';
@@ -49,7 +49,7 @@ export function TextField({
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const { show, follow } = useRevealer();
-  const field = useRef<LeafView>(null);
+  const field = useRef<View>(null);
   const [focused, setFocused] = useState(false);
   const inputProps: OwnedInputProps = {
     'aria-label': label,
