@@ -366,3 +366,23 @@ test('search: a covered list keeps its place, draws no more rows, and catches up
   await search(phone, '이사');
   await openFromMiddle('session', editorOpens);
 });
+
+test('search: the keyboard reaches nothing on a covered screen or another tab', async ({ phone, page }) => {
+  await phone.signIn(chunhyang);
+  async function expectOnlyTheFront() {
+    const reached = new Set();
+    for (let press = 0; press < 30; press++) {
+      await page.keyboard.press('Tab');
+      reached.add(
+        await page.evaluate(() => (document.activeElement.closest('[aria-hidden=true]') ? 'covered' : 'front')),
+      );
+    }
+    expect([...reached]).toEqual(['front']);
+  }
+  await phone.tab('Search');
+  await phone.field('Search').fill('춘향');
+  await expectOnlyTheFront();
+  await clients(phone).click();
+  await phone.button('New session').waitFor();
+  await expectOnlyTheFront();
+});

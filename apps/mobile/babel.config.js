@@ -3,7 +3,7 @@ module.exports = {
   overrides: [
     // As React Native's own index does, the browser's then loads each component when it is first asked for.
     {
-      test: (path = '') => /react-native-web[\\/]dist[\\/]index\.js$/.test(path),
+      test: (path = '') => /react-native-(web[\\/]dist|screens[\\/]lib[\\/]module)[\\/]index\.js$/.test(path),
       presets: [['babel-preset-expo', { disableImportExportTransform: false, lazyImports: () => true }]],
     },
   ],

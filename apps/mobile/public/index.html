@@ -23,11 +23,6 @@
       * {
         word-break: keep-all;
       }
-      /* The router takes a covered screen out of the layout. Its list would measure no height, and draw every record. */
-      #root [aria-hidden='true'][style*='display: none'] {
-        display: flex !important;
-        content-visibility: hidden;
-      }
       #rising {
         animation: rise 260ms ease-out;
       }

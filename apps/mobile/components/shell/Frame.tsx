@@ -5,7 +5,7 @@ import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemeProvider, useTheme } from '@/components/ui/theme';
 import { matchHost } from '@/lib/platform/host';
-import { COLUMN_WIDTH, TRANSITION_MS } from '@/lib/tokens';
+import { COLUMN_WIDTH } from '@/lib/tokens';
 import { useFollowSystemLanguage, usePreferences, useWords } from '@/store/preferences';
 import { queryClient } from '@/store/queries';
 
@@ -33,16 +33,6 @@ export function Frame({ children }: { children: ReactNode }) {
       </QueryClientProvider>
     </ThemeProvider>
   );
-}
-
-export function useStackOptions() {
-  const { colors } = useTheme();
-  return {
-    headerShown: false,
-    animation: 'slide_from_right',
-    animationDuration: TRANSITION_MS,
-    contentStyle: { backgroundColor: colors.page },
-  } as const;
 }
 
 const styles = StyleSheet.create({

@@ -8,16 +8,9 @@ import { useRehearsal } from '@/store/rehearsal';
 
 const NEVER = new Promise<null>(() => undefined);
 
-/** The first comparison loads the system's collator, which the router would otherwise do as the editor opens. */
-function Collator() {
-  'a'.localeCompare('b');
-  return null;
-}
-
 /** In the order in which they are likely to be opened. */
 const SCREENS = [
   ({ client }: OpenedSession) => <ClientDetail client={client} />,
-  () => <Collator />,
   (sample: OpenedSession) => (
     <AtOnce value>
       <SessionEditor opened={sample} reopen={() => NEVER} />

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 import { Gradient } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -14,7 +15,7 @@ import { tappedDay } from '@/store/calendar';
 import { useWords } from '@/store/preferences';
 
 const TABS: { name: string; title: (t: Words) => string; icons: [idle: IconName, chosen: IconName] }[] = [
-  { name: 'index', title: (t) => t.clients.title, icons: ['people-outline', 'people'] },
+  { name: '(clients)/index', title: (t) => t.clients.title, icons: ['people-outline', 'people'] },
   { name: 'calendar', title: (t) => t.calendar.title, icons: ['calendar-outline', 'calendar'] },
   { name: 'search', title: (t) => t.search.title, icons: ['search-outline', 'search'] },
   { name: 'more', title: (t) => t.account.more, icons: ['ellipsis-horizontal-outline', 'ellipsis-horizontal'] },
@@ -41,8 +42,9 @@ function addChart() {
 }
 
 /** Four tabs on a curved bar. "Add chart" rises from its middle, with the day that is tapped in Calendar. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export function TabBar({ state, navigation }: Pick<BottomTabBarProps, 'state' | 'navigation'>) {
   const t = useWords();
+  const insets = useSafeAreaInsets();
   const styles = useStyles();
   const { colors, width } = useTheme();
   const current = state.routes[state.index]?.name;

@@ -27,7 +27,8 @@ export async function tap(name, role = 'button', pause = 1000) {
   await fireEventAsync.press(found.at(-1), { nativeEvent: { timestamp: (clock += pause), pageX: 0, pageY: 0 } });
 }
 
-export const launch = () => renderRouter(join(__dirname, '../../app'));
+export const ROUTES = join(__dirname, '../../app');
+export const launch = (initialUrl = '/') => renderRouter(ROUTES, { initialUrl });
 
 /** Ends the app, leaving what it stored. */
 export async function quit() {
