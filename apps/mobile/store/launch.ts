@@ -5,7 +5,7 @@ import { restoreSignIn } from './sign-in';
 
 const FONTS = {
   [HANJA_FONT]: require('@/assets/hanja.ttf'),
-  [ICON_FONT]: require('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf'),
+  [ICON_FONT]: require('@/assets/icons.ttf'),
 };
 
 let begun: Promise<unknown> | undefined;

@@ -1,11 +1,11 @@
-import GLYPHS from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
 import { StyleSheet } from 'react-native';
 import { LeafText } from '@/lib/platform/leaves';
 import { ICON_FONT } from '@/lib/tokens';
+import { ICONS } from './icons.generated';
 import type { Tone } from './Text';
 import { useTheme } from './theme';
 
-export type IconName = keyof typeof GLYPHS;
+export type IconName = keyof typeof ICONS;
 
 interface Props {
   name: IconName;
@@ -23,7 +23,7 @@ export function Icon({ name, size = 20, tone = 'text', label }: Props) {
       allowFontScaling={false}
       style={[styles.icon, { fontSize: size, color: useTheme().colors[tone] }]}
     >
-      {String.fromCodePoint(GLYPHS[name])}
+      {String.fromCodePoint(ICONS[name])}
     </LeafText>
   );
 }
