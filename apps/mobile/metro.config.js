@@ -28,8 +28,9 @@ const UNUSED = [
   /\/zod\/v4\/locales\/index\.c?js$/,
   // The icon font of expo-router's native tabs
   /\/MaterialSymbols_\w+\.ttf$/,
-  // The browser's copy of React Native's own lists
+  // The browser's copy of React Native's own lists, and of its animated images and texts
   /\/react-native-web\/dist\/.*\/(Animated)?(Flat|Section|Virtualized)List(\/index)?\.js$/,
+  /\/react-native-web\/dist\/.*\/Animated(Image|Text)\.js$/,
 ];
 config.resolver.resolveRequest = (context, name, platform) => {
   // react-native-web copies props and styles all day, with a helper that defines each property one by one.

@@ -1,7 +1,5 @@
 import { both } from './table';
 
-export * from './reading';
-
 export const chart = {
   title: both('명식', 'Chart'),
   unknown: both('모름', 'unknown'),

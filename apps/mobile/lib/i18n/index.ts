@@ -9,12 +9,16 @@ type InOneLanguage<Section> = { [Key in keyof Section]: Section[Key] extends { k
 /** Every word of the app in one language. */
 export type Words = { [Name in keyof Table]: InOneLanguage<Table[Name]> } & { language: Language };
 
+const sectionIn = (language: Language, name: keyof Table) =>
+  Object.fromEntries(Object.entries(TABLE[name]).map(([key, entry]) => [key, entry[language]]));
+
 function pick(language: Language): Words {
-  const sections = Object.entries(TABLE).map(([name, section]) => [
-    name,
-    Object.fromEntries(Object.entries(section).map(([key, entry]) => [key, entry[language]])),
-  ]);
-  return { ...Object.fromEntries(sections), language };
+  const words = { language } as Words;
+  for (const name of Object.keys(TABLE) as (keyof Table)[]) {
+    let section: object | undefined;
+    Object.defineProperty(words, name, { enumerable: true, get: () => (section ??= sectionIn(language, name)) });
+  }
+  return words;
 }
 
 const picked: Partial<Record<Language, Words>> = {};

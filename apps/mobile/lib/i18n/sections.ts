@@ -1,18 +1,19 @@
-// Each export of these files is one section of the table.
-export * from './account';
-export * from './billing';
-export * from './bin';
-export * from './calendar';
-export * from './chart';
-export * from './clients';
-export * from './common';
-export * from './compare';
-export * from './form';
-export * from './lock';
-export * from './search';
-export * from './sessions';
-export * from './sheet';
-export * from './sync';
-export * from './transfer';
-export * from './verify';
-export * from './vocabulary';
+// The table's sections. Each is named here, so that its file is loaded only when one of its words is first needed.
+export { signIn, account } from './account';
+export { billing } from './billing';
+export { bin } from './bin';
+export { calendar } from './calendar';
+export { chart } from './chart';
+export { clients } from './clients';
+export { common, storage } from './common';
+export { groups, compare } from './compare';
+export { entry, form, unsaved } from './form';
+export { lock } from './lock';
+export { luck, stars, school, shown } from './reading';
+export { search } from './search';
+export { sessions, standingNote, slips } from './sessions';
+export { sheet, onSheet } from './sheet';
+export { sync } from './sync';
+export { transfer } from './transfer';
+export { verify } from './verify';
+export { vocabulary } from './vocabulary';
