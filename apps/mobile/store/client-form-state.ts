@@ -1,5 +1,6 @@
 // The chart form's state. Each field subscribes to its own part, so that a key redraws only what it changes.
 import type { Client } from '@saju/records';
+import { startTransition, useEffect, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { type BirthPreview, dateAlone, readBirth, saidWithDate } from '@/lib/forms/birth-entry';
@@ -91,6 +92,17 @@ export type ClientForm = ReturnType<typeof createClientForm>;
 /** A part of the form's state. The component is drawn again only when a value in it changes. */
 export const useFormPart = <Part>(form: ClientForm, select: (state: FormState) => Part) =>
   useStore(form.store, useShallow(select));
+
+/** The birth as typed so far. It is drawn after the key itself, so that quick typing skips the charts in between. */
+export function useTypedBirth({ store }: ClientForm): BirthPreview | undefined {
+  const [preview, setPreview] = useState(store.getState().birth.preview);
+  useEffect(() => {
+    const follow = () => startTransition(() => setPreview(store.getState().birth.preview));
+    follow();
+    return store.subscribe(follow);
+  }, [store]);
+  return preview;
+}
 
 /** Half-typed text is no error yet; one shows once the field is left, or the text can only be wrong. */
 export function errorOf({ values, birth, problems, left, submitted }: FormState, name: TextName) {

@@ -1,6 +1,5 @@
 import { lunarFields } from '@saju/records';
 import { router } from 'expo-router';
-import { useDeferredValue } from 'react';
 import { Keyboard } from 'react-native';
 import { MiniChart } from '@/components/chart/MiniChart';
 import { Panel } from '@/components/ui/Card';
@@ -15,7 +14,7 @@ import { schoolName } from '@/lib/chart/school';
 import type { BirthPreview as Preview } from '@/lib/forms/birth-entry';
 import { space } from '@/lib/tokens';
 import type { OpenForm } from '@/store/client-form';
-import { useFormPart } from '@/store/client-form-state';
+import { useTypedBirth } from '@/store/client-form-state';
 import { useWords } from '@/store/preferences';
 
 function Glance({ preview: { fields, chart } }: { preview: Preview }) {
@@ -52,8 +51,7 @@ function Glance({ preview: { fields, chart } }: { preview: Preview }) {
 export function BirthPreview({ open: { form, id } }: { open: OpenForm }) {
   const t = useWords();
   const styles = useStyles();
-  // A key shows at once and its chart just after, so that quick typing on a slow phone skips the charts in between.
-  const preview = useDeferredValue(useFormPart(form, ({ birth }) => birth.preview));
+  const preview = useTypedBirth(form);
   const read = () => {
     Keyboard.dismiss();
     router.push(`/unsaved?form=${id}`);

@@ -7,7 +7,7 @@ import { Segmented } from '@/components/ui/Segmented';
 import { Column, Row } from '@/components/ui/Stack';
 import { Toggle } from '@/components/ui/Toggle';
 import { twelveHourTime } from '@/lib/format';
-import { type ClientForm, useFormPart } from '@/store/client-form-state';
+import { type ClientForm, useFormPart, useTypedBirth } from '@/store/client-form-state';
 import { useWords } from '@/store/preferences';
 import { NamedHourDrawer, spanOf } from './NamedHourDrawer';
 import { useTextField } from './use-text-field';
@@ -15,10 +15,8 @@ import { useTextField } from './use-text-field';
 /** The time as it was understood, so that 230 typed for the afternoon is noticed. */
 function TimeEcho({ form }: { form: ClientForm }) {
   const t = useWords();
-  return useFormPart(form, ({ birth }) => {
-    const { birthTime = null, namedHour = null } = birth.preview?.fields ?? {};
-    return birthTime ? twelveHourTime(t, birthTime) : namedHour === null ? '' : spanOf(namedHour);
-  });
+  const { birthTime = null, namedHour = null } = useTypedBirth(form)?.fields ?? {};
+  return birthTime ? twelveHourTime(t, birthTime) : namedHour === null ? '' : spanOf(namedHour);
 }
 
 function TimeField({ form }: { form: ClientForm }) {
@@ -74,7 +72,7 @@ function WithoutClockTime({ form }: { form: ClientForm }) {
 export function BirthTimeFields({ form }: { form: ClientForm }) {
   const t = useWords();
   const { clockStatus, repeatedHour } = useFormPart(form, ({ values, birth }) => ({
-    clockStatus: birth.preview?.chart.clockStatus,
+    clockStatus: birth.preview?.chart.clockStatus ?? 'normal',
     repeatedHour: values.repeatedHour,
   }));
   return (

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { type ClientForm, useFormPart } from '@/store/client-form-state';
+import { type ClientForm, useFormPart, useTypedBirth } from '@/store/client-form-state';
 import { useSameClients } from '@/store/client-lists';
 import { useWords } from '@/store/preferences';
 
@@ -18,8 +18,7 @@ function SameClient({ id, name, solarBirthDate }: { id: string; name: string; so
 
 /** The database is asked only once there are both a name and a date. */
 export function DuplicateNotice({ form, id }: { form: ClientForm; id: string }) {
-  const person = useFormPart(form, ({ values: { name }, birth: { preview }, problems }) =>
-    preview && !problems.name ? { name, solarBirthDate: preview.fields.solarBirthDate } : null,
-  );
-  return person && <SameClient id={id} {...person} />;
+  const solarBirthDate = useTypedBirth(form)?.fields.solarBirthDate;
+  const name = useFormPart(form, ({ values, problems }) => (solarBirthDate && !problems.name ? values.name : ''));
+  return name && solarBirthDate ? <SameClient {...{ id, name, solarBirthDate }} /> : null;
 }
