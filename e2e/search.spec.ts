@@ -386,3 +386,38 @@ test('search: the keyboard reaches nothing on a covered screen or another tab', 
   await phone.button('New session').waitFor();
   await expectOnlyTheFront();
 });
+
+test('search: the first rows of a launch never blink, and a tap that begins on one opens it', async ({
+  phone,
+  page,
+}) => {
+  await phone.signIn(Array.from({ length: 40 }, (_, index) => client(`손님${100 + index}`)));
+  const rowsInPage = () => page.getByTestId('client').count();
+
+  await page.addInitScript(() => {
+    const shown = () => document.querySelector('[data-testid=client]')?.checkVisibility({ opacityProperty: true });
+    (function watch() {
+      window.shownByFrame = (window.shownByFrame ?? '') + (shown() ? 'y' : 'n');
+      requestAnimationFrame(watch);
+    })();
+  });
+  await phone.open();
+  await expect.poll(rowsInPage).toBeGreaterThan(9);
+  expect(await page.evaluate('shownByFrame')).toMatch(/^n+y+$/);
+
+  // The finger comes down as soon as there is a row, and lifts a slow tap later on whatever it came down on.
+  await page.addInitScript(() => {
+    new MutationObserver((_, observer) => {
+      const row = document.querySelector('[data-testid=client]');
+      if (!row) return;
+      observer.disconnect();
+      row.dispatchEvent(new PointerEvent('pointerdown', { bubbles: true }));
+      setTimeout(() => row.click(), 450);
+    }).observe(document, { childList: true, subtree: true });
+  });
+  await phone.open();
+  await phone.button('New session').waitFor();
+  await phone.tap('Back');
+  await expect.poll(rowsInPage).toBeGreaterThan(9);
+  await expect(clients(phone).filter({ hasText: '손님100' })).toBeInViewport();
+});

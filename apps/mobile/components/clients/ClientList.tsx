@@ -4,10 +4,11 @@ import { StyleSheet } from 'react-native';
 import { FirstSync } from '@/components/sync/FirstSync';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FirstRows } from '@/components/ui/FirstRows';
 import { List } from '@/components/ui/List';
 import { Pending } from '@/components/ui/Loaded';
 import { LeafView } from '@/lib/platform/leaves';
-import { useClientList, useInitials } from '@/store/client-lists';
+import { type ClientRow, useClientList, useInitials } from '@/store/client-lists';
 import { useProfile } from '@/store/practice';
 import { useWords } from '@/store/preferences';
 import { useFirstSync } from '@/store/sync';
@@ -40,18 +41,23 @@ export function ClientList({ notices }: { notices: ReactElement }) {
   const [tapped, setTapped] = useState<string>();
   const initial = sort === 'name' ? initials.find((letter) => letter === tapped) : undefined;
   const clients = useClientList(sort, initial);
+  const items = clients.data ?? [];
+  const row = (client: ClientRow, key?: number) => (
+    <ClientItem key={key} client={client} showsVisit={sort === 'recent'} />
+  );
   return (
     <LeafView style={styles.sides}>
       <LeafView style={styles.list}>
-        <List
-          items={clients.data ?? []}
-          restartOn={`${sort} ${initial}`}
-          onEnd={clients.loadMore}
-          header={notices}
-          atOnce={SCREENFUL}
-          empty={clients.data ? <NoClients /> : <Pending of={clients} />}
-          row={(client) => <ClientItem client={client} showsVisit={sort === 'recent'} />}
-        />
+        <FirstRows header={notices} rows={items.slice(0, SCREENFUL).map(row)}>
+          <List
+            items={items}
+            restartOn={`${sort} ${initial}`}
+            onEnd={clients.loadMore}
+            header={notices}
+            empty={clients.data ? <NoClients /> : <Pending of={clients} />}
+            row={row}
+          />
+        </FirstRows>
       </LeafView>
       {sort === 'name' && clients.data?.length !== 0 && (
         <InitialIndex initials={initials} chosen={initial} onChange={setTapped} />

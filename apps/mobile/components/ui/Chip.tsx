@@ -1,4 +1,3 @@
-import type { ViewProps } from 'react-native';
 import { firstWords } from '@/lib/format';
 import { LeafView } from '@/lib/platform/leaves';
 import { radius, space, TOUCH_TARGET } from '@/lib/tokens';
@@ -21,13 +20,12 @@ interface Props {
   opens?: boolean;
   /** It is switched on and off, rather than being the one choice of its set. */
   toggles?: boolean;
-  onLayout?: ViewProps['onLayout'];
 }
 
 /** The most characters of a label that are drawn. */
 const LONGEST_LABEL = 30;
 
-export function Chip({ label: whole, onPress, selected, removes, icon, opens, toggles, onLayout }: Props) {
+export function Chip({ label: whole, onPress, selected, removes, icon, opens, toggles }: Props) {
   const t = useWords();
   const styles = useStyles();
   const label = firstWords(whole, LONGEST_LABEL);
@@ -49,7 +47,6 @@ export function Chip({ label: whole, onPress, selected, removes, icon, opens, to
       role={role}
       aria-label={removes ? t.common.remove(label) : undefined}
       aria-checked={role === 'button' ? undefined : selected}
-      onLayout={onLayout}
       onPress={onPress}
       style={styles.target}
     >

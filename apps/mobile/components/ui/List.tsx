@@ -1,17 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import {
-  createContext,
-  Fragment,
-  type ReactElement,
-  type RefObject,
-  use,
-  useEffect,
-  useLayoutEffect,
-  useRef,
-} from 'react';
+import { createContext, type ReactElement, type RefObject, use, useEffect, useLayoutEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '@/lib/tokens';
-import { useIsDue } from './Later';
 
 interface Props<Item> {
   items: readonly Item[];
@@ -19,8 +9,6 @@ interface Props<Item> {
   /** Rows of one kind are recycled for each other. */
   kindOf?: (item: Item) => string;
   header?: ReactElement;
-  /** This many rows are drawn with the header, and the rest later. FlashList lays a screen out three times before it shows its own. */
-  atOnce?: number;
   empty?: ReactElement;
   onEnd?: () => void;
   onOffset?: (top: number) => void;
@@ -53,7 +41,6 @@ export function List<Item extends { id: string }>({
   row,
   kindOf,
   header,
-  atOnce = 0,
   empty,
   onEnd,
   onOffset,
@@ -62,31 +49,22 @@ export function List<Item extends { id: string }>({
 }: Props<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [restartOn]);
-  const isDue = useIsDue(atOnce > 0);
-  const rest = isDue ? items.slice(atOnce) : [];
   const length = useRef(0);
-  useLayoutEffect(() => void (length.current = rest.length), [rest.length]);
+  useLayoutEffect(() => void (length.current = items.length), [items.length]);
   return (
     <LengthContext value={length}>
       <FlashList
         ref={list}
         tabIndex={textOnly ? 0 : undefined}
-        data={rest}
+        data={items}
         renderItem={({ item }) => row(item)}
         keyExtractor={idOf}
         CellRendererComponent={Cell}
         getItemType={kindOf}
-        ListHeaderComponent={
-          <>
-            {header}
-            {items.slice(0, atOnce).map((item) => (
-              <Fragment key={item.id}>{row(item)}</Fragment>
-            ))}
-          </>
-        }
+        ListHeaderComponent={header}
         onScroll={onOffset && (({ nativeEvent }) => onOffset(nativeEvent.contentOffset.y))}
-        ListEmptyComponent={items.length === 0 ? empty : undefined}
-        onEndReached={isDue ? onEnd : undefined}
+        ListEmptyComponent={empty}
+        onEndReached={onEnd}
         drawDistance={DRAW_DISTANCE}
         overrideProps={FIRST_DRAW}
         onEndReachedThreshold={1}

@@ -3,7 +3,7 @@ import { LeafPressable } from '@/lib/platform/leaves';
 import { isSecondTap } from '@/lib/platform/second-tap';
 import { TOUCH_TARGET } from '@/lib/tokens';
 
-interface Props extends Omit<PressableProps, 'style'> {
+interface Props extends Omit<PressableProps, 'style' | 'onLayout'> {
   style?: StyleProp<ViewStyle>;
   /** Every tap counts, however quick. Otherwise a double tap is one tap. */
   repeats?: boolean;

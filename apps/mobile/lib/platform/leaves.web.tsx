@@ -3,7 +3,6 @@
 import { type CSSProperties, type ReactNode, useState } from 'react';
 import {
   type GestureResponderEvent,
-  Pressable,
   type PressableProps,
   StyleSheet,
   Text,
@@ -77,12 +76,10 @@ export function LeafText({ numberOfLines, children, ...props }: TextProps) {
   );
 }
 
-/** One that must be measured is react-native-web's. Its `aria-` props pass as they are; the phone's own are dropped. */
+/** Its `aria-` props pass as they are; the phone's own are dropped. */
 export function LeafPressable(props: PressableProps & { children?: ReactNode }) {
-  const { style, onPress, disabled, children, onLayout, accessibilityHint, accessibilityState, testID, ...aria } =
-    props;
+  const { style, onPress, disabled, children, accessibilityHint, accessibilityState, testID, ...aria } = props;
   const [pressed, setPressed] = useState(false);
-  if (onLayout) return <Pressable {...props} />;
   const state = { pressed, hovered: false };
   const release = () => setPressed(false);
   return (
