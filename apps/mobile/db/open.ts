@@ -27,10 +27,12 @@ const SETTINGS = `
   PRAGMA cache_spill = -48000;`;
 
 async function prepare(sql: Sql, { storage, practitioner }: OpenOptions) {
-  const { version = 0, indexed = 0 } =
-    (await sql.first<{ version: number; indexed: number }>(
-      `SELECT user_version AS version, EXISTS (SELECT 1 FROM sqlite_schema WHERE name = 'pairs') AS indexed
-       FROM pragma_user_version`,
+  // A database that is up to date gives no row, which spares a launch two round trips.
+  const { version = MIGRATIONS.length, lacksIndex = 0 } =
+    (await sql.first<{ version: number; lacksIndex: number }>(
+      `SELECT user_version AS version, $hasFts5 AND 'pairs' NOT IN (SELECT name FROM sqlite_schema) AS lacksIndex
+       FROM pragma_user_version WHERE version <> $latest OR lacksIndex`,
+      { hasFts5: Number(storage.hasFts5), latest: MIGRATIONS.length },
     )) ?? {};
   if (version > MIGRATIONS.length) throw new DbFailure('newerVersion');
   await sql.exec(SETTINGS);
@@ -42,7 +44,7 @@ async function prepare(sql: Sql, { storage, practitioner }: OpenOptions) {
       if (version === 0) await writeState(sql, { profile: practitioner });
     });
   }
-  if (storage.hasFts5 && !indexed) await inTransaction(sql, () => createPairIndex(sql));
+  if (lacksIndex) await inTransaction(sql, () => createPairIndex(sql));
 }
 
 /**
