@@ -253,3 +253,14 @@ test('chart: the browser’s Back keeps a filled form, and its reload asks first
   await phone.tap('Add chart');
   await expect(phone.field('Name')).toHaveValue('');
 });
+
+for (const date of ['1987-07-15', '87-07-15', '15-Jul-1987']) {
+  test(`chart: ${date}, typed key by key, is saved as that solar day`, async ({ phone }) => {
+    await phone.field('Name').pressSequentially('Mina');
+    await phone.choose('Female');
+    await phone.field('Birth date').pressSequentially(date);
+    await phone.field('Birth time').pressSequentially('10:00');
+    await phone.tap('Save');
+    await phone.expectPillars('chart', '丁卯 丁未 乙丑 庚辰');
+  });
+}

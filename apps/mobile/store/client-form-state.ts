@@ -64,7 +64,18 @@ export function createClientForm(t: Words, values: ClientEntry, edited?: Client)
       return { ...read(state.t, entry, state.birth.preview), revisions: { ...state.revisions, ...raised } };
     });
   }
-  const settleDate = () => set({ date: dateAlone(store.getState().values, Date.now()) });
+
+  /** What the practitioner had set in the fields that the date's text now speaks for. */
+  let overruled: Partial<ClientEntry> = {};
+  function typeDate(date: string) {
+    const [own, said] = [{ ...store.getState().values, ...overruled }, saidWithDate(date)];
+    set({ ...own, date, ...said }, 'date');
+    overruled = Object.fromEntries(Object.entries(own).filter(([name]) => name in said));
+  }
+  function settleDate() {
+    overruled = {};
+    set({ date: dateAlone(store.getState().values, Date.now()) });
+  }
 
   return {
     store,
@@ -73,7 +84,7 @@ export function createClientForm(t: Words, values: ClientEntry, edited?: Client)
     set,
     settleDate,
     type(name: TextName, text: string) {
-      if (name === 'date') set({ date: text, ...saidWithDate(store.getState().values.date, text) }, name);
+      if (name === 'date') typeDate(text);
       else set({ [name]: text, ...(name === 'time' && { timeUnknown: false }) }, name);
     },
     leave(name: TextName) {

@@ -3,6 +3,7 @@ import { calculateChart, type Chart, leapMonthOf, placeById } from '@saju/engine
 import {
   type BirthDate,
   type BirthTime,
+  dateReadings,
   type DayProblem,
   namedHourText,
   parseBirthTime,
@@ -66,18 +67,16 @@ export function momentEntry(t: Words, birth: BirthFields, calendar: BirthEntry['
   };
 }
 
-/** What else changes with the date field's text: a calendar word sets the calendar, and a time fills the time. */
-export function saidWithDate(before: string, text: string): Partial<BirthEntry> {
+/** What a whole date's text says beside the date: its calendar and its time. A half-typed date says nothing. */
+export function saidWithDate(text: string): Partial<BirthEntry> {
   const cell = splitCell(text).value;
-  if (!cell) return {};
-  const earlier = splitCell(before).value;
-  const leap = cell.leap ?? (earlier?.leap ? false : undefined);
-  const { birthTime, namedHour } = parseBirthTime(cell.time).value ?? {};
-  const timeUnknown = birthTime === null && namedHour === null;
+  if (!cell || dateReadings(cell.date).problem) return {};
+  const time = parseBirthTime(cell.time).value;
+  const timeUnknown = time?.birthTime === null && time.namedHour === null;
   return {
     ...(cell.calendar && { calendar: cell.calendar }),
-    ...(leap !== undefined && { leap }),
-    ...((cell.time || earlier?.time) && { time: timeUnknown ? '' : cell.time, timeUnknown }),
+    ...(cell.leap !== undefined && { leap: cell.leap }),
+    ...(cell.time && { time: timeUnknown ? '' : cell.time, timeUnknown }),
   };
 }
 
