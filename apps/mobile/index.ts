@@ -1,5 +1,5 @@
 import 'expo-router/entry';
-import { beginLaunch } from './store/launch';
+import { beginLaunch } from './store/shell/launch';
 
 // The database opens, and the fonts load, while the router is still setting itself up.
 void beginLaunch();

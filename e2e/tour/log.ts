@@ -16,8 +16,8 @@ export async function tour({ phone, t, seen, inScreen, back }) {
 
   await phone.openClient('성춘향');
   await phone.tap(t.clients.actions);
-  await seen('client-menu', phone.button(t.slips.mergeTitle));
-  await phone.tap(t.slips.mergeTitle);
+  await seen('client-menu', phone.button(t.takingBack.mergeTitle));
+  await phone.tap(t.takingBack.mergeTitle);
   await inDrawer('client').first().click();
   await seen('merge', phone.drawer.getByRole('radio'));
   await phone.tap(t.common.close);
@@ -39,11 +39,11 @@ export async function tour({ phone, t, seen, inScreen, back }) {
   await phone.tap(t.common.save);
   await inScreen('session').filter({ hasText: '실수로 지움' }).click();
   await menu();
-  await seen('session-menu', phone.button(t.slips.discard));
-  await phone.tap(t.slips.earlierVersions);
+  await seen('session-menu', phone.button(t.takingBack.discard));
+  await phone.tap(t.takingBack.earlierVersions);
   await seen('earlier-versions', inDrawer('session'));
   await inDrawer('session').click();
-  await seen('earlier-version', phone.button(t.slips.bringBack));
+  await seen('earlier-version', phone.button(t.takingBack.bringBack));
   await phone.tap(t.common.close);
   await menu(t.common.delete);
   await seen('delete-session', phone.button(t.bin.move));

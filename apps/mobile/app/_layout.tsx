@@ -6,8 +6,8 @@ import { Routes } from '@/components/shell/Routes';
 import { Crashed } from '@/components/shell/Trouble';
 import { Later } from '@/components/ui/Later';
 import { Toasts } from '@/components/ui/Toasts';
-import { fetchHolidaysAtSync } from '@/store/holidays';
-import { finishLaunch } from '@/store/launch';
+import { fetchHolidaysAtSync } from '@/store/calendar/holidays';
+import { finishLaunch } from '@/store/shell/launch';
 
 void SplashScreen.preventAutoHideAsync();
 

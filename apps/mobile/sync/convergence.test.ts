@@ -2,11 +2,11 @@
 import { chartFieldsOf, RECORD_KINDS } from '@saju/records';
 import { createFakeApi } from '@saju/records/fake';
 import fc from 'fast-check';
-import { getProfile } from '@/db/profile';
-import { readState } from '@/db/state';
+import { getProfile } from '@/db/account/profile';
+import { readState } from '@/db/connection/state';
 import { listOrphans } from '@/db/sync/orphans';
 import { hasUnsent } from '@/db/sync/progress';
-import { readRecords, selectIds, tableOf } from '@/db/tables';
+import { readRecords, selectIds, tableOf } from '@/db/writing/tables';
 import { birthText, createLedger, tokensIn } from '@/test/ledger';
 import { NO_CODE_LIMITS, signIn } from '@/test/network';
 import { olderRelease } from '@/test/older-release';

@@ -1,14 +1,14 @@
 import type { PullResponse } from '@saju/records';
-import type { Database } from '@/db/database';
-import { acceptProfile } from '@/db/profile';
-import { readState } from '@/db/state';
+import type { Database } from '@/db/connection/database';
+import { acceptProfile } from '@/db/account/profile';
+import { readState } from '@/db/connection/state';
 import { applyPages } from '@/db/sync/inbox';
 import { acknowledge, readPush, startEpoch } from '@/db/sync/outbox';
 import { reconcile } from '@/db/sync/reconcile';
 import { retrySetAside } from '@/db/sync/set-aside';
 import type { AccountApi } from '@/lib/api/account-api';
 import { failedWith } from '@/lib/api/failure';
-import { createPace } from './pace';
+import { createBatchSize } from './batch-size';
 
 type CycleOptions = {
   db: Database;
@@ -27,15 +27,15 @@ const RUN = { pages: 24, ms: 5000 };
 
 /** Gives the function that syncs once: push, pull, reconcile, profile. It must not be called again before it ends. */
 export function createCycle({ db, api, isStopped, onProgress }: CycleOptions) {
-  const [pushPace, pullPace] = [createPace(), createPace()];
+  const [pushSize, pullSize] = [createBatchSize(), createBatchSize()];
 
   /** False if nothing was unsent. */
   async function pushAll(): Promise<boolean> {
     let hasPushed = false;
     let hasDeleted = false;
-    for (let batch; !isStopped() && (batch = await readPush(db, pushPace.bytes())); hasPushed = true) {
+    for (let batch; !isStopped() && (batch = await readPush(db, pushSize.bytes())); hasPushed = true) {
       const { request } = batch;
-      const answer = await pushPace.timed(
+      const answer = await pushSize.timed(
         () => api.push(request),
         () => batch.isFull,
       );
@@ -58,9 +58,9 @@ export function createCycle({ db, api, isStopped, onProgress }: CycleOptions) {
     try {
       do {
         const { epoch, lastPulledAt } = pages.at(-1) ?? state;
-        const query = { epoch, since: lastPulledAt ?? undefined, bytes: pullPace.bytes() };
+        const query = { epoch, since: lastPulledAt ?? undefined, bytes: pullSize.bytes() };
         pages.push(
-          await pullPace.timed(
+          await pullSize.timed(
             () => api.pull(query),
             ({ hasMore }) => hasMore,
           ),

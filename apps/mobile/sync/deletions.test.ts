@@ -1,15 +1,15 @@
 // A deletion, or the bin, meets an edit that it had not seen.
 import { randomUUID } from 'node:crypto';
-import { emptyBin, moveToBin, restoreFromBin } from '@/db/bin';
-import { changeClient, countClients, deleteClient, getClient } from '@/db/clients';
-import { putDraft } from '@/db/drafts';
-import { deleteGroup, listGroups, saveGroup } from '@/db/groups';
-import { setMember } from '@/db/members';
-import { mergeClients } from '@/db/merge-clients';
-import { dismissReturns, listReturns } from '@/db/returns';
-import { confirmBirth, isBirthInDoubt, listRivals } from '@/db/rivals';
-import { changeSession, deleteSession, openSession } from '@/db/sessions';
-import { readState } from '@/db/state';
+import { emptyBin, moveToBin, restoreFromBin } from '@/db/bin/bin';
+import { changeClient, countClients, deleteClient, getClient } from '@/db/clients/clients';
+import { putDraft } from '@/db/sessions/drafts';
+import { deleteGroup, listGroups, saveGroup } from '@/db/groups/groups';
+import { setMember } from '@/db/groups/members';
+import { mergeClients } from '@/db/bin/merge-clients';
+import { dismissReturns, listReturns } from '@/db/sync/returns';
+import { confirmBirth, isBirthInDoubt, listRivals } from '@/db/sync/rivals';
+import { changeSession, deleteSession, openSession } from '@/db/sessions/sessions';
+import { readState } from '@/db/connection/state';
 import { deleteOrphan, listOrphans, rehomeOrphan } from '@/db/sync/orphans';
 import { hasUnsent } from '@/db/sync/progress';
 import { newDevice, twoDevices } from '@/test/device';

@@ -1,11 +1,11 @@
 // Two devices change one record, neither having seen the other's change.
 import { pillarHanja } from '@saju/engine';
-import { changeClient, getClient, openClient } from '@/db/clients';
-import { getDraft, putDraft } from '@/db/drafts';
-import { listClientsWithRivals, listRivals, settleRival } from '@/db/rivals';
-import { importRecords } from '@/db/saves';
-import { countFollowUps, listSessions } from '@/db/session-lists';
-import { changeSession, getSession, openSession } from '@/db/sessions';
+import { changeClient, getClient, openClient } from '@/db/clients/clients';
+import { getDraft, putDraft } from '@/db/sessions/drafts';
+import { listClientsWithRivals, listRivals, settleRival } from '@/db/sync/rivals';
+import { importRecords } from '@/db/writing/saves';
+import { countFollowUps, listSessions } from '@/db/sessions/session-lists';
+import { changeSession, getSession, openSession } from '@/db/sessions/sessions';
 import { hasUnsent } from '@/db/sync/progress';
 import { twoDevices } from '@/test/device';
 import { clientInput, editSession, sessionInput } from '@/test/records';

@@ -1,7 +1,7 @@
 // What a newer release wrote passes through this one whole.
 import { randomUUID } from 'node:crypto';
 import { pillarHanja } from '@saju/engine';
-import { changeClient, countClients, getClient } from '@/db/clients';
+import { changeClient, countClients, getClient } from '@/db/clients/clients';
 import { hasUnread, rereadUnknown } from '@/db/sync/inbox';
 import { readProgress } from '@/db/sync/progress';
 import { newDevice, twoDevices } from '@/test/device';
@@ -64,7 +64,7 @@ test.each([
 
   // An update is stood in for by making the record one that this release can read.
   const patch = JSON.stringify({ record: Object.fromEntries(Object.keys(fields).map((name) => [name, client[name]])) });
-  await third.db.turn((sql) =>
+  await third.db.exclusively((sql) =>
     sql.run(`UPDATE versions SET history = json_patch(history, $patch) WHERE kind = 'unread'`, { patch }),
   );
   await rereadUnknown(third.db, 'next');

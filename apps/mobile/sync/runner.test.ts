@@ -1,5 +1,5 @@
 import { createFakeApi } from '@saju/records/fake';
-import { countClients } from '@/db/clients';
+import { countClients } from '@/db/clients/clients';
 import { newDevice } from '@/test/device';
 import { networkError, NO_CODE_LIMITS } from '@/test/network';
 import { addClient } from '@/test/records';

@@ -1,5 +1,5 @@
-import type { Database } from '@/db/database';
-import { refuseSaves } from '@/db/state';
+import type { Database } from '@/db/connection/database';
+import { refuseSaves } from '@/db/connection/state';
 import { readProgress } from '@/db/sync/progress';
 import type { AccountApi } from '@/lib/api/account-api';
 import { createCycle } from './cycle';

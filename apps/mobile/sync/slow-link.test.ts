@@ -1,6 +1,6 @@
 import { Buffer } from 'node:buffer';
 import { createFakeApi } from '@saju/records/fake';
-import { countClients } from '@/db/clients';
+import { countClients } from '@/db/clients/clients';
 import { newDevice } from '@/test/device';
 import { networkError, NO_CODE_LIMITS } from '@/test/network';
 import { addClient, addSession } from '@/test/records';

@@ -1,4 +1,4 @@
-import { DbFailure } from '@/db/failure';
+import { DbFailure } from '@/db/connection/failure';
 import type { SyncProgress } from '@/db/sync/progress';
 import { needsSignIn } from '@/lib/api/account-api';
 import { failedWith, isUnreachable } from '@/lib/api/failure';

@@ -1,5 +1,5 @@
 import { createFakeApi } from '@saju/records/fake';
-import { listSessions } from '@/db/session-lists';
+import { listSessions } from '@/db/sessions/session-lists';
 import { createCycle } from '@/sync/cycle';
 import { NO_CODE_LIMITS, signIn } from './network';
 import { addClient, addSession, openTestDatabase } from './records';

@@ -27,7 +27,7 @@ export function olderRelease() {
     /** Learns the names, with no network. */
     async update(db) {
       isUpdated = true;
-      await db.turn(async (sql) => {
+      await db.exclusively(async (sql) => {
         await sql.run(`UPDATE versions SET history = json_remove(history, '$.stamps.standingNote')`);
         await sql.run(`UPDATE versions SET history = json_remove(history, '$.record.id') WHERE id LIKE 'laterMember%'`);
         for (const [later, name] of Object.entries({ ...back, laterNote: 'standingNote' })) {

@@ -1,16 +1,16 @@
 import { PLACES } from '@saju/engine';
-import { emptyBin, moveToBin, restoreFromBin } from '@/db/bin';
-import { changeClient, deleteClient, openClient, saveClient } from '@/db/clients';
-import { discardDraft, putDraft } from '@/db/drafts';
-import { deleteGroup, listGroups, saveGroup } from '@/db/groups';
-import { removeMember, setMember } from '@/db/members';
-import { mergeClients } from '@/db/merge-clients';
-import { saveProfile } from '@/db/profile';
-import { listRivals, settleRival } from '@/db/rivals';
-import { changeSession, deleteSession, openSession, saveSession } from '@/db/sessions';
+import { emptyBin, moveToBin, restoreFromBin } from '@/db/bin/bin';
+import { changeClient, deleteClient, openClient, saveClient } from '@/db/clients/clients';
+import { discardDraft, putDraft } from '@/db/sessions/drafts';
+import { deleteGroup, listGroups, saveGroup } from '@/db/groups/groups';
+import { removeMember, setMember } from '@/db/groups/members';
+import { mergeClients } from '@/db/bin/merge-clients';
+import { saveProfile } from '@/db/account/profile';
+import { listRivals, settleRival } from '@/db/sync/rivals';
+import { changeSession, deleteSession, openSession, saveSession } from '@/db/sessions/sessions';
 import { retrySetAside } from '@/db/sync/set-aside';
-import { selectIds } from '@/db/tables';
-import { readChanges } from '@/db/versions';
+import { selectIds } from '@/db/writing/tables';
+import { readChanges } from '@/db/writing/versions';
 import { birthText, tokensIn } from './ledger';
 import { clientInput } from './records';
 

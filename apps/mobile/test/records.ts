@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { saveClient } from '@/db/clients';
-import { openDatabase } from '@/db/open';
-import { saveSession } from '@/db/sessions';
+import { saveClient } from '@/db/clients/clients';
+import { openDatabase } from '@/db/connection/open';
+import { saveSession } from '@/db/sessions/sessions';
 import { newStorage } from './sqlite';
 
 export const PRACTITIONER = {

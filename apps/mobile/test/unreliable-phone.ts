@@ -1,4 +1,4 @@
-import { databaseName } from '@/db/open';
+import { databaseName } from '@/db/connection/open';
 import { hasUnsent } from '@/db/sync/progress';
 import { failedWith } from '@/lib/api/failure';
 import { createCycle } from '@/sync/cycle';
@@ -24,7 +24,7 @@ export async function unreliablePhone({ fake, clock, newId, strays }, release = 
       newId,
     });
     // No power is cut here, and waiting for the disk would take most of the time.
-    await phone.db.turn((sql) => sql.exec('PRAGMA synchronous = OFF'));
+    await phone.db.exclusively((sql) => sql.exec('PRAGMA synchronous = OFF'));
     phone.editor = null;
     const hooks = { isStopped: () => false, onProgress() {} };
     syncOnce = createCycle({ db: phone.db, api: account.api, ...hooks });

@@ -6,7 +6,7 @@ import { Welcome } from '@/components/account/Welcome';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
-import { useAccount } from '@/store/account';
+import { useAccount } from '@/store/account/account';
 import { useWords } from '@/store/preferences';
 
 export default function SignInScreen() {

@@ -8,7 +8,7 @@ import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
 import { useWords } from '@/store/preferences';
-import { useGroups } from '@/store/groups';
+import { useGroups } from '@/store/groups/groups';
 
 export default function GroupsScreen() {
   const t = useWords();

@@ -15,8 +15,8 @@ import { withCommas } from '@/lib/format';
 import type { Words } from '@/lib/i18n';
 import { FREE_CLIENTS, type PlanId } from '@/lib/platform/billing';
 import { radius, space } from '@/lib/tokens';
-import { useAction } from '@/store/action';
-import { usePlans, useSubscribe } from '@/store/plan';
+import { useAction } from '@/store/data/action';
+import { usePlans, useSubscribe } from '@/store/account/plan';
 import { useWords } from '@/store/preferences';
 
 type Reason = { for?: string; count?: string };

@@ -1,6 +1,6 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { UnsavedChart } from '@/components/unsaved/UnsavedChart';
-import { useFormBelow } from '@/store/client-form';
+import { useFormBelow } from '@/store/chart-form/client-form';
 
 /** The address names the form and never the birth, which would stay in a browser's history. */
 export default function UnsavedChartScreen() {

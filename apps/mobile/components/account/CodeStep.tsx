@@ -8,10 +8,10 @@ import { themedStyles, useTheme } from '@/components/ui/theme';
 import { toast } from '@/components/ui/Toasts';
 import { isUnreachable } from '@/lib/api/failure';
 import { radius } from '@/lib/tokens';
-import { useAction } from '@/store/action';
-import { publicApi } from '@/store/open-practice';
+import { useAction } from '@/store/data/action';
+import { publicApi } from '@/store/shell/open-practice';
 import { useWords } from '@/store/preferences';
-import { signIn } from '@/store/sign-in';
+import { signIn } from '@/store/account/sign-in';
 
 const WHOLE_CODE = new RegExp(`\\b\\d{${CODE_LENGTH}}\\b`);
 /** Room for the whole email to be pasted. */

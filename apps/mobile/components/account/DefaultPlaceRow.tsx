@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { PlaceDrawer } from '@/components/entry/PlaceDrawer';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { placeName } from '@/lib/places';
-import { useProfile } from '@/store/practice';
+import { useProfile } from '@/store/shell/practice';
 import { useWords } from '@/store/preferences';
 import { useSaveProfile } from './use-save-profile';
 

@@ -6,8 +6,8 @@ import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import { failedWith, isUnreachable } from '@/lib/api/failure';
 import { SERVER_ADDRESS } from '@/lib/platform/server-address';
-import { useAction } from '@/store/action';
-import { publicApi } from '@/store/open-practice';
+import { useAction } from '@/store/data/action';
+import { publicApi } from '@/store/shell/open-practice';
 import { useWords } from '@/store/preferences';
 
 export function EmailStep({ firstEmail, onSent }: { firstEmail: string; onSent: (email: string) => void }) {

@@ -4,7 +4,7 @@ import { Confirm } from '@/components/ui/Confirm';
 import { Drawer } from '@/components/ui/Drawer';
 import { Notice } from '@/components/ui/Notice';
 import { localDate } from '@/lib/format';
-import { eraseKept, type KeptAccount, useKeptAccounts } from '@/store/kept-records';
+import { eraseKept, type KeptAccount, useKeptAccounts } from '@/store/account/kept-records';
 import { useWords } from '@/store/preferences';
 
 function KeptNotice({ id, left }: KeptAccount) {

@@ -4,10 +4,10 @@ import { Confirm } from '@/components/ui/Confirm';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Drawer } from '@/components/ui/Drawer';
 import { TextField } from '@/components/ui/TextField';
-import { useSyncStatus } from '@/store/account';
-import { usePractice } from '@/store/practice';
+import { useSyncStatus } from '@/store/account/account';
+import { usePractice } from '@/store/shell/practice';
 import { useWords } from '@/store/preferences';
-import { deleteAccount, signOut, useHoldsUnsent } from '@/store/sign-in';
+import { deleteAccount, signOut, useHoldsUnsent } from '@/store/account/sign-in';
 
 /** Sign out and Delete account. */
 export function LeaveAccount() {

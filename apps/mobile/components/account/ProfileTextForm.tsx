@@ -1,8 +1,8 @@
 import { TEXT_LIMITS } from '@saju/records';
 import { NameForm } from '@/components/ui/NameForm';
-import { useProfile } from '@/store/practice';
+import { useProfile } from '@/store/shell/practice';
 import { useWords } from '@/store/preferences';
-import { useChangeProfile } from '@/store/profile';
+import { useChangeProfile } from '@/store/account/profile';
 
 /** Asks for one of the two lines at the foot of the chart sheet. */
 export function ProfileTextForm({ field, onSaved }: { field: 'displayName' | 'contactLine'; onSaved: () => void }) {

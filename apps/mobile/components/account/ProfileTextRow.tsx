@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Drawer } from '@/components/ui/Drawer';
 import { MenuRow } from '@/components/ui/MenuRow';
-import { useProfile } from '@/store/practice';
+import { useProfile } from '@/store/shell/practice';
 import { useWords } from '@/store/preferences';
 import { ProfileTextForm } from './ProfileTextForm';
 

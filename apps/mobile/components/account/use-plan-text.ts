@@ -1,8 +1,8 @@
 import { FREE_CLIENTS } from '@/lib/platform/billing';
 import { localDate } from '@/lib/format';
-import { useNow } from '@/store/clock';
-import { useIsPro } from '@/store/plan';
-import { useProfile } from '@/store/practice';
+import { useNow } from '@/store/shell/clock';
+import { useIsPro } from '@/store/account/plan';
+import { useProfile } from '@/store/shell/practice';
 import { useWords } from '@/store/preferences';
 
 /** How the subscription stands. */

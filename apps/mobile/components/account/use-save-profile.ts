@@ -1,8 +1,8 @@
 import type { AccountPatch } from '@saju/records';
 import { toast } from '@/components/ui/Toasts';
-import { problemText } from '@/store/action';
+import { problemText } from '@/store/data/action';
 import { useWords } from '@/store/preferences';
-import { useChangeProfile } from '@/store/profile';
+import { useChangeProfile } from '@/store/account/profile';
 
 /** For a setting that is saved by the tap that chooses it. */
 export function useSaveProfile() {

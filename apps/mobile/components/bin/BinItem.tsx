@@ -2,14 +2,14 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import { dotted, firstWords, localDate } from '@/lib/format';
 import type { Words } from '@/lib/i18n';
 import { space } from '@/lib/tokens';
-import { type BinRow, daysLeft } from '@/store/bin';
-import { useNow } from '@/store/clock';
+import { type BinRow, daysLeft } from '@/store/bin/bin';
+import { useNow } from '@/store/shell/clock';
 import { useWords } from '@/store/preferences';
 
 export const binTitle = ({ name, about }: BinRow) => dotted(name, firstWords(about ?? '', 40));

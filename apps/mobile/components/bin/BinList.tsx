@@ -9,12 +9,12 @@ import { Pending } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
 import { Gutter } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
-import { Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/Toasts';
 import { withCommas } from '@/lib/format';
-import { useAction } from '@/store/action';
-import { type BinRow, useBin, useBinCount, useBinList } from '@/store/bin';
+import { useAction } from '@/store/data/action';
+import { type BinRow, useBin, useBinCount, useBinList } from '@/store/bin/bin';
 import { useWords } from '@/store/preferences';
 import { BinItem, binTitle } from './BinItem';
 

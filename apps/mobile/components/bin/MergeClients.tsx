@@ -7,7 +7,7 @@ import { Confirm } from '@/components/ui/Confirm';
 import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { Loaded } from '@/components/ui/Loaded';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import { toast } from '@/components/ui/Toasts';
@@ -15,8 +15,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { lunarText, solarText } from '@/lib/chart/birth-text';
 import { dotted } from '@/lib/format';
 import { placeName } from '@/lib/places';
-import { useClientSlips } from '@/store/bin';
-import { useClient } from '@/store/clients';
+import { useClientMending } from '@/store/bin/bin';
+import { useClient } from '@/store/clients/clients';
 import { useWords } from '@/store/preferences';
 
 function BirthChoice({ client, chosen, onPress }: { client: Client; chosen: boolean; onPress: () => void }) {
@@ -53,25 +53,25 @@ interface Props {
 
 function ChooseBirth({ client, otherId, onDone, onCancel }: Props & { otherId: string; onCancel: () => void }) {
   const t = useWords();
-  const { merge } = useClientSlips(client.id);
+  const { merge } = useClientMending(client.id);
   const [birthOfId, setBirthOfId] = useState(client.id);
   async function confirm() {
     await merge(otherId, birthOfId);
     onDone();
-    toast(t.slips.merged);
+    toast(t.takingBack.merged);
   }
   return (
     <Loaded from={useClient(otherId)}>
       {(other) => (
         <Confirm
           harmless
-          detail={t.slips.mergeDetail(client.name, other.name)}
-          action={t.slips.merge}
+          detail={t.takingBack.mergeDetail(client.name, other.name)}
+          action={t.takingBack.merge}
           onConfirm={confirm}
           onCancel={onCancel}
         >
-          <Field label={t.slips.whichBirth}>
-            <Column gap="sm" role="radiogroup" aria-label={t.slips.whichBirth}>
+          <Field label={t.takingBack.whichBirth}>
+            <Column gap="sm" role="radiogroup" aria-label={t.takingBack.whichBirth}>
               {[client, other].map((one) => (
                 <BirthChoice
                   key={one.id}

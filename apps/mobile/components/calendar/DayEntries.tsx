@@ -6,7 +6,7 @@ import { Loaded } from '@/components/ui/Loaded';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Text } from '@/components/ui/Text';
 import { localTime } from '@/lib/format';
-import { useDayEntries } from '@/store/calendar';
+import { useDayEntries } from '@/store/calendar/calendar';
 import { useWords } from '@/store/preferences';
 
 const PAGE = 20;

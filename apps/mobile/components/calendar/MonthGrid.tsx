@@ -7,7 +7,7 @@ import { termName } from '@/lib/chart/cautions';
 import { characterOf, PARTS } from '@/lib/chart/characters';
 import { ELEMENT_COLORS } from '@/lib/chart/tile';
 import { HANJA_FONT, radius, space } from '@/lib/tokens';
-import { type DayCount, tapDay } from '@/store/calendar';
+import { type DayCount, tapDay } from '@/store/calendar/calendar';
 import { useWords } from '@/store/preferences';
 
 interface CellProps {

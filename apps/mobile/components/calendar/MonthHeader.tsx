@@ -6,13 +6,13 @@ import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Scroll } from '@/components/ui/Scroll';
 import { Drawer } from '@/components/ui/Drawer';
-import { Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { Touchable } from '@/components/ui/Touchable';
 import { Icon } from '@/components/ui/Icon';
 import { tidy, twoDigits } from '@saju/intake/typed';
-import { showMonth } from '@/store/calendar';
+import { showMonth } from '@/store/calendar/calendar';
 import { useWords } from '@/store/preferences';
 
 const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];

@@ -1,7 +1,7 @@
 import { Loaded } from '@/components/ui/Loaded';
 import { Text } from '@/components/ui/Text';
 import { dotted } from '@/lib/format';
-import type { useDayCounts } from '@/store/calendar';
+import type { useDayCounts } from '@/store/calendar/calendar';
 import { useWords } from '@/store/preferences';
 
 /** Until a day is tapped: how many sessions and follow-ups today has, or the month if today is not in it. */

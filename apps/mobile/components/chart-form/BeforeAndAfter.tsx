@@ -1,6 +1,6 @@
 import { differingPositions, type Pillars } from '@saju/engine';
 import { ChartPair } from '@/components/chart/ChartPair';
-import { type ClientForm, useFormPart } from '@/store/client-form-state';
+import { type ClientForm, useFormPart } from '@/store/chart-form/client-form-state';
 import { useWords } from '@/store/preferences';
 
 /** Shown once an edit has changed the pillars. */

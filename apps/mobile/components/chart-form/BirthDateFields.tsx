@@ -1,9 +1,9 @@
 import { TypedField } from '@/components/entry/TypedField';
 import { Segmented } from '@/components/ui/Segmented';
-import { Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Flex';
 import { Toggle } from '@/components/ui/Toggle';
 import type { BirthEntry } from '@/lib/forms/birth-entry';
-import { type ClientForm, useFormPart } from '@/store/client-form-state';
+import { type ClientForm, useFormPart } from '@/store/chart-form/client-form-state';
 import { useWords } from '@/store/preferences';
 import { useTextField } from './use-text-field';
 

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { MiniChart } from '@/components/chart/MiniChart';
 import { Panel } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { themedStyles, useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
@@ -13,8 +13,8 @@ import { solarTimeLine } from '@/lib/chart/ledger';
 import { schoolName } from '@/lib/chart/school';
 import type { BirthPreview as Preview } from '@/lib/forms/birth-entry';
 import { space } from '@/lib/tokens';
-import type { OpenForm } from '@/store/client-form';
-import { useTypedBirth } from '@/store/client-form-state';
+import type { OpenForm } from '@/store/chart-form/client-form';
+import { useTypedBirth } from '@/store/chart-form/client-form-state';
 import { useWords } from '@/store/preferences';
 
 function Glance({ preview: { fields, chart } }: { preview: Preview }) {

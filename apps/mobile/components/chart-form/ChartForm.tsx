@@ -4,7 +4,7 @@ import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { Pinned, Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
-import { type FormSubject, useOpenForm } from '@/store/client-form';
+import { type FormSubject, useOpenForm } from '@/store/chart-form/client-form';
 import { useWords } from '@/store/preferences';
 import { BeforeAndAfter } from './BeforeAndAfter';
 import { BirthDateField, CalendarChoice } from './BirthDateFields';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { type ClientForm, useFormPart, useTypedBirth } from '@/store/client-form-state';
-import { useSameClients } from '@/store/client-lists';
+import { type ClientForm, useFormPart, useTypedBirth } from '@/store/chart-form/client-form-state';
+import { useSameClients } from '@/store/clients/client-lists';
 import { useWords } from '@/store/preferences';
 
 function SameClient({ id, name, solarBirthDate }: { id: string; name: string; solarBirthDate: string }) {

@@ -3,7 +3,7 @@ import { FieldPair } from '@/components/ui/FieldPair';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import { useTheme } from '@/components/ui/theme';
-import { type ClientForm, useFormPart } from '@/store/client-form-state';
+import { type ClientForm, useFormPart } from '@/store/chart-form/client-form-state';
 import { useWords } from '@/store/preferences';
 import { GenderChoice } from './GenderChoice';
 import { useTextField } from './use-text-field';

@@ -9,7 +9,7 @@ import { degrees } from '@/lib/chart/ledger';
 import { placeEntry } from '@/lib/forms/client-form';
 import type { Words } from '@/lib/i18n';
 import { placeName } from '@/lib/places';
-import { type ClientForm, useFormPart } from '@/store/client-form-state';
+import { type ClientForm, useFormPart } from '@/store/chart-form/client-form-state';
 import { useWords } from '@/store/preferences';
 import { useTextField } from './use-text-field';
 

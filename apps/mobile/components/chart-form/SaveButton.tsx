@@ -8,9 +8,9 @@ import { Notice } from '@/components/ui/Notice';
 import { useLeaveGuard } from '@/components/ui/use-leave-guard';
 import { degrees } from '@/lib/chart/ledger';
 import { useUnloadQuestion } from '@/lib/platform/unload-question';
-import { useAction } from '@/store/action';
-import { type OpenForm, useSaveForm } from '@/store/client-form';
-import { TEXT_FIELDS, useFormPart } from '@/store/client-form-state';
+import { useAction } from '@/store/data/action';
+import { type OpenForm, useSaveForm } from '@/store/chart-form/client-form';
+import { TEXT_FIELDS, useFormPart } from '@/store/chart-form/client-form-state';
 import { useWords } from '@/store/preferences';
 import { farFromCity } from './PlaceFields';
 

@@ -1,9 +1,9 @@
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
-import { Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Flex';
 import { TextField } from '@/components/ui/TextField';
 import { allTags } from '@/lib/forms/client-form';
-import { type ClientForm, useFormPart } from '@/store/client-form-state';
+import { type ClientForm, useFormPart } from '@/store/chart-form/client-form-state';
 import { useWords } from '@/store/preferences';
 import { useTextField } from './use-text-field';
 

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import type { TextInput } from 'react-native';
 import { useTheme } from '@/components/ui/theme';
-import { type ClientForm, errorOf, type TextName, useFormPart } from '@/store/client-form-state';
+import { type ClientForm, errorOf, type TextName, useFormPart } from '@/store/chart-form/client-form-state';
 
 const unsubscribed = () => () => {};
 

@@ -3,7 +3,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
 import { monthCandidates, timeCautions } from '@/lib/chart/cautions';
-import { useAction } from '@/store/action';
+import { useAction } from '@/store/data/action';
 import { useWords } from '@/store/preferences';
 
 interface Props {

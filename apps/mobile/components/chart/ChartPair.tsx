@@ -1,6 +1,6 @@
 import { differingPositions, type Pillars } from '@saju/engine';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { themedStyles, useTheme } from '@/components/ui/theme';
 import { space } from '@/lib/tokens';

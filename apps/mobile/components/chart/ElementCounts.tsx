@@ -1,6 +1,6 @@
 import { type Element, elementCounts, ELEMENTS, type Pillars } from '@saju/engine';
 import { type ViewStyle } from 'react-native';
-import { Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { themedStyles } from '@/components/ui/theme';
 import { ELEMENT_COLORS } from '@/lib/chart/tile';

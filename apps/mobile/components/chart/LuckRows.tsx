@@ -2,13 +2,13 @@ import { type Chart, sajuMonthAt } from '@saju/engine';
 import { StyleSheet } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { SectionTitle } from '@/components/ui/Header';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import { cycleCaption, cycleColumns, luckCaption, monthColumns, withAges, yearColumns } from '@/lib/chart/columns';
 import { choiceOfCycle, type PeriodChoice, type Periods } from '@/lib/chart/periods';
 import { samjaeName, type ShownStars } from '@/lib/chart/stars';
-import { useNow } from '@/store/clock';
+import { useNow } from '@/store/shell/clock';
 import { useWords } from '@/store/preferences';
 import { LuckRow } from './LuckRow';
 

@@ -1,5 +1,5 @@
 import { StyleSheet, type ViewProps } from 'react-native';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { fontOf, themedStyles, useTheme } from '@/components/ui/theme';
 import type { Character } from '@/lib/chart/characters';

@@ -10,7 +10,7 @@ import { STAR_KINDS } from '@/lib/chart/stars';
 import { dotted } from '@/lib/format';
 import { space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
-import { useShownStars } from '@/store/reading';
+import { useShownStars } from '@/store/chart/reading';
 
 const toggled = <Item,>(list: readonly Item[], item: Item) =>
   list.includes(item) ? list.filter((each) => each !== item) : [...list, item];

@@ -2,7 +2,7 @@ import { type Birth, BRANCH_HANJA, calculateChart, type School, verifyChart } fr
 import { SchoolCharts } from '@/components/school/SchoolCharts';
 import { ListCard } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { Column } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Flex';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { termClock, termName } from '@/lib/chart/cautions';
 import { distance, ledgerLines, schoolTimeLine } from '@/lib/chart/ledger';

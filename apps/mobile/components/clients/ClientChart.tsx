@@ -7,8 +7,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Scroll } from '@/components/ui/Scroll';
 import { chartOf } from '@/lib/chart/chart-of';
 import { useWords } from '@/store/preferences';
-import { useShownStars } from '@/store/reading';
-import { useSettleChart } from '@/store/school';
+import { useShownStars } from '@/store/chart/reading';
+import { useSettleChart } from '@/store/school/school';
 
 interface Props {
   client: Client;

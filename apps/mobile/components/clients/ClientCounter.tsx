@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { Chip } from '@/components/ui/Chip';
 import { FREE_CLIENTS } from '@/lib/platform/billing';
-import { useIsPro } from '@/store/plan';
+import { useIsPro } from '@/store/account/plan';
 import { useWords } from '@/store/preferences';
-import { useClientCount } from '@/store/client-lists';
+import { useClientCount } from '@/store/clients/client-lists';
 
 export function ClientCounter() {
   const t = useWords();

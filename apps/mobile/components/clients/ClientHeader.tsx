@@ -9,14 +9,14 @@ import { goBack, Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { useTheme } from '@/components/ui/theme';
 import { toast } from '@/components/ui/Toasts';
-import { useClientSlips } from '@/store/bin';
+import { useClientMending } from '@/store/bin/bin';
 import { useWords } from '@/store/preferences';
-import { useSessionCount } from '@/store/sessions';
+import { useSessionCount } from '@/store/sessions/sessions';
 
 function ClientMenu({ client, onClose }: { client: Client; onClose: () => void }) {
   const t = useWords();
   const { id, name } = client;
-  const { remove, toBin } = useClientSlips(id);
+  const { remove, toBin } = useClientMending(id);
   const sessions = useSessionCount(id).data ?? 0;
   async function leaveAfter(work: () => Promise<unknown>, done: string) {
     await work();
@@ -42,7 +42,7 @@ function ClientMenu({ client, onClose }: { client: Client; onClose: () => void }
         },
         {
           icon: 'git-merge-outline',
-          title: t.slips.mergeTitle,
+          title: t.takingBack.mergeTitle,
           tall: true,
           form: <MergeClients client={client} onDone={onClose} />,
         },

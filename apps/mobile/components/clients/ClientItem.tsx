@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { PillarTiles } from '@/components/chart/PillarTiles';
 import { Avatar } from '@/components/ui/Avatar';
 import { Marked } from '@/components/ui/Marked';
-import { Column } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { themedStyles, useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
@@ -12,11 +12,11 @@ import { dotted, firstWords, localDate } from '@/lib/format';
 import type { Words } from '@/lib/i18n';
 import { numbersIn } from '@/lib/search/phone';
 import { space } from '@/lib/tokens';
-import type { ClientRow } from '@/store/client-lists';
-import { useClientAhead } from '@/store/clients';
-import { useToday } from '@/store/clock';
+import type { ClientRow } from '@/store/clients/client-lists';
+import { useClientAhead } from '@/store/clients/clients';
+import { useToday } from '@/store/shell/clock';
 import { useWords } from '@/store/preferences';
-import type { ClientHit } from '@/store/search';
+import type { ClientHit } from '@/store/search/search';
 
 interface Props {
   /** One that a search found also shows why. */

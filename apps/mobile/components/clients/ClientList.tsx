@@ -8,10 +8,10 @@ import { FirstRows } from '@/components/ui/FirstRows';
 import { List } from '@/components/ui/List';
 import { Pending } from '@/components/ui/Loaded';
 import { LeafView } from '@/lib/platform/leaves';
-import { type ClientRow, useClientList, useInitials } from '@/store/client-lists';
-import { useProfile } from '@/store/practice';
+import { type ClientRow, useClientList, useInitials } from '@/store/clients/client-lists';
+import { useProfile } from '@/store/shell/practice';
 import { useWords } from '@/store/preferences';
-import { useFirstSync } from '@/store/sync';
+import { useFirstSync } from '@/store/sync/sync';
 import { ClientItem } from './ClientItem';
 import { InitialIndex } from './InitialIndex';
 

@@ -5,8 +5,8 @@ import { Pending } from '@/components/ui/Loaded';
 import { Gutter } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { useWords } from '@/store/preferences';
-import { type ClientRow, useClientList } from '@/store/client-lists';
-import { useClientSearch } from '@/store/search';
+import { type ClientRow, useClientList } from '@/store/clients/client-lists';
+import { useClientSearch } from '@/store/search/search';
 import { ClientItem } from './ClientItem';
 
 /** The body of a tall drawer in which one client is chosen, from those not yet `taken`. The latest come first. */

@@ -6,7 +6,7 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { useTheme } from '@/components/ui/theme';
 import { space } from '@/lib/tokens';
-import { useProfile } from '@/store/practice';
+import { useProfile } from '@/store/shell/practice';
 import { useWords } from '@/store/preferences';
 
 /** The orders of Clients, scrolled so that the chosen one is in view. */

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { PillarTiles } from '@/components/chart/PillarTiles';
 import { ListCard } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { solarText } from '@/lib/chart/birth-text';
 import { LEFT_TO_RIGHT } from '@/lib/chart/columns';

@@ -10,7 +10,7 @@ import { Scroll } from '@/components/ui/Scroll';
 import { Drawer } from '@/components/ui/Drawer';
 import { peopleOf, type Person } from '@/lib/compare/people';
 import { useWords } from '@/store/preferences';
-import { useClients } from '@/store/clients';
+import { useClients } from '@/store/clients/clients';
 import { AlignedCharts } from './AlignedCharts';
 
 interface Props {

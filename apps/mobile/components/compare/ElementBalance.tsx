@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Swatch } from '@/components/chart/ElementCounts';
 import { ListCard } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { countsOf, type Person } from '@/lib/compare/people';
 import { space } from '@/lib/tokens';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { Touchable } from '@/components/ui/Touchable';

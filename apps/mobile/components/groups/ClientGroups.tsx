@@ -2,7 +2,7 @@ import type { Client } from '@saju/records';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Loaded } from '@/components/ui/Loaded';
-import { useGroupsOf } from '@/store/groups';
+import { useGroupsOf } from '@/store/groups/groups';
 import { useWords } from '@/store/preferences';
 import { GroupRows } from './GroupRows';
 import { MemberDrawer } from './MemberDrawer';

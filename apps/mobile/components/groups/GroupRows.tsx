@@ -4,7 +4,7 @@ import { ListCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { dotted } from '@/lib/format';
-import type { GroupRow } from '@/store/groups';
+import type { GroupRow } from '@/store/groups/groups';
 import { useWords } from '@/store/preferences';
 
 interface Props {

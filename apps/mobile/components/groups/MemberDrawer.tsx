@@ -4,7 +4,7 @@ import { ClientPicker } from '@/components/clients/ClientPicker';
 import { Button } from '@/components/ui/Button';
 import { Drawer } from '@/components/ui/Drawer';
 import { Scroll } from '@/components/ui/Scroll';
-import { type GroupToJoin, useGroups, useGroupWrites } from '@/store/groups';
+import { type GroupToJoin, useGroups, useGroupWrites } from '@/store/groups/groups';
 import { useWords } from '@/store/preferences';
 import { GroupNameForm } from './GroupNameForm';
 import { GroupRows } from './GroupRows';

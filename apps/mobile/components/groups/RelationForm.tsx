@@ -3,8 +3,8 @@ import { Button } from '@/components/ui/Button';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Notice } from '@/components/ui/Notice';
 import { Scroll } from '@/components/ui/Scroll';
-import { useAction } from '@/store/action';
-import { type GroupToJoin, useGroupWrites } from '@/store/groups';
+import { useAction } from '@/store/data/action';
+import { type GroupToJoin, useGroupWrites } from '@/store/groups/groups';
 import { useWords } from '@/store/preferences';
 
 interface Props {

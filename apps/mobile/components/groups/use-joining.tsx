@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { ChipChoice } from '@/components/ui/ChipChoice';
 import { goBack } from '@/components/ui/Header';
-import { useGroupWrites } from '@/store/groups';
+import { useGroupWrites } from '@/store/groups/groups';
 import { useWords } from '@/store/preferences';
 
 const RELATIONS: MemberRelation[] = ['spouse', 'child', 'parent', 'sibling', 'friend', 'other'];

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
-import { guardApp, isAsking, useCovered, useInFront, useLocked, useLockIsOn } from '@/store/lock';
+import { guardApp, isAsking, useCovered, useInFront, useLocked, useLockIsOn } from '@/store/lock/lock';
 import { useWords } from '@/store/preferences';
 import { askToUnlock, Cover } from './Cover';
 import { Topmost } from './Topmost';

@@ -4,7 +4,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { useTheme } from '@/components/ui/theme';
 import { toast } from '@/components/ui/Toasts';
 import type { Words } from '@/lib/i18n';
-import { unlock, useLocked } from '@/store/lock';
+import { unlock, useLocked } from '@/store/lock/lock';
 import { useWords } from '@/store/preferences';
 
 /** Never guarded against a second call: a prompt that does not answer must not leave the button dead. */

@@ -6,8 +6,8 @@ import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { CAN_LOCK } from '@/lib/platform/device-lock';
 import { space } from '@/lib/tokens';
-import { useAction } from '@/store/action';
-import { AWAY_MINUTES, changeLock, useLockSetting } from '@/store/lock';
+import { useAction } from '@/store/data/action';
+import { AWAY_MINUTES, changeLock, useLockSetting } from '@/store/lock/lock';
 import { useWords } from '@/store/preferences';
 
 const USUAL_MINUTES = 1;

@@ -4,11 +4,11 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SectionTitle } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { nearestSchool, schoolLines } from '@/lib/chart/school';
 import { space } from '@/lib/tokens';
-import { useAction } from '@/store/action';
+import { useAction } from '@/store/data/action';
 import { useWords } from '@/store/preferences';
 
 interface Props {

@@ -4,13 +4,13 @@ import { MiniChart } from '@/components/chart/MiniChart';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { List } from '@/components/ui/List';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/Toasts';
 import { space } from '@/lib/tokens';
-import { useAction } from '@/store/action';
+import { useAction } from '@/store/data/action';
 import { useWords } from '@/store/preferences';
-import { type SchoolChange, type SchoolEffect, useSchoolForAll } from '@/store/school';
+import { type SchoolChange, type SchoolEffect, useSchoolForAll } from '@/store/school/school';
 import { DrawerFooter } from './DrawerFooter';
 
 function Change({ name, solarBirthDate, before, after }: SchoolChange) {

@@ -2,7 +2,7 @@ import { SessionFrame } from '@/components/sessions/SessionCard';
 import { Marked } from '@/components/ui/Marked';
 import { Text } from '@/components/ui/Text';
 import { useWords } from '@/store/preferences';
-import type { SessionHit } from '@/store/search';
+import type { SessionHit } from '@/store/search/search';
 import { useFoundSession } from './use-found-session';
 
 /** A session found in one client's history. `onPress` is in place of opening it at its match. */

@@ -6,9 +6,9 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { Scroll } from '@/components/ui/Scroll';
 import type { Words } from '@/lib/i18n';
 import { type Period, periodsOffered } from '@/lib/search/period';
-import { useToday } from '@/store/clock';
+import { useToday } from '@/store/shell/clock';
 import { useWords } from '@/store/preferences';
-import type { Chips } from '@/store/search';
+import type { Chips } from '@/store/search/search';
 
 const GENDERS = ['M', 'F'] as const;
 

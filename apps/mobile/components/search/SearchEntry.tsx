@@ -5,7 +5,7 @@ import { themedStyles, useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, space, TOUCH_TARGET } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
-import { startNewSearch } from '@/store/search-start';
+import { startNewSearch } from '@/store/search/search-start';
 
 function openSearch() {
   startNewSearch();

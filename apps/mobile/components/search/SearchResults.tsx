@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { foldName } from '@/lib/search/fold';
 import { space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
-import { type Chips, type ClientHit, type SessionHit, useClientSearch, useSessionSearch } from '@/store/search';
+import { type Chips, type ClientHit, type SessionHit, useClientSearch, useSessionSearch } from '@/store/search/search';
 import { SessionResult } from './SessionResult';
 
 /** Clients give way to sessions down to this many, and more rows than a screen holds are always shown. */

@@ -4,7 +4,7 @@ import { tagsText } from '@/components/clients/ClientItem';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Marked } from '@/components/ui/Marked';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
@@ -12,7 +12,7 @@ import { lunarText } from '@/lib/chart/birth-text';
 import { dotted } from '@/lib/format';
 import { space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
-import type { SessionHit } from '@/store/search';
+import type { SessionHit } from '@/store/search/search';
 import { useFoundSession } from './use-found-session';
 
 /** A session found among everyone's: whose it is, and then the words that matched. */

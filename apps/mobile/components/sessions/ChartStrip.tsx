@@ -5,7 +5,7 @@ import { ClientChart } from '@/components/clients/ClientChart';
 import { Drawer } from '@/components/ui/Drawer';
 import { Icon } from '@/components/ui/Icon';
 import { Later } from '@/components/ui/Later';
-import { Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { themedStyles } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
@@ -14,7 +14,7 @@ import { schoolName } from '@/lib/chart/school';
 import { dotted } from '@/lib/format';
 import { radius, space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
-import { usePeriods } from '@/store/reading';
+import { usePeriods } from '@/store/chart/reading';
 
 const TILE = 28;
 

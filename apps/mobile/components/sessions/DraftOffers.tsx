@@ -4,11 +4,11 @@ import { Button } from '@/components/ui/Button';
 import { Confirm } from '@/components/ui/Confirm';
 import { Notice } from '@/components/ui/Notice';
 import { Drawer } from '@/components/ui/Drawer';
-import { Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { dotted, firstWords } from '@/lib/format';
 import { useWords } from '@/store/preferences';
-import { useDiscardDraft, useDraftOffers } from '@/store/sessions';
+import { useDiscardDraft, useDraftOffers } from '@/store/sessions/sessions';
 import { openStandingNote } from './StandingNoteEntry';
 
 /** The notes that were last left unfinished, until they are continued or discarded: anyone's, or those `of` one client. */

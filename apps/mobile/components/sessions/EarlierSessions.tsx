@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { localDate } from '@/lib/format';
 import type { SessionFormValues } from '@/lib/forms/session-form';
 import { useWords } from '@/store/preferences';
-import { useSession, useSessionBefore } from '@/store/sessions';
+import { useSession, useSessionBefore } from '@/store/sessions/sessions';
 import { PillarsAsRead, SessionCard } from './SessionCard';
 import { SessionHistory } from './SessionHistory';
 

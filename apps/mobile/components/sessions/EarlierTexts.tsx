@@ -10,9 +10,9 @@ import { Scroll } from '@/components/ui/Scroll';
 import { Text } from '@/components/ui/Text';
 import { dateAndTime, dotted, firstWords, storedLength, withCommas } from '@/lib/format';
 import { type NoteField, noteLabel } from '@/lib/forms/session-form';
-import { useAction } from '@/store/action';
+import { useAction } from '@/store/data/action';
 import { useWords } from '@/store/preferences';
-import { type EarlierText, useEarlierTexts } from '@/store/sessions';
+import { type EarlierText, useEarlierTexts } from '@/store/sessions/sessions';
 import { SessionFrame } from './SessionCard';
 
 interface Props {
@@ -37,8 +37,13 @@ export function EarlierTexts({ recordId, onBringBack }: Props) {
         </Scroll>
         <Gutter>
           {problem && <Notice kind="error" text={problem} />}
-          <Button label={t.slips.bringBack} busy={busy} onPress={() => run(reading.field, reading.text)} />
-          <Button kind="quiet" icon="list-outline" label={t.slips.allVersions} onPress={() => setReading(undefined)} />
+          <Button label={t.takingBack.bringBack} busy={busy} onPress={() => run(reading.field, reading.text)} />
+          <Button
+            kind="quiet"
+            icon="list-outline"
+            label={t.takingBack.allVersions}
+            onPress={() => setReading(undefined)}
+          />
         </Gutter>
       </>
     );
@@ -48,7 +53,11 @@ export function EarlierTexts({ recordId, onBringBack }: Props) {
       items={versions.data ?? []}
       empty={
         versions.data ? (
-          <EmptyState icon="arrow-undo-outline" title={t.slips.noVersions} detail={t.slips.noVersionsDetail} />
+          <EmptyState
+            icon="arrow-undo-outline"
+            title={t.takingBack.noVersions}
+            detail={t.takingBack.noVersionsDetail}
+          />
         ) : (
           <Pending of={versions} />
         )
@@ -61,7 +70,7 @@ export function EarlierTexts({ recordId, onBringBack }: Props) {
           onPress={() => setReading(version)}
         >
           <Text variant="detail" tone="secondary" numberOfLines={3}>
-            {dotted(t.slips.length(withCommas(storedLength(version.text))), firstWords(version.text))}
+            {dotted(t.takingBack.length(withCommas(storedLength(version.text))), firstWords(version.text))}
           </Text>
         </SessionFrame>
       )}

@@ -10,14 +10,14 @@ import { Pending } from '@/components/ui/Loaded';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Notice } from '@/components/ui/Notice';
 import { Gutter } from '@/components/ui/Screen';
-import { Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Flex';
 import { dotted, shortDate } from '@/lib/format';
 import type { Words } from '@/lib/i18n';
 import { space } from '@/lib/tokens';
-import { useAction } from '@/store/action';
-import { useToday } from '@/store/clock';
+import { useAction } from '@/store/data/action';
+import { useToday } from '@/store/shell/clock';
 import { useWords } from '@/store/preferences';
-import { type SessionSummary, useFollowUps, useMarkFollowUp } from '@/store/sessions';
+import { type SessionSummary, useFollowUps, useMarkFollowUp } from '@/store/sessions/sessions';
 import { SessionCard } from './SessionCard';
 
 const PAGE = 40;

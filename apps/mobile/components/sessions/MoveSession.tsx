@@ -12,8 +12,8 @@ export function MoveSession({ from, onMove }: { from: string; onMove: (to: Desti
   return to ? (
     <Confirm
       harmless
-      detail={t.slips.moveDetail(to.name, to.solarBirthDate)}
-      action={t.slips.move}
+      detail={t.takingBack.moveDetail(to.name, to.solarBirthDate)}
+      action={t.takingBack.move}
       onConfirm={() => onMove(to)}
       onCancel={() => setTo(undefined)}
     />

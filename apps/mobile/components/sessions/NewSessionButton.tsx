@@ -1,7 +1,7 @@
 import type { Client } from '@saju/records';
 import { router } from 'expo-router';
 import { Button } from '@/components/ui/Button';
-import { useSessionAhead } from '@/store/editing';
+import { useSessionAhead } from '@/store/sessions/editing';
 import { useWords } from '@/store/preferences';
 
 export function NewSessionButton({ client }: { client: Client }) {

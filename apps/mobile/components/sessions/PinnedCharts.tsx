@@ -2,9 +2,9 @@ import type { Client } from '@saju/records';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Later } from '@/components/ui/Later';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Flex';
 import { useWords } from '@/store/preferences';
-import { useGroupmates } from '@/store/sessions';
+import { useGroupmates } from '@/store/sessions/sessions';
 import { ChartStrip } from './ChartStrip';
 import { openStandingNote } from './StandingNoteEntry';
 

@@ -6,17 +6,17 @@ import { MiniChart } from '@/components/chart/MiniChart';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { dotted, firstWords, localDate, shortDate } from '@/lib/format';
 import { isPlanned } from '@/lib/forms/session-form';
 import { space } from '@/lib/tokens';
-import { useNow } from '@/store/clock';
-import { useSessionAhead } from '@/store/editing';
+import { useNow } from '@/store/shell/clock';
+import { useSessionAhead } from '@/store/sessions/editing';
 import { useWords } from '@/store/preferences';
-import type { SessionSummary } from '@/store/sessions';
+import type { SessionSummary } from '@/store/sessions/sessions';
 
 interface FrameProps {
   title: ReactNode;

@@ -10,12 +10,12 @@ import { ChoiceField } from '@/components/ui/Field';
 import { FieldPair } from '@/components/ui/FieldPair';
 import { Scroll } from '@/components/ui/Scroll';
 import { Drawer } from '@/components/ui/Drawer';
-import { Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Flex';
 import { Toggle } from '@/components/ui/Toggle';
 import { dayProblemText } from '@/lib/forms/birth-entry';
 import { dateAndTime, localDate, localTime, shortDate, twelveHourTime } from '@/lib/format';
 import { followUpProblem, isPlanned, type SessionFormValues } from '@/lib/forms/session-form';
-import { useNow, useToday } from '@/store/clock';
+import { useNow, useToday } from '@/store/shell/clock';
 import { useWords } from '@/store/preferences';
 import { AtFault } from './AtFault';
 

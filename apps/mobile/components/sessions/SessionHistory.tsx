@@ -5,11 +5,11 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { Pending } from '@/components/ui/Loaded';
 import { SearchField } from '@/components/ui/SearchField';
-import { Column } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Flex';
 import { space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
-import { type SessionHit, useHistorySearch } from '@/store/search';
-import { type SessionSummary, useSessionList } from '@/store/sessions';
+import { type SessionHit, useHistorySearch } from '@/store/search/search';
+import { type SessionSummary, useSessionList } from '@/store/sessions/sessions';
 import { SessionCard } from './SessionCard';
 
 interface Props {

@@ -3,11 +3,11 @@ import { ActionsDrawer } from '@/components/ui/ActionsDrawer';
 import { toast } from '@/components/ui/Toasts';
 import type { SessionFormValues } from '@/lib/forms/session-form';
 import { useWords } from '@/store/preferences';
-import type { SessionEditing } from '@/store/session-editor';
+import type { SessionEditing } from '@/store/sessions/session-editor';
 import { MoveSession } from './MoveSession';
-import { slipActions, type SlipProps } from './Slips';
+import { takingBackActions, type TakingBackProps } from './TakingBack';
 
-interface Props extends SlipProps<SessionFormValues> {
+interface Props extends TakingBackProps<SessionFormValues> {
   editor: SessionEditing;
   clientId: string;
   /** Opens at that question. */
@@ -35,22 +35,22 @@ export function SessionMenu({ clientId, startAt, ...props }: Props) {
   return (
     <ActionsDrawer
       title={t.sessions.actions}
-      startAt={startAt && { discard: t.slips.discard, delete: t.common.delete }[startAt]}
+      startAt={startAt && { discard: t.takingBack.discard, delete: t.common.delete }[startAt]}
       onClose={onClose}
       actions={[
         { icon: 'document-text-outline', title: t.sheet.export, onPress: () => saving.saveAnd(exportPdf) },
         hasRecord && {
           icon: 'swap-horizontal-outline',
-          title: t.slips.moveTitle,
+          title: t.takingBack.moveTitle,
           tall: true,
           form: (
             <MoveSession
               from={clientId}
-              onMove={({ id, name }) => takeAway(() => editor.moveTo(id), t.slips.moved(name))}
+              onMove={({ id, name }) => takeAway(() => editor.moveTo(id), t.takingBack.moved(name))}
             />
           ),
         },
-        ...slipActions(t, props),
+        ...takingBackActions(t, props),
       ]}
       deletion={{
         title: t.sessions.deleteTitle,

@@ -5,13 +5,13 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Pinned, Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
 import type { Range } from '@/lib/search/highlight';
-import { useClient } from '@/store/clients';
-import type { OpenedClient } from '@/store/editing';
+import { useClient } from '@/store/clients/clients';
+import type { OpenedClient } from '@/store/sessions/editing';
 import { useWords } from '@/store/preferences';
-import { useStandingNoteEditor } from '@/store/standing-note';
+import { useStandingNoteEditor } from '@/store/sessions/standing-note';
 import { ChartStrip } from './ChartStrip';
 import { NoteInput } from './NoteInput';
-import { LeftoverDraft, slipActions } from './Slips';
+import { LeftoverDraft, takingBackActions } from './TakingBack';
 import { useNoteHeight } from './use-note-height';
 import { useSaving } from './use-saving';
 
@@ -40,7 +40,7 @@ export function StandingNoteEditor({ opened, reopen, match }: Props) {
       </Pinned>
       <Scroll onHeight={setViewport}>
         {draft && editor.draft === 'leftover' && (
-          <LeftoverDraft since={draft.updatedAt} onDiscard={() => setMenu({ startAt: t.slips.discard })} />
+          <LeftoverDraft since={draft.updatedAt} onDiscard={() => setMenu({ startAt: t.takingBack.discard })} />
         )}
         <NoteInput
           {...{ height, match }}
@@ -54,7 +54,7 @@ export function StandingNoteEditor({ opened, reopen, match }: Props) {
         <ActionsDrawer
           {...{ ...menu, onClose }}
           title={t.standingNote.actions}
-          actions={slipActions(t, { recordId: client.id, editor, saving, reopen, onClose })}
+          actions={takingBackActions(t, { recordId: client.id, editor, saving, reopen, onClose })}
         />
       )}
     </Screen>

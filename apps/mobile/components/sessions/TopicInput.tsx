@@ -7,7 +7,7 @@ import { useTheme } from '@/components/ui/theme';
 import type { SessionFormValues } from '@/lib/forms/session-form';
 import { space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
-import { useFrequentTopics } from '@/store/sessions';
+import { useFrequentTopics } from '@/store/sessions/sessions';
 import { NoteInput } from './NoteInput';
 
 /** The chips' part of the field's width. */

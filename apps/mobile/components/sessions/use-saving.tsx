@@ -5,8 +5,8 @@ import { goBack } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { toast } from '@/components/ui/Toasts';
 import { useLeaveGuard } from '@/components/ui/use-leave-guard';
-import { problemText, useOneAtATime } from '@/store/action';
-import type { DraftedForm } from '@/store/drafted-form';
+import { problemText, useOneAtATime } from '@/store/data/action';
+import type { DraftedForm } from '@/store/sessions/drafted-form';
 import { useWords } from '@/store/preferences';
 
 /** How an editor's screen is saved and left. Save stays on it until the text is saved; Back is content with a draft. */

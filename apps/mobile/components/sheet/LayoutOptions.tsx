@@ -4,12 +4,12 @@ import { Drawer } from '@/components/ui/Drawer';
 import { Field } from '@/components/ui/Field';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Segmented } from '@/components/ui/Segmented';
-import { Column } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Flex';
 import { Toggle } from '@/components/ui/Toggle';
 import { LANGUAGES } from '@/lib/i18n';
-import { useProfile } from '@/store/practice';
+import { useProfile } from '@/store/shell/practice';
 import { useWords } from '@/store/preferences';
-import { type KeptLayout, useSheetLayout } from '@/store/sheet';
+import { type KeptLayout, useSheetLayout } from '@/store/sheet/sheet';
 
 const SWITCHES = ['months', 'stages', 'stars', 'relations', 'ledger'] as const;
 const FOOT = ['displayName', 'contactLine'] as const;

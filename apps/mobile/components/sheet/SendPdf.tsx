@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Flex';
 import { printPdf, sharePdf } from '@/lib/platform/export-pdf';
 import type { Sheet } from '@/lib/platform/paper';
-import { useAction } from '@/store/action';
+import { useAction } from '@/store/data/action';
 import { useWords } from '@/store/preferences';
 import { SendFailure } from './SendFailure';
 

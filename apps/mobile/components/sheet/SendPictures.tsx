@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { shareFile } from '@/lib/platform/export-file';
 import { space } from '@/lib/tokens';
 import { type Drawn, painterHtml } from '@/sheet/documents';
-import { useAction } from '@/store/action';
+import { useAction } from '@/store/data/action';
 import { useWords } from '@/store/preferences';
 import { Painter, type PainterProps } from './Painter';
 import { SendFailure } from './SendFailure';

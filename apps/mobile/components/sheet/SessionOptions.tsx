@@ -5,7 +5,7 @@ import { Drawer } from '@/components/ui/Drawer';
 import { ChoiceField } from '@/components/ui/Field';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Notice } from '@/components/ui/Notice';
-import { Column } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Flex';
 import { Toggle } from '@/components/ui/Toggle';
 import { localDate, localTime } from '@/lib/format';
 import { otherPillars, type SessionChoices } from '@/sheet/session';

@@ -1,5 +1,5 @@
 import { IconButton } from '@/components/ui/IconButton';
-import { Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import type { Periods } from '@/lib/chart/periods';
 import { yearInWords } from '@/sheet/parts';

@@ -7,7 +7,7 @@ import { ThemeProvider, useTheme } from '@/components/ui/theme';
 import { matchHost } from '@/lib/platform/host';
 import { COLUMN_WIDTH } from '@/lib/tokens';
 import { useFollowSystemLanguage, usePreferences, useWords } from '@/store/preferences';
-import { queryClient } from '@/store/queries';
+import { queryClient } from '@/store/data/queries';
 
 function Column({ children }: { children: ReactNode }) {
   const t = useWords();

@@ -3,8 +3,8 @@ import { ChartForm } from '@/components/chart-form/ChartForm';
 import { ClientDetail } from '@/components/clients/ClientDetail';
 import { SessionEditor } from '@/components/sessions/SessionEditor';
 import { AtOnce } from '@/components/ui/Later';
-import type { OpenedSession } from '@/store/editing';
-import { useRehearsal } from '@/store/rehearsal';
+import type { OpenedSession } from '@/store/sessions/editing';
+import { useRehearsal } from '@/store/shell/rehearsal';
 
 const NEVER = new Promise<null>(() => undefined);
 

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
-import { InFrontContext, refreshUncovered } from '@/store/queries';
+import { InFrontContext, refreshUncovered } from '@/store/data/queries';
 
 interface Props {
   navigation: { isFocused(): boolean; addListener(event: 'focus', listener: () => void): () => void };

@@ -11,7 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { Words } from '@/lib/i18n';
 import { LeafView } from '@/lib/platform/leaves';
 import { radius, space } from '@/lib/tokens';
-import { tappedDay } from '@/store/calendar';
+import { tappedDay } from '@/store/calendar/calendar';
 import { useWords } from '@/store/preferences';
 
 const TABS: { name: string; title: (t: Words) => string; icons: [idle: IconName, chosen: IconName] }[] = [

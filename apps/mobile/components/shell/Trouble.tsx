@@ -4,8 +4,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
 import { restart } from '@/lib/platform/host';
-import { problemText } from '@/store/action';
-import { closePractice } from '@/store/open-practice';
+import { problemText } from '@/store/data/action';
+import { closePractice } from '@/store/shell/open-practice';
 import { useWords } from '@/store/preferences';
 
 /** In place of a screen that crashed. An open editor has written its draft by then. */

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Drawer } from '@/components/ui/Drawer';
 import { Notice } from '@/components/ui/Notice';
 import { Scroll } from '@/components/ui/Scroll';
-import { Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { solarText } from '@/lib/chart/birth-text';
 import { chartOf } from '@/lib/chart/chart-of';
@@ -14,7 +14,7 @@ import { dotted } from '@/lib/format';
 import { placeName } from '@/lib/places';
 import { space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
-import { useConfirmBirth, useConflicts, useSettleRival } from '@/store/sync';
+import { useConfirmBirth, useConflicts, useSettleRival } from '@/store/sync/sync';
 
 interface Props<Lost> {
   client: Client;

@@ -4,9 +4,9 @@ import { Notice } from '@/components/ui/Notice';
 import { ProgressTrack } from '@/components/ui/ProgressTrack';
 import { Text } from '@/components/ui/Text';
 import { withCommas } from '@/lib/format';
-import { useSyncStatus } from '@/store/account';
+import { useSyncStatus } from '@/store/account/account';
 import { useWords } from '@/store/preferences';
-import { useSyncNow } from '@/store/sync';
+import { useSyncNow } from '@/store/sync/sync';
 
 function Progress() {
   const t = useWords();

@@ -8,7 +8,7 @@ import { Scroll } from '@/components/ui/Scroll';
 import { Text } from '@/components/ui/Text';
 import { localDate } from '@/lib/format';
 import { useWords } from '@/store/preferences';
-import { type Orphan, useOrphanActions, useOrphans } from '@/store/sync';
+import { type Orphan, useOrphanActions, useOrphans } from '@/store/sync/sync';
 
 function OrphanDrawer({ orphan, onClose }: { orphan: Orphan; onClose: () => void }) {
   const t = useWords();

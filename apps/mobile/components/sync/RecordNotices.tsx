@@ -5,7 +5,7 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { Notice } from '@/components/ui/Notice';
 import { dotted } from '@/lib/format';
 import { useWords } from '@/store/preferences';
-import { type SetAside, useClientsWithRivals, useDismissReturns, useReturns, useSetAside } from '@/store/sync';
+import { type SetAside, useClientsWithRivals, useDismissReturns, useReturns, useSetAside } from '@/store/sync/sync';
 
 function open({ kind, id, clientId }: Pick<SetAside, 'kind' | 'id' | 'clientId'>) {
   if (kind === 'session') router.push(`/session/${id}`);

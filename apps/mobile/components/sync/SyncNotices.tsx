@@ -8,10 +8,10 @@ import { Button } from '@/components/ui/Button';
 import { Confirm } from '@/components/ui/Confirm';
 import { Notice } from '@/components/ui/Notice';
 import { Drawer } from '@/components/ui/Drawer';
-import { useAccount, useSyncStatus } from '@/store/account';
-import { usePractice } from '@/store/practice';
+import { useAccount, useSyncStatus } from '@/store/account/account';
+import { usePractice } from '@/store/shell/practice';
 import { useWords } from '@/store/preferences';
-import { eraseFromDevice } from '@/store/sign-in';
+import { eraseFromDevice } from '@/store/account/sign-in';
 
 function DeletedNotice() {
   const t = useWords();

@@ -2,9 +2,9 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { localDate, localTime, shortDate } from '@/lib/format';
 import type { Words } from '@/lib/i18n';
-import { useSyncStatus } from '@/store/account';
+import { useSyncStatus } from '@/store/account/account';
 import { useWords } from '@/store/preferences';
-import { type SyncStatus, useSyncNow } from '@/store/sync';
+import { type SyncStatus, useSyncNow } from '@/store/sync/sync';
 
 function standing(t: Words, status: SyncStatus | null): [title: string, icon: IconName] {
   const isOffline = status?.state === 'offline';

@@ -2,7 +2,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Scroll } from '@/components/ui/Scroll';
 import { Text } from '@/components/ui/Text';
-import { useExport } from '@/store/export';
+import { useExport } from '@/store/transfer/export';
 import { useWords } from '@/store/preferences';
 import { ProgressBar } from './ProgressBar';
 

@@ -4,7 +4,7 @@ import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
-import type { Job, Progress } from '@/store/import-job';
+import type { Job, Progress } from '@/store/transfer/import-job';
 import { useWords } from '@/store/preferences';
 import { ProgressBar } from './ProgressBar';
 

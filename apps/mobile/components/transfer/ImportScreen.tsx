@@ -1,4 +1,4 @@
-import { useImport } from '@/store/import';
+import { useImport } from '@/store/transfer/import';
 import { ImportPreview } from './ImportPreview';
 import { ImportStart } from './ImportStart';
 

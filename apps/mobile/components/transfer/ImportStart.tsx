@@ -6,10 +6,10 @@ import { Confirm } from '@/components/ui/Confirm';
 import { Drawer } from '@/components/ui/Drawer';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
-import { Column } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { dotted, firstWords, localDate, localTime } from '@/lib/format';
-import { type Import, type LastImport, useLastImport } from '@/store/import';
+import { type Import, type LastImport, useLastImport } from '@/store/transfer/import';
 import { useWords } from '@/store/preferences';
 import { ImportFrame } from './ImportFrame';
 

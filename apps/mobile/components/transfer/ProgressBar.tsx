@@ -1,8 +1,8 @@
 import { Button } from '@/components/ui/Button';
 import { ProgressTrack } from '@/components/ui/ProgressTrack';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
-import type { Progress } from '@/store/import-job';
+import type { Progress } from '@/store/transfer/import-job';
 import { useWords } from '@/store/preferences';
 
 export function ProgressBar({ title, done, cancel }: Progress) {

@@ -5,11 +5,11 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Segmented } from '@/components/ui/Segmented';
-import { Column } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { dotted } from '@/lib/format';
 import { rowList } from '@/lib/transfer/causes';
-import type { Choices, Preview } from '@/store/import';
+import type { Choices, Preview } from '@/store/transfer/import';
 import { useWords } from '@/store/preferences';
 import { ChoiceDrawer } from './ChoiceDrawer';
 

@@ -2,7 +2,7 @@ import { clientContent, type Defaults, pillarsText, type ReadClient } from '@saj
 import { PillarTiles } from '@/components/chart/PillarTiles';
 import { Avatar } from '@/components/ui/Avatar';
 import { SectionTitle } from '@/components/ui/Header';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { themedStyles, useTheme } from '@/components/ui/theme';
 import { lunarText, solarText } from '@/lib/chart/birth-text';

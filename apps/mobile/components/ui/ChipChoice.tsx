@@ -1,6 +1,6 @@
 import { Chip } from './Chip';
 import { Field } from './Field';
-import { Row } from './Stack';
+import { Row } from './Flex';
 
 interface Props<Value> {
   label: string;

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useWords } from '@/store/preferences';
-import { useAction } from '@/store/action';
+import { useAction } from '@/store/data/action';
 import { Button } from './Button';
 import { Notice } from './Notice';
 import { Scroll } from './Scroll';

@@ -4,12 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Cover } from '@/components/lock/Cover';
 import { isSecondTap } from '@/lib/platform/second-tap';
 import { COLUMN_WIDTH, radius, space } from '@/lib/tokens';
-import { useCovered } from '@/store/lock';
+import { useCovered } from '@/store/lock/lock';
 import { useWords } from '@/store/preferences';
 import { IconButton } from './IconButton';
 import { Rise } from './Rise';
 import { NOT_SCROLLING, RevealContext } from './Scroll';
-import { Row } from './Stack';
+import { Row } from './Flex';
 import { Text } from './Text';
 import { themedStyles } from './theme';
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { radius, space } from '@/lib/tokens';
 import { Gradient } from './Card';
 import { Icon, type IconName } from './Icon';
-import { Column } from './Stack';
+import { Column } from './Flex';
 import { Text } from './Text';
 
 interface Props {

@@ -2,7 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { radius, space } from '@/lib/tokens';
 import { Icon } from './Icon';
-import { Row } from './Stack';
+import { Row } from './Flex';
 import { Text } from './Text';
 import { themedStyles } from './theme';
 import { Touchable } from './Touchable';

@@ -5,7 +5,7 @@ import { LeafView } from '@/lib/platform/leaves';
 import { space, TOUCH_TARGET } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import { IconButton } from './IconButton';
-import { Row } from './Stack';
+import { Row } from './Flex';
 import { Text } from './Text';
 
 /** A screen opened by its address has nothing behind it, and goes back to Clients. */

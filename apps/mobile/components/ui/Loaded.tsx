@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { problemText } from '@/store/action';
+import { problemText } from '@/store/data/action';
 import { useWords } from '@/store/preferences';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';

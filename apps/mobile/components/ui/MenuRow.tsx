@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { radius, space } from '@/lib/tokens';
 import { Icon, type IconName } from './Icon';
-import { Column } from './Stack';
+import { Column } from './Flex';
 import { Text } from './Text';
 import { themedStyles } from './theme';
 import { Touchable } from './Touchable';

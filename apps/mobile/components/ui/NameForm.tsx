@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { lengthProblem } from '@/lib/format';
-import { useAction } from '@/store/action';
+import { useAction } from '@/store/data/action';
 import { useWords } from '@/store/preferences';
 import { Button } from './Button';
 import { Scroll } from './Scroll';

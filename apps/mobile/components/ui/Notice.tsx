@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { radius, space } from '@/lib/tokens';
 import { Icon } from './Icon';
-import { Column, Row } from './Stack';
+import { Column, Row } from './Flex';
 import { Text } from './Text';
 import { themedStyles } from './theme';
 import { useAnnounce } from './use-announce';

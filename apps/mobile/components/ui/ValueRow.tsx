@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@/lib/tokens';
-import { Column, Row } from './Stack';
+import { Column, Row } from './Flex';
 import { Text } from './Text';
 
 interface Props {

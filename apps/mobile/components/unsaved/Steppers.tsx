@@ -1,5 +1,5 @@
 import { lunarFields } from '@saju/records';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { lunarText } from '@/lib/chart/birth-text';
 import { solarTimeLine } from '@/lib/chart/ledger';

@@ -5,11 +5,11 @@ import { GenderChoice } from '@/components/chart-form/GenderChoice';
 import { Button } from '@/components/ui/Button';
 import { goBack, Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
-import { Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { type BirthPreview, isFuture, momentEntry, previewOf } from '@/lib/forms/birth-entry';
-import { type ClientForm, useFormPart } from '@/store/client-form-state';
-import { useNow } from '@/store/clock';
+import { type ClientForm, useFormPart } from '@/store/chart-form/client-form-state';
+import { useNow } from '@/store/shell/clock';
 import { useWords } from '@/store/preferences';
 import { Steppers, timeText } from './Steppers';
 

@@ -1,4 +1,4 @@
-import type { Sql } from '../connection';
+import type { Sql } from '../connection/connection';
 import { FIRST } from './first';
 import { addEarlierTexts } from './second-earlier-texts';
 import { addImports } from './second-imports';

@@ -1,4 +1,4 @@
-import type { Sql } from '../connection';
+import type { Sql } from '../connection/connection';
 
 /** How many earlier versions of one text are kept. */
 const KEPT = 20;

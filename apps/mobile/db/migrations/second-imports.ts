@@ -1,4 +1,4 @@
-import type { Sql } from '../connection';
+import type { Sql } from '../connection/connection';
 
 export const addImports = (sql: Sql) =>
   sql.exec(`

@@ -1,4 +1,4 @@
-import type { Sql } from '../connection';
+import type { Sql } from '../connection/connection';
 import { phoneKey, signKey } from '../search/keys';
 import { resetPairIndex } from '../search/pair-index';
 

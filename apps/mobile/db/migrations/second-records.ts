@@ -1,4 +1,4 @@
-import type { Sql } from '../connection';
+import type { Sql } from '../connection/connection';
 
 const withBin = (table: string) => `
   ALTER TABLE ${table} ADD binnedAt TEXT;

@@ -1,5 +1,5 @@
 import { stamped } from '@saju/records';
-import type { Sql } from '../connection';
+import type { Sql } from '../connection/connection';
 
 // A record of format 1 is a bare row, named by its edit ids, that carries none of the new columns. Format 1 dropped
 // what it did not know, so everything is pulled again.

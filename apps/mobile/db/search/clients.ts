@@ -1,10 +1,10 @@
 import { highlight, snippetOf, type Highlighted } from '@/lib/search/highlight';
 import { typedPatterns, unfinishedPatterns } from '@/lib/search/hangul';
 import { termsOf, type Term } from '@/lib/search/terms';
-import { CLIENT_ORDERS, CLIENT_ROW, clientRowParams, type ClientRow } from '../client-list';
-import type { Database } from '../database';
-import { pageOf, paging, type Page } from '../page';
-import { decode } from '../decode';
+import { CLIENT_ORDERS, CLIENT_ROW, clientRowParams, type ClientRow } from '../clients/client-list';
+import type { Database } from '../connection/database';
+import { pageOf, paging, type Page } from '../reading/page';
+import { decode } from '../reading/decode';
 import { anyOf, binder, byLunarDate, byName, byPhone, ofClient } from './conditions';
 import { searchTurn, type SearchRequest } from './request';
 

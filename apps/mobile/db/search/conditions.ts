@@ -2,7 +2,7 @@
 import { foldName, ignoresSpaces } from '@/lib/search/fold';
 import { typedPatterns } from '@/lib/search/hangul';
 import type { Term } from '@/lib/search/terms';
-import type { Params } from '../connection';
+import type { Params } from '../connection/connection';
 
 /** Gives the placeholder that stands for a value. */
 export type Bind = (value: string | number) => string;

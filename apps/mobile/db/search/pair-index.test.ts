@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { addClient, addSession, openTestDatabase, readAll } from '@/test/records';
 import { eraseAllDatabases, newStorage } from '@/test/sqlite';
-import { deleteSession, saveSession } from '../sessions';
-import { startUpkeep } from '../upkeep';
+import { deleteSession, saveSession } from '../sessions/sessions';
+import { startUpkeep } from '../connection/upkeep';
 import { eraseStalePairs, findCandidates, updatePairIndex } from './pair-index';
 import { searchSessions } from './sessions';
 
@@ -40,7 +40,7 @@ test('with the index in any state, search finds what the scan does, and what a p
         chosen.text = text;
       }
       if (move === 'delete' && chosen) await deleteSession(db, live.splice(live.indexOf(chosen), 1)[0].session.id);
-      if (move === 'purge') await db.turn((sql) => sql.run('DELETE FROM sessions WHERE deletedAt IS NOT NULL'));
+      if (move === 'purge') await db.exclusively((sql) => sql.run('DELETE FROM sessions WHERE deletedAt IS NOT NULL'));
       if (move === 'index') await updatePairIndex(db);
       if (move === 'erase') await eraseStalePairs(db);
 
@@ -55,7 +55,7 @@ test('with the index in any state, search finds what the scan does, and what a p
       for (const { match } of found) expect(match.end).toBeGreaterThan(match.start);
       hits += found.length;
     }
-    await db.turn((sql) => sql.exec(`INSERT INTO pairs (pairs) VALUES ('integrity-check')`));
+    await db.exclusively((sql) => sql.exec(`INSERT INTO pairs (pairs) VALUES ('integrity-check')`));
     eraseAllDatabases();
   });
   await fc.assert(property, { seed: 1, numRuns: 60 });
@@ -71,7 +71,7 @@ test('upkeep indexes sessions from before the index and after, and the index the
   await db.close();
 
   db = await openTestDatabase({ storage });
-  const candidates = () => db.turn((sql) => findCandidates(sql, [{ word: '이사', clientIds: null }]));
+  const candidates = () => db.exclusively((sql) => findCandidates(sql, [{ word: '이사', clientIds: null }]));
   const stop = startUpkeep(db, '1.0.0');
   expect(await candidates()).toBe('[1,2]');
   await jest.advanceTimersByTimeAsync(2000);

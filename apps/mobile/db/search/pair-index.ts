@@ -1,6 +1,6 @@
 import { ignoresSpaces } from '@/lib/search/fold';
-import type { Sql } from '../connection';
-import type { Database } from '../database';
+import type { Sql } from '../connection/connection';
+import type { Database } from '../connection/database';
 import { binder } from './conditions';
 
 // FTS5's own tokenizers cannot find a two-syllable word inside a longer one, so the index holds each session's pairs of

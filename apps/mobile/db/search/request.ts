@@ -1,9 +1,9 @@
 import type { Client } from '@saju/records';
 import type { Span } from '@/lib/search/period';
-import type { Sql } from '../connection';
-import type { Database } from '../database';
-import { DbFailure } from '../failure';
-import type { PageRequest } from '../page';
+import type { Sql } from '../connection/connection';
+import type { Database } from '../connection/database';
+import { DbFailure } from '../connection/failure';
+import type { PageRequest } from '../reading/page';
 
 /** What the chips narrow a search to. A client is within a span of time if one of their visits is. */
 export type Narrowing = { gender?: Client['gender']; span?: Span };
@@ -13,5 +13,5 @@ export type SearchRequest = PageRequest & Narrowing & { signal?: { aborted: bool
 
 /** Looks at the signal when the turn comes, so that queries overtaken while they queued cost nothing. */
 export function searchTurn<Result>(db: Database, { signal }: SearchRequest, work: (sql: Sql) => Promise<Result>) {
-  return db.turn((sql) => (signal?.aborted ? Promise.reject(new DbFailure('aborted')) : work(sql)));
+  return db.exclusively((sql) => (signal?.aborted ? Promise.reject(new DbFailure('aborted')) : work(sql)));
 }

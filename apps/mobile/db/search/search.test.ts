@@ -1,7 +1,7 @@
 import { addClient, addSession, openTestDatabase, readAll } from '@/test/records';
 import { eraseAllDatabases, newStorage } from '@/test/sqlite';
-import { deleteClient } from '../clients';
-import { deleteSession } from '../sessions';
+import { deleteClient } from '../clients/clients';
+import { deleteSession } from '../sessions/sessions';
 import { searchClients } from './clients';
 import { updatePairIndex } from './pair-index';
 import { searchSessions } from './sessions';
@@ -113,7 +113,7 @@ describe('a scan of many slices', () => {
   let db, client;
   beforeEach(async () => {
     db = await openTestDatabase({ storage: newStorage({ hasFts5: false }) });
-    await db.turn((sql) => sql.exec('PRAGMA synchronous = OFF'));
+    await db.exclusively((sql) => sql.exec('PRAGMA synchronous = OFF'));
     client = await addClient(db);
     for (let index = 1; index <= 2500; index++) {
       await addSession(db, client, { topic: String(index), note: index % 500 < 2 ? '이사' : '직장' });

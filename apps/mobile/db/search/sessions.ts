@@ -1,12 +1,12 @@
 import { countCodePoints, type Session } from '@saju/records';
 import { highlight, snippetOf, type Highlighted } from '@/lib/search/highlight';
 import { termsOf, type Term } from '@/lib/search/terms';
-import { CLIENT_FACTS, type ClientFacts } from '../client-list';
-import type { Sql } from '../connection';
-import type { Database } from '../database';
-import { PAGE_SIZE, pageOf, paging, type Cursor, type Page } from '../page';
-import { NEWEST_FIRST, SHOWN_SESSIONS } from '../session-lists';
-import { decode } from '../decode';
+import { CLIENT_FACTS, type ClientFacts } from '../clients/client-list';
+import type { Sql } from '../connection/connection';
+import type { Database } from '../connection/database';
+import { PAGE_SIZE, pageOf, paging, type Cursor, type Page } from '../reading/page';
+import { NEWEST_FIRST, SHOWN_SESSIONS } from '../sessions/session-lists';
+import { decode } from '../reading/decode';
 import { anyOf, binder, holding, ofClient, type Bind } from './conditions';
 import { findCandidates, type Sought } from './pair-index';
 import { searchTurn, type SearchRequest } from './request';

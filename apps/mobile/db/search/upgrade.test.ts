@@ -1,8 +1,8 @@
 import { openTestDatabase, PRACTITIONER } from '@/test/records';
 import { eraseAllDatabases, newStorage } from '@/test/sqlite';
-import { connect } from '../connection';
+import { connect } from '../connection/connection';
 import { FIRST } from '../migrations/first';
-import { databaseName } from '../open';
+import { databaseName } from '../connection/open';
 import { searchClients } from './clients';
 import { createPairIndex, findCandidates, updatePairIndex } from './pair-index';
 import { searchSessions } from './sessions';
@@ -33,5 +33,6 @@ test.each([true, false])('records of the first format are found in the new ways 
   expect((await searchSessions(db, '을목 재물운')).items).toHaveLength(1);
   await updatePairIndex(db);
   expect((await searchSessions(db, '을목 재물운')).items).toHaveLength(1);
-  if (hasFts5) expect(await db.turn((sql) => findCandidates(sql, [{ word: '재물', clientIds: null }]))).toBe('[1]');
+  if (hasFts5)
+    expect(await db.exclusively((sql) => findCandidates(sql, [{ word: '재물', clientIds: null }]))).toBe('[1]');
 });

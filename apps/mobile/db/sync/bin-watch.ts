@@ -1,11 +1,11 @@
 // What sync does to the bin. `binWatch` has a row for each record in it.
 import { CAME_BACK, describe, isBare, packStamps, stampsByField, withTimes, type Change } from '@saju/records';
-import { BIN_DAYS, BIN_KINDS, editsWithin, IN_BIN } from '../bin';
-import type { Transaction } from '../database';
-import { deleteRecords } from '../deletions';
-import { noteReturns } from '../returns';
-import { AMONG_IDS, selectIds, tableOf } from '../tables';
-import { readChanges, writeChanges } from '../versions';
+import { BIN_DAYS, BIN_KINDS, editsWithin, IN_BIN } from '../bin/bin';
+import type { Transaction } from '../connection/database';
+import { deleteRecords } from '../writing/deletions';
+import { noteReturns } from './returns';
+import { AMONG_IDS, selectIds, tableOf } from '../writing/tables';
+import { readChanges, writeChanges } from '../writing/versions';
 
 const watched = (kind: string, condition: string) => `SELECT id FROM binWatch WHERE kind = '${kind}' AND ${condition}`;
 

@@ -18,13 +18,13 @@ import {
   type Records,
   withFreshChart,
 } from '@saju/records';
-import type { Database, Transaction } from '../database';
-import { noteReturns } from '../returns';
-import { storeKept } from '../saves';
-import { readState, writeState } from '../state';
-import { decode } from '../decode';
-import { AMONG_IDS, selectIds, writeRecords } from '../tables';
-import { readChanges, writeChanges, writeVersions } from '../versions';
+import type { Database, Transaction } from '../connection/database';
+import { noteReturns } from './returns';
+import { storeKept } from '../writing/saves';
+import { readState, writeState } from '../connection/state';
+import { decode } from '../reading/decode';
+import { AMONG_IDS, selectIds, writeRecords } from '../writing/tables';
+import { readChanges, writeChanges, writeVersions } from '../writing/versions';
 import { recheckBin } from './bin-watch';
 
 /** The kind under which `versions` holds a change that this release cannot read, whole, by its key. */

@@ -1,8 +1,8 @@
 // Texts whose client is on no device any more, as when a restored server crosses a deletion. They are shown to be rehomed.
-import type { Database } from '../database';
-import { deleteRecords } from '../deletions';
-import { saveRecord } from '../saves';
-import { readState } from '../state';
+import type { Database } from '../connection/database';
+import { deleteRecords } from '../writing/deletions';
+import { saveRecord } from '../writing/saves';
+import { readState } from '../connection/state';
 import { UNREAD } from './inbox';
 
 export type Orphan = { kind: 'session' | 'rival'; id: string; at: string; text: string };

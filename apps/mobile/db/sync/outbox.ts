@@ -7,9 +7,9 @@ import {
   type PushRequest,
   type PushResponse,
 } from '@saju/records';
-import type { Database } from '../database';
-import { readState, writeState } from '../state';
-import { readChanges } from '../versions';
+import type { Database } from '../connection/database';
+import { readState, writeState } from '../connection/state';
+import { readChanges } from '../writing/versions';
 import { UNREAD } from './inbox';
 
 type Queued = { kind: string; id: string; unsent: number; bytes: number; unread: string | null };
@@ -37,7 +37,7 @@ export type Batch = { request: PushRequest; places: number[]; isFull: boolean };
 
 /** The oldest unsent saves, up to about `maxBytes` but at least one; null if there are none. */
 export function readPush(db: Database, maxBytes: number): Promise<Batch | null> {
-  return db.turn(async (sql) => {
+  return db.exclusively(async (sql) => {
     const limit = Math.min(SYNC_LIMITS.batchRecords, Math.ceil(maxBytes / RECORD_BYTES));
     const queued = await sql.all<Queued>(OLDEST_UNSENT, { limit });
     const batch = firstThatFit(queued, maxBytes);

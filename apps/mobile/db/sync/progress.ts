@@ -1,6 +1,6 @@
 import { STORAGE_FULL } from '@saju/records';
-import type { Database } from '../database';
-import { readState } from '../state';
+import type { Database } from '../connection/database';
+import { readState } from '../connection/state';
 import { UNREAD } from './inbox';
 
 export type SyncProgress = {
@@ -24,7 +24,7 @@ export type SyncProgress = {
 };
 
 export function readProgress(db: Database): Promise<SyncProgress> {
-  return db.turn(async (sql) => {
+  return db.exclusively(async (sql) => {
     const { profilePatch = {}, reconcileDue = false, accountGone = false, ...state } = await readState(sql);
     const { lastSyncedAt = null, firstSyncCount = 0, firstSyncTotal = null } = state;
     const counts = await sql.first<Record<string, number>>(

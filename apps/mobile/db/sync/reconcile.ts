@@ -1,11 +1,11 @@
 // Run once a pull has reached its end, when the device knows all that the server knew after its last push.
 import { childrenOf, idOf, RECORD_KINDS, type RecordKind } from '@saju/records';
-import { BIN_KINDS, IN_BIN } from '../bin';
-import type { Database, Transaction } from '../database';
-import { deletedWith, makeWhole, readParents, readUnpurged } from '../deletions';
+import { BIN_KINDS, IN_BIN } from '../bin/bin';
+import type { Database, Transaction } from '../connection/database';
+import { deletedWith, makeWhole, readParents, readUnpurged } from '../writing/deletions';
 import { eraseStalePairs } from '../search/pair-index';
-import { readState, writeState } from '../state';
-import { AMONG_IDS, selectIds, tableOf } from '../tables';
+import { readState, writeState } from '../connection/state';
+import { AMONG_IDS, selectIds, tableOf } from '../writing/tables';
 import { deleteExpired, restoreUnseen, watchBin } from './bin-watch';
 
 /**
@@ -46,7 +46,7 @@ const PARENTS_FIRST = [...RECORD_KINDS].sort((one, other) => childrenOf(other).l
 async function scrub(db: Database) {
   if (!(await readState(db)).scrubDue) return;
   await eraseStalePairs(db);
-  await db.turn(async (sql) => {
+  await db.exclusively(async (sql) => {
     await sql.exec('PRAGMA wal_checkpoint(TRUNCATE)');
     await writeState(sql, { scrubDue: false });
   });

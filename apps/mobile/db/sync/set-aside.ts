@@ -1,5 +1,5 @@
 import { STORAGE_FULL, type RecordKind } from '@saju/records';
-import type { Database } from '../database';
+import type { Database } from '../connection/database';
 
 /** A record that the server refused. It stays on the device as it is, and editing it sends it again. */
 export type SetAside = {

@@ -1,7 +1,7 @@
 import { type Pace, type Practice, stretch } from '@saju/intake';
 import { idOf, type RecordKind, type Records } from '@saju/records';
-import type { Database } from '../database';
-import { readRecords, selectIds } from '../tables';
+import type { Database } from '../connection/database';
+import { readRecords, selectIds } from '../writing/tables';
 import { inSlices } from './slices';
 
 const OF_SHOWN_CLIENT = 'JOIN clients ON clients.id = clientId AND clients.shown';
@@ -9,7 +9,7 @@ const BY_CLIENT = 'clients.name, clients.id';
 
 /** Every record that is not in the bin, as of one moment: clients by name, and each one's sessions by date. */
 export function readPractice(db: Database, pace: Pace): Promise<Practice> {
-  return db.turn(async (sql) => {
+  return db.exclusively(async (sql) => {
     async function read<Kind extends RecordKind>(kind: Kind, source: string, part: Pace) {
       const records: Records[Kind][] = [];
       await inSlices(await selectIds(sql, source), part, async (ids) => {

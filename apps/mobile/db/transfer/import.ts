@@ -8,12 +8,12 @@ import {
   stretch,
 } from '@saju/intake';
 import { idOf, type RecordKind } from '@saju/records';
-import { binRecords } from '../bin';
-import { countClients } from '../clients';
-import type { Database, Transaction } from '../database';
-import { DbFailure } from '../failure';
-import { type Edit, importRecords, saveFields } from '../saves';
-import { AMONG_IDS, selectIds, tableOf } from '../tables';
+import { binRecords } from '../bin/bin';
+import { countClients } from '../clients/clients';
+import type { Database, Transaction } from '../connection/database';
+import { DbFailure } from '../connection/failure';
+import { type Edit, importRecords, saveFields } from '../writing/saves';
+import { AMONG_IDS, selectIds, tableOf } from '../writing/tables';
 import { countPlan, planGroups, type PlannedClient, planImport } from './plan';
 import { inSlices } from './slices';
 

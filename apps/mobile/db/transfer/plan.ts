@@ -14,7 +14,7 @@ import {
 } from '@saju/intake';
 import { idOf } from '@saju/records';
 import { localDate } from '@/lib/format';
-import { AMONG_IDS, type Reader, selectIds } from '../tables';
+import { AMONG_IDS, type Reader, selectIds } from '../writing/tables';
 import { inSlices } from './slices';
 
 export interface PlannedClient {

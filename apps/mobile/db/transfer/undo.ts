@@ -1,9 +1,9 @@
 import { type Pace, stretch } from '@saju/intake';
 import type { RecordKind } from '@saju/records';
-import { type BinKind, binRecords } from '../bin';
-import type { Database, Transaction } from '../database';
-import { deleteRecords } from '../deletions';
-import { selectIds, tableOf } from '../tables';
+import { type BinKind, binRecords } from '../bin/bin';
+import type { Database, Transaction } from '../connection/database';
+import { deleteRecords } from '../writing/deletions';
+import { selectIds, tableOf } from '../writing/tables';
 import { inSlices } from './slices';
 
 export type LastImport = { fileName: string; at: string; clients: number; sessions: number };

@@ -11,7 +11,7 @@ export { entry, form, unsaved } from './form';
 export { lock } from './lock';
 export { luck, stars, school, shown } from './reading';
 export { search } from './search';
-export { sessions, standingNote, slips } from './sessions';
+export { sessions, standingNote, takingBack } from './sessions';
 export { sheet, onSheet } from './sheet';
 export { sync } from './sync';
 export { transfer } from './transfer';

@@ -98,7 +98,7 @@ export const standingNote = {
   empty: both('격국, 용신, 가족 사항', 'Structure, useful god, family facts'),
 };
 
-export const slips = {
+export const takingBack = {
   discard: both('변경 내용 저장 안 함', 'Discard changes'),
   discardDetail: both(
     '마지막으로 저장한 뒤에 고친 내용이 지워집니다. 되돌릴 수 없습니다.',

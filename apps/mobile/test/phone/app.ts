@@ -34,7 +34,7 @@ export const launch = (initialUrl = '/') => renderRouter(ROUTES, { initialUrl })
 export async function quit() {
   const session = await AsyncStorage.getItem('session');
   await cleanupAsync();
-  await act(jest.requireActual('@/store/open-practice').closePractice);
+  await act(jest.requireActual('@/store/shell/open-practice').closePractice);
   await AsyncStorage.setItem('session', session);
 }
 

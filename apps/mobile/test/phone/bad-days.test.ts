@@ -1,8 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { MIGRATIONS } from '@/db/migrations';
-import { databaseName } from '@/db/open';
-import { useAccount } from '@/store/account';
+import { databaseName } from '@/db/connection/open';
+import { useAccount } from '@/store/account/account';
 import { launch, quit, see, signInAndAddClient } from './app';
 
 test('records from a newer version are left whole, with a message that says so', async () => {

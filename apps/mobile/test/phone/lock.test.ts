@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from 'expo-router/testing-library';
 import * as ScreenCapture from 'expo-screen-capture';
 import { AppState, BackHandler, Modal, Platform } from 'react-native';
-import { useAccount } from '@/store/account';
-import { useLockSetting } from '@/store/lock';
+import { useAccount } from '@/store/account/account';
+import { useLockSetting } from '@/store/lock/lock';
 import { labelled, launch, quit, see, signInAndAddClient, tap, type, world } from './app';
 import { authenticateAsync, device } from './screen-lock';
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
-import { useAccount } from '@/store/account';
+import { useAccount } from '@/store/account/account';
 import { labelled, see, signInAndAddClient, tap } from './app';
 
 /** Changes the stored client behind the app's back, as another release could have left it. */

@@ -10,8 +10,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Opened, Scroll } from '@/components/ui/Scroll';
 import { space } from '@/lib/tokens';
-import { showMonth, useCalendar, useDayCounts } from '@/store/calendar';
-import { useHolidays } from '@/store/holidays';
+import { showMonth, useCalendar, useDayCounts } from '@/store/calendar/calendar';
+import { useHolidays } from '@/store/calendar/holidays';
 import { useWords } from '@/store/preferences';
 
 /** A month's first term falls before its 10th, so the pillars of the 15th rule most of it. */

@@ -9,8 +9,8 @@ import { Gutter, Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
 import { SearchField } from '@/components/ui/SearchField';
 import { useWords } from '@/store/preferences';
-import type { Chips } from '@/store/search';
-import { useSearchStart } from '@/store/search-start';
+import type { Chips } from '@/store/search/search';
+import { useSearchStart } from '@/store/search/search-start';
 
 function Search() {
   const t = useWords();

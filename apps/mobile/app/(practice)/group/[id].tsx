@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { GroupDetail } from '@/components/groups/GroupDetail';
 import { LoadedScreen } from '@/components/ui/Loaded';
-import { useGroup } from '@/store/groups';
+import { useGroup } from '@/store/groups/groups';
 
 export default function GroupScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();

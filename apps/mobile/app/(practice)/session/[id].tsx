@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { SessionEditor } from '@/components/sessions/SessionEditor';
 import { LoadedScreen } from '@/components/ui/Loaded';
 import type { NoteField } from '@/lib/forms/session-form';
-import { useSessionForEditing } from '@/store/editing';
+import { useSessionForEditing } from '@/store/sessions/editing';
 
 /** `client` is given for a new session; `field`, `start` and `end` by a search result. */
 type Params = { id: string; client?: string; field?: NoteField; start?: string; end?: string };

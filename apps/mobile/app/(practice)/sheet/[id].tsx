@@ -5,7 +5,7 @@ import { LoadedScreen } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
 import { Gutter, Screen } from '@/components/ui/Screen';
 import { chartOf } from '@/lib/chart/chart-of';
-import { useClient } from '@/store/clients';
+import { useClient } from '@/store/clients/clients';
 import { useWords } from '@/store/preferences';
 
 export default function SheetScreen() {

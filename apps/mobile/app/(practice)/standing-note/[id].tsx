@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { StandingNoteEditor } from '@/components/sessions/StandingNoteEditor';
 import { LoadedScreen } from '@/components/ui/Loaded';
-import { useOpenedClient } from '@/store/editing';
+import { useOpenedClient } from '@/store/sessions/editing';
 
 /** `id` is the client's. `start` and `end` are given by a search result. */
 export default function StandingNoteScreen() {

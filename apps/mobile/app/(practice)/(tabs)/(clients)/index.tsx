@@ -9,7 +9,7 @@ import { Rehearsal } from '@/components/shell/Rehearsal';
 import { TabHeader } from '@/components/ui/Header';
 import { Later } from '@/components/ui/Later';
 import { Screen } from '@/components/ui/Screen';
-import { Column } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Flex';
 import { useWords } from '@/store/preferences';
 
 const notices = (

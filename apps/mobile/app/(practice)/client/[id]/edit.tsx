@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { ChartForm } from '@/components/chart-form/ChartForm';
 import { LoadedScreen } from '@/components/ui/Loaded';
-import { useOpenedClient } from '@/store/editing';
+import { useOpenedClient } from '@/store/sessions/editing';
 
 export default function EditChartScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();

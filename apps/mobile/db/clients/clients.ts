@@ -1,0 +1,116 @@
+import { placeById } from '@saju/engine';
+import { chartFieldsOf, toStoredText, type BirthFields, type Client } from '@saju/records';
+import type { Sql } from '../connection/connection';
+import type { Database, Transaction } from '../connection/database';
+import { deleteWithDrafts, makeWhole } from '../writing/deletions';
+import { getDraft, removeDraft, seenWithDraft, type Draft } from '../sessions/drafts';
+import { DbFailure } from '../connection/failure';
+import { saveFields, saveRecord, seenIn, type Seen } from '../writing/saves';
+import { isShown, readRecords } from '../writing/tables';
+import { contentOf, readChanges } from '../writing/versions';
+
+/** What the form gives. `id` is made when the form opens, so that a double tap saves one client. */
+export type ClientInput = BirthFields & Pick<Client, 'id' | 'name' | 'gender' | 'calendarInput' | 'memo' | 'phone'>;
+
+/** A birth is given whole or not at all. */
+export type ClientFields = Partial<Omit<ClientInput, 'id'> & Pick<Client, 'standingNote'>>;
+
+const TIDY = {
+  name: (text: string) => toStoredText(text).trim(),
+  phone: (text: string) => toStoredText(text).trim(),
+  memo: toStoredText,
+  standingNote: toStoredText,
+};
+
+/** Texts as they are stored, and with a birth its zone and chart. Throws the engine's error for an impossible birth. */
+function toStored(fields: ClientFields, stored?: Client) {
+  const tidied = { ...fields };
+  for (const name of Object.keys(TIDY) as (keyof typeof TIDY)[]) {
+    const text = fields[name];
+    if (text !== undefined) tidied[name] = TIDY[name](text);
+  }
+  if (fields.placeId === undefined) return tidied;
+  // A place that this release lacks keeps the zone that it came with.
+  const timeZone = placeById(fields.placeId)?.timeZone ?? fields.timeZone ?? stored?.timeZone;
+  return { ...tidied, timeZone, ...chartFieldsOf({ ...stored, ...fields, timeZone } as BirthFields) };
+}
+
+/**
+ * Adds a client. With a `cap`, adding to that many clients or more fails as `clientCap`. Whether the birth lies in the
+ * future is the form's to check.
+ */
+export function saveClient(
+  db: Database,
+  { id, ...fields }: ClientInput,
+  { cap }: { cap?: number } = {},
+): Promise<Client> {
+  return db.write('save', async (tx) => {
+    const [stored] = await readRecords(tx, 'client', [id]);
+    if (cap !== undefined && !isShown(stored) && (await countClients(tx)) >= cap) throw new DbFailure('clientCap');
+    return (await saveRecord(tx, 'client', { id, fields: toStored(fields, stored) })).record;
+  });
+}
+
+/** Saves over a client that another device may have binned or deleted meanwhile: what was typed brings it back, whole. */
+export async function editClient(tx: Transaction, id: string, fields: ClientFields, seen?: Seen) {
+  const [stored] = await readRecords(tx, 'client', [id]);
+  if (!stored) throw new DbFailure('gone');
+  const saved = await saveRecord(tx, 'client', { id, fields: { ...toStored(fields, stored), binnedAt: null }, seen });
+  if (stored.deletedAt) await makeWhole(tx);
+  return { client: saved.record, seen: saved.seen };
+}
+
+/** Saves the fields that a form changed. Saving the standing note removes its draft. */
+export function changeClient(db: Database, id: string, fields: ClientFields, seen?: Seen) {
+  return db.write('save', async (tx) => {
+    if (fields.standingNote !== undefined) await removeDraft(tx, id);
+    return editClient(tx, id, fields, seen);
+  });
+}
+
+/** Gives many clients one school. Those that are no longer shown are left out. */
+export function changeClients(db: Database, ids: string[], fields: Pick<ClientFields, 'school'>): Promise<void> {
+  return db.write('save', async (tx) => {
+    const shown = (await readRecords(tx, 'client', ids)).filter(isShown);
+    await saveFields(
+      tx,
+      'client',
+      shown.map(({ id }) => ({ id, fields })),
+    );
+  });
+}
+
+export type OpenedClient = { client: Client; draft: Draft | null; seen: Seen };
+
+/** A client for a form, with the draft of its standing note. One that is no longer shown opens only for its draft. */
+export function openClient(db: Database, id: string): Promise<OpenedClient | null> {
+  return db.exclusively(async (sql) => {
+    const change = (await readChanges({ ...sql, accountId: db.accountId }, 'client', [id])).get(id);
+    if (!change?.stamps) return null;
+    const [client, draft] = [contentOf('client', change), await getDraft(sql, id)];
+    return draft || isShown(client) ? { client, draft, seen: seenWithDraft(seenIn(change), draft) } : null;
+  });
+}
+
+/** In the order of `ids`, leaving out any that is unknown, deleted or in the bin. */
+export async function getClients(db: Database, ids: string[]): Promise<Client[]> {
+  const found = new Map((await readRecords(db, 'client', ids)).map((client) => [client.id, client]));
+  return ids.map((id) => found.get(id)).filter(isShown);
+}
+
+export async function getClient(db: Database, id: string): Promise<Client | null> {
+  return (await getClients(db, [id]))[0] ?? null;
+}
+
+export async function countClients(db: Pick<Sql, 'all'>): Promise<number> {
+  // An unfiltered count only adds up an index's pages; the hidden, which are few, have an index of their own.
+  const [row] = await db.all<{ count: number }>(
+    `SELECT (SELECT count(*) FROM clients) - (SELECT count(*) FROM clients WHERE NOT shown) AS count`,
+  );
+  return row?.count ?? 0;
+}
+
+/** Deletes a client with its sessions, drafts and memberships. */
+export function deleteClient(db: Database, id: string): Promise<void> {
+  return db.write('save', (tx) => deleteWithDrafts(tx, 'client', [id]));
+}

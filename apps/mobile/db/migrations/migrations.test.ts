@@ -1,0 +1,116 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
+import { createFakeApi } from '@saju/records/fake';
+import { newDevice } from '@/test/device';
+import { NO_CODE_LIMITS } from '@/test/network';
+import { openTestDatabase, PRACTITIONER } from '@/test/records';
+import { eraseAllDatabases, newStorage } from '@/test/sqlite';
+import { listClients } from '../clients/client-list';
+import { changeClient, getClient } from '../clients/clients';
+import { listGroups } from '../groups/groups';
+import { listHolidays } from '../calendar/holidays';
+import { databaseName } from '../connection/open';
+import { getProfile } from '../account/profile';
+import { updatePairIndex } from '../search/pair-index';
+import { searchSessions } from '../search/sessions';
+import { getSession, openSession, saveSession } from '../sessions/sessions';
+import { writeState } from '../connection/state';
+import { readPush } from '../sync/outbox';
+import { hasUnsent, readProgress } from '../sync/progress';
+import { retrySetAside } from '../sync/set-aside';
+
+afterEach(eraseAllDatabases);
+
+const ACCOUNT = { ...PRACTITIONER, id: 'fa4e0000-0000-4000-8000-000000000002' };
+
+// The fixtures were written by release 1.0.0's own code. They are never made again: every later version must open them.
+const fixture = (name) => gunzipSync(readFileSync(require.resolve(`../../test/fixtures/${name}.gz`)));
+
+function storageWith(name) {
+  const storage = newStorage();
+  writeFileSync(join(storage.folder, databaseName(ACCOUNT.id)), fixture(name));
+  return storage;
+}
+
+const openFirstFormat = () => openTestDatabase({ storage: storageWith('device-1.db'), practitioner: ACCOUNT });
+
+const openDrafts = async (db) =>
+  Promise.all((await db.all('SELECT id FROM drafts ORDER BY updatedAt')).map(({ id }) => openSession(db, id)));
+
+test('a database of the first format keeps its records, draft and search index', async () => {
+  const db = await openFirstFormat();
+  expect((await listClients(db, 'name')).items).toMatchObject([
+    { name: '김민준', dayPillar: { stem: 1, branch: 1 }, lastConsultedAt: '2026-05-01T05:00:00.000Z' },
+    { name: '박서연', lunarBirthDate: '1990-02-30' },
+  ]);
+  expect(await listGroups(db)).toMatchObject([{ name: '가족', memberCount: 1 }]);
+  expect(await openDrafts(db)).toMatchObject([
+    { client: { name: '김민준' }, draft: { fields: { note: '쓰다 만 글' } } },
+  ]);
+  expect(await listHolidays(db, '2026-01-01', '2026-12-31')).toHaveLength(1);
+  expect(await getProfile(db)).toEqual({ ...ACCOUNT, displayName: '청담' });
+
+  await updatePairIndex(db);
+  const [hit] = (await searchSessions(db, '장이사')).items;
+  expect(await getSession(db, hit.id)).toMatchObject({ note: '봄에 포장이사를 알아봄', followUp: '2026-04-01' });
+  expect((await searchSessions(db, 'école')).items).toHaveLength(1);
+});
+
+test('it keeps what it had not sent', async () => {
+  const db = await openFirstFormat();
+  expect(await readProgress(db)).toMatchObject({ pending: 2, setAside: 1, firstSyncCount: null });
+  const { changes } = (await readPush(db, 1e6)).request;
+  expect(changes.map(({ record }) => record.note)).toEqual(['École 유학, 아직 보내지 않음']);
+});
+
+test('upgraded in the middle of its work, it sends its saves, refusals and drafts, and copies only a real conflict', async () => {
+  const fake = createFakeApi({ codeLimits: NO_CODE_LIMITS });
+  const upgraded = await newDevice(fake, { storage: storageWith('device-1-mid-sync.db') });
+  fake.restore(new Map(JSON.parse(fixture('device-1-server.json').toString())));
+  const { db, api, link, sync } = upgraded;
+  await db.write('device', async (tx) => writeState(tx, { epoch: (await api.pull({})).epoch }));
+
+  // What another device adds in the new format is not undone by a row that never had the field.
+  const other = await newDevice(fake);
+  await other.sync();
+  const { id: clientId } = (await listClients(db, 'name')).items[0];
+  await changeClient(other.db, clientId, { standingNote: '새 형식의 글' });
+  await other.sync();
+
+  const pulls = [];
+  link.intercept = ({ path, query }, deliver) => (path === '/sync/pull' && pulls.push(query.since), deliver());
+  await retrySetAside(db);
+  await sync();
+  expect(pulls[0]).toBeUndefined();
+  const drafts = await openDrafts(db);
+  expect(drafts[0].draft.fields).toEqual({ note: '초안 쓰는 중' });
+  for (const { id, draft, seen } of drafts)
+    await saveSession(db, { id, clientId, ...draft.fields, followUp: null }, seen);
+  await sync();
+  await other.sync();
+
+  for (const device of [upgraded, other]) {
+    const sessions = await device.db.all('SELECT note, conflictCopy FROM sessions ORDER BY note');
+    expect(sessions.map(({ note, conflictCopy }) => note + (conflictCopy ? '*' : ''))).toEqual([
+      '거절 고침',
+      '그대로 처음',
+      '새 상담 처음',
+      '새 초안 쓰는 중',
+      '안 보냄 고침',
+      '저쪽 수정 고침',
+      '초안 쓰는 중',
+      '충돌 이쪽',
+      '충돌 저쪽*',
+    ]);
+    expect((await listClients(device.db, 'name')).items).toMatchObject([{ name: '성춘향' }]);
+    expect(await getClient(device.db, clientId)).toMatchObject({ standingNote: '새 형식의 글', memo: '단골' });
+    expect(await listGroups(device.db)).toMatchObject([{ name: '춘향이네', memberCount: 1 }]);
+    expect([(await getProfile(device.db)).displayName, await hasUnsent(device.db)]).toEqual(['청담', false]);
+  }
+});
+
+test('once migrated it has the schema of a new database', async () => {
+  const schemaOf = (db) => db.all('SELECT name, sql FROM sqlite_schema ORDER BY name');
+  expect(await schemaOf(await openFirstFormat())).toEqual(await schemaOf(await openTestDatabase()));
+});

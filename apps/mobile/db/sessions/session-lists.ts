@@ -1,0 +1,117 @@
+import type { Session } from '@saju/records';
+import type { Database } from '../connection/database';
+import { pageOf, paging, type Order, type Page, type PageRequest } from '../reading/page';
+import { decode } from '../reading/decode';
+
+/** A session in a list: never its whole note. */
+export type SessionSummary = Pick<
+  Session,
+  'id' | 'clientId' | 'at' | 'topic' | 'followUp' | 'followUpDone' | 'conflictCopy' | 'pillarsAsRead'
+> & {
+  clientName: string;
+  /** The first 200 characters of the note or, if that is empty, of the text for the client. */
+  firstLines: string;
+};
+
+export const NEWEST_FIRST: Order = { columns: ['at', 'seq'], direction: 'DESC' };
+
+/** CROSS JOIN makes SQLite walk the sessions' index, and look each client up. */
+export const SHOWN_SESSIONS = `
+  sessions CROSS JOIN clients ON clients.id = clientId
+  WHERE sessions.shown AND clients.shown`;
+
+const SUMMARY = `
+  sessions.id, clientId, name AS clientName, at, topic, followUp, followUpDone, conflictCopy, pillarsAsRead,
+  substr(ltrim(iif(note = '', clientText, note), char(9, 10, 13, 32)), 1, 200) AS firstLines`;
+
+const DUE = 'followUp <= $until AND followUpDone = 0';
+
+/** A client's history, newest first. */
+export async function listSessions(
+  db: Database,
+  clientId: string,
+  page: PageRequest = {},
+): Promise<Page<SessionSummary>> {
+  const { cursorColumn, pastCursor, orderAndLimit, params } = paging(NEWEST_FIRST, page);
+  const rows = await db.all<Record<string, unknown>>(
+    `SELECT ${SUMMARY}, ${cursorColumn} FROM ${SHOWN_SESSIONS}
+     AND clientId = $clientId AND ${pastCursor} ${orderAndLimit}`,
+    { ...params, clientId },
+  );
+  return pageOf<SessionSummary>(decode(rows), page);
+}
+
+/** A client's last session before the instant `before`, other than `except`. */
+export async function findSessionBefore(db: Database, clientId: string, before: string, except = '') {
+  const rows = await db.all<Record<string, unknown>>(
+    `SELECT ${SUMMARY} FROM ${SHOWN_SESSIONS} AND clientId = $clientId AND at < $before AND sessions.id <> $except
+     ORDER BY at DESC, seq DESC LIMIT 1`,
+    { clientId, before, except },
+  );
+  return decode<SessionSummary>(rows)[0] ?? null;
+}
+
+/** Topics that the latest 300 sessions have more than once, the most used first. */
+export async function listFrequentTopics(db: Database, limit: number): Promise<string[]> {
+  const rows = await db.all<{ topic: string }>(
+    `SELECT topic FROM (SELECT trim(topic) AS topic, at FROM ${SHOWN_SESSIONS} ORDER BY at DESC LIMIT 300)
+     WHERE topic <> '' GROUP BY topic HAVING count(*) > 1 ORDER BY count(*) DESC, max(at) DESC LIMIT $limit`,
+    { limit },
+  );
+  return rows.map(({ topic }) => topic);
+}
+
+export async function countSessions(db: Database, clientId: string): Promise<number> {
+  const [row] = await db.all<{ count: number }>(
+    `SELECT count(*) AS count FROM ${SHOWN_SESSIONS} AND clientId = $clientId`,
+    { clientId },
+  );
+  return row?.count ?? 0;
+}
+
+/** Follow-ups not yet done that are due on or before `until` (YYYY-MM-DD), the longest overdue first. */
+export async function listFollowUps(db: Database, until: string, limit: number): Promise<SessionSummary[]> {
+  return decode(
+    await db.all(`SELECT ${SUMMARY} FROM ${SHOWN_SESSIONS} AND ${DUE} ORDER BY followUp, clientId, seq LIMIT $limit`, {
+      until,
+      limit,
+    }),
+  );
+}
+
+export async function countFollowUps(db: Database, until: string): Promise<number> {
+  const [row] = await db.all<{ count: number }>(`SELECT count(*) AS count FROM ${SHOWN_SESSIONS} AND ${DUE}`, {
+    until,
+  });
+  return row?.count ?? 0;
+}
+
+export interface DraftOffer {
+  id: string;
+  clientId: string;
+  /** Null if the client has been purged. */
+  clientName: string | null;
+  topic: string;
+  firstLines: string;
+  /** How many drafts there are, those past the limit included. */
+  total: number;
+}
+
+const draftText = (...names: string[]) =>
+  `substr(coalesce(${names.map((name) => `nullif(fields ->> '${name}', '')`).join(', ')}, ''), 1, 200)`;
+
+/** A draft goes to the bin with its record, and comes back with it. One typed afterwards is still offered. */
+const binnedSince = (table: string) => `(${table}.deletedAt IS NULL AND ${table}.binnedAt >= drafts.updatedAt) IS TRUE`;
+
+/** How the latest drafts begin, of one client or of all. A draft may be of any length, so none is read whole. */
+export function listDraftOffers(db: Database, clientId: string | undefined, limit: number): Promise<DraftOffer[]> {
+  return db.all(
+    `SELECT drafts.id, drafts.clientId, name AS clientName, count(*) OVER () AS total,
+       ${draftText('topic')} AS topic, ${draftText('note', 'clientText', 'standingNote')} AS firstLines
+     FROM drafts LEFT JOIN clients ON clients.id = drafts.clientId LEFT JOIN sessions ON sessions.id = drafts.id
+     WHERE ($clientId IS NULL OR drafts.clientId = $clientId)
+       AND NOT ${binnedSince('clients')} AND NOT ${binnedSince('sessions')}
+     ORDER BY drafts.updatedAt DESC LIMIT $limit`,
+    { clientId: clientId ?? null, limit },
+  );
+}

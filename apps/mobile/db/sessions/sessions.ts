@@ -1,0 +1,103 @@
+import { toStoredText, type Client, type Session } from '@saju/records';
+import { editClient } from '../clients/clients';
+import type { Database } from '../connection/database';
+import { deleteWithDrafts } from '../writing/deletions';
+import { getDraft, removeDraft, seenWithDraft, type Draft } from './drafts';
+import { DbFailure } from '../connection/failure';
+import { saveRecord, seenIn, type Seen } from '../writing/saves';
+import { isShown, readRecords, selectIds, type Reader } from '../writing/tables';
+import { contentOf, readChanges } from '../writing/versions';
+
+/** The fields that the editor changed. `id` is made when it opens, and is its draft's key too. A new session needs `at`. */
+export type SessionInput = Pick<Session, 'id' | 'clientId'> &
+  Partial<Pick<Session, 'at' | 'topic' | 'note' | 'clientText' | 'followUp' | 'followUpDone'>>;
+
+const TEXTS = ['topic', 'note', 'clientText'] as const;
+
+/**
+ * Adds or edits a session, and removes its draft in the same transaction. The first save stamps the client's pillars.
+ * Text outranks a deletion: a session or client that was binned or deleted in the meantime comes back.
+ */
+export function saveSession(db: Database, { id, clientId, ...entered }: SessionInput, seen?: Seen) {
+  return db.write('save', async (tx): Promise<{ session: Session; seen: Seen }> => {
+    const [[stored], [named]] = await Promise.all([
+      readRecords(tx, 'session', [id]),
+      readRecords(tx, 'client', [clientId]),
+    ]);
+    // Another device may have moved the session since the editor opened.
+    const ownerId = stored?.clientId ?? clientId;
+    const [owner] = ownerId === clientId ? [named] : await readRecords(tx, 'client', [ownerId]);
+    const client = isShown(owner) ? owner : (await editClient(tx, ownerId, {})).client;
+    const blank = stored ? {} : { topic: '', note: '', followUp: null, pillarsAsRead: client.pillars };
+    const fields: Partial<Session> = { ...blank, ...entered, clientId: client.id, binnedAt: null };
+    for (const name of TEXTS) if (entered[name] !== undefined) fields[name] = toStoredText(entered[name]);
+    // A new date is a new follow-up.
+    if (entered.followUp !== undefined && entered.followUp !== stored?.followUp) fields.followUpDone ??= false;
+    await removeDraft(tx, id);
+    const saved = await saveRecord(tx, 'session', { id, fields, seen });
+    return { session: saved.record, seen: saved.seen };
+  });
+}
+
+async function readShown(sql: Reader, id: string): Promise<Session | null> {
+  const [session] = await readRecords(sql, 'session', [id]);
+  if (!isShown(session)) return null;
+  const clients = await sql.all('SELECT 1 FROM clients WHERE id = $id AND shown', { id: session.clientId });
+  return clients.length > 0 ? session : null;
+}
+
+/** Null if the session or its client is unknown, deleted or in the bin. */
+export function getSession(db: Database, id: string): Promise<Session | null> {
+  return db.exclusively((sql) => readShown({ ...sql, accountId: db.accountId }, id));
+}
+
+export type OpenedSession = {
+  id: string;
+  client: Client;
+  /** Null until its first save. */
+  session: Session | null;
+  draft: Draft | null;
+  seen: Seen;
+};
+
+/** A session for the editor; `newFor` names the client of one never saved. What is no longer shown opens only for its draft. */
+export function openSession(db: Database, id: string, newFor?: string): Promise<OpenedSession | null> {
+  return db.exclusively(async (sql) => {
+    const reader = { ...sql, accountId: db.accountId };
+    const change = (await readChanges(reader, 'session', [id])).get(id);
+    const session = change?.stamps ? contentOf('session', change) : null;
+    const draft = await getDraft(sql, id);
+    const [client] = await readRecords(reader, 'client', [session?.clientId ?? draft?.clientId ?? newFor ?? '']);
+    const isOpenable = draft !== null || (isShown(client) && (change ? isShown(session ?? undefined) : true));
+    return client && isOpenable ? { id, client, session, draft, seen: seenWithDraft(seenIn(change), draft) } : null;
+  });
+}
+
+/** A blank session of any one client. Null if there is no client. */
+export async function openSampleSession(db: Database): Promise<OpenedSession | null> {
+  const [clientId] = await selectIds(db, 'SELECT id FROM clients WHERE shown LIMIT 1');
+  return clientId ? openSession(db, db.newId(), clientId) : null;
+}
+
+/** Deletes a session and its draft; for one that was never saved, the draft alone. */
+export function deleteSession(db: Database, id: string): Promise<void> {
+  return db.write('save', (tx) => deleteWithDrafts(tx, 'session', [id]));
+}
+
+/** Ticks a follow-up, keeps a conflict copy as an ordinary session, or moves a session to another client. Fails as `gone`. */
+export function changeSession(
+  db: Database,
+  id: string,
+  fields: Partial<Pick<Session, 'clientId' | 'followUpDone' | 'conflictCopy'>>,
+): Promise<void> {
+  return db.write('save', async (tx) => {
+    const { clientId } = fields;
+    const [stored] = await readRecords(tx, 'session', [id]);
+    const [client] = await readRecords(tx, 'client', [clientId ?? stored?.clientId ?? '']);
+    if (stored?.deletedAt !== null || !isShown(client)) throw new DbFailure('gone');
+    // A session under the wrong client was not read with that client's pillars.
+    const moved = clientId !== undefined && clientId !== stored.clientId && { pillarsAsRead: client.pillars };
+    await saveRecord(tx, 'session', { id, fields: { ...fields, ...moved } });
+    if (moved) tx.changed('draft');
+  });
+}

@@ -1,0 +1,174 @@
+// A save stamps the fields that it changes, and merges them into the stored record as another device's would be.
+import {
+  describe,
+  digestOf,
+  fieldsOf,
+  idOf,
+  lastChangeMs,
+  merge,
+  packStamps,
+  seenOf,
+  stampsByField,
+  valueOf,
+  withTimes,
+  type Change,
+  type RecordKind,
+  type Records,
+  type Stamp,
+} from '@saju/records';
+import type { Transaction } from '../connection/database';
+import { DbFailure } from '../connection/failure';
+import { readState, writeState } from '../connection/state';
+import { contentOf, readChanges, writeChanges } from './versions';
+
+/** The stamps of the texts and birth that a form opened with. What has replaced them since is kept, not overwritten. */
+export type Seen = Record<string, Stamp>;
+
+export function seenIn(change: Change | undefined): Seen {
+  if (!change) return {};
+  const { kept } = describe(change.kind);
+  return Object.fromEntries([...stampsByField(change)].filter(([field]) => kept.includes(field)));
+}
+
+/** Gives the function that stamps a save: by this database, and later than the record's last change whatever the clock says. */
+export async function stamper(tx: Transaction): Promise<(...changed: (Change | undefined)[]) => Stamp> {
+  const state = await readState(tx);
+  if (state.accountGone) throw new DbFailure('accountGone');
+  const by = state.author ?? tx.newId().slice(-12);
+  if (!state.author) await writeState(tx, { author: by });
+  return (...changed) => ({
+    at: changed.reduce((at, change) => (change ? Math.max(at, lastChangeMs(change) + 1) : at), tx.now()),
+    by,
+  });
+}
+
+type Content<Kind extends RecordKind> = Omit<Records[Kind], 'ownerId' | 'createdAt' | 'updatedAt' | 'deletedAt'>;
+
+export type Edit<Kind extends RecordKind> = {
+  id: string;
+  /** For a new record, every field that has no default. A field's columns come together. */
+  fields: Partial<Content<Kind>>;
+  /** Without it, the edit is made on what is stored. */
+  seen?: Seen;
+  /** A field that counts as saved even though its value stays. */
+  reaffirms?: string;
+};
+
+function created(tx: Transaction, kind: RecordKind, fields: object, stamp: Stamp): Change {
+  const now = new Date(tx.now()).toISOString();
+  const given = { createdAt: now, ...fields, ownerId: tx.accountId, updatedAt: now, deletedAt: null };
+  return { kind, record: contentOf(kind, { kind, record: given }), stamps: { '*': stamp } };
+}
+
+/** The edit over `stored`, and the stamps of the fields that it changes. */
+function edited(stored: Change, { fields, seen, reaffirms }: Edit<RecordKind>, stamp: Stamp) {
+  const { kind, record } = stored;
+  const before = contentOf(kind as RecordKind, stored);
+  const after = { ...before, ...fields };
+  const [columns, stamps, known] = [fieldsOf(kind, after), stampsByField(stored), seen ?? seenIn(stored)];
+  const changed = new Map<string, Stamp>();
+  const entered = { ...record };
+  for (const field of [...fieldsOf(kind, fields).keys(), ...(reaffirms ? [reaffirms] : [])]) {
+    const joined = columns.get(field) ?? [];
+    if (field !== reaffirms && valueOf(before, joined) === valueOf(after, joined)) continue;
+    const base = known[field];
+    changed.set(field, base ? { ...stamp, seen: seenOf([base]) } : stamp);
+    for (const column of joined) entered[column] = after[column as keyof typeof after];
+  }
+  return { changed, change: { ...stored, record: entered, stamps: packStamps(new Map([...stamps, ...changed])) } };
+}
+
+/** Merges the records that keep a loser into any that are here, and queues them. */
+export async function storeKept(tx: Transaction, kept: Change[]): Promise<void> {
+  for (const keeper of kept) {
+    const kind = keeper.kind as RecordKind;
+    const id = idOf(kind, keeper.record);
+    const stored = (await readChanges(tx, kind, [id])).get(id);
+    const [merged, ...more] = stored ? merge(stored, keeper) : [keeper];
+    await writeChanges(tx, kind, [merged], { queue: true });
+    await storeKept(tx, more);
+  }
+}
+
+export type Saved<Kind extends RecordKind> = { record: Records[Kind]; seen: Seen };
+
+/**
+ * Adds or edits records, bringing a deleted one back. What is stored already is not saved again: merely opening and
+ * closing a form must not outdate an edit made on another device. Gives each record, and the `seen` for its next save.
+ */
+export async function saveFields<Kind extends RecordKind>(
+  tx: Transaction,
+  kind: Kind,
+  edits: Edit<Kind>[],
+): Promise<Saved<Kind>[]> {
+  const ids = edits.map(({ id }) => id);
+  const [stampAfter, found] = await Promise.all([stamper(tx), readChanges(tx, kind, ids)]);
+  const writes: Change[] = [];
+  const kept: Change[] = [];
+  const saved = edits.map((edit) => {
+    const stored = found.get(edit.id);
+    const stamp = stampAfter(stored);
+    const life = stored?.record.deletedAt ? stamp : stored?.life;
+    if (!stored?.stamps) {
+      const change = withTimes({ ...created(tx, kind, { id: edit.id, ...edit.fields }, stamp), life });
+      writes.push(change);
+      return { change, seen: seenIn(change) };
+    }
+    const { change: entered, changed } = edited(stored, edit as Edit<RecordKind>, stamp);
+    // Checked before the merge, which would calculate the chart of a birth that is none.
+    contentOf(kind, entered);
+    const [change, ...losers] = merge(stored, { ...entered, life });
+    const isChange = changed.size > 0 || life !== stored.life;
+    if (isChange) writes.push(change);
+    kept.push(...losers);
+    const own = fieldsOf(kind, edit.fields);
+    const renewed = Object.entries(seenIn(change)).filter(([field]) => !edit.seen || own.has(field));
+    return { change: isChange ? change : stored, seen: { ...edit.seen, ...Object.fromEntries(renewed) } };
+  });
+  await storeKept(tx, kept);
+  await writeChanges(tx, kind, writes, { queue: true });
+  return saved.map(({ change, seen }) => ({ record: contentOf(kind, change), seen }));
+}
+
+export const saveRecord = async <Kind extends RecordKind>(tx: Transaction, kind: Kind, edit: Edit<Kind>) =>
+  (await saveFields(tx, kind, [edit]))[0] as Saved<Kind>;
+
+/** Earlier than any edit, and the same wherever the same texts are imported. */
+function importStamp({ kind, record }: Change): Stamp {
+  const fields = fieldsOf(kind, record);
+  const text = describe(kind)
+    .kept.map((field) => valueOf(record, fields.get(field) ?? []))
+    .join();
+  return { at: 0, by: `file-${digestOf(text)}` };
+}
+
+/**
+ * Adds records from a file, under ids that derive from their content. Two devices that import one file so agree, and
+ * neither undoes an edit. A record that is here stays as it is, but leaves the bin. Gives the ids that were not shown.
+ */
+export async function importRecords<Kind extends RecordKind>(
+  tx: Transaction,
+  kind: Kind,
+  contents: (Partial<Content<Kind>> & { createdAt?: string })[],
+): Promise<string[]> {
+  const stampAfter = await stamper(tx);
+  const byId = new Map(contents.map((content) => [idOf(kind, content), content]));
+  const found = await readChanges(tx, kind, [...byId.keys()]);
+  const added = new Map<Change, object>();
+  const binned: Edit<'client'>[] = [];
+  for (const [id, content] of byId) {
+    const stored = found.get(id);
+    if (stored?.record.deletedAt === null) {
+      if (stored.record.binnedAt) binned.push({ id, fields: { binnedAt: null } });
+      continue;
+    }
+    const made = created(tx, kind, content, { at: 0, by: '' });
+    // Over a deletion, the file's values must outrank those that another device may still hold.
+    const life = stored && stampAfter(stored);
+    const change = withTimes({ ...made, stamps: { '*': life ?? importStamp(made) }, life });
+    added.set(change, change.record);
+  }
+  await writeChanges(tx, kind, [...added.keys()], { queue: true, contents: added });
+  await saveFields(tx, kind, binned as Edit<Kind>[]);
+  return [...[...added.keys()].map(({ record }) => idOf(kind, record)), ...binned.map(({ id }) => id)];
+}

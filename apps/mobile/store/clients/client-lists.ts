@@ -1,0 +1,38 @@
+import type { SortPref } from '@saju/records';
+import { useEffect } from 'react';
+import { type ClientRow, findNextPlanned, findSameClients, listClients, listInitials } from '@/db/clients/client-list';
+import { countClients } from '@/db/clients/clients';
+import type { Database } from '@/db/connection/database';
+import { isPlanned } from '@/lib/forms/session-form';
+import { useNow } from '../shell/clock';
+import { type Key, type PageReader, readFirstPage, refreshQueries, usePages, useRead } from '../data/queries';
+
+export type { ClientRow };
+
+const clientPages = (sort: SortPref, initial?: string): [Key, PageReader<ClientRow>] => [
+  [['client', 'session'], 'clients', sort, initial],
+  (db, page) => listClients(db, sort, { ...page, initial }),
+];
+
+export const useClientList = (sort: SortPref, initial?: string) =>
+  usePages(...clientPages(sort, initial), { keepLast: true });
+
+export const readFirstClients = (db: Database, sort: SortPref) => readFirstPage(db, ...clientPages(sort));
+
+export const useInitials = () => useRead([['client'], 'initials'], listInitials);
+
+/** Has the lists read again when the time of a planned visit comes, which makes it the last visit. */
+export function useVisitsComingDue(): void {
+  const next = useRead([['session'], 'next planned'], findNextPlanned).data;
+  const now = useNow();
+  useEffect(() => {
+    if (next && !isPlanned(next, now)) refreshQueries(['session']);
+  }, [next, now]);
+}
+
+export const useClientCount = () => useRead([['client'], 'client count'], countClients);
+
+export const useSameClients = (id: string, name: string, solarBirthDate = '') =>
+  useRead([['client'], 'same clients', id, name, solarBirthDate], (db) =>
+    findSameClients(db, { id, name, solarBirthDate }),
+  );
