@@ -1,6 +1,6 @@
 // The export's three worksheets. The reader finds its columns by these headers, in either language.
 import type { MemberRelation } from '@saju/records';
-import type { Field } from '../reading';
+import type { Field } from '../people/types';
 
 export type Language = 'ko' | 'en';
 export type InBoth = Record<Language, string>;

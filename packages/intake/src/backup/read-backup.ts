@@ -1,14 +1,14 @@
 // The app's own export. Text is taken exactly as it stands, and rows that were added or changed in Excel are read too.
 import { calculateChart, type Pillars, placeById, SajuError } from '@saju/engine';
 import { birthOf, clientSchema, MEMBER_RELATIONS, TEXT_LIMITS } from '@saju/records';
-import { birthReader, checkedName, readPlace } from '../birth';
+import { birthReader, checkedName, readPlace } from '../people/read-birth';
 import { columnLetter, type Worksheet } from '../files/worksheet';
-import { headerMeanings } from '../list/headers';
-import { parsePillar, parseYes } from '../list/values';
+import { headerMeanings } from '../tables/headers';
+import { parsePillar, parseYes } from '../tables/cell-values';
 import { type Pace, stretch } from '../pace';
-import type { Field, Fields, ReadClient, ReadGroup, Reading, ReadOptions, ReadSession, Table } from '../reading';
-import { fail, readRows, type RowInHand, within, withLines } from '../rows';
-import { followUpReader, visitReader } from '../visit';
+import type { Field, Fields, ReadClient, ReadGroup, Reading, ReadOptions, ReadSession, Table } from '../people/types';
+import { fail, readRows, type RowInHand, within, withLines } from '../tables/read-rows';
+import { followUpReader, visitReader } from '../people/read-visit';
 import { RELATIONS_IN_KOREAN, type WorksheetKind, WORKSHEETS } from './columns';
 import { parseInstant } from './instants';
 

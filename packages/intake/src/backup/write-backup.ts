@@ -1,7 +1,7 @@
 import { placeById } from '@saju/engine';
 import type { Client, Group, GroupMember, Session } from '@saju/records';
 import { LONGEST_CELL, type TableToWrite, writeXlsx } from '../files/write-xlsx';
-import { pillarsText } from '../list/values';
+import { pillarsText } from '../tables/cell-values';
 import { eachPaced, type Pace, stretch, UNPACED } from '../pace';
 import { namedHourText } from '../typed';
 import { type Cells, type Language, RELATIONS_IN_KOREAN, type WorksheetKind, WORKSHEETS } from './columns';

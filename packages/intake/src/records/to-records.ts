@@ -1,8 +1,8 @@
 // From what was read to what is stored. Ids derive from the content, so that two devices make the same records.
 import type { Place, School } from '@saju/engine';
 import { chartFieldsOf, derivedId } from '@saju/records';
-import { personKey } from './people';
-import type { ReadClient, ReadGroup, ReadSession } from './reading';
+import { personKey } from '../people/same-person';
+import type { ReadClient, ReadGroup, ReadSession } from '../people/types';
 
 /** For clients of whom the file does not say. */
 export interface Defaults {

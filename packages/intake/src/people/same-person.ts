@@ -1,5 +1,5 @@
-import { isTimeKnown } from './birth';
-import type { Person } from './reading';
+import { isTimeKnown } from './read-birth';
+import type { Person } from './types';
 
 const dayKey = ({ name, gender, solarBirthDate }: Person) =>
   `${name.replace(/\s/g, '').toLowerCase()}|${gender}|${solarBirthDate}`;

@@ -1,10 +1,10 @@
 import { type Backup, findBackup, readBackup } from './backup/read-backup';
 import { readWorksheets } from './files/read-worksheets';
-import { findTable, likeliestTable } from './list/find-table';
-import type { Meaning } from './list/meanings';
-import { readList } from './list/read-list';
+import { findTable, likeliestTable } from './tables/find-table';
+import type { Meaning } from './tables/meanings';
+import { readList } from './people/read-list';
 import { type Pace, UNPACED } from './pace';
-import type { Reading, ReadOptions, Table } from './reading';
+import type { Reading, ReadOptions, Table } from './people/types';
 
 /** The app's own export, or a practitioner's worksheets with the one to read. */
 export type Spreadsheet = { backup: Backup } | { backup?: undefined; tables: Table<Meaning>[]; chosen: number };

@@ -1,11 +1,11 @@
 // Finds the header under titles and empty rows, and guesses what each column holds.
 import { toStoredText } from '@saju/records';
 import { columnLetter, type Row, type Worksheet } from '../files/worksheet';
-import type { Table } from '../reading';
+import type { Table } from '../people/types';
 import { dateReadings, parseBirthTime, parseCalendar, splitCell } from '../typed';
 import { headerMeanings } from './headers';
 import { isShared, type Meaning } from './meanings';
-import { isDayHalf, isPhone, parseGender, parseLeap, parseYes } from './values';
+import { isDayHalf, isPhone, parseGender, parseLeap, parseYes } from './cell-values';
 
 const HEADER_WITHIN = 50;
 const SAMPLES = 40;

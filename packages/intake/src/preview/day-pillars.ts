@@ -1,8 +1,8 @@
 import { calculateChart, CORRECTIONS, type Pillar, RAT_HOURS, type School, wholeSchool } from '@saju/engine';
 import { birthOf } from '@saju/records';
-import { clientContent, type Defaults } from './contents';
-import { eachPaced, type Pace } from './pace';
-import type { ReadClient } from './reading';
+import { clientContent, type Defaults } from '../records/to-records';
+import { eachPaced, type Pace } from '../pace';
+import type { ReadClient } from '../people/types';
 
 export interface DayPillarCheck {
   /** How many clients have a day pillar in the file. */

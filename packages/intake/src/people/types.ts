@@ -1,9 +1,9 @@
 // What a spreadsheet is read into, before anything is stored.
 import type { Pillar } from '@saju/engine';
 import type { Client, Group, GroupMember, Session } from '@saju/records';
-import type { Row, Worksheet } from './files/worksheet';
-import type { Meaning } from './list/meanings';
-import type { Calendar, DayProblem, TimeProblem } from './typed';
+import type { Row, Worksheet } from '../files/worksheet';
+import type { Meaning } from '../tables/meanings';
+import type { Calendar, DayProblem, TimeProblem } from '../typed';
 
 /** The columns that only an export has. */
 export type BackupField =

@@ -1,7 +1,7 @@
 // Some cells mean one thing or another by the company they keep. These look at a whole column, and respell its cells.
 import { serialParts } from '../files/number-text';
-import type { Field, Table } from '../reading';
-import { fail, type RowInHand } from '../rows';
+import type { Field, Table } from '../people/types';
+import { fail, type RowInHand } from './read-rows';
 import { dateReadings, withLeadingZeros } from '../typed';
 
 /** How many cells it takes to show a habit. */

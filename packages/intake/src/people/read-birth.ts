@@ -1,9 +1,9 @@
 // From a row's cells to a person. Cells that disagree are a problem, and nothing is guessed.
 import { lunarFields, TEXT_LIMITS } from '@saju/records';
-import { dateHabits, type Respell, timeHabits } from './list/habits';
-import { parseGender, parseLeap, parseYes } from './list/values';
-import type { Field, Fields, Person, ReadClient, Table } from './reading';
-import { fail, type RowInHand, within } from './rows';
+import { dateHabits, type Respell, timeHabits } from '../tables/habits';
+import { parseGender, parseLeap, parseYes } from '../tables/cell-values';
+import type { Field, Fields, Person, ReadClient, Table } from './types';
+import { fail, type RowInHand, within } from '../tables/read-rows';
 import {
   type BirthDate,
   type BirthTime,
@@ -15,7 +15,7 @@ import {
   resolvePlace,
   splitCell,
   UNKNOWN_TIME,
-} from './typed';
+} from '../typed';
 
 /** All that gender and birth are read from. */
 export const BIRTH_FIELDS: Field[] = [

@@ -1,6 +1,6 @@
 import { countCodePoints, toStoredText } from '@saju/records';
-import type { Row } from './files/worksheet';
-import { eachPaced, type Pace } from './pace';
+import type { Row } from '../files/worksheet';
+import { eachPaced, type Pace } from '../pace';
 import type {
   Answers,
   Cause,
@@ -12,7 +12,7 @@ import type {
   ReadOptions,
   Reading,
   Table,
-} from './reading';
+} from '../people/types';
 
 /** Thrown to give up a row. Not an `Error`: a stack for each of 100,000 rows would cost more than reading them. */
 class RowFault implements Fault {

@@ -1,7 +1,7 @@
-import { BIRTH_FIELDS } from './birth';
-import { type TableToWrite, writeXlsx } from './files/write-xlsx';
-import type { Pace } from './pace';
-import type { Field, Problem } from './reading';
+import { BIRTH_FIELDS } from '../people/read-birth';
+import { type TableToWrite, writeXlsx } from '../files/write-xlsx';
+import type { Pace } from '../pace';
+import type { Field, Problem } from '../people/types';
 
 /** Rows with one cause, which one correction mends. */
 export interface SharedProblem {

@@ -1,5 +1,5 @@
 import type { Meaning } from './meanings';
-import { keyword } from './values';
+import { keyword } from './cell-values';
 
 const BIRTH = '(생년월일시?|생일|출생일시?|출생일자|출생년월일|태어난날짜?|birth(date|day)?|dateofbirth|dob)';
 

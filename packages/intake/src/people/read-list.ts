@@ -1,13 +1,13 @@
 // A practitioner's own list: a row for each client or each visit. No cell is dropped.
 import { TEXT_LIMITS } from '@saju/records';
-import { birthReader, checkedName, isTimeKnown, readPlace } from '../birth';
+import { birthReader, checkedName, isTimeKnown, readPlace } from './read-birth';
 import type { Pace } from '../pace';
-import { peopleIndex, personKey } from '../people';
-import type { Field, Fields, ReadClient, Reading, ReadOptions, ReadSession, Table } from '../reading';
-import { fits, readRows, type RowInHand, within, withLines } from '../rows';
+import { peopleIndex, personKey } from './same-person';
+import type { Field, Fields, ReadClient, Reading, ReadOptions, ReadSession, Table } from './types';
+import { fits, readRows, type RowInHand, within, withLines } from '../tables/read-rows';
 import { splitTags } from '../typed';
-import { followUpReader, visitReader } from '../visit';
-import { parsePillar, phoneOf } from './values';
+import { followUpReader, visitReader } from './read-visit';
+import { parsePillar, phoneOf } from '../tables/cell-values';
 
 const oneLine = (text: string) =>
   text

@@ -1,7 +1,7 @@
-import { dateHabits, timeHabits } from './list/habits';
-import type { Field, ReadSession, Table } from './reading';
-import { fail, type RowInHand } from './rows';
-import { parseBirthTime, readBirthDate } from './typed';
+import { dateHabits, timeHabits } from '../tables/habits';
+import type { Field, ReadSession, Table } from './types';
+import { fail, type RowInHand } from '../tables/read-rows';
+import { parseBirthTime, readBirthDate } from '../typed';
 
 /** A visit may be planned, so a two-digit year reaches this many years ahead. */
 const YEARS_AHEAD = 10;
