@@ -27,6 +27,7 @@ export {
   type Rival,
   type Client,
   type Session,
+  type Phrase,
   type Group,
   type GroupMember,
   type MemberRelation,

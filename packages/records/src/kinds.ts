@@ -1,6 +1,14 @@
 // Each kind of record, described once. Merging, the device's tables, cascades and markers are derived from this.
 import type { z } from 'zod';
-import { BIRTH_COLUMNS, clientSchema, groupMemberSchema, groupSchema, rivalSchema, sessionSchema } from './records';
+import {
+  BIRTH_COLUMNS,
+  clientSchema,
+  groupMemberSchema,
+  groupSchema,
+  phraseSchema,
+  rivalSchema,
+  sessionSchema,
+} from './records';
 
 interface Description {
   schema: z.ZodObject;
@@ -29,11 +37,12 @@ const KINDS = {
     schema: sessionSchema,
     parents: { clientId: 'client' },
     joined: { followUp: ['followUp', 'followUpDone'] },
-    kept: ['topic', 'note', 'clientText'],
+    kept: ['topic', 'note', 'clientText', 'clientTitle'],
     keptAs: 'copy',
   },
   member: { schema: groupMemberSchema, parents: { groupId: 'group', clientId: 'client' }, joined: {}, kept: [] },
   rival: { schema: rivalSchema, parents: { clientId: 'client' }, joined: {}, kept: [] },
+  phrase: { schema: phraseSchema, parents: {}, joined: {}, kept: ['text'], keptAs: 'copy' },
 } satisfies Record<string, Description>;
 
 export type RecordKind = keyof typeof KINDS;

@@ -62,6 +62,8 @@ export const clientSchema = z.object({
   phone: limitedText(TEXT_LIMITS.phone).default(''),
   /** Private, and about the client rather than one visit. */
   standingNote: limitedText(TEXT_LIMITS.note).default(''),
+  /** The client that this one became, when the two were merged. */
+  mergedInto: z.uuid().nullable().default(null),
   binnedAt,
   ...lifetime,
 });
@@ -74,6 +76,12 @@ export const sessionSchema = z.object({
   topic: limitedText(TEXT_LIMITS.topic),
   note: limitedText(TEXT_LIMITS.note),
   clientText: limitedText(TEXT_LIMITS.note).default(''),
+  /** Stands over `clientText` on what the client receives. */
+  clientTitle: limitedText(TEXT_LIMITS.clientTitle).default(''),
+  /** The year that it was read for, where that was chosen. */
+  readForYear: z.int().nullable().default(null),
+  /** The other clients whom it is about. It does not belong to them, and they may be gone. */
+  aboutClientIds: z.array(z.uuid()).default([]),
   followUp: z.iso.date().nullable(),
   followUpDone: z.boolean().default(false),
   pillarsAsRead: pillarsSchema.nullable().default(null),
@@ -88,6 +96,17 @@ export const groupSchema = z.object({
   ownerId: z.uuid(),
   name: limitedText(TEXT_LIMITS.groupName).min(1),
   binnedAt,
+  ...lifetime,
+});
+
+/** A text of the practitioner's own, saved to be inserted again. */
+export const phraseSchema = z.object({
+  id: z.uuid(),
+  ownerId: z.uuid(),
+  name: limitedText(TEXT_LIMITS.phraseName),
+  text: limitedText(TEXT_LIMITS.note),
+  /** Set on the copy that keeps the losing text when two devices edited one phrase. */
+  conflictCopy: z.boolean().default(false),
   ...lifetime,
 });
 
@@ -128,6 +147,7 @@ export const rivalSchema = z.object({
 export type Rival = z.infer<typeof rivalSchema>;
 export type Client = z.infer<typeof clientSchema>;
 export type Session = z.infer<typeof sessionSchema>;
+export type Phrase = z.infer<typeof phraseSchema>;
 export type Group = z.infer<typeof groupSchema>;
 export type GroupMember = z.infer<typeof groupMemberSchema>;
 export type MemberRelation = GroupMember['relation'];

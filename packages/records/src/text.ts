@@ -7,6 +7,8 @@ export const TEXT_LIMITS = {
   memo: 500,
   topic: 80,
   note: 20_000,
+  clientTitle: 80,
+  phraseName: 40,
   groupName: 30,
   displayName: 40,
   contactLine: 80,

@@ -5,9 +5,11 @@ import { addImports } from './second-imports';
 import { addListKeys } from './second-lists';
 import { addRecordFields } from './second-records';
 import { addStamps } from './second-stamps';
+import { addReadingFields } from './third-records';
 
 /** Migration n takes `user_version` from n - 1 to n, through its steps. A released one is never edited: add the next. */
 export const MIGRATIONS: ((sql: Sql) => Promise<void>)[][] = [
   [(sql) => sql.exec(FIRST)],
   [addRecordFields, addStamps, addListKeys, addEarlierTexts, addImports],
+  [addReadingFields],
 ];

@@ -1,7 +1,7 @@
 // Listed by hand, so that the first rows of a launch need no schema. A test holds the lists to the schemas.
 const FLAG_COLUMNS = ['lunarLeap', 'timeUnknown', 'followUpDone', 'conflictCopy', 'hasNamesake'];
 const JSON_COLUMNS = [
-  ...['school', 'termChoice', 'pillars', 'pillarsAsRead', 'lost'],
+  ...['school', 'termChoice', 'pillars', 'pillarsAsRead', 'aboutClientIds', 'lost'],
   ...['dayPillar', 'fields', 'seen', 'names', 'history', 'marker'],
 ];
 

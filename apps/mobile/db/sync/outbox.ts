@@ -20,11 +20,13 @@ const RECORD_BYTES = 800;
 const OLDEST_UNSENT = `
   SELECT kind, versions.id, unsent, iif(kind = '${UNREAD}', history, NULL) AS unread,
     ${RECORD_BYTES} + octet_length(history) + coalesce(
-      octet_length(note) + octet_length(clientText), octet_length(standingNote), octet_length(lost), 0) AS bytes
+      octet_length(note) + octet_length(clientText), octet_length(standingNote), octet_length(lost),
+      octet_length(phrases.text), 0) AS bytes
   FROM versions
   LEFT JOIN sessions ON kind = 'session' AND marker IS NULL AND sessions.id = versions.id
   LEFT JOIN clients ON kind = 'client' AND marker IS NULL AND clients.id = versions.id
   LEFT JOIN rivals ON kind = 'rival' AND marker IS NULL AND rivals.id = versions.id
+  LEFT JOIN phrases ON kind = 'phrase' AND marker IS NULL AND phrases.id = versions.id
   WHERE unsent IS NOT NULL AND refusal IS NULL ORDER BY turn, unsent LIMIT $limit`;
 
 function firstThatFit(queued: Queued[], maxBytes: number): Queued[] {

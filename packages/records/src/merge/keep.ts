@@ -10,16 +10,17 @@ const keptId = ({ id }: Row, field: string, { at, by }: Stamp) => derivedId(Stri
 function conflictCopy(loser: Change, lost: Map<string, Stamp>, winner: Change): Change[] {
   const latest = [...lost.values()].sort(compareStamps).at(-1);
   if (!latest) return [];
-  const own = { conflictCopy: true, followUp: null, followUpDone: false, binnedAt: null };
+  const isSession = loser.kind === 'session';
+  const own = { conflictCopy: true, ...(isSession && { followUp: null, followUpDone: false, binnedAt: null }) };
   const stamps = new Map(
     [...fieldsOf(loser.kind, { ...loser.record, ...own }).keys()].map((field) => [field, lost.get(field) ?? COPIED]),
   );
-  if (winner.stamps) stamps.set('clientId', stampIn(winner.stamps, 'clientId'));
+  if (isSession && winner.stamps) stamps.set('clientId', stampIn(winner.stamps, 'clientId'));
   const record = {
     ...loser.record,
     ...own,
     id: keptId(loser.record, 'copy', latest),
-    clientId: winner.record.clientId,
+    ...(isSession && { clientId: winner.record.clientId }),
   };
   return [withTimes({ kind: loser.kind, record, stamps: packStamps(stamps) })];
 }
