@@ -64,6 +64,22 @@ test('once acknowledged, a deletion’s text is in no file of either device, nor
   expect(JSON.stringify(fake.storedChanges(one.db.accountId))).not.toMatch(/비밀|홍길동/);
 });
 
+test.each([500, 413])(
+  'while every push gets %i, records and settings still arrive, and the sync fails',
+  async (status) => {
+    await addClient(two.db);
+    await saveProfile(two.db, { sortPref: 'birth' });
+    await editSession(one.db, session, { note: '새 글' });
+    await saveProfile(one.db, { displayName: '청담' });
+    await one.sync();
+    two.link.intercept = ({ method }, deliver) => (method === 'GET' ? deliver() : { status, headers: {}, body: '' });
+    await expect(two.sync()).rejects.toMatchObject({ code: status === 413 ? 'too_large' : 'bad_response' });
+    expect(await notes(two)).toEqual(['새 글']);
+    expect(await getProfile(two.db)).toMatchObject({ displayName: '청담', sortPref: 'birth' });
+    expect(await readProgress(two.db)).toMatchObject({ pending: 2 });
+  },
+);
+
 test('a first sync counts its records, and goes on where it stopped', async () => {
   for (let index = 0; index < 6; index++) await addClient(one.db);
   await one.sync();

@@ -7,7 +7,7 @@ import { acknowledge, readPush, startEpoch } from '@/db/sync/outbox';
 import { reconcile } from '@/db/sync/reconcile';
 import { retrySetAside } from '@/db/sync/set-aside';
 import type { AccountApi } from '@/lib/api/account-api';
-import { failedWith } from '@/lib/api/failure';
+import { failedWith, isUnreachable } from '@/lib/api/failure';
 import { createBatchSize } from './batch-size';
 
 type CycleOptions = {
@@ -24,6 +24,12 @@ type CycleOptions = {
  * the first rows to show soon, and each is twice the last, up to this many pages or this much waiting.
  */
 const RUN = { pages: 24, ms: 5000 };
+
+/** Handles a failure by doing `next` all the same, unless the server is out of reach, and then passing the failure on. */
+const despite = (next: () => Promise<void>) => async (error: unknown) => {
+  if (!isUnreachable(error)) await next();
+  throw error;
+};
 
 /** Gives the function that syncs once: push, pull, reconcile, profile. It must not be called again before it ends. */
 export function createCycle({ db, api, isStopped, onProgress }: CycleOptions) {
@@ -72,14 +78,24 @@ export function createCycle({ db, api, isStopped, onProgress }: CycleOptions) {
     return pages.at(-1);
   }
 
+  /** A push that fails holds back no pull: its failure is thrown once all has arrived. */
   async function syncRecords() {
-    await pushAll();
+    let failure: unknown;
+    const push = () =>
+      pushAll().catch((error: unknown) => {
+        if (failedWith(error, 'epoch_mismatch')) throw error;
+        failure = error;
+        return false;
+      });
+    await push();
     for (let mostPages = 1; !isStopped(); mostPages = Math.min(mostPages * 2, RUN.pages)) {
       const last = await pullRun(mostPages);
       if (last && !last.hasMore) await reconcile(db, last.now);
       onProgress();
-      if (!(await pushAll()) && !last?.hasMore) return;
+      const hasPushed = !failure && (await push());
+      if (!hasPushed && !last?.hasMore) break;
     }
+    if (failure) throw failure;
   }
 
   async function syncRecordsInEpoch(): Promise<void> {
@@ -92,12 +108,14 @@ export function createCycle({ db, api, isStopped, onProgress }: CycleOptions) {
     }
   }
 
-  /** A `routine` sync asks for the profile only to send a change of it. With nothing new, it is then one small request. */
-  return async function syncOnce({ routine = false } = {}): Promise<void> {
-    await syncRecordsInEpoch();
+  async function syncProfile() {
+    if (isStopped()) return;
     const { profilePatch = {} } = await readState(db);
-    const hasPatch = Object.keys(profilePatch).length > 0;
-    if (isStopped() || (routine && !hasPatch)) return;
-    await acceptProfile(db, await (hasPatch ? api.patchAccount(profilePatch) : api.getAccount()), profilePatch);
-  };
+    const fetchProfile = async () => acceptProfile(db, await api.getAccount(), {});
+    if (Object.keys(profilePatch).length === 0) return fetchProfile();
+    const patched = await api.patchAccount(profilePatch).catch(despite(fetchProfile));
+    await acceptProfile(db, patched, profilePatch);
+  }
+
+  return () => syncRecordsInEpoch().then(syncProfile, despite(syncProfile));
 }

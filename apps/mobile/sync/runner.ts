@@ -29,7 +29,7 @@ export function createSync({ db, api, onStatus }: SyncOptions): Sync {
   let state: SyncState = 'syncing';
   let isInFront = true;
   let isStopped = false;
-  let isProfileDue = false;
+  let isAsked = false;
   let failures = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let running = Promise.resolve<SyncState>(state);
@@ -54,17 +54,15 @@ export function createSync({ db, api, onStatus }: SyncOptions): Sync {
     if (isStopped || state === 'accountDeleted') return state;
     clearTimeout(timer);
     timer = undefined;
-    const routine = !isProfileDue;
-    isProfileDue = false;
     // A poll that finds nothing is not worth a flicker.
-    if (!routine || state !== 'idle') {
+    if (isAsked || state !== 'idle') {
       state = 'syncing';
       void report();
     }
-    const ended = await syncOnce({ routine }).then((): SyncState => 'idle', stateAfter);
+    isAsked = false;
+    const ended = await syncOnce().then((): SyncState => 'idle', stateAfter);
     if (ended === 'accountDeleted') await refuseSaves(db).catch(() => undefined);
     state = ended;
-    isProfileDue ||= !routine && ended !== 'idle';
     failures = isRetried(ended) ? failures + 1 : 0;
     if (failures > 0) schedule(Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS));
     else if (ended === 'idle' && isInFront && timer === undefined) schedule(POLL_MS);
@@ -78,7 +76,7 @@ export function createSync({ db, api, onStatus }: SyncOptions): Sync {
   }
 
   function request(): Promise<SyncState> {
-    isProfileDue = true;
+    isAsked = true;
     return enqueue();
   }
 

@@ -1,4 +1,4 @@
-import { type Client, countCodePoints, type Rival, TEXT_LIMITS } from '@saju/records';
+import { type Client, countCodePoints, type Rival, TEXT_LIMITS, withFreshChart } from '@saju/records';
 import { type ReactNode, useState } from 'react';
 import { ChartPair } from '@/components/chart/ChartPair';
 import { Button } from '@/components/ui/Button';
@@ -8,10 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Scroll } from '@/components/ui/Scroll';
 import { Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
-import { solarText } from '@/lib/chart/birth-text';
-import { chartOf } from '@/lib/chart/chart-of';
-import { dotted } from '@/lib/format';
-import { placeName } from '@/lib/places';
+import { birthBeside } from '@/lib/chart/birth-beside';
 import { space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import { useConfirmBirth, useConflicts, useSettleRival } from '@/store/sync/sync';
@@ -25,17 +22,15 @@ interface Props<Lost> {
 function TwoBirths({ client, rival, lost }: Props<Extract<Rival['lost'], { placeId: string }>>) {
   const t = useWords();
   const settle = useSettleRival(rival);
-  const other = { ...client, ...lost };
-  const chart = chartOf(other);
-  if (!chart) return <Notice kind="caution" text={t.sync.unread} />;
-  const title = (label: string, birth: Client) =>
-    `${label}\n${dotted(solarText(t, birth), placeName(t, birth.placeId))}`;
+  const other = withFreshChart({ ...client, ...lost });
+  if (!other) return <Notice kind="caution" text={t.sync.unread} />;
+  const title = (label: string, birth: Client, beside: Client) => `${label}\n${birthBeside(t, birth, beside)}`;
   return (
     <Notice kind="caution" text={t.sync.rivals.birth}>
       <ChartPair
         charts={[
-          { title: title(t.sync.inUse, client), pillars: client.pillars, testID: 'birth-in-use' },
-          { title: title(t.sync.rival, other), pillars: chart.pillars, testID: 'other-birth' },
+          { title: title(t.sync.inUse, client, other), pillars: client.pillars, testID: 'birth-in-use' },
+          { title: title(t.sync.rival, other, client), pillars: other.pillars, testID: 'other-birth' },
         ]}
       />
       <Row>
