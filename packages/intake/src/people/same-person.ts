@@ -1,26 +1,60 @@
-import { isTimeKnown } from './read-birth';
+// Who is one person, within a file and against the clients who are here.
+import { type BirthTime, namedHourText, parseBirthTime } from '../typed';
 import type { Person } from './types';
 
-const dayKey = ({ name, gender, solarBirthDate }: Person) =>
-  `${name.replace(/\s/g, '').toLowerCase()}|${gender}|${solarBirthDate}`;
+/** Spaces and case in a name do not count. */
+export const nameKey = (name: string) => name.replace(/\s/g, '').toLowerCase();
 
-/** One name, gender and birth are one client. Spaces and case in the name do not count. */
+export const dayKey = ({ name, gender, solarBirthDate }: Person) => `${nameKey(name)}|${gender}|${solarBirthDate}`;
+
+/** One name, gender and birth are one client. */
 export const personKey = (person: Person) => `${dayKey(person)}|${person.birthTime ?? person.namedHour ?? ''}`;
+
+/** 2 for a clock time, 1 for a named hour and 0 for an unknown time. */
+export const exactness = ({ birthTime, namedHour }: BirthTime) => (birthTime !== null ? 2 : namedHour !== null ? 1 : 0);
+
+/** Whether two times can be one birth's: an unknown time fits any, and 14:30 fits 미시. */
+export function timesFit(one: BirthTime, other: BirthTime): boolean {
+  if (exactness(one) === 0 || exactness(other) === 0) return true;
+  const [clock, hour] = [one.birthTime ?? other.birthTime, one.namedHour ?? other.namedHour];
+  if (clock === null || hour === null) return one.birthTime === other.birthTime && one.namedHour === other.namedHour;
+  // The two 자시 lie at opposite ends of the date.
+  if (hour % 12 === 0 && clock < '12' !== (hour === 0)) return false;
+  return parseBirthTime(`${namedHourText(hour, false)} ${clock}`).value?.birthTime === clock;
+}
 
 /** People, found by name, gender and birth. */
 export function peopleIndex<Known extends Person>(people: Iterable<Known> = []) {
   const byDay = new Map<string, Known[]>();
   const add = (person: Known) => byDay.set(dayKey(person), [...(byDay.get(dayKey(person)) ?? []), person]);
   for (const person of people) add(person);
+  /** Those of this name, gender and day whose time fits. */
+  const fitting = (person: Person) => (byDay.get(dayKey(person)) ?? []).filter((known) => timesFit(known, person));
   return {
     add,
+    fitting,
     /** A person given without a time is the one of that name, gender and day, if there is only one. */
     find(person: Person): Known | undefined {
-      const sameDay = byDay.get(dayKey(person)) ?? [];
-      const same = sameDay.find(
-        ({ birthTime, namedHour }) => birthTime === person.birthTime && namedHour === person.namedHour,
-      );
-      return same ?? (sameDay.length === 1 && !isTimeKnown(person) ? sameDay[0] : undefined);
+      const found = fitting(person);
+      const same = found.find((known) => exactness(known) === exactness(person));
+      return same ?? (found.length === 1 && exactness(person) === 0 ? found[0] : undefined);
     },
   };
+}
+
+/**
+ * Who each of a file's people is. An hour is often left blank, or made exact later: the most exact time is taken, as
+ * long as only one person fits.
+ */
+export function mostExact<Given extends Person>(people: Given[]): (person: Given) => Given {
+  const settled = new Map<string, Given>();
+  const distinct = peopleIndex<Given>();
+  for (const person of [...people].sort((a, b) => exactness(b) - exactness(a))) {
+    if (settled.has(personKey(person))) continue;
+    const [only, ...more] = exactness(person) === 2 ? [] : distinct.fitting(person);
+    const same = only && more.length === 0 ? only : person;
+    if (same === person) distinct.add(person);
+    settled.set(personKey(person), same);
+  }
+  return (person) => settled.get(personKey(person)) ?? person;
 }
