@@ -31,7 +31,7 @@ test('chart: gods, hidden stems, stages, elements, void and relations are all sh
   await expect(part(phone, 'column-day')).toHaveText(/Day\smaster.*癸辛己Decline\sWolsal\sGwasuk$/s);
   await expect(part(phone, 'element-counts')).toHaveText('Wood 2Fire 2Earth 3Metal 1Water 0');
   await expect(part(phone, 'relations')).toContainText(
-    /Void 戌亥.*stem combine乙庚day stem · hour stem.*clash丑未day branch · month branch/,
+    /Void 戌亥.*combine乙庚day stem · hour stem.*clash, punishment丑未day branch · month branch/,
   );
   await expect(phone.screen.getByRole('img', { name: /^day stem, eul, yin wood/ })).toBeVisible();
 });
@@ -48,7 +48,7 @@ test("luck: today's cycle and year stand beside the pillars, and next year is on
   await expect(phone.button('Next year')).toBeInViewport();
   await phone.tap('Next year');
   await expect(column(phone, 'chart', 'annual')).toHaveText(/^2027Eating\sGod丁.*未.*Nurture\sHwagae\sSamjae 3\/3$/s);
-  for (const line of ['three harmony亥卯未', 'clash未丑Annual · day branch', 'stem clash辛乙Cycle · day stem'])
+  for (const line of ['three harmony亥卯未', 'clash, punishment丑未day branch · Annual', 'clash乙辛day stem · Cycle'])
     await expect(part(phone, 'luck-relations')).toContainText(line);
   await phone.tap('Today');
   await expect(ringed(phone, 'years')).toContainText('2026');

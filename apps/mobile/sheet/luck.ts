@@ -84,7 +84,7 @@ export function luckSections(setting: Setting, chart: Chart, periods: Periods, s
     section(setting, title, detail, [luckRows(setting, columns, ringed)]);
   return [
     part(t.chart.luck, dotted(side, luckCaption(t, luck)), cycleColumns(luck, null), cycle?.index),
-    part(t.chart.years, cycleCaption(t, luck, cycle), years, year.year),
+    part(t.chart.years, cycleCaption(t, chart, periods), years, year.year),
     shown.months ? part(t.chart.months(year.year), t.onSheet.monthsCaption, monthColumns(t, year.year, now)) : [],
   ].flat();
 }

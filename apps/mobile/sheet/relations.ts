@@ -12,12 +12,11 @@ function table({ t, type, room }: Setting, found: RelationLine[]): Block {
   const strong = { size: type.small + 1, bold: true, hanja: true };
   const quiet = { ...strong, bold: false, color: INK.secondary };
   if (found.length === 0) return lines(t.chart.noRelations, quiet, room);
-  const titleOf = ({ hanja, name }: RelationLine) => `${hanja} ${name}`;
-  const indent = Math.max(...found.map((each) => textWidth(titleOf(each), strong))) + 6;
+  const indent = Math.max(...found.map((each) => textWidth(each.written, strong))) + 6;
   const widest = indent + Math.max(...found.map(({ places }) => textWidth(places, quiet))) + 10;
   const perRow = Math.min(3, Math.max(1, Math.floor(room / widest)));
   const cells = found.map((each) =>
-    layered(line(titleOf(each), strong), moved(lines(each.places, quiet, room / perRow - indent), indent)),
+    layered(line(each.written, strong), moved(lines(each.places, quiet, room / perRow - indent), indent)),
   );
   const rows = Array.from({ length: Math.ceil(cells.length / perRow) }, (_, row) =>
     stack(across(cells.slice(row * perRow, (row + 1) * perRow), room / perRow), gap(1)),

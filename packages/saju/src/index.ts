@@ -70,6 +70,7 @@ export {
   pillarHanja,
   POSITIONS,
   STEM_HANJA,
+  yearPillar,
   type Pillar,
   type Pillars,
   type Position,

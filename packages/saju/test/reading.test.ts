@@ -125,6 +125,16 @@ describe('relations between luck and a chart', () => {
       'gwimun 辰亥 cycle-hour',
     ]);
   });
+
+  test.each(['甲子 丙寅 甲子', '丁卯 丁未 乙丑 庚辰'])('include those between cycle and year, beside %s', (chart) => {
+    const luck = pillars('壬戌 丁未');
+    const all = luckRelations(pillars(chart), { cycle: luck.year, annual: luck.month }).map(words);
+    expect(all.filter((each) => each.endsWith(' cycle-annual'))).toEqual([
+      'stemCombine 丁壬 cycle-annual',
+      'punishment 戌未 cycle-annual',
+      'break 未戌 cycle-annual',
+    ]);
+  });
 });
 
 describe('relations between two charts', () => {

@@ -66,7 +66,7 @@ export function Years({ chart, stars, periods, onChoose, size }: Props & { chart
   }));
   return (
     <Column gap="xs">
-      <SectionTitle title={t.chart.years} detail={cycleCaption(t, luck, cycle)} />
+      <SectionTitle title={t.chart.years} detail={cycleCaption(t, chart, periods)} />
       <LuckRow
         testID="years"
         title={t.chart.years}

@@ -51,16 +51,23 @@ export function periodHeads(t: Words, { cycle, year, month }: Periods): Head[] {
   return heads.filter((head) => head !== undefined);
 }
 
+/** What a pillar is to the chart's day stem. */
+export function godsAndStage({ vocabulary: { gods, stages } }: Words, { day }: Pillars, { stem, branch }: Pillar) {
+  return {
+    stemGod: gods[tenGod(day.stem, stem)],
+    branchGod: gods[branchTenGod(day.stem, branch)],
+    stage: stages[twelveStage(day.stem, branch)],
+  };
+}
+
 /** Adds what a pillar is to the chart: its ten gods, hidden stems, stage and stars. */
 function read<Column extends Head>(t: Words, chart: Pillars, stars: ShownStars, head: Column) {
   const { key, pillar } = head;
-  const { gods, stages, dayMaster } = t.vocabulary;
   return {
     ...head,
     reading: pillar && {
-      stemGod: key === 'day' ? dayMaster : gods[tenGod(chart.day.stem, pillar.stem)],
-      branchGod: gods[branchTenGod(chart.day.stem, pillar.branch)],
-      stage: stages[twelveStage(chart.day.stem, pillar.branch)],
+      ...godsAndStage(t, chart, pillar),
+      ...(key === 'day' && { stemGod: t.vocabulary.dayMaster }),
       hidden: hiddenStems(pillar.branch).map(({ stem }) => characterOf(t, 'stem', stem)),
       void: voidBranches(chart.day).includes(pillar.branch),
       stars: starNames(t, chart, key, pillar, stars),
@@ -137,7 +144,16 @@ export const periodsCaption = (t: Words, { cycle, year, month }: Periods) =>
       [t.vocabulary.terms[month.termIndex], monthDate(month), pillarHanja(month.pillar)].filter(Boolean).join(' '),
   );
 
-export const cycleCaption = (t: Words, luck: Luck, cycle: LuckCycle | undefined) =>
-  cycle
-    ? t.chart.cycleStart(pillarHanja(cycle.pillar), cycle.startDate, luck.approximate)
-    : t.chart.beforeFirstCycle(luck.cycles[0]?.startDate ?? '');
+/** Whole months from one `YYYY-MM-DD` to another. */
+function monthsBetween(from: string, to: string) {
+  const months = (date: string) => 12 * Number(date.slice(0, 4)) + Number(date.slice(5, 7));
+  return months(to) - months(from) - (to.slice(8) < from.slice(8) ? 1 : 0);
+}
+
+/** A cycle's label is a rounded age, and may be one off the age under its first year. This gives the exact one. */
+export function cycleCaption(t: Words, { date }: Chart, { luck, cycle }: Periods) {
+  if (!cycle) return t.chart.beforeFirstCycle(luck.cycles[0]?.startDate ?? '');
+  const months = monthsBetween(date, cycle.startDate);
+  const age = t.chart.exactAge(Math.floor(months / 12), months % 12);
+  return t.chart.cycleStart(pillarHanja(cycle.pillar), cycle.startDate, age, luck.approximate);
+}

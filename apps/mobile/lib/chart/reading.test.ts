@@ -1,7 +1,8 @@
-import { calculateChart, luckRelations, pillarHanja, placeById } from '@saju/engine';
+import { calculateChart, chartRelations, luckRelations, pillarHanja, placeById, POSITIONS } from '@saju/engine';
 import { wordsIn } from '../i18n';
-import { monthColumns, natalColumns, periodColumns } from './columns';
+import { cycleCaption, monthColumns, natalColumns, periodColumns } from './columns';
 import { correctionText } from './ledger';
+import { monthRows } from './months';
 import { periodPillars, periodsOf } from './periods';
 import { phoneParts } from './phone-numbers';
 import { relationLines } from './relations';
@@ -36,19 +37,64 @@ describe('the periods beside a chart', () => {
     expect(chosen(periodsOf(chunhyang, 'F', NOW, { cycle: 0, year: 2027 }))).toEqual(['辛亥', 2027]);
   });
 
-  test('are related to the chart, a line for each relation', () => {
-    const periods = periodsOf(chunhyang, 'F', NOW, { year: 2027, month: 0 });
-    const lines = relationLines(t, luckRelations(chunhyang.pillars, periodPillars(periods)));
-    expect(lines.map(({ name, hanja, places }) => `${name} ${hanja} ${places}`)).toEqual(
-      expect.arrayContaining([
-        '삼합 亥卯未 대운 · 연지 · 세운, 월지',
-        '충 未丑 세운 · 일지',
-        '천간충 辛乙 대운 · 일간',
-        '방합 寅卯辰 월운 · 연지 · 시지',
-        '천간합 壬丁 월운 · 연간, 월간',
-      ]),
-    );
+  test("have a caption with the exact age, where the cycle's label is rounded up", () => {
+    const man = chart('1990-01-20', '12:00');
+    const periods = periodsOf(man, 'M', NOW, { year: 1995 });
+    expect(periods.cycle.age).toBe(5);
+    expect(cycleCaption(t, man, periods)).toMatch(/^丙子 대운 · 1994-11-2\d부터 \(만 4세 10개월\)$/);
   });
+});
+
+const plain = (text) => text.replaceAll('\u00a0', ' ');
+
+describe('relations', () => {
+  const rows = (relations) => relationLines(t, relations).map(({ written, places }) => plain(`${written}: ${places}`));
+
+  test('take one row for a pair, in its customary order, with all its kinds and places', () => {
+    const periods = periodsOf(chunhyang, 'F', NOW, { year: 2027, month: 0 });
+    expect(rows(luckRelations(chunhyang.pillars, periodPillars(periods)))).toEqual([
+      '丁壬합: 세운, 연간, 월간 · 월운',
+      '乙辛충: 일간 · 대운',
+      '亥卯未 삼합: 대운 · 연지 · 세운, 월지',
+      '寅卯辰 방합: 월운 · 연지 · 시지',
+      '寅亥합·파: 월운 · 대운',
+      '丑未충·형: 일지 · 세운',
+      '辰亥 원진·귀문관: 시지 · 대운',
+      '寅未 귀문관: 월운 · 세운, 월지',
+    ]);
+  });
+
+  test('join kinds whose tables write the pair differently, and name a branch with itself 자형', () => {
+    const [stem, 辰, 未, 戌] = [0, 4, 7, 10];
+    const pillars = (...branches) =>
+      Object.fromEntries(branches.map((branch, index) => [POSITIONS[index], { stem, branch }]));
+    expect(rows(chartRelations(pillars(未, 戌, 未)))).toEqual(['戌未형·파: 월지 · 연지, 일지']);
+    expect(rows(chartRelations(pillars(辰, 辰, 辰)))).toEqual(['辰辰 자형: 연지, 월지, 일지']);
+  });
+});
+
+test("a year's months have their gods, stage, and 합, 충 and 형 with the chart alone", () => {
+  const rows = monthRows(t, chunhyang.pillars, 2027, NOW).map((row) =>
+    plain(
+      [row.label, row.term, row.date, pillarHanja(row.pillar), row.stemGod, row.branchGod, row.stage]
+        .concat(row.relations)
+        .join(' '),
+    ),
+  );
+  expect(rows).toEqual([
+    '2월 입춘 2/4 壬寅 정인 겁재 제왕 丁壬합 寅卯辰 방합',
+    '3월 경칩 3/6 癸卯 편인 비견 건록 丁癸충 卯未 반합',
+    '4월 청명 4/5 甲辰 겁재 정재 관대 甲庚충 辰辰 자형',
+    '5월 입하 5/6 乙巳 비견 상관 목욕 乙庚합',
+    '6월 망종 6/6 丙午 상관 식신 장생 午未합',
+    '7월 소서 7/7 丁未 식신 편재 양 卯未 반합 丑未충·형',
+    '8월 입추 8/8 戊申 정재 정관 태',
+    '9월 백로 9/8 己酉 편재 편관 절 酉丑 반합 辰酉합 卯酉충',
+    '10월 한로 10/8 庚戌 정관 정재 묘 乙庚합 卯戌합 辰戌충 丑戌未 삼형',
+    '11월 입동 11/8 辛亥 편관 정인 사 乙辛충 亥卯未 삼합',
+    '12월 대설 12/7 壬子 정인 편인 병 丁壬합 子辰 반합 子丑합 子卯형',
+    '1월 소한 1/6 癸丑 편인 편재 쇠 丁癸충 丑未충·형',
+  ]);
 });
 
 describe('the stars under the pillars', () => {

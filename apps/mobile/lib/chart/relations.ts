@@ -1,32 +1,56 @@
-import { BRANCH_HANJA, isPeriod, type Period, type Position, type Relation, STEM_HANJA } from '@saju/engine';
+// Relations as practitioners write them: 丁壬합, 丑未충·형, 亥卯未 삼합.
+import {
+  BRANCH_HANJA,
+  isPeriod,
+  type Period,
+  PERIODS,
+  type Position,
+  POSITIONS,
+  type Relation,
+  RELATION_KINDS,
+  STEM_HANJA,
+} from '@saju/engine';
 import { dotted } from '../format';
 import type { Words } from '../i18n';
 
+type Found = Relation<Position | Period>;
+
 export interface RelationLine {
-  name: string;
+  /** In their customary order, wherever they stand. */
   hanja: string;
-  /** Where each character stands, in their order: "월운 · 연간, 월간". */
+  /** All its kinds: "충·형". */
+  name: string;
+  /** "丑未충·형" */
+  written: string;
+  /** Where each character stands, in their order: "연간, 월간 · 월운". */
   places: string;
 }
 
-/** A line for each relation. One that holds in several places, since a character repeats, is still one line. */
-export function relationLines(t: Words, relations: Relation<Position | Period>[]): RelationLine[] {
-  const lines = new Map<string, { name: string; hanja: string; places: Set<string>[] }>();
-  for (const { kind, part, positions, characters, hanja: customary } of relations) {
-    const found = positions.map((at, index) => ({
-      character: (part === 'stem' ? STEM_HANJA : BRANCH_HANJA).charAt(characters[index]!),
-      place: isPeriod(at) ? t.luck.periods[at] : t.vocabulary.positions[at] + t.vocabulary.parts[part],
-    }));
-    // A pair with luck reads from the luck. Otherwise the characters keep their customary order.
-    if (found.length > 2 || !positions.some(isPeriod))
-      found.sort((a, b) => customary.indexOf(a.character) - customary.indexOf(b.character));
-    const hanja = found.map(({ character }) => character).join('');
-    const line = lines.get(kind + hanja) ?? { name: t.vocabulary.relations[kind], hanja, places: [] };
-    found.forEach(({ place }, index) => (line.places[index] = new Set(line.places[index]).add(place)));
-    lines.set(kind + hanja, line);
+const PLACES = [...PERIODS, ...POSITIONS];
+
+function kindName(t: Words, { kind, hanja }: Found) {
+  if (hanja[0] === hanja[1]) return t.luck.selfPunishment;
+  return t.luck.shortKinds[kind] ?? t.vocabulary.relations[kind];
+}
+
+function lineOf(t: Words, relations: Found[]): RelationLine {
+  const { hanja, part } = relations[0]!;
+  const name = t.luck.kinds([...new Set(relations.map((relation) => kindName(t, relation)))]);
+  const placesOf = (character: string) => {
+    const index = (part === 'stem' ? STEM_HANJA : BRANCH_HANJA).indexOf(character);
+    return PLACES.filter((at) => relations.some((each) => each.characters[each.positions.indexOf(at)] === index))
+      .map((at) => (isPeriod(at) ? t.luck.periods[at] : t.vocabulary.positions[at] + t.vocabulary.parts[part]))
+      .join(', ');
+  };
+  return { hanja, name, written: t.luck.relation(hanja, name), places: dotted(...[...new Set(hanja)].map(placesOf)) };
+}
+
+/** A line for each set of characters, with all its kinds and all the places where it stands. */
+export function relationLines(t: Words, relations: Found[]): RelationLine[] {
+  const sets = new Map<string, Found[]>();
+  for (const relation of RELATION_KINDS.flatMap((kind) => relations.filter((each) => each.kind === kind))) {
+    const key = [...relation.hanja].sort().join('');
+    sets.set(key, [...(sets.get(key) ?? []), relation]);
   }
-  return [...lines.values()].map((line) => ({
-    ...line,
-    places: dotted(...line.places.map((each) => [...each].join(', '))),
-  }));
+  return [...sets.values()].map((set) => lineOf(t, set));
 }

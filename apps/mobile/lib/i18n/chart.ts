@@ -87,9 +87,14 @@ export const chart = {
     (age: number) => `대운수 ${age}`,
     (age) => `starting age ${age}`,
   ),
+  exactAge: both(
+    (years: number, months: number) => `만 ${years}세${months ? ` ${months}개월` : ''}`,
+    (years, months) => `age ${years}${months ? ` y ${months} mo` : ''}`,
+  ),
   cycleStart: both(
-    (pillar: string, date: string, approximate: boolean) => `${pillar} 대운 · ${date}${approximate ? ' 무렵' : ''}부터`,
-    (pillar, date, approximate) => `${pillar} cycle · from ${approximate ? 'about ' : ''}${date}`,
+    (pillar: string, date: string, age: string, approximate: boolean) =>
+      `${pillar} 대운 · ${date}${approximate ? ' 무렵' : ''}부터 (${age})`,
+    (pillar, date, age, approximate) => `${pillar} cycle · from ${approximate ? 'about ' : ''}${date} (${age})`,
   ),
   beforeFirstCycle: both(
     (date: string) => `첫 대운(${date}) 이전`,

@@ -1,4 +1,4 @@
-import type { Period, Samjae, School, Star } from '@saju/engine';
+import type { Period, RelationKind, Samjae, School, Star } from '@saju/engine';
 import type { StarKind } from '../chart/stars';
 import { both, plural } from './table';
 
@@ -16,6 +16,27 @@ export const luck = {
   nextYear: both('다음 해', 'Next year'),
   today: both('오늘로', 'Today'),
   againstChart: both('운과 원국', 'Luck and the chart'),
+  /** Beside their characters, these need not say whether they are of stems or of branches. */
+  shortKinds: both<Partial<Record<RelationKind, string>>>(
+    { stemCombine: '합', stemClash: '충', branchCombine: '합' },
+    { stemCombine: 'combine', stemClash: 'clash' },
+  ),
+  selfPunishment: both('자형', 'self-punishment'),
+  kinds: both(
+    (names: string[]) => names.join('·'),
+    (names) => names.join(', '),
+  ),
+  /** 丁壬합 and 丑未충·형, but 卯未 반합. */
+  relation: both(
+    (hanja: string, name: string) => (/^.(·|$)/.test(name) ? hanja + name : `${hanja}\u00a0${name}`),
+    (hanja, name) => `${hanja}\u00a0${name}`,
+  ),
+  solarMonths: both(
+    Array.from({ length: 12 }, (_, index) => `${index + 1}월`),
+    words('Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'),
+  ),
+  monthRelations: both('합 · 충 · 형', 'combine · clash · punishment'),
+  rows: both({ gods: '십성', stage: '12운성', stars: '신살' }, { gods: 'Ten gods', stage: 'Stage', stars: 'Stars' }),
 };
 
 /** Stars go by their Korean names in English too: a translation would say what they mean. */

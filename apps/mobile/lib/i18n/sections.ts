@@ -7,6 +7,7 @@ export { chart } from './chart';
 export { clients } from './clients';
 export { common, storage } from './common';
 export { groups, compare } from './compare';
+export { events } from './events';
 export { entry, form, unsaved } from './form';
 export { lock } from './lock';
 export { luck, stars, school, shown } from './reading';

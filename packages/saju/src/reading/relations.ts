@@ -118,15 +118,19 @@ function relationsAmong<At>(placed: Placed<At>[]): Relation<At>[] {
 /** Every relation inside one chart, whether or not its pillars are neighbours. */
 export const chartRelations = (pillars: Pillars): Relation[] => relationsAmong(presentPillars(pillars));
 
-/** Every relation that takes both a period of luck and a pillar of the chart, sets of three that luck completes included. */
+/**
+ * Every relation that takes a period of luck: those with the chart, sets of three that luck completes included, and then
+ * those among the periods, which hold whatever the chart.
+ */
 export function luckRelations(pillars: Pillars, luck: Partial<Record<Period, Pillar>>): Relation<Period | Position>[] {
   const passing = PERIODS.flatMap((position) => {
     const pillar = luck[position];
     return pillar ? [{ position, pillar }] : [];
   });
-  return relationsAmong<Period | Position>([...passing, ...presentPillars(pillars)]).filter(
+  const withChart = relationsAmong<Period | Position>([...passing, ...presentPillars(pillars)]).filter(
     ({ positions }) => positions.some(isPeriod) && !positions.every(isPeriod),
   );
+  return [...withChart, ...relationsAmong(passing)];
 }
 
 /** The relations between two people. An unknown hour takes no part. */
