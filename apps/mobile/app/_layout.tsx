@@ -1,15 +1,33 @@
-import { type ErrorBoundaryProps, SplashScreen } from 'expo-router';
+import { type ErrorBoundaryProps, SplashScreen, Stack } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { AppLock } from '@/components/lock/AppLock';
 import { Frame } from '@/components/shell/Frame';
-import { Routes } from '@/components/shell/Routes';
-import { Crashed } from '@/components/shell/Trouble';
+import { CannotOpen, Crashed } from '@/components/shell/Trouble';
+import { useStackOptions } from '@/components/shell/use-stack-options';
 import { Later } from '@/components/ui/Later';
 import { Toasts } from '@/components/ui/Toasts';
+import { useAccount } from '@/store/account/account';
 import { fetchHolidaysAtSync } from '@/store/calendar/holidays';
 import { finishLaunch } from '@/store/shell/launch';
 
 void SplashScreen.preventAutoHideAsync();
+
+function Routes() {
+  const { practice, practitioner, expired, failure } = useAccount();
+  const options = useStackOptions();
+  const isOpen = practice !== null && practitioner !== null;
+  if (failure) return <CannotOpen failure={failure} />;
+  return (
+    <Stack screenOptions={options}>
+      <Stack.Protected guard={isOpen}>
+        <Stack.Screen name="(practice)" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isOpen || expired}>
+        <Stack.Screen name="(auth)/sign-in" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
 
 export default function RootLayout() {
   const [ready, setReady] = useState(false);

@@ -23,6 +23,11 @@
       * {
         word-break: keep-all;
       }
+      /* A covered screen keeps its layout: a list that measures no height would draw every row. */
+      #root [aria-hidden='true']:has([role='main']) {
+        display: flex !important;
+        visibility: hidden;
+      }
       #rising {
         animation: rise 260ms ease-out;
       }

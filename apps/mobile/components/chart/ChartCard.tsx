@@ -1,11 +1,11 @@
 import type { Pillars } from '@saju/engine';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Card, Divider } from '@/components/ui/Card';
 import { themedStyles, useTheme } from '@/components/ui/theme';
 import { natalColumns, periodColumns } from '@/lib/chart/columns';
 import type { Periods } from '@/lib/chart/periods';
 import type { ShownStars } from '@/lib/chart/stars';
-import { LeafView } from '@/lib/platform/leaves';
 import { radius, space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import { ElementCounts } from './ElementCounts';
@@ -36,10 +36,10 @@ export function ChartCard({ pillars, periods, stars, children }: Props) {
   const size = Math.min(Math.round(58 * scale), columnWidth - (columnWidth < 50 ? 4 : 6));
   return (
     <Card testID="chart" style={styles.card}>
-      <LeafView style={beside ? styles.beside : styles.under}>
+      <View style={beside ? styles.beside : styles.under}>
         <PillarColumns columns={natal} {...{ size, columnWidth }} />
         {periods && <PillarColumns testID="periods" columns={passing} style={styles.luck} {...{ size, columnWidth }} />}
-      </LeafView>
+      </View>
       <Divider />
       <ElementCounts pillars={pillars} />
       {children}

@@ -1,9 +1,9 @@
 import type { Pillars } from '@saju/engine';
+import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { denseFontOf, themedStyles } from '@/components/ui/theme';
 import { natalHeads, periodHeads } from '@/lib/chart/columns';
 import type { Periods } from '@/lib/chart/periods';
-import { LeafView } from '@/lib/platform/leaves';
 import { radius, space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import { PillarTiles } from './PillarTiles';
@@ -27,20 +27,18 @@ export function CompactChart({ pillars, periods, size }: Props) {
   const styles = useStyles();
   const passing = periods ? periodHeads(t, periods) : [];
   const column = ({ key, position, short, pillar }: ReturnType<typeof natalHeads | typeof periodHeads>[number]) => (
-    <LeafView key={key} testID={`column-${key}`} style={styles.column}>
+    <View key={key} testID={`column-${key}`} style={styles.column}>
       <Text variant="micro" tone="muted" dense numberOfLines={1} style={styles.title}>
         {short}
       </Text>
       <PillarTiles {...{ position, pillar, size }} />
-    </LeafView>
+    </View>
   );
   return (
-    <LeafView style={styles.chart}>
-      <LeafView style={[styles.group, { flex: 4 }]}>{natalHeads(t, pillars).map(column)}</LeafView>
-      {periods && (
-        <LeafView style={[styles.group, styles.luck, { flex: passing.length }]}>{passing.map(column)}</LeafView>
-      )}
-    </LeafView>
+    <View style={styles.chart}>
+      <View style={[styles.group, { flex: 4 }]}>{natalHeads(t, pillars).map(column)}</View>
+      {periods && <View style={[styles.group, styles.luck, { flex: passing.length }]}>{passing.map(column)}</View>}
+    </View>
   );
 }
 

@@ -1,16 +1,15 @@
 import { type Element, elementCounts, ELEMENTS, type Pillars } from '@saju/engine';
-import { type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { themedStyles } from '@/components/ui/theme';
 import { ELEMENT_COLORS } from '@/lib/chart/tile';
-import { LeafView } from '@/lib/platform/leaves';
 import { space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 
 export function Swatch({ element, spaced }: { element: Element; spaced?: boolean }) {
   const styles = useStyles();
-  return <LeafView style={[styles[element], spaced && styles.spaced]} />;
+  return <View style={[styles[element], spaced && styles.spaced]} />;
 }
 
 export function ElementCounts({ pillars }: { pillars: Pillars }) {

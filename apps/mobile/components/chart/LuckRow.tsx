@@ -1,10 +1,9 @@
 import { useEffect, useRef } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { themedStyles, useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import type { LuckColumn } from '@/lib/chart/columns';
-import { LeafView } from '@/lib/platform/leaves';
 import { radius, space, TOUCH_TARGET } from '@/lib/tokens';
 import { PillarTiles } from './PillarTiles';
 
@@ -86,7 +85,7 @@ export function LuckRow({ title, columns, selected, onSelect, size = 32, testID 
               {note}
             </Text>
           ) : null}
-          {current && <LeafView style={styles.dot} />}
+          {current && <View style={styles.dot} />}
         </Touchable>
       ))}
     </ScrollView>

@@ -1,6 +1,6 @@
 import type { Pillars, Position } from '@saju/engine';
+import { View } from 'react-native';
 import { LEFT_TO_RIGHT } from '@/lib/chart/columns';
-import { LeafView } from '@/lib/platform/leaves';
 import { PillarTiles } from './PillarTiles';
 
 interface Props {
@@ -13,7 +13,7 @@ interface Props {
 /** The eight characters alone. */
 export function MiniChart({ pillars, size, marked, testID }: Props) {
   return (
-    <LeafView testID={testID} style={{ flexDirection: 'row', gap: 6 }}>
+    <View testID={testID} style={{ flexDirection: 'row', gap: 6 }}>
       {LEFT_TO_RIGHT.map((position) => (
         <PillarTiles
           key={position}
@@ -23,6 +23,6 @@ export function MiniChart({ pillars, size, marked, testID }: Props) {
           marked={marked?.includes(position)}
         />
       ))}
-    </LeafView>
+    </View>
   );
 }

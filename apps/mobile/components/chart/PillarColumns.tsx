@@ -1,4 +1,4 @@
-import { StyleSheet, type ViewProps } from 'react-native';
+import { StyleSheet, Text as NativeText, View, type ViewProps } from 'react-native';
 import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { fontOf, themedStyles, useTheme } from '@/components/ui/theme';
@@ -6,7 +6,6 @@ import type { Character } from '@/lib/chart/characters';
 import type { ChartColumn } from '@/lib/chart/columns';
 import { ELEMENT_COLORS } from '@/lib/chart/tile';
 import { dotted } from '@/lib/format';
-import { LeafText, LeafView } from '@/lib/platform/leaves';
 import { HANJA_FONT, space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import { PillarTiles } from './PillarTiles';
@@ -25,13 +24,13 @@ function HiddenStems({ stems }: { stems: Character[] }) {
   const styles = useHanjaStyles();
   const label = `${t.chart.hiddenStems}: ${stems.map(({ spoken }) => spoken).join('; ')}`;
   return (
-    <LeafView accessible role="img" aria-label={label} style={plain.hidden}>
+    <View accessible role="img" aria-label={label} style={plain.hidden}>
       {stems.map(({ hanja, element }) => (
-        <LeafText key={hanja} allowFontScaling={false} style={styles[element]}>
+        <NativeText key={hanja} allowFontScaling={false} style={styles[element]}>
           {hanja}
-        </LeafText>
+        </NativeText>
       ))}
-    </LeafView>
+    </View>
   );
 }
 
@@ -48,11 +47,11 @@ function Grid({ columns, size, columnWidth, style, ...props }: Props) {
   const word = { center: true, variant: english ? 'micro' : 'label' } as const;
   const godStyle = [english && styles.twoLines, tight && styles.tight];
   return (
-    <LeafView style={[plain.grid, style]} {...props}>
+    <View style={[plain.grid, style]} {...props}>
       {columns.map((column) => {
         const { key, position, title, pillar, reading } = column;
         return (
-          <LeafView key={key} testID={`column-${key}`} style={[plain.column, { width: columnWidth }]}>
+          <View key={key} testID={`column-${key}`} style={[plain.column, { width: columnWidth }]}>
             <Text variant={english ? 'micro' : 'caption'} tone="muted" numberOfLines={1} style={tight && styles.tight}>
               {title}
             </Text>
@@ -71,10 +70,10 @@ function Grid({ columns, size, columnWidth, style, ...props }: Props) {
                 </Text>
               </>
             )}
-          </LeafView>
+          </View>
         );
       })}
-    </LeafView>
+    </View>
   );
 }
 
@@ -83,17 +82,17 @@ function Listed({ columns, size, columnWidth, style, ...props }: Props) {
   const t = useWords();
   return (
     <Column style={[plain.listed, style]} {...props}>
-      <LeafView style={plain.grid}>
+      <View style={plain.grid}>
         {columns.map(({ key, position, pillar }) => (
-          <LeafView key={key} style={[plain.column, { width: columnWidth }]}>
+          <View key={key} style={[plain.column, { width: columnWidth }]}>
             <PillarTiles {...{ position, pillar, size }} />
-          </LeafView>
+          </View>
         ))}
-      </LeafView>
+      </View>
       {columns.map((column) => {
         const { key, title, reading } = column;
         return (
-          <LeafView key={key} testID={`column-${key}`} style={plain.line}>
+          <View key={key} testID={`column-${key}`} style={plain.line}>
             <Row wrap>
               <Text variant="strong">{title}</Text>
               {reading && <HiddenStems stems={reading.hidden} />}
@@ -101,7 +100,7 @@ function Listed({ columns, size, columnWidth, style, ...props }: Props) {
             <Text variant="detail">
               {reading ? dotted(reading.stemGod, reading.branchGod, ...notesOf(column, t.chart.void)) : t.chart.unknown}
             </Text>
-          </LeafView>
+          </View>
         );
       })}
     </Column>

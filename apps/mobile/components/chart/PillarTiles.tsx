@@ -1,9 +1,8 @@
 import type { Pillar, Position } from '@saju/engine';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/components/ui/theme';
 import { characterOf, PARTS } from '@/lib/chart/characters';
 import { tileShape } from '@/lib/chart/tile';
-import { LeafView } from '@/lib/platform/leaves';
 import { useWords } from '@/store/preferences';
 import { TILE_GAP, Tiles } from './Tiles';
 
@@ -30,7 +29,7 @@ export function PillarTiles({ pillar, size, position, across, marked, current }:
       `${place}${place && `${t.vocabulary.parts[part]}, `}${characters[index]?.spoken ?? t.chart.unknown}`,
   );
   return (
-    <LeafView
+    <View
       accessible
       role="img"
       aria-label={[...spoken, marked && t.verify.differs, current && t.chart.current].filter(Boolean).join('; ')}
@@ -39,11 +38,9 @@ export function PillarTiles({ pillar, size, position, across, marked, current }:
     >
       <Tiles {...{ characters, size, theme }} />
       {marked && (
-        <LeafView
-          style={[styles.ring, { borderRadius: tileShape(size).corner + 4, borderColor: theme.colors.accent }]}
-        />
+        <View style={[styles.ring, { borderRadius: tileShape(size).corner + 4, borderColor: theme.colors.accent }]} />
       )}
-    </LeafView>
+    </View>
   );
 }
 

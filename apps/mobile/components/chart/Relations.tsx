@@ -1,4 +1,5 @@
 import { BRANCH_HANJA, chartRelations, luckRelations, type Pillar, type Pillars, voidBranches } from '@saju/engine';
+import { View } from 'react-native';
 import { SectionTitle } from '@/components/ui/Header';
 import { Text } from '@/components/ui/Text';
 import { themedStyles } from '@/components/ui/theme';
@@ -7,7 +8,6 @@ import { periodPillars, type Periods } from '@/lib/chart/periods';
 import { type RelationLine, relationLines } from '@/lib/chart/relations';
 import type { ShownStars } from '@/lib/chart/stars';
 import { dotted } from '@/lib/format';
-import { LeafView } from '@/lib/platform/leaves';
 import { HANJA_FONT, space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 
@@ -25,10 +25,10 @@ function Lines({
   const t = useWords();
   const styles = useStyles();
   return (
-    <LeafView testID={testID}>
+    <View testID={testID}>
       <SectionTitle title={title} detail={detail} />
       {lines.map(({ name, hanja, places }) => (
-        <LeafView key={name + hanja} accessible testID="relation" style={styles.line}>
+        <View key={name + hanja} accessible testID="relation" style={styles.line}>
           <Text variant="label" tone="accent" style={t.language === 'ko' ? styles.name : styles.longName}>
             {name}
           </Text>
@@ -38,10 +38,10 @@ function Lines({
           <Text variant="detail" tone="secondary" style={styles.places}>
             {places}
           </Text>
-        </LeafView>
+        </View>
       ))}
       {lines.length === 0 && <Text tone="secondary">{t.chart.noRelations}</Text>}
-    </LeafView>
+    </View>
   );
 }
 

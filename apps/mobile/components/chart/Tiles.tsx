@@ -1,9 +1,8 @@
-import { StyleSheet, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type TextStyle } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import type { Theme } from '@/components/ui/theme';
 import type { Character } from '@/lib/chart/characters';
 import { ELEMENT_COLORS, tileShape } from '@/lib/chart/tile';
-import { LeafText } from '@/lib/platform/leaves';
 import { HANJA_FONT } from '@/lib/tokens';
 
 export const TILE_GAP = 3;
@@ -97,13 +96,13 @@ export function Tiles({ characters, size, theme }: Props) {
       {characters.flatMap((character, index) => {
         const { hanja, reading } = lookOf(theme, size, character);
         return [
-          <LeafText key={index} allowFontScaling={false} style={hanja}>
+          <Text key={index} allowFontScaling={false} style={hanja}>
             {character?.hanja ?? '?'}
-          </LeafText>,
+          </Text>,
           reading && (
-            <LeafText key={`reading ${index}`} allowFontScaling={false} style={reading}>
+            <Text key={`reading ${index}`} allowFontScaling={false} style={reading}>
               {character?.reading}
-            </LeafText>
+            </Text>
           ),
         ];
       })}

@@ -1,21 +1,17 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FirstSync } from '@/components/sync/FirstSync';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { FirstRows } from '@/components/ui/FirstRows';
 import { List } from '@/components/ui/List';
 import { Pending } from '@/components/ui/Loaded';
-import { LeafView } from '@/lib/platform/leaves';
-import { type ClientRow, useClientList, useInitials } from '@/store/clients/client-lists';
+import { useClientList, useInitials } from '@/store/clients/client-lists';
 import { useProfile } from '@/store/shell/practice';
 import { useWords } from '@/store/preferences';
 import { useFirstSync } from '@/store/sync/sync';
 import { ClientItem } from './ClientItem';
 import { InitialIndex } from './InitialIndex';
-
-const SCREENFUL = 9;
 
 function NoClients() {
   const t = useWords();
@@ -41,28 +37,22 @@ export function ClientList({ notices }: { notices: ReactElement }) {
   const [tapped, setTapped] = useState<string>();
   const initial = sort === 'name' ? initials.find((letter) => letter === tapped) : undefined;
   const clients = useClientList(sort, initial);
-  const items = clients.data ?? [];
-  const row = (client: ClientRow, key?: number) => (
-    <ClientItem key={key} client={client} showsVisit={sort === 'recent'} />
-  );
   return (
-    <LeafView style={styles.sides}>
-      <LeafView style={styles.list}>
-        <FirstRows header={notices} rows={items.slice(0, SCREENFUL).map(row)}>
-          <List
-            items={items}
-            restartOn={`${sort} ${initial}`}
-            onEnd={clients.loadMore}
-            header={notices}
-            empty={clients.data ? <NoClients /> : <Pending of={clients} />}
-            row={row}
-          />
-        </FirstRows>
-      </LeafView>
+    <View style={styles.sides}>
+      <View style={styles.list}>
+        <List
+          items={clients.data ?? []}
+          restartOn={`${sort} ${initial}`}
+          onEnd={clients.loadMore}
+          header={notices}
+          empty={clients.data ? <NoClients /> : <Pending of={clients} />}
+          row={(client) => <ClientItem client={client} showsVisit={sort === 'recent'} />}
+        />
+      </View>
       {sort === 'name' && clients.data?.length !== 0 && (
         <InitialIndex initials={initials} chosen={initial} onChange={setTapped} />
       )}
-    </LeafView>
+    </View>
   );
 }
 

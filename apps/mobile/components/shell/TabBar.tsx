@@ -9,7 +9,6 @@ import { Text } from '@/components/ui/Text';
 import { themedStyles, useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Words } from '@/lib/i18n';
-import { LeafView } from '@/lib/platform/leaves';
 import { radius, space } from '@/lib/tokens';
 import { tappedDay } from '@/store/calendar/calendar';
 import { useWords } from '@/store/preferences';
@@ -42,7 +41,7 @@ function addChart() {
 }
 
 /** Four tabs on a curved bar. "Add chart" rises from its middle, with the day that is tapped in Calendar. */
-export function TabBar({ state, navigation }: Pick<BottomTabBarProps, 'state' | 'navigation'>) {
+export function TabBar({ state, navigation }: BottomTabBarProps) {
   const t = useWords();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
@@ -64,23 +63,23 @@ export function TabBar({ state, navigation }: Pick<BottomTabBarProps, 'state' | 
         <Text variant="micro" tone={chosen ? 'accent' : 'muted'} dense numberOfLines={1}>
           {title(t)}
         </Text>
-        <LeafView style={[styles.dot, chosen && { backgroundColor: colors.accent }]} />
+        <View style={[styles.dot, chosen && { backgroundColor: colors.accent }]} />
       </Touchable>
     );
   });
 
   return (
     <View role="navigation" style={[styles.bar, { height, paddingBottom: insets.bottom }]}>
-      <LeafView style={styles.ground}>
+      <View style={styles.ground}>
         <Svg width={width + 2 * space.gutter} height={height}>
           <Path d={outline(width + 2 * space.gutter, height)} fill={colors.card} stroke={colors.line} />
         </Svg>
-      </LeafView>
-      <LeafView role="tablist" style={styles.tabs}>
+      </View>
+      <View role="tablist" style={styles.tabs}>
         {tabs.slice(0, 2)}
-        <LeafView style={styles.tab} />
+        <View style={styles.tab} />
         {tabs.slice(2)}
-      </LeafView>
+      </View>
       <Touchable onPress={addChart} style={styles.add}>
         <Gradient kind="strong" style={styles.plus}>
           <Icon name="add" size={30} tone="onPrimary" />

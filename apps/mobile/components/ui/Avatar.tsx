@@ -1,4 +1,4 @@
-import { LeafText } from '@/lib/platform/leaves';
+import { Text } from 'react-native';
 import { radius, typeScale } from '@/lib/tokens';
 import { themedStyles } from './theme';
 
@@ -7,9 +7,9 @@ export function Avatar({ name, hero }: { name: string; hero?: boolean }) {
   const styles = useStyles();
   const [initial = ''] = name;
   return (
-    <LeafText aria-hidden allowFontScaling={false} style={hero ? styles.hero : styles.plain}>
+    <Text aria-hidden allowFontScaling={false} style={hero ? styles.hero : styles.plain}>
       {initial.toUpperCase()}
-    </LeafText>
+    </Text>
   );
 }
 

@@ -1,12 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { Children, Fragment, type ReactNode } from 'react';
-import { type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
-import { LeafView } from '@/lib/platform/leaves';
+import { type StyleProp, View, type ViewProps, type ViewStyle } from 'react-native';
 import { radius, space } from '@/lib/tokens';
 import { themedStyles, useTheme } from './theme';
 
 export function Card({ style, ...props }: ViewProps) {
-  return <LeafView style={[useStyles().card, style]} {...props} />;
+  return <View style={[useStyles().card, style]} {...props} />;
 }
 
 /** A card of rows with a line between each two. */
@@ -25,7 +24,7 @@ export function ListCard({ children, testID }: { children: ReactNode; testID?: s
 }
 
 export function Divider() {
-  return <LeafView style={useStyles().divider} />;
+  return <View style={useStyles().divider} />;
 }
 
 interface GradientProps {

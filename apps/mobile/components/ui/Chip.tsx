@@ -1,5 +1,5 @@
+import { View } from 'react-native';
 import { firstWords } from '@/lib/format';
-import { LeafView } from '@/lib/platform/leaves';
 import { radius, space, TOUCH_TARGET } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import { Icon, type IconName } from './Icon';
@@ -32,14 +32,14 @@ export function Chip({ label: whole, onPress, selected, removes, icon, opens, to
   const tone = selected ? 'page' : 'text';
   const role = selected === undefined || opens ? 'button' : toggles ? 'checkbox' : 'radio';
   const pill = (
-    <LeafView style={[styles.pill, !onPress && styles.label, selected && styles.selected]}>
+    <View style={[styles.pill, !onPress && styles.label, selected && styles.selected]}>
       {icon && <Icon name={icon} size={16} tone={tone} />}
       <Text variant="label" tone={tone}>
         {label}
       </Text>
       {removes && <Icon name="close" size={16} tone="muted" />}
       {opens && <Icon name="chevron-down" size={14} tone={tone} />}
-    </LeafView>
+    </View>
   );
   if (!onPress) return pill;
   return (

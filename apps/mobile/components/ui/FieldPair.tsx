@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { LeafView } from '@/lib/platform/leaves';
+import { View } from 'react-native';
 import { space } from '@/lib/tokens';
 import { useTheme } from './theme';
 
@@ -7,9 +7,9 @@ import { useTheme } from './theme';
 export function FieldPair({ children, share = 0.5 }: { children: [ReactNode, ReactNode]; share?: number }) {
   const { large } = useTheme();
   return (
-    <LeafView style={large ? { gap: space.md } : { flexDirection: 'row', gap: space.sm }}>
-      <LeafView style={!large && { flex: share }}>{children[0]}</LeafView>
-      <LeafView style={!large && { flex: 1 - share }}>{children[1]}</LeafView>
-    </LeafView>
+    <View style={large ? { gap: space.md } : { flexDirection: 'row', gap: space.sm }}>
+      <View style={!large && { flex: share }}>{children[0]}</View>
+      <View style={!large && { flex: 1 - share }}>{children[1]}</View>
+    </View>
   );
 }

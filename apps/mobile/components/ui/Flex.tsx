@@ -1,5 +1,4 @@
-import { StyleSheet, type ViewProps } from 'react-native';
-import { LeafView } from '@/lib/platform/leaves';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '@/lib/tokens';
 
 interface Props extends ViewProps {
@@ -13,12 +12,12 @@ const GAPS = StyleSheet.create(
 );
 
 export function Column({ gap = 'md', fill, style, ...props }: Props) {
-  return <LeafView style={[GAPS[gap], fill && styles.fill, style]} {...props} />;
+  return <View style={[GAPS[gap], fill && styles.fill, style]} {...props} />;
 }
 
 export function Row({ gap = 'sm', fill, wrap, spread, style, ...props }: Props & { wrap?: boolean; spread?: boolean }) {
   return (
-    <LeafView
+    <View
       style={[styles.row, GAPS[gap], fill && styles.fill, wrap && styles.wrap, spread && styles.spread, style]}
       {...props}
     />

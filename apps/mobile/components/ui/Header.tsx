@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { LeafView } from '@/lib/platform/leaves';
+import { StyleSheet, View } from 'react-native';
 import { space, TOUCH_TARGET } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import { IconButton } from './IconButton';
@@ -20,7 +19,7 @@ export function Header({ title, status, children }: { title?: string; status?: s
   return (
     <Row style={styles.bar}>
       <IconButton repeats icon="chevron-back" label={t.common.back} onPress={goBack} />
-      <LeafView style={styles.title}>
+      <View style={styles.title}>
         {title ? (
           <Text role="heading" variant="heading" center dense numberOfLines={status ? 1 : 2}>
             {title}
@@ -31,7 +30,7 @@ export function Header({ title, status, children }: { title?: string; status?: s
             {status}
           </Text>
         ) : null}
-      </LeafView>
+      </View>
       <Row style={styles.actions}>{children}</Row>
     </Row>
   );

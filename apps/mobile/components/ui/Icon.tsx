@@ -1,5 +1,4 @@
-import { StyleSheet } from 'react-native';
-import { LeafText } from '@/lib/platform/leaves';
+import { StyleSheet, Text } from 'react-native';
 import { ICON_FONT } from '@/lib/tokens';
 import { ICONS } from './icons.generated';
 import type { Tone } from './Text';
@@ -18,13 +17,13 @@ interface Props {
 /** One character of Ionicons. The library's own component is three deep, and asks after its font each time it is drawn. */
 export function Icon({ name, size = 20, tone = 'text', label }: Props) {
   return (
-    <LeafText
+    <Text
       {...(label ? { role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
       allowFontScaling={false}
       style={[styles.icon, { fontSize: size, color: useTheme().colors[tone] }]}
     >
       {String.fromCodePoint(ICONS[name])}
-    </LeafText>
+    </Text>
   );
 }
 

@@ -1,7 +1,6 @@
 import { createContext, type ReactNode, use, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { LeafView } from '@/lib/platform/leaves';
 import { space } from '@/lib/tokens';
 import { useTheme } from './theme';
 
@@ -33,7 +32,7 @@ export function Screen({ children, footer, hero, tab }: Props) {
         >
           <CrampedContext value={cramped}>{children}</CrampedContext>
         </View>
-        {footer && <LeafView style={styles.footer}>{footer}</LeafView>}
+        {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>
   );
@@ -41,7 +40,7 @@ export function Screen({ children, footer, hero, tab }: Props) {
 
 /** Side margins, for what stands outside a screen's scrolling body. */
 export function Gutter({ children }: { children: ReactNode }) {
-  return <LeafView style={styles.gutter}>{children}</LeafView>;
+  return <View style={styles.gutter}>{children}</View>;
 }
 
 /** Stays in view above the scrolling body, unless that would leave no room to type in. */

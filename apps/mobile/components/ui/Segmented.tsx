@@ -1,5 +1,4 @@
-import { type StyleProp, type ViewStyle } from 'react-native';
-import { LeafView } from '@/lib/platform/leaves';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { radius, space, TOUCH_TARGET } from '@/lib/tokens';
 import { Text } from './Text';
 import { themedStyles } from './theme';
@@ -27,7 +26,7 @@ export function Segmented<Value extends string>({
 }: Props<Value>) {
   const styles = useStyles();
   return (
-    <LeafView
+    <View
       role={tabs ? 'tablist' : 'radiogroup'}
       aria-label={label}
       style={[styles.track, invalid && styles.invalid, style]}
@@ -47,7 +46,7 @@ export function Segmented<Value extends string>({
           </Touchable>
         );
       })}
-    </LeafView>
+    </View>
   );
 }
 

@@ -1,5 +1,5 @@
-import { type TextProps, type TextStyle } from 'react-native';
-import { LeafText } from '@/lib/platform/leaves';
+import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { unbroken } from '@/lib/platform/unbroken';
 import { typeScale, type TypeStyle } from '@/lib/tokens';
 import { denseFontOf, fontOf, themedStyles } from './theme';
 
@@ -14,15 +14,17 @@ interface Props extends TextProps {
   dense?: boolean;
 }
 
-export function Text({ variant = 'body', tone = 'text', center, dense, style, ...props }: Props) {
+export function Text({ variant = 'body', tone = 'text', center, dense, style, children, ...props }: Props) {
   const styles = useStyles();
   return (
-    <LeafText
+    <NativeText
       allowFontScaling={false}
       lineBreakStrategyIOS="hangul-word"
       style={[styles.base, styles[dense ? `dense ${variant}` : variant], styles[tone], center && styles.center, style]}
       {...props}
-    />
+    >
+      {unbroken(children)}
+    </NativeText>
   );
 }
 

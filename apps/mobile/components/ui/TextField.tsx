@@ -1,6 +1,5 @@
 import { type ReactNode, type Ref, useRef, useState } from 'react';
-import type { TextInput, TextInputProps, View } from 'react-native';
-import { LeafView } from '@/lib/platform/leaves';
+import { type TextInput, type TextInputProps, View } from 'react-native';
 import type { Range } from '@/lib/search/highlight';
 import { space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
@@ -73,8 +72,8 @@ export function TextField({
   };
   return (
     <Field ref={field} onLayout={() => focused && show(field.current)} {...{ label, hideLabel, error, hint, aside }}>
-      <LeafView style={[box.box, focused && box.focused, !!error && box.invalid]}>
-        {leading && <LeafView style={styles.leading}>{leading}</LeafView>}
+      <View style={[box.box, focused && box.focused, !!error && box.invalid]}>
+        {leading && <View style={styles.leading}>{leading}</View>}
         {match && height ? (
           <MatchedInput key={revision} {...{ match, height }} {...inputProps} style={[styles.input, styles.area]} />
         ) : (
@@ -89,8 +88,8 @@ export function TextField({
             ]}
           />
         )}
-        {trailing && <LeafView style={styles.trailing}>{trailing}</LeafView>}
-      </LeafView>
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
+      </View>
     </Field>
   );
 }

@@ -1,4 +1,4 @@
-import { LeafView } from '@/lib/platform/leaves';
+import { View } from 'react-native';
 import { radius, space, type TypeStyle } from '@/lib/tokens';
 import { Text } from './Text';
 import { themedStyles } from './theme';
@@ -17,9 +17,9 @@ export function Toggle({ label, value, onChange, variant = 'strong' }: Props) {
   return (
     <Touchable role="switch" aria-checked={value} onPress={() => onChange(!value)} style={styles.row}>
       <Text variant={variant}>{label}</Text>
-      <LeafView style={[styles.track, value && styles.on]}>
-        <LeafView style={styles.thumb} />
-      </LeafView>
+      <View style={[styles.track, value && styles.on]}>
+        <View style={styles.thumb} />
+      </View>
     </Touchable>
   );
 }

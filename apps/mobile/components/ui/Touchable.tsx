@@ -1,5 +1,4 @@
-import { type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { LeafPressable } from '@/lib/platform/leaves';
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { isSecondTap } from '@/lib/platform/second-tap';
 import { TOUCH_TARGET } from '@/lib/tokens';
 
@@ -12,7 +11,7 @@ interface Props extends Omit<PressableProps, 'style' | 'onLayout'> {
 /** Everything that can be tapped: tall enough for a thumb, and dimmed while pressed. */
 export function Touchable({ style, repeats, onPress, ...props }: Props) {
   return (
-    <LeafPressable
+    <Pressable
       role="button"
       onPress={(event) => (!isSecondTap(event) || repeats) && onPress?.(event)}
       style={({ pressed }) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]}

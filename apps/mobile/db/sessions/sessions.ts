@@ -5,7 +5,7 @@ import { deleteWithDrafts } from '../writing/deletions';
 import { getDraft, removeDraft, seenWithDraft, type Draft } from './drafts';
 import { DbFailure } from '../connection/failure';
 import { saveRecord, seenIn, type Seen } from '../writing/saves';
-import { isShown, readRecords, selectIds, type Reader } from '../writing/tables';
+import { isShown, readRecords, type Reader } from '../writing/tables';
 import { contentOf, readChanges } from '../writing/versions';
 
 /** The fields that the editor changed. `id` is made when it opens, and is its draft's key too. A new session needs `at`. */
@@ -71,12 +71,6 @@ export function openSession(db: Database, id: string, newFor?: string): Promise<
     const isOpenable = draft !== null || (isShown(client) && (change ? isShown(session ?? undefined) : true));
     return client && isOpenable ? { id, client, session, draft, seen: seenWithDraft(seenIn(change), draft) } : null;
   });
-}
-
-/** A blank session of any one client. Null if there is no client. */
-export async function openSampleSession(db: Database): Promise<OpenedSession | null> {
-  const [clientId] = await selectIds(db, 'SELECT id FROM clients WHERE shown LIMIT 1');
-  return clientId ? openSession(db, db.newId(), clientId) : null;
 }
 
 /** Deletes a session and its draft; for one that was never saved, the draft alone. */

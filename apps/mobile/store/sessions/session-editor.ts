@@ -6,7 +6,6 @@ import { useDraftedForm } from './drafted-form';
 import type { OpenedSession } from './editing';
 import { useDb } from '../shell/practice';
 import { useWords } from '../preferences';
-import { rememberSession } from './sessions';
 
 /** A session's form, and all else that the editor can do with the session. */
 export function useSessionEditor({ id, client, session, draft, seen }: OpenedSession) {
@@ -19,11 +18,9 @@ export function useSessionEditor({ id, client, session, draft, seen }: OpenedSes
       ...{ id, clientId, stored, draft, seen },
       startsWith: session ? undefined : 'at',
       joined: ['followUp', 'followUpDone'],
-      async write({ followUp, ...changes }, known) {
+      write({ followUp, ...changes }, known) {
         const dated = followUp !== undefined && { followUp: followUp || null };
-        const saved = await saveSession(db, { ...changes, ...dated, id, clientId }, known);
-        rememberSession(saved.session, client.name);
-        return saved;
+        return saveSession(db, { ...changes, ...dated, id, clientId }, known);
       },
     },
     () => sessionFormSchema(t, session),

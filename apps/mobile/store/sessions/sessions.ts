@@ -1,4 +1,3 @@
-import type { Session } from '@saju/records';
 import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 import { discardDraft } from '@/db/sessions/drafts';
@@ -19,7 +18,7 @@ import { localDate } from '@/lib/format';
 import { plannedFrom } from '@/lib/forms/session-form';
 import { useNow, useToday } from '../shell/clock';
 import { useDb } from '../shell/practice';
-import { type Key, queryClient, usePages, useRead } from '../data/queries';
+import { usePages, useRead } from '../data/queries';
 
 export type { EarlierText } from '@/db/sessions/earlier-texts';
 export type { SessionSummary };
@@ -34,28 +33,17 @@ export const useSessionList = (clientId: string) =>
 export const useSessionCount = (clientId: string) =>
   useRead([['session'], 'session count', clientId], (db) => countSessions(db, clientId));
 
-const beforeKey = (clientId: string): Key => [['session'], 'session before', clientId];
-
 export const useSessionBefore = (clientId: string, before: string, except?: string) =>
-  useRead([...beforeKey(clientId), before, except], (db) => findSessionBefore(db, clientId, before, except), {
-    keepLast: true,
-  });
+  useRead(
+    [['session'], 'session before', clientId, before, except],
+    (db) => findSessionBefore(db, clientId, before, except),
+    {
+      keepLast: true,
+    },
+  );
 
 /** The last visit that has happened. */
 export const useLatestSession = (clientId: string) => useSessionBefore(clientId, plannedFrom(useNow())).data;
-
-/** A session that was just saved is its client's latest without being read back, so the old card never shows first. */
-export function rememberSession(session: Session, clientName: string): void {
-  const { clientId, at, note, clientText } = session;
-  const summary: SessionSummary = { ...session, clientName, firstLines: note || clientText };
-  const shown = queryClient.getQueriesData<SessionSummary | null>({ queryKey: beforeKey(clientId) });
-  for (const [key, latest] of shown) {
-    const [before, except] = key.slice(-2) as [string, string | undefined];
-    if (except === undefined && at < before && (latest === null || (latest && at >= latest.at))) {
-      queryClient.setQueryData(key, summary);
-    }
-  }
-}
 
 export const useFrequentTopics = () => useRead([['session'], 'topics'], (db) => listFrequentTopics(db, TOPICS_OFFERED));
 

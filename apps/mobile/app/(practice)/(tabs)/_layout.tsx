@@ -1,12 +1,10 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { tabsLayout } from '@/components/shell/layouts';
 import { Scene } from '@/components/shell/Scene';
 import { TabBar } from '@/components/shell/TabBar';
 
 export default function TabsLayout() {
   return (
     <Tabs
-      layout={tabsLayout}
       tabBar={(props) => <TabBar {...props} />}
       screenLayout={(screen) => <Scene {...screen} />}
       screenOptions={{ headerShown: false }}

@@ -5,7 +5,6 @@ import { SortChips } from '@/components/clients/SortChips';
 import { SearchEntry } from '@/components/search/SearchEntry';
 import { DraftOffers } from '@/components/sessions/DraftOffers';
 import { FollowUpBanner } from '@/components/sessions/FollowUps';
-import { Rehearsal } from '@/components/shell/Rehearsal';
 import { TabHeader } from '@/components/ui/Header';
 import { Later } from '@/components/ui/Later';
 import { Screen } from '@/components/ui/Screen';
@@ -34,9 +33,6 @@ export default function ClientsScreen() {
       </TabHeader>
       <SortChips />
       <ClientList notices={notices} />
-      <Later>
-        <Rehearsal />
-      </Later>
     </Screen>
   );
 }
