@@ -230,8 +230,8 @@ test('import: a file that cannot be read is refused by its cause', async ({ phon
   await openImport(phone);
   await chooseFile(phone, { ...csv('%PDF-1.7'), name: 'clients.xlsx' });
   await expect(phone.screen.getByRole('alert')).toContainText('not an Excel or CSV file');
-  await chooseFile(phone, csv('가,여,870715\n'.repeat(200_001)));
-  await expect(phone.screen.getByRole('alert')).toContainText('over 200,000 rows', { timeout: 30_000 });
+  await chooseFile(phone, csv('가,여,870715\n'.repeat(500_001)));
+  await expect(phone.screen.getByRole('alert')).toContainText('over 500,000 rows', { timeout: 30_000 });
 });
 
 test('export: after a word on private notes, the free plan gets a workbook that fills an empty account', async ({

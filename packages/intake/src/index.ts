@@ -2,7 +2,8 @@
 export { type Practice, writeBackup } from './backup/write-backup';
 export { clientContent, clientIdOf, type Defaults, groupIdOf, sessionContent, sessionIdOf } from './records/to-records';
 export { checkDayPillars, type DayPillarCheck } from './preview/day-pillars';
-export { FILE_LIMITS, FileRefusal, holdTo, MEGABYTE, type RefusalCause, type Row } from './files/worksheet';
+export { FILE_LIMITS, FileRefusal, holdTo, MEGABYTE, type RefusalCause } from './files/limits';
+export type { Row } from './files/worksheet';
 export { lackingMeanings, withMeaning } from './tables/find-table';
 export { type Meaning, MEANINGS } from './tables/meanings';
 export { parseGender, pillarsText } from './tables/cell-values';

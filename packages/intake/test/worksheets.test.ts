@@ -58,6 +58,11 @@ describe.each(['xlsx', 'biff8'])('a workbook in %s', (bookType) => {
     ]);
   });
 
+  test('gives a date that hides its year as shown, with the whole date beside it', async () => {
+    const [{ rows }] = await readWorksheets(workbook({ S: [['a', number(46218, 'mm"월" dd"일"')]] }, { bookType }));
+    expect(rows).toEqual([{ number: 1, cells: ['a', '7월 15일'], wholeDates: { 1: '2026-07-15' } }]);
+  });
+
   test('gives a cell merged downwards to each of its rows, and numbers rows as shown', async () => {
     const rows = [['성춘향', '첫째'], [], [null, '둘째'], [null, '셋째']];
     const [{ rows: read }] = await readWorksheets(workbook({ Empty: [], S: rows }, { bookType, merges: ['A1:A3'] }));
@@ -73,6 +78,32 @@ test('the built-in date formats of Korean Excel are dates', async () => {
   const rows = [[{ t: 'n', v: 31973, z: 'm/d/yy' }]];
   const bytes = await withPart('xl/styles.xml', (xml) => xml.replace('numFmtId="14"', 'numFmtId="31"'), rows);
   expect(await cellsOf(bytes)).toEqual([['1987-07-15']]);
+});
+
+test('dates and times in ISO spelling are rounded to the second, as a spreadsheet shows them', async () => {
+  const values = ['1987-07-15T09:59:59.9999Z', '1987-07-15T00:00:00.000', '09:30:00.0000000000', '1899-12-30T23:05:00'];
+  const xml = `<row>${values.map((value) => `<c t="d"><v>${value}</v></c>`).join('')}</row>`;
+  expect(await cellsOf(await withRows(xml))).toEqual([['1987-07-15 10:00', '1987-07-15', '09:30', '23:05']]);
+});
+
+test('a stray cell far to the right is kept, beside the table', async () => {
+  const xml = '<row><c><v>1</v></c><c><v>2</v></c></row><row><c><v>3</v></c><c r="XFD2"><v>4</v></c></row>';
+  expect(await cellsOf(await withRows(xml))).toEqual([
+    ['1', '2'],
+    ['3', '', '4'],
+  ]);
+});
+
+test('a missing part refuses a workbook only if its cells depend on it', async () => {
+  async function without(path, cell) {
+    const zip = await JSZip.loadAsync(workbook({ S: [[cell]], T: [[1]] }));
+    return refusal(await zip.remove(path).generateAsync({ type: 'uint8array' }));
+  }
+  expect(await without('xl/worksheets/sheet2.xml', 'a')).toBe('read');
+  expect(await without('xl/sharedStrings.xml', 1)).toBe('read');
+  expect(await without('xl/styles.xml', 'a')).toBe('read');
+  expect(await without('xl/sharedStrings.xml', 'a')).toBe('damaged');
+  expect(await without('xl/styles.xml', { t: 'n', v: 31203, z: 'm/d/yy' })).toBe('damaged');
 });
 
 test('rich text, phonetic guides, formulas, prefixes and cells without an address are read', async () => {
@@ -149,8 +180,8 @@ describe('a refusal names its cause', () => {
     expect(FILE_LIMITS.rows).toBeGreaterThanOrEqual(100_000);
     expect(await refusal(utf8('a,b,c\n'.repeat(FILE_LIMITS.rows)))).toBe('read');
     expect(await refusal(utf8('a,b,c\n'.repeat(FILE_LIMITS.rows + 1)))).toBe('rows');
-    expect(await refusal(await withRows('<row r="1"><c r="XFD1"><v>1</v></c></row>'))).toBe('columns');
-    expect(await refusal(new Uint8Array(100_000_001))).toBe('fileMegabytes');
+    expect(await refusal(utf8('a,'.repeat(201)))).toBe('columns');
+    expect(await refusal(new Uint8Array(250_000_001))).toBe('fileMegabytes');
   }, 30_000);
 
   test('the unpacked size, as declared or through one shared text', async () => {
@@ -159,8 +190,18 @@ describe('a refusal names its cause', () => {
     bytes.writeUInt32LE(3_000_000_000, bytes.lastIndexOf('xl/worksheets/sheet1.xml') - 22);
     expect(await refusal(bytes)).toBe('unpackedMegabytes');
     const row = '<row><c t="s"><v>0</v></c></row>';
-    expect(await refusal(await withRows(row.repeat(11_000), [['가'.repeat(30_000)]]))).toBe('unpackedMegabytes');
+    expect(await refusal(await withRows(row.repeat(11_000), [['가'.repeat(30_000)]]))).toBe('characters');
   });
+
+  test('what the whole workbook expands to, over its worksheets or through a merge', async () => {
+    const zip = await JSZip.loadAsync(workbook({ A: [[1]], B: [[1]] }));
+    const rows = '<row><c r="GR1"><v>1</v></c></row>'.repeat(30_000);
+    for (const { name } of zip.file(/sheet\d/)) zip.file(name, `<worksheet><sheetData>${rows}</sheetData></worksheet>`);
+    expect(await refusal(await zip.generateAsync({ type: 'uint8array' }))).toBe('cells');
+
+    const merged = [[1, '가'.repeat(5000)], ...Array(50_000).fill([1])];
+    expect(await refusal(workbook({ S: merged }, { merges: ['B1:B50001'] }))).toBe('characters');
+  }, 30_000);
 });
 
 test('a pace that throws ends the reading with its own error', async () => {

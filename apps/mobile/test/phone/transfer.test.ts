@@ -29,9 +29,9 @@ test('import: a picked file is read and its copy deleted, also when it is refuse
   getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
   await tap('Choose a file');
 
-  const huge = willPick('english.csv', 200_000_000);
+  const huge = willPick('english.csv', 300_000_000);
   await tap('Choose a file');
-  await see(/over 100 MB/);
+  await see(/over 250 MB/);
   expect(huge.exists).toBe(false);
 
   const copy = willPick('visits-cp949.csv');

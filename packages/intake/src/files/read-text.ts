@@ -3,7 +3,8 @@ import { analyse } from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import type { Pace } from '../pace';
-import { addRow, FileRefusal, type Row, type Worksheet } from './worksheet';
+import { FileRefusal, newMeter } from './limits';
+import { rowGatherer, type Worksheet } from './worksheet';
 
 /** What Korean Excel, Google Sheets and Numbers write. */
 const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'EUC-KR'];
@@ -25,7 +26,7 @@ export async function readText(bytes: Uint8Array, pace: Pace): Promise<Worksheet
   const encoding = analyse(bytes.subarray(0, SAMPLE)).find(({ name }) => ENCODINGS.includes(name))?.name;
   if (!encoding) throw new FileRefusal('otherKind');
   const decoder = iconv.getDecoder(encoding);
-  const rows: Row[] = [];
+  const rows = rowGatherer(newMeter());
   let parser: Papa.Parser | undefined;
   let [unread, number] = ['', 0];
 
@@ -44,8 +45,8 @@ export async function readText(bytes: Uint8Array, pace: Pace): Promise<Worksheet
     if (swallowing) throw new FileRefusal('openQuote', number + (swallowing.row ?? 0) + 1);
     const garbled = data.findIndex((cells) => cells.some((cell) => cell.includes('\uFFFD')));
     if (garbled >= 0) throw new FileRefusal('encoding', number + garbled + 1);
-    for (const cells of data) addRow(rows, ++number, cells);
+    for (const cells of data) rows.add(++number, cells);
     unread = unread.slice(meta.cursor);
   }
-  return [{ name: '', rows }];
+  return [{ name: '', rows: rows.finish() }];
 }

@@ -1,8 +1,9 @@
 import { type Pace, UNPACED } from '../pace';
+import { FileRefusal, holdTo, MEGABYTE } from './limits';
 import { readText } from './read-text';
 import { readXls } from './read-xls';
 import { readXlsx } from './read-xlsx';
-import { FileRefusal, holdTo, MEGABYTE, type Worksheet } from './worksheet';
+import type { Worksheet } from './worksheet';
 
 /** By the file's first bytes: its name may say anything. */
 function readerOf(bytes: Uint8Array) {

@@ -1,7 +1,8 @@
 import { CFB, read } from '@e965/xlsx';
 import { eachPaced, type Pace } from '../pace';
+import { FileRefusal, newMeter } from './limits';
 import { numberText } from './number-text';
-import { addRow, FileRefusal, fillMerges, type Row, type Worksheet } from './worksheet';
+import { rowGatherer, type Worksheet } from './worksheet';
 
 /** The binary format of Excel 97–2003. A workbook with a password comes in the same container, even as an .xlsx. */
 export async function readXls(bytes: Uint8Array, pace: Pace): Promise<Worksheet[]> {
@@ -11,17 +12,23 @@ export async function readXls(bytes: Uint8Array, pace: Pace): Promise<Worksheet[
 
   const book = read(bytes, { dense: true, cellNF: true, cellText: false, cellFormula: false, cellHTML: false });
   const date1904 = Boolean(book.Workbook?.WBProps?.date1904);
+  const count = newMeter();
   const worksheets: Worksheet[] = [];
   for (const [name, sheet] of Object.entries(book.Sheets)) {
-    const rows: Row[] = [];
+    const rows = rowGatherer(count);
     await eachPaced(sheet['!data'] ?? [], pace, (cells = [], index) => {
       const texts = cells.map(({ t: type, v: value = '', z: format = 0 }) =>
-        type === 'n' ? numberText(format, date1904)(+value) : type === 'e' ? '#N/A' : String(value),
+        type === 'n'
+          ? numberText(format, date1904)(+value)
+          : type === 'e'
+            ? '#N/A'
+            : type === 'b'
+              ? String(value).toUpperCase()
+              : String(value),
       );
-      addRow(rows, index + 1, texts);
+      rows.add(index + 1, texts);
     });
-    fillMerges(rows, sheet['!merges'] ?? []);
-    worksheets.push({ name, rows });
+    worksheets.push({ name, rows: rows.finish(sheet['!merges']) });
   }
   return worksheets;
 }

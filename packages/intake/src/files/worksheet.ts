@@ -1,8 +1,12 @@
+import { countRow, FILE_LIMITS, holdTo, type Meter } from './limits';
+
 /** A row that holds something. Every cell is text, as the spreadsheet shows it; dates are `YYYY-MM-DD`. */
 export interface Row {
   /** As the spreadsheet numbers it. */
   number: number;
   cells: string[];
+  /** By column, for a date that is shown only in part (`7월 15일`): all of it, which Excel may have made up. */
+  wholeDates?: Record<number, string>;
 }
 
 export interface Worksheet {
@@ -10,55 +14,71 @@ export interface Worksheet {
   rows: Row[];
 }
 
-/** Rows and columns are those of one worksheet that hold something. */
-export const FILE_LIMITS = { fileMegabytes: 100, unpackedMegabytes: 300, rows: 200_000, columns: 200 } as const;
-export type FileLimit = keyof typeof FILE_LIMITS;
-export const MEGABYTE = 1_000_000;
+export type CellValue = string | { shown: string; whole: string };
 
-export type RefusalCause = FileLimit | 'password' | 'otherKind' | 'damaged' | 'encoding' | 'openQuote' | 'empty';
-
-/** Why a whole file cannot be read. */
-export class FileRefusal extends Error {
-  override readonly name = 'FileRefusal';
-
-  constructor(
-    readonly code: RefusalCause,
-    /** Where a text file goes wrong. */
-    readonly row?: number,
-  ) {
-    super(code);
-  }
-}
-
-export function holdTo(limit: FileLimit, amount: number): void {
-  if (amount > FILE_LIMITS[limit]) throw new FileRefusal(limit);
-}
-
-/** Adds a row unless it is empty, within the limits. */
-export function addRow(rows: Row[], number: number, cells: (string | undefined)[]): void {
-  let width = cells.length;
-  while (width > 0 && !cells[width - 1]) width--;
-  holdTo('columns', width);
-  const kept = Array.from({ length: width }, (_, column) => cells[column] ?? '');
-  if (kept.some((cell) => cell.trim())) holdTo('rows', rows.push({ number, cells: kept }));
-}
-
+/** Merges count rows from 0. */
 export type Merge = { s: { r: number; c: number }; e: { r: number } };
 
-/** A name merged down over its visits belongs to each of those rows. Merges count rows from 0. */
-export function fillMerges(rows: Row[], merges: Merge[]): void {
+function put(row: Row, column: number, value: CellValue = ''): void {
+  row.cells[column] = typeof value === 'string' ? value : value.shown;
+  if (typeof value !== 'string') (row.wholeDates ??= {})[column] = value.whole;
+}
+
+function valueAt({ cells, wholeDates }: Row, column: number): CellValue {
+  const [shown = '', whole] = [cells[column], wholeDates?.[column]];
+  return whole ? { shown, whole } : shown;
+}
+
+/** A name merged down over its visits belongs to each of those rows. */
+function fillMerges(rows: Row[], merges: Merge[], count: Meter): void {
   const indexes = new Map(rows.map(({ number }, index) => [number - 1, index]));
   for (const { s: start, e: end } of merges) {
-    const first = indexes.get(start.r);
-    const text = first !== undefined && rows[first]?.cells[start.c];
+    const first = indexes.get(start.r) ?? rows.length;
+    const source = rows[first];
+    const text = source?.cells[start.c];
     if (!text) continue;
     for (let index = first + 1; (rows[index]?.number ?? Infinity) <= end.r + 1; index++) {
-      const { cells } = rows[index]!;
-      if (cells[start.c]) break;
-      while (cells.length < start.c) cells.push('');
-      cells[start.c] = text;
+      const row = rows[index]!;
+      if (row.cells[start.c]) break;
+      count('cells', Math.max(0, start.c + 1 - row.cells.length));
+      count('characters', text.length);
+      while (row.cells.length < start.c) row.cells.push('');
+      put(row, start.c, valueAt(source, start.c));
     }
   }
+}
+
+/** A stray cell far to the right does not make a table wide. */
+function withoutEmptyColumns(rows: Row[]): Row[] {
+  const used = new Set<number>();
+  for (const { cells } of rows) cells.forEach((cell, column) => cell.trim() && used.add(column));
+  holdTo('columns', used.size);
+  const columns = [...used].sort((a, b) => a - b);
+  return rows.map((wide) => {
+    const row = { number: wide.number, cells: [] };
+    columns.forEach((from, to) => from < wide.cells.length && put(row, to, valueAt(wide, from)));
+    return row;
+  });
+}
+
+/** Gathers one worksheet's rows, within the limits of the file that `count` measures. */
+export function rowGatherer(count: Meter) {
+  const rows: Row[] = [];
+  return {
+    add(number: number, values: (CellValue | undefined)[]): void {
+      let width = values.length;
+      while (width > 0 && !values[width - 1]) width--;
+      const row: Row = { number, cells: [] };
+      for (let column = 0; column < width; column++) put(row, column, values[column]);
+      if (!row.cells.some((cell) => cell.trim())) return count('cells', width);
+      countRow(count, row.cells);
+      rows.push(row);
+    },
+    finish(merges: Merge[] = []): Row[] {
+      fillMerges(rows, merges, count);
+      return rows.some(({ cells }) => cells.length > FILE_LIMITS.columns) ? withoutEmptyColumns(rows) : rows;
+    },
+  };
 }
 
 /** A, B … Z, AA. */

@@ -2,6 +2,7 @@
 import { Buffer } from 'buffer';
 import JSZip from 'jszip';
 import { eachPaced, type Pace, stretch } from '../pace';
+import { countRow, MEGABYTE, newMeter } from './limits';
 import { columnLetter } from './worksheet';
 import { drain } from './zip';
 
@@ -40,37 +41,41 @@ const escaped = (text: string) =>
     })
     .replace(/[&<>"]/g, (found) => `&#${found.charCodeAt(0)};`);
 
-function rowXml(cells: string[], number: number): string {
-  const style = number === 1 ? HEADER : BODY;
-  const cellXml = (text: string, column: number) =>
-    text &&
-    `<c r="${columnLetter(column)}${number}" s="${style}" t="inlineStr"><is><t xml:space="preserve">${escaped(text)}</t></is></c>`;
-  return `<row r="${number}">${cells.map(cellXml).join('')}</row>`;
-}
-
 const DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
 
 /** As bytes, since JSZip encodes a text in blocks that can part a surrogate pair. */
-async function worksheetXml({ columns, rows }: TableToWrite, pace: Pace): Promise<Uint8Array> {
+async function longPart<Item>(
+  [start, end]: [string, string],
+  items: Item[],
+  xmlOf: (item: Item, index: number) => string,
+  pace: Pace,
+): Promise<Uint8Array> {
+  const encoder = new TextEncoder();
+  const pieces = [encoder.encode(DECLARATION + start)];
+  await eachPaced(items, pace, (item, index) => pieces.push(encoder.encode(xmlOf(item, index))));
+  return Buffer.concat([...pieces, encoder.encode(end)]);
+}
+
+/** Cells point at their texts in a list, which this adds to: iOS's preview shows none that stands in the cell itself. */
+function worksheetXml({ columns, rows }: TableToWrite, texts: Map<string, number>, pace: Pace): Promise<Uint8Array> {
   const widths = columns.map(
     ({ width }, at) => `<col min="${at + 1}" max="${at + 1}" width="${width}" style="${BODY}" customWidth="1"/>`,
   );
-  const start = `${DECLARATION}<worksheet ${MAIN}>
+  const start = `<worksheet ${MAIN}>
 <sheetViews><sheetView workbookViewId="0"><pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews>
 <cols>${widths.join('')}</cols><sheetData>`;
-  const encoder = new TextEncoder();
-  const parts = [
-    encoder.encode(
-      start +
-        rowXml(
-          columns.map(({ header }) => header),
-          1,
-        ),
-    ),
-  ];
-  await eachPaced(rows, pace, (cells, index) => parts.push(encoder.encode(rowXml(cells, index + 2))));
-  return Buffer.concat([...parts, encoder.encode('</sheetData></worksheet>')]);
+  function rowXml(cells: string[], index: number): string {
+    const cellXml = (text: string, column: number) => {
+      if (!text) return '';
+      if (!texts.has(text)) texts.set(text, texts.size);
+      return `<c r="${columnLetter(column)}${index + 1}" s="${index ? BODY : HEADER}" t="s"><v>${texts.get(text)}</v></c>`;
+    };
+    return `<row r="${index + 1}">${cells.map(cellXml).join('')}</row>`;
+  }
+  return longPart([start, '</sheetData></worksheet>'], [columns.map(({ header }) => header), ...rows], rowXml, pace);
 }
+
+const textXml = (text: string) => `<si><t xml:space="preserve">${escaped(text)}</t></si>`;
 
 function relationsXml(targets: [kind: string, path: string][]): string {
   const links = targets.map(
@@ -79,12 +84,20 @@ function relationsXml(targets: [kind: string, path: string][]): string {
   return `<Relationships xmlns="${SCHEMAS}/package/2006/relationships">${links.join('')}</Relationships>`;
 }
 
+/** Rejects with a `FileRefusal` rather than write what could not be read back. */
 export async function writeXlsx(tables: TableToWrite[], pace: Pace): Promise<Uint8Array> {
+  const count = newMeter();
+  for (const { columns, rows } of tables) {
+    for (const cells of [columns.map(({ header }) => header), ...rows]) countRow(count, cells);
+  }
   const zip = new JSZip();
-  const add = (path: string, xml: string | Uint8Array) =>
-    zip.file(path, typeof xml === 'string' ? DECLARATION + xml : xml, { createFolders: false });
+  const add = (path: string, xml: string | Uint8Array) => {
+    const bytes = typeof xml === 'string' ? new TextEncoder().encode(DECLARATION + xml) : xml;
+    count('unpackedMegabytes', bytes.length / MEGABYTE);
+    zip.file(path, bytes, { createFolders: false });
+  };
   const sheets = tables.map((_, at): [string, string] => ['worksheet', `worksheets/sheet${at + 1}.xml`]);
-  const parts: [string, string][] = [...sheets, ['styles', 'styles.xml']];
+  const parts: [string, string][] = [...sheets, ['styles', 'styles.xml'], ['sharedStrings', 'sharedStrings.xml']];
   const types = [['sheet.main', 'workbook.xml'], ...parts].map(
     ([kind, path]) => `<Override PartName="/xl/${path}" ContentType="${TYPES}.${kind}+xml"/>`,
   );
@@ -102,10 +115,13 @@ export async function writeXlsx(tables: TableToWrite[], pace: Pace): Promise<Uin
     `<workbook ${MAIN} xmlns:r="${RELATIONS}"><bookViews><workbookView/></bookViews><sheets>${names.join('')}</sheets></workbook>`,
   );
   add('xl/styles.xml', STYLES);
-  const share = 0.2 / tables.length;
+  const texts = new Map<string, number>();
+  const share = 0.1 / tables.length;
   for (const [at, table] of tables.entries()) {
-    add(`xl/${sheets[at]![1]}`, await worksheetXml(table, stretch(pace, at * share, (at + 1) * share)));
+    add(`xl/${sheets[at]![1]}`, await worksheetXml(table, texts, stretch(pace, at * share, (at + 1) * share)));
   }
+  const list: [string, string] = [`<sst ${MAIN} uniqueCount="${texts.size}">`, '</sst>'];
+  add('xl/sharedStrings.xml', await longPart(list, [...texts.keys()], textXml, stretch(pace, 0.1, 0.2)));
 
   const chunks: Uint8Array[] = [];
   const packing = zip.generateInternalStream({
@@ -114,6 +130,7 @@ export async function writeXlsx(tables: TableToWrite[], pace: Pace): Promise<Uin
     compressionOptions: { level: 1 },
   });
   await drain(packing, (chunk, done) => {
+    count('fileMegabytes', chunk.length / MEGABYTE);
     chunks.push(chunk);
     return pace(0.2 + 0.8 * done);
   });
