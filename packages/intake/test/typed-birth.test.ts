@@ -1,6 +1,6 @@
 import { expect, test } from 'bun:test';
 import fc from 'fast-check';
-import { parseBirthTime, parseCalendar, readBirthDate } from '../src/typed';
+import { parseBirthTime, parseCalendar, readBirthDate, splitCell } from '../src/typed';
 
 const today = '2027-01-06';
 const read = (text, given = {}) => readBirthDate(text, { today, ...given });
@@ -90,9 +90,13 @@ test.each([
 
 test.each([
   ['양력 1987년 윤6월 10일', 'twoCalendars'],
-  ['1987.7.15 (음 6.20)', 'twoDates'],
-  ['870715 음력 6월 20일', 'twoDates'],
-  ['870715 (음 0620)', 'twoDates'],
+  ['1987.7.15 (음 6.21)', 'twoDates'],
+  ['870715 음력 윤6월 20일', 'twoDates'],
+  ['870715 (음 0720)', 'twoDates'],
+  ['양 1980.5.5 (음 6.17)', 'twoDates'],
+  ['양 1987.7.15 (양 7.16)', 'twoDates'],
+  ['1987-', 'format'],
+  ['윤가람 1987.6.10', 'format'],
   ['870715-1', 'format'],
   ['200101 10', 'format'],
   ['2001011012', 'format'],
@@ -104,6 +108,52 @@ test.each([
   ['1899-12-31', 'outOfRange'],
   ['음력', 'empty'],
 ])('%s is refused as %s', (text, code) => expect(read(text, { calendar: 'solar' }).problem?.code).toBe(code));
+
+test.each([
+  ['음 1980.5.5 (양 6.17)', '1980-06-17', 'lunar', ''],
+  ['1980.5.5(음) 1980.6.17(양)', '1980-06-17', 'lunar', ''],
+  ['1980.5.5 음력 / 양력 6월 17일 인시초', '1980-06-17', 'lunar', '인시초'],
+  ['1987.6.20(음) 1987.7.15', '1987-07-15', 'lunar', ''],
+  ['1987.7.15 (음 6.20)', '1987-07-15', 'solar', ''],
+  ['1987.7.15 10:00 (음 6.20)', '1987-07-15', 'solar', '10:00'],
+  ['870715 음력 6월 20일', '1987-07-15', 'solar', ''],
+  ['870715 (음 0620)', '1987-07-15', 'solar', ''],
+  ['음 1987.6.10 (양 8.4)', '1987-08-04', 'lunar', ''],
+  ['양력 1990년 1월 20일(음력 1989년 12월 24일)', '1990-01-20', 'solar', ''],
+])('%s is one birth in both calendars', (text, ...birth) => {
+  const { value } = read(text);
+  expect([value?.solarBirthDate, value?.calendarInput, value?.time]).toEqual(birth);
+});
+
+test.each([
+  '윤가람 870610',
+  '79년 양띠',
+  '79년 양 띠',
+  '790304 남양주',
+  '790304 음성',
+  '790304 평택',
+  '1987-',
+  '87.7-',
+  '- 870715',
+])('%s has no calendar word', (text) => expect(splitCell(text).value?.calendar).toBeUndefined());
+
+test.each([
+  ['점심 12시17분', '12:17'],
+  ['점심 1시', '13:00'],
+  ['저녁 여덟시 십분', '20:10'],
+  ['밤에 열한시 사십오분', '23:45'],
+  ['인시초', 2],
+  ['술시말', 10],
+  ['인시(추정)', 2],
+  ['寅(03:30~05:30)', 2],
+  ['새벽 3~4시', 'span'],
+  ['3시에서 4시 사이', 'span'],
+])('the time %s is %s, alone or after a date', (time, expected) => {
+  for (const text of [time, read(`양 870715 ${time}`).value.time]) {
+    const { value, problem } = parseBirthTime(text);
+    expect(problem ?? value.birthTime ?? value.namedHour).toBe(expected);
+  }
+});
 
 test("a two-digit year stops at today in its own calendar, unless the year's name says otherwise", () => {
   expect(read('양 261220').value.written).toBe('2026-12-20');

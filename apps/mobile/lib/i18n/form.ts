@@ -19,7 +19,7 @@ export const entry = {
       day: '그 달에 없는 날입니다.',
       noCalendar: '양력인지 음력인지 알 수 없습니다.',
       twoCalendars: '양력과 음력(윤달)이 함께 적혀 있습니다. 하나만 남겨 주세요.',
-      twoDates: '날짜가 두 개 적혀 있습니다. 하나만 남겨 주세요.',
+      twoDates: '함께 적힌 두 날짜가 같은 날이 아닙니다. 맞는 것 하나만 남겨 주세요.',
       yearName: '연도와 간지가 서로 맞지 않습니다.',
     },
     {
@@ -31,7 +31,7 @@ export const entry = {
       day: 'The month has no such day.',
       noCalendar: 'It does not say whether the date is solar or lunar.',
       twoCalendars: 'It names more than one calendar. Keep one.',
-      twoDates: 'It holds two dates. Keep one.',
+      twoDates: 'Its two dates are not the same day. Keep the right one.',
       yearName: 'The year and its stem and branch do not agree.',
     },
   ),
@@ -43,6 +43,7 @@ export const entry = {
       minute: '분은 0부터 59까지입니다.',
       midnight: '자정은 어느 날짜인지 알 수 없습니다. 새로 시작되는 날짜에 00시로 입력해 주세요.',
       whichRatHour: '자시는 하루에 두 번입니다. ‘12시진 선택’에서 0시대인지 23시대인지 골라 주세요.',
+      span: '시각이 범위로 적혀 있습니다. 시각이나 시진 하나를 입력하거나, 모름으로 두세요.',
       twoHours: '서로 다른 시각이 함께 적혀 있습니다. 하나만 남겨 주세요.',
     },
     {
@@ -52,6 +53,7 @@ export const entry = {
       minute: 'Minutes run from 0 to 59.',
       midnight: 'Midnight could belong to either date. Enter hour 00 on the date that begins.',
       whichRatHour: 'The 子 hour comes twice a day. Choose the early (00–01) or the late one (23–24).',
+      span: 'It gives a span of hours. Enter one time or named hour, or mark it unknown.',
       twoHours: 'It names two different hours. Keep one.',
     },
   ),

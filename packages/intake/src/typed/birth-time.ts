@@ -15,11 +15,16 @@ const UNKNOWN =
 const HANGUL_HOURS = ['조자', ...BRANCHES.slice(1, 12), '야자'];
 const HANJA_HOURS = ['朝子', ...BRANCHES.slice(13), '夜子'];
 const NAME = `[조야朝早夜]?[${BRANCHES}]`;
-/** 인시, 寅時, 인(寅)시, and with the hour's stem 경인시. */
-const NAMED_HOUR = new RegExp(`[${STEMS}]?(${NAME})(?: ?\\((${NAME})\\))? ?[시時]`, 'g');
+/** 인시, 寅時, 인(寅)시, with the hour's stem 경인시, and its start or end: 인시초, 술시말. */
+const NAMED_HOUR = new RegExp(
+  `[${STEMS}]?(${NAME})(?: ?\\((${NAME})\\))? ?[시時](?: ?(?:초반?|중반?|후반|말|[初末]))?`,
+  'g',
+);
 const NAME_ALONE = new RegExp(`^${NAME}(?: ?\\(${NAME}\\))?$`);
+/** 寅(03:30~05:30): the span shows that an hour is meant. */
+const NAME_BEFORE_SPAN = new RegExp(`^(${NAME})(?= ?\\(\\d[\\d:시분 ]*[-~–〜])`);
 /** What may stand beside a name and add nothing: a part of the day, or the span that the name covers. */
-const GLOSS = /^(새벽|아침|오전|낮|오후|저녁|밤|[\d:시분 ]+[-~–〜][\d:시분 ]+)?$/;
+const GLOSS = /^(새벽|아침|오전|점심|낮|오후|저녁|밤|[\d:시분 ]+[-~–〜][\d:시분 ]+)?$/;
 
 /** -1 for 자 alone, which could be either end of the day. */
 const hourOf = (name: string) => Math.max(HANGUL_HOURS.indexOf(name), HANJA_HOURS.indexOf(name.replace('早', '朝')));
@@ -48,7 +53,7 @@ export function parseBirthTime(text: string, { hourColumn = false } = {}): Parse
     .replace(/^자시 ?\(?00?시대\)?/, '조자시')
     .replace(/^자시 ?\(?23시대\)?/, '야자시');
   if (UNKNOWN.test(typed)) return { value: UNKNOWN_TIME };
-  const plain = hourColumn && NAME_ALONE.test(typed) ? `${typed}시` : typed;
+  const plain = hourColumn && NAME_ALONE.test(typed) ? `${typed}시` : typed.replace(NAME_BEFORE_SPAN, '$1시');
 
   const names = [...plain.matchAll(NAMED_HOUR)].flatMap(([, name = '', gloss = name]) => [name, gloss]);
   const [namedHour, ...others] = names.map(hourOf);

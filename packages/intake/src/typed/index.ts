@@ -1,9 +1,13 @@
 export { type BirthDate, type DayProblem, readBirthDate, type WritingProblem } from './birth-date';
 export { type BirthTime, namedHourText, parseBirthTime, UNKNOWN_TIME } from './birth-time';
-export { type Calendar, type CalendarSaid, parseCalendar } from './calendar';
+export { type Calendar, type CalendarSaid, parseCalendar, withoutCalendar } from './calendar';
 export { type Cell, dateCandidates, splitCell } from './cell';
 export { type DateProblem, dateReadings, withLeadingZeros } from './date';
 export { parseLongitude } from './longitude';
+export type { MessageField, MessagePerson, MessageProblem } from './message/person';
+export type { Span } from './message/pieces';
+export { LONGEST_MESSAGE, readMessage } from './message/read-message';
+export { maskResidentNumbers } from './message/resident-number';
 export { parseNearDate } from './near-date';
 export { placeNames, type PlaceProblem, type PlaceReading, placeWords, resolvePlace } from './place';
 export { splitTags } from './tags';

@@ -1,11 +1,11 @@
 import { LONGEST_TYPED_VALUE, type Parsed, tidy, twoDigits } from './typed';
 
-export type TimeProblem = 'empty' | 'format' | 'hour' | 'minute' | 'midnight' | 'whichRatHour' | 'twoHours';
+export type TimeProblem = 'empty' | 'format' | 'hour' | 'minute' | 'midnight' | 'whichRatHour' | 'twoHours' | 'span';
 
-const PERIOD = 'am|pm|새벽|아침|낮|저녁|밤';
+const PERIOD = 'am|pm|새벽|아침|점심|낮|저녁|밤';
 // A hyphen is no separator: 15-17 is a span of hours, not 15:17.
 const CLOCK = /(\d{1,2})(?:(?:[:;.h]| |시 ?|時 ?)(\d{1,2}|반)(?:분|分|:\d\d)?|시|時)?/.source;
-const TIME = new RegExp(`^(?:(${PERIOD}) ?)?${CLOCK}(?: ?(${PERIOD}))?$`);
+const TIME = new RegExp(`^(?:(${PERIOD})에? ?)?${CLOCK}(?: ?(${PERIOD}))?$`);
 
 /** The hours that each word for a part of the day can stand with, on the 24-hour clock. */
 const PERIOD_HOURS: Record<string, number[]> = {
@@ -13,13 +13,32 @@ const PERIOD_HOURS: Record<string, number[]> = {
   pm: [12, 13, 14, 15, 16, 17, 18, 19, 20, 21, 22, 23],
   새벽: [0, 1, 2, 3, 4, 5, 6, 7],
   아침: [4, 5, 6, 7, 8, 9, 10, 11],
+  점심: [11, 12, 13, 14],
   낮: [10, 11, 12, 13, 14, 15, 16, 17],
   저녁: [16, 17, 18, 19, 20, 21, 22, 23],
   밤: [18, 19, 20, 21, 22, 23, 0, 1, 2, 3, 4],
 };
 
 /** What may follow a time without changing it: 21시생, 4시쯤, 3시경에 태어남. */
-const AFTERWORDS = /(?: ?(?:출생|생|쯤|경|정도|무렵|즈음|정각|에|태어남))+\.?$/;
+const AFTERWORDS = /(?: ?(?:출생|생|쯤|경|정도|무렵|즈음|전후|정각|에|태어남|추정|\((?:추정|대략|쯤|경)\)))+\.?$/;
+
+const HOUR_WORDS = '한 두 세 네 다섯 여섯 일곱 여덟 아홉 열 열한 열두'.split(' ');
+export const SPOKEN_HOUR = `(?:${HOUR_WORDS.join('|')})`;
+export const SPOKEN_MINUTE = '(?:[이삼사오]?십[일이삼사오육칠팔구]?|[일이삼사오육칠팔구])';
+const digitOf = (word: string) => (word ? '일이삼사오육칠팔구'.indexOf(word) + 1 : 0);
+
+/** 여덟시 십분 as 8시 10분. */
+const inDigits = (text: string) =>
+  text
+    .replace(new RegExp(`${SPOKEN_HOUR}(?= ?시)`), (word) => String(HOUR_WORDS.indexOf(word) + 1))
+    .replace(new RegExp(`${SPOKEN_MINUTE}(?= ?분)`), (word) => {
+      const [ones = '', tens] = word.split('십').reverse();
+      return String((tens === undefined ? 0 : digitOf(tens) || 1) * 10 + digitOf(ones));
+    });
+
+/** 3~4시, 3시에서 4시 사이, 3시 이후. */
+const SPAN =
+  /[\d시분반] ?(?:[-~–〜]|에서|부터|이?나|또는|아니면)\D{0,4}\d+(?:[:시]|$)|[시분반] ?(?:사이|이전|이후|넘어)/;
 
 export const withoutAfterwords = (text: string) =>
   tidy(text)
@@ -30,7 +49,7 @@ export const withoutAfterwords = (text: string) =>
 /** A typed clock time as `HH:MM`. */
 export function parseTime(text: string): Parsed<string, TimeProblem> {
   if (text.length > LONGEST_TYPED_VALUE) return { problem: 'format' };
-  const plain = withoutAfterwords(text)
+  const plain = inDigits(withoutAfterwords(text))
     .replace(/([ap])\.? ?m\.?/, '$1m')
     .replace(/오전|午前/, 'am')
     .replace(/오후|午後/, 'pm')
@@ -41,6 +60,7 @@ export function parseTime(text: string): Parsed<string, TimeProblem> {
   if (plain === '자정' || plain === 'midnight') return { problem: 'midnight' };
 
   const [, before, hourText, minuteText = '0', after] = TIME.exec(plain) ?? [];
+  if (!hourText && /[:시]/.test(plain) && SPAN.test(plain)) return { problem: 'span' };
   if (!hourText || (before && after)) return { problem: 'format' };
   // "10:3" is half typed; only words ("10시 3분") make a single digit mean three minutes.
   if (/\d[:;. h]\d(?!\d)/.test(plain)) return { problem: 'format' };

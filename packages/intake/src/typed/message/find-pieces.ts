@@ -1,0 +1,167 @@
+// Finds all that a message may say of its people, the most distinctive first.
+import { CALENDAR_WORD } from '../calendar';
+import { ANIMAL, WEEKDAY } from '../cell';
+import { resolvePlace } from '../place';
+import { BRANCHES, STEMS } from '../typed';
+import { findDates, findTimes } from './find-moments';
+import { type Piece, type Scan, type Span, TAKEN } from './pieces';
+import {
+  COPULA,
+  FULL_NAME,
+  GIVEN_NAME,
+  isFiller,
+  MEN,
+  NAME_LABEL,
+  OTHERS,
+  PLACE_LABEL,
+  SELF,
+  WOMEN,
+  WORD_END,
+} from './words';
+
+const STAMP_TIME = '(?:오[전후] |[ap]m )?\\d\\d?:\\d\\d(?: [ap]m)?';
+const STAMP_DATE = '20\\d\\d[-./년] ?\\d\\d?[-./월] ?\\d\\d?[.일]?';
+const STAMPS = [
+  `^\\[([^\\]\\n]{1,20})\\] ?\\[${STAMP_TIME}\\]`,
+  `^${STAMP_DATE} ${STAMP_TIME}, ([^:\\n]{1,20}) :`,
+  `^\\[(?:${STAMP_DATE} )?${STAMP_TIME}[^\\]\\n]{0,16}\\](?: ([^:\\n]{1,20}):)?`,
+  `^(?:-{3,30} ?${STAMP_DATE}|${STAMP_DATE} .요일 *$|저장한 날짜|\\[web발신\\]).{0,40}?(?:$|(?<=\\]))`,
+];
+
+/** Passes over a messenger's timestamps, and gives the sender's name where all of them have the same. */
+function dropStamps(scan: Scan): Piece | undefined {
+  const senders: Piece[] = [];
+  for (const stamp of STAMPS) {
+    scan.each(stamp, (span, whole = '', name) => {
+      const start = span.start + whole.indexOf(name ?? '');
+      if (name) senders.push({ kind: 'name', start, end: start + name.length, text: name });
+      scan.fill(span);
+    });
+  }
+  const [sender] = senders;
+  const isName = sender && new RegExp(`^${FULL_NAME}$`).test(sender.text);
+  return isName && senders.every(({ text }) => text === sender.text) ? sender : undefined;
+}
+
+/** A form's choices and examples, and words that only look like a calendar, a gender or an hour. */
+const NOISE = [
+  '\\((?:예시?|ex|e\\.g)[ :.)][^)\\n]{0,60}\\)?|(?<![가-힣a-z])(?:예시?|ex) ?[:)].*',
+  '\\([^()\\n]{0,20}(?:모르면|경우|여부|이면|기재|표시)[^()\\n]{0,20}\\)',
+  '(?<![가-힣])(?:남자?|여자?) ?(?:[/,·]|or) ?(?:남자?|여자?)(?![가-힣])',
+  '(?<![가-힣])[양음]력?(?: ?(?:[/,·]|or) ?(?:[양음]력?|윤달?)){1,2}(?<![음력] ?[/,·] ?윤달?(?<!양.{1,9}))(?![가-힣]| ?\\d)',
+  '(?:[양음]력|[남여]자)[이가]? ?(?:아니[가-힣]*|아님|말고)|[양음]력(?:인지|은 [잘모몰]|으로는 [잘모몰])',
+  '윤달(?: ?여부)? ?: ?(?:아니[가-힣]|아님|x|없음|$)|성씨 ?:? ?[가-힣]{1,2}',
+  '(?:사는 ?곳|거주지?|주소|현재 ?지역) ?:.*',
+  `(?<![가-힣])[${STEMS}][${BRANCHES}](?:[년年]생?|생)|\\([${STEMS}][${BRANCHES}]\\)`,
+  ANIMAL,
+  WEEKDAY,
+];
+
+const PHONE = /(?<!\d)(?:\+82[- ]?|0)(?:1[016-9][-. ]?\d{3,4}[-. ]?|(?:2|[3-7]\d)-\d{3,4}-)\d{4}(?!\d)/;
+const A_WORD = '(?<![가-힣a-z])';
+/** A word that ends like a particle, with more words after it, is part of a sentence. */
+const NO_PARTICLE = '(?<![은이가도의을만한](?= [가-힣]))';
+const AS_A_TOPIC = '(?! ?(?:문제|복|운|관계|때문|만나|만날|친구))';
+
+function findGenders(scan: Scan) {
+  const stated = (span: Span) => new RegExp(`^${COPULA}`).test(scan.after(span)) || /성별\W*$/.test(scan.before(span));
+  for (const [gender, words] of [
+    ['M', MEN],
+    ['F', WOMEN],
+    ['', OTHERS],
+  ] as const) {
+    const relation = `${A_WORD}(?:큰|작은|예비 ?|시|친정 ?|외|전 ?|막내)?${words}(?:아이|분|님)?`;
+    scan.take('relation', `${relation}(?:(?=[은는이가의도](?![가-힣]))|${WORD_END})${AS_A_TOPIC}`, undefined, gender);
+  }
+  scan.take('relation', `${A_WORD}${SELF}(?=[은는]?(?![가-힣]))`, undefined, 'self');
+  const ending = `(?:(?=사주|[은는](?![가-힣]))|${WORD_END})${AS_A_TOPIC}`;
+  scan.take('gender', `${A_WORD}(?:남[자성아]?(?:아이|분)?|男子?|건명|乾命|male|man|boy|m)${ending}`, stated, 'M');
+  scan.take(
+    'gender',
+    `${A_WORD}(?:[여녀][자성아]?(?:아이|분)?|女子?|곤명|坤命|female|woman|girl|f)${ending}`,
+    stated,
+    'F',
+  );
+}
+
+const PLACE_WORDS = '[가-힣a-z][가-힣a-z.-]{0,19}?(?:,? [가-힣a-z][가-힣a-z.-]{0,19}?){0,4}?';
+const NO_PLACE = /병원|산부인과|조산원|^집$|모름|몰라|제왕|자연|새벽|아침|저녁|오[전후]|[밤낮]$/;
+
+/** Places that the text calls the birthplace. These are taken even when they are not known, so that the user is asked. */
+function findStatedPlaces(scan: Scan) {
+  const ends = `(?=${COPULA}|에서| *(?:$|[/()${TAKEN}\\d]|[.,] ?(?![ a-z])))`;
+  scan.each(
+    `(${PLACE_LABEL}[은는]?[ :=)-]{1,4}|\\bborn in |${TAKEN} in )(${PLACE_WORDS})${ends}`,
+    ({ end }, _, __, text = '') => {
+      if (!NO_PLACE.test(text)) scan.add({ kind: 'place', start: end - text.length, end, text, sure: true });
+    },
+  );
+  scan.each(
+    `${A_WORD}(?:[가-힣a-z]{2,12} ){0,3}[가-힣a-z]{2,12}?(?=에서 ?(?:태어|출생|낳|났)| ?(?:출생|태생)(?!지|[가-힣 ]{0,4}:))`,
+    ({ end }, phrase = '') => {
+      const endings = phrase.split(' ').map((_, index, words) => words.slice(index).join(' '));
+      const last = endings[endings.length - 1] ?? '';
+      const known = endings.find((text) => resolvePlace(text).problem !== 'unknownPlace');
+      const isUnknown = !NO_PLACE.test(last) && !isFiller(last) && !new RegExp(`^${FULL_NAME}$`).test(last);
+      const text = known ?? (isUnknown && last);
+      if (text) scan.add({ kind: 'place', start: end - text.length, end, text, sure: true });
+    },
+  );
+}
+
+/** A known place straight after another piece, unless it is where someone lives or may be a given name (수지). */
+function findBarePlaces(scan: Scan) {
+  scan.each(
+    `(?<=${TAKEN}(?:생|경|쯤)?[^가-힣a-z${TAKEN}]{1,6})[가-힣a-z]{2,14}(?:,? [가-힣a-z]{2,14}){0,3}`,
+    ({ start }, phrase = '') => {
+      const words = phrase.replace(new RegExp(`(?:${COPULA}|생)(?= |$).*`), '').split(' ');
+      const beginnings = words.map((_, index) =>
+        words
+          .slice(0, index + 1)
+          .join(' ')
+          .replace(/,$/, ''),
+      );
+      const readings = beginnings.map((text) => ({ text, ...resolvePlace(text) }));
+      // A further word belongs to the place only if it changes what is meant.
+      const { text, value } = readings.reduce((best, next) =>
+        next.value !== best.value && (next.value || !/[가-힣]/.test(next.text) || next.problem === 'unknownPlace')
+          ? next
+          : best,
+      );
+      const span = { start, end: start + text.length };
+      const isKnown = value ?? (/[가-힣]/.test(text) && resolvePlace(text.split(' ')[0] ?? '').candidates?.length);
+      const mayBeName = GIVEN_NAME.test(text) && value && value.ko !== text && !/[산남동]$/.test(text);
+      const isHome = /^ ?(?:거주|살|사는|삽|근무|직장|에)/.test(scan.after(span));
+      if (isKnown && !mayBeName && !isHome) scan.add({ ...span, kind: 'place', text });
+    },
+  );
+}
+
+export function findPieces(scan: Scan): { sender?: Piece } {
+  const sender = dropStamps(scan);
+  for (const noise of NOISE) scan.drop(noise);
+  scan.take('phone', PHONE, () => true);
+  scan.drop(/(?<![\d-])\d{3,6}-\d{2,6}-\d{4,8}(?:-\d{1,3})?(?!\d)/); // An account number.
+  const name = `[가-힣]{2,5}?(?=님|${COPULA}|(?![가-힣]))|[a-z]{2,20}(?: [a-z-]{2,20}){0,2}`;
+  scan.each(
+    `(${NAME_LABEL} *[:=)] *|${NAME_LABEL}[은는] (?=${FULL_NAME})|my name is )(${name})`,
+    ({ end }, _, __, text = '') => {
+      if (!isFiller(text) || GIVEN_NAME.test(text.slice(-2)))
+        scan.add({ kind: 'name', start: end - text.length, end, text, sure: true });
+    },
+  );
+  findDates(scan);
+  findTimes(scan);
+  const stated = (span: Span) => new RegExp(`^(?:${COPULA}| ?기준)`).test(scan.after(span));
+  scan.take('calendar', `${CALENDAR_WORD}|\\([-+]\\)`, stated);
+  findGenders(scan);
+  findStatedPlaces(scan);
+  findBarePlaces(scan);
+  const introduced = (span: Span) => /^(?:입니다|이?라고 합니다)/.test(scan.after(span)) && isFiller(scan.before(span));
+  scan.take(
+    'name',
+    `${A_WORD}${FULL_NAME}(?:(?=님|씨|이?라고)|${WORD_END})(?! ?(?:선생|원장|소개))${NO_PARTICLE}`,
+    introduced,
+  );
+  return { sender };
+}

@@ -1,0 +1,139 @@
+// From one person's pieces to their fields, through the readers that the form uses.
+import { type DayProblem, readBirthDate } from '../birth-date';
+import { type BirthTime, parseBirthTime, UNKNOWN_TIME } from '../birth-time';
+import { type Calendar, type CalendarSaid, takeCalendar } from '../calendar';
+import { dateReadings } from '../date';
+import { type PlaceProblem, resolvePlace } from '../place';
+import type { TimeProblem } from '../time';
+import type { Parsed } from '../typed';
+import type { Group } from './group';
+import type { Piece, PieceKind, Span } from './pieces';
+import { CORRECTION } from './words';
+
+export type MessageField = 'name' | 'gender' | 'calendar' | 'date' | 'time' | 'place' | 'phone';
+
+type Fault =
+  | { field: 'date'; problem: DayProblem }
+  | { field: 'time'; problem: TimeProblem }
+  | { field: 'place'; problem: PlaceProblem };
+
+/** Something stated that cannot be used, with the words at fault. */
+export type MessageProblem = Span & { text: string } & Fault;
+
+/** What the message does not state is null. */
+export interface MessagePerson extends BirthTime {
+  name: string | null;
+  gender: 'M' | 'F' | null;
+  calendar: Calendar | null;
+  leap: boolean;
+  /** `YYYY-MM-DD` as written, in `calendar`. */
+  date: string;
+  placeId: string | null;
+  phone: string | null;
+  /** Where each field came from. A time that is null, with a span and no problem, was said to be unknown. */
+  spans: Partial<Record<MessageField, Span>>;
+  problems: MessageProblem[];
+}
+
+export interface Birth extends Group {
+  /** The same birth's date in the other calendar. */
+  twin?: Group;
+}
+
+export const piecesOf = ({ pieces }: Group, wanted: PieceKind) => pieces.filter(({ kind }) => kind === wanted);
+
+/** The pieces from the last correction on: "오전 6시요. 아 죄송해요 오후 6시래요". */
+function standing(text: string, pieces: Piece[]): Piece[] {
+  const corrects = pieces.map(({ start }, at) => at > 0 && CORRECTION.test(text.slice(pieces[at - 1]?.end, start)));
+  return pieces.slice(Math.max(0, corrects.lastIndexOf(true)));
+}
+
+const agreed = (pieces: Piece[]) => (pieces.every(({ text }) => text === pieces[0]?.text) ? pieces[0] : undefined);
+
+export function calendarOf(text: string, group: Group): CalendarSaid & { piece?: Piece } {
+  const pieces = standing(text, piecesOf(group, 'calendar'));
+  const { calendar, leap } = takeCalendar(pieces.map((piece) => piece.text).join(' ')).value ?? {};
+  return { calendar, leap, piece: calendar && pieces[0] };
+}
+
+/** A birth's date or dates, as they would be typed in the form. */
+export function dateText(text: string, birth: Birth): string {
+  const [first, second] = [birth, birth.twin].map((group) => {
+    if (!group) return '';
+    const { calendar, leap } = calendarOf(text, group);
+    return `${leap ? '윤' : { solar: '양', lunar: '음', none: '' }[calendar ?? 'none']} ${group.date.text}`;
+  });
+  if (!second) return first ?? '';
+  return `${first} (${second.startsWith(' ') ? (first?.startsWith('양') ? '음' : '양') : ''}${second})`;
+}
+
+/** A clock time says more than the named hour beside it, but they must agree. */
+function timeOf(pieces: Piece[]): Parsed<BirthTime, TimeProblem> & { piece?: Piece } {
+  const known = pieces.filter(({ text }) => text !== '모름');
+  const clocks = known.filter(({ text }) => !/[자축인묘진사오미신유술해]시|[一-鿿]/.test(text));
+  const named = known.filter((piece) => !clocks.includes(piece)).map(({ text }) => text);
+  const piece = clocks[0] ?? known[0] ?? pieces[0];
+  if (known.length === 0) return { value: UNKNOWN_TIME, piece };
+  if (new Set(clocks.map(({ text }) => parseBirthTime(text).value?.birthTime)).size > 1)
+    return { problem: 'twoHours', piece };
+  const names = clocks[0] ? named.map((text) => text.replace(/\(\d.*/, '').replace(/^.$/, '$&시')) : named;
+  return { ...parseBirthTime([...names, clocks[0]?.text ?? ''].join(' ')), piece };
+}
+
+function genderOf(text: string, birth: Birth): Piece | undefined {
+  // In 남편 동생 and 아들 여자친구 the last word is the person.
+  const relation = piecesOf(birth, 'relation')
+    .filter((piece) => piece.text !== 'self')
+    .pop();
+  const stated = standing(text, piecesOf(birth, 'gender'));
+  return agreed(relation?.text ? [...stated, relation] : stated);
+}
+
+/** Undefined for someone without a whole date, or not yet born. */
+export function personOf(text: string, birth: Birth, today: string): MessagePerson | undefined {
+  const readings = dateReadings(birth.date.text).value;
+  if (!readings) return undefined;
+  const said = calendarOf(text, birth);
+  const day = readBirthDate(dateText(text, birth), { calendar: 'solar', today });
+  const date = day.value?.written ?? readings.find((reading) => reading <= today);
+  if (!date || (day.value && day.value.solarBirthDate > today)) return undefined;
+
+  const names = standing(text, piecesOf(birth, 'name'));
+  const name = agreed(names.some(({ sure }) => sure) ? names.filter(({ sure }) => sure) : names);
+  const gender = genderOf(text, birth);
+  const time = timeOf(standing(text, piecesOf(birth, 'time')));
+  const places = standing(text, piecesOf(birth, 'place'));
+  const where = places.find(({ sure }) => sure) ?? places[0];
+  const place = where && resolvePlace(where.text);
+  const [phone] = piecesOf(birth, 'phone');
+
+  const written = ({ start, end }: Span) => text.slice(start, end);
+  const at = (span: Span) => ({ start: span.start, end: span.end, text: written(span) });
+  const problems: MessageProblem[] = [];
+  // With no calendar named, 2월 30일 may yet be a lunar day.
+  if (day.problem && (said.calendar || birth.twin)) {
+    problems.push({
+      field: 'date',
+      problem: day.problem,
+      ...at({ ...birth.date, end: (birth.twin ?? birth).date.end }),
+    });
+  }
+  if (time.problem && time.piece) problems.push({ field: 'time', problem: time.problem, ...at(time.piece) });
+  if (where && place?.problem) problems.push({ field: 'place', problem: place.problem, ...at(where) });
+
+  const sources = { name, gender, calendar: said.piece, date: birth.date, time: time.piece, place: where, phone };
+  return {
+    name: name ? written(name).normalize('NFKC') : null,
+    gender: gender ? (gender.text === 'M' ? 'M' : 'F') : null,
+    calendar: said.calendar ?? (birth.twin && day.value?.calendarInput) ?? null,
+    leap: day.value?.leap ?? said.leap ?? false,
+    date,
+    ...(time.value ?? UNKNOWN_TIME),
+    placeId: place?.value?.id ?? null,
+    phone: phone?.text ?? null,
+    spans: Object.fromEntries(
+      Object.entries(sources).flatMap(([field, span]) => (span ? [[field, { start: span.start, end: span.end }]] : [])),
+    ),
+    problems,
+  };
+}
