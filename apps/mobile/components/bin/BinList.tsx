@@ -14,12 +14,27 @@ import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/Toasts';
 import { withCommas } from '@/lib/format';
 import { useAction } from '@/store/data/action';
-import { type BinRow, useBin, useBinCount, useBinList } from '@/store/bin/bin';
+import { type BinRow, useBin, useBinCount, useBinList, useDraftWarning } from '@/store/bin/bin';
 import { useWords } from '@/store/preferences';
 import { BinItem, binTitle } from './BinItem';
+import { EmptyBin } from './EmptyBin';
 
 /** More than fill the screen. */
 const SEARCHED_FROM = 8;
+
+function DeleteNow({ row, onClose }: { row: BinRow; onClose: () => void }) {
+  const t = useWords();
+  const { remove } = useBin();
+  const detail = row.kind === 'client' ? t.clients.deleteDetail(row.sessions) : t.sessions.deleteDetail;
+  return (
+    <Confirm
+      detail={detail + useDraftWarning(row.id)}
+      action={t.common.delete}
+      onConfirm={() => remove(row).then(onClose)}
+      onCancel={onClose}
+    />
+  );
+}
 
 export function BinList() {
   const t = useWords();
@@ -27,20 +42,12 @@ export function BinList() {
   const [name, setName] = useState('');
   const rows = useBinList(name);
   const count = useBinCount().data ?? 0;
-  const [asking, setAsking] = useState<{ title: string; detail: string; erase: () => Promise<void> }>();
+  const [asking, setAsking] = useState<BinRow | 'all'>();
   const close = () => setAsking(undefined);
   const restore = useAction(async (row: BinRow) => {
     if (await bin.restore(row)) toast(t.bin.restored(binTitle(row)));
     else router.push('/paywall?for=restore');
   });
-  const askToDelete = (row: BinRow) =>
-    setAsking({
-      title: t.bin.deleteTitle(binTitle(row)),
-      detail: row.kind === 'client' ? t.clients.deleteDetail(row.sessions) : t.sessions.deleteDetail,
-      erase: () => bin.remove(row),
-    });
-  const askToEmpty = () =>
-    setAsking({ title: t.bin.emptyTitle, detail: t.bin.emptyDetail(withCommas(count)), erase: bin.empty });
   const nothing = name.trim() ? (
     <EmptyState icon="search-outline" title={t.search.nothing} />
   ) : (
@@ -65,21 +72,16 @@ export function BinList() {
               <Text variant="label" tone="muted">
                 {t.bin.count(withCommas(count))}
               </Text>
-              <Button kind="quiet" label={t.bin.empty} onPress={askToEmpty} />
+              <Button kind="quiet" label={t.bin.empty} onPress={() => setAsking('all')} />
             </Row>
           ) : undefined
         }
         empty={rows.data ? nothing : <Pending of={rows} />}
-        row={(row) => <BinItem row={row} onRestore={() => restore.run(row)} onDelete={() => askToDelete(row)} />}
+        row={(row) => <BinItem row={row} onRestore={() => restore.run(row)} onDelete={() => setAsking(row)} />}
       />
       {asking && (
-        <Drawer title={asking.title} onClose={close}>
-          <Confirm
-            detail={asking.detail}
-            action={t.common.delete}
-            onConfirm={() => asking.erase().then(close)}
-            onCancel={close}
-          />
+        <Drawer title={asking === 'all' ? t.bin.emptyTitle : t.bin.deleteTitle(binTitle(asking))} onClose={close}>
+          {asking === 'all' ? <EmptyBin count={count} onClose={close} /> : <DeleteNow row={asking} onClose={close} />}
         </Drawer>
       )}
     </>

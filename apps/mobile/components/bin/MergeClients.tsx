@@ -12,14 +12,15 @@ import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import { toast } from '@/components/ui/Toasts';
 import { Touchable } from '@/components/ui/Touchable';
-import { lunarText, solarText } from '@/lib/chart/birth-text';
+import { birthBeside } from '@/lib/chart/birth-beside';
 import { dotted } from '@/lib/format';
-import { placeName } from '@/lib/places';
 import { useClientMending } from '@/store/bin/bin';
 import { useClient } from '@/store/clients/clients';
 import { useWords } from '@/store/preferences';
 
-function BirthChoice({ client, chosen, onPress }: { client: Client; chosen: boolean; onPress: () => void }) {
+type ChoiceProps = { client: Client; beside: Client; chosen: boolean; onPress: () => void };
+
+function BirthChoice({ client, beside, chosen, onPress }: ChoiceProps) {
   const t = useWords();
   const { colors } = useTheme();
   return (
@@ -32,10 +33,7 @@ function BirthChoice({ client, chosen, onPress }: { client: Client; chosen: bool
               <Text variant="strong">{dotted(client.name, t.chart.genders[client.gender])}</Text>
             </Row>
             <Text variant="detail" tone="secondary">
-              {solarText(t, client)}
-            </Text>
-            <Text variant="detail" tone="secondary">
-              {dotted(lunarText(t, client), placeName(t, client.placeId))}
+              {birthBeside(t, client, beside)}
             </Text>
           </Column>
           <MiniChart pillars={client.pillars} size={26} />
@@ -51,48 +49,47 @@ interface Props {
   onDone: () => void;
 }
 
-function ChooseBirth({ client, otherId, onDone, onCancel }: Props & { otherId: string; onCancel: () => void }) {
+/** A clock time says more than a named hour, and that more than no time. */
+const precisionOf = ({ birthTime, namedHour }: Client) => (birthTime ? 2 : namedHour === null ? 0 : 1);
+
+function ChooseBirth({ client, other, onDone, onCancel }: Props & { other: Client; onCancel: () => void }) {
   const t = useWords();
   const { merge } = useClientMending(client.id);
-  const [birthOfId, setBirthOfId] = useState(client.id);
+  const [birthOfId, setBirthOfId] = useState(precisionOf(other) > precisionOf(client) ? other.id : client.id);
   async function confirm() {
-    await merge(otherId, birthOfId);
+    await merge(other.id, birthOfId);
     onDone();
     toast(t.takingBack.merged);
   }
-  return (
-    <Loaded from={useClient(otherId)}>
-      {(other) => (
-        <Confirm
-          harmless
-          detail={t.takingBack.mergeDetail(client.name, other.name)}
-          action={t.takingBack.merge}
-          onConfirm={confirm}
-          onCancel={onCancel}
-        >
-          <Field label={t.takingBack.whichBirth}>
-            <Column gap="sm" role="radiogroup" aria-label={t.takingBack.whichBirth}>
-              {[client, other].map((one) => (
-                <BirthChoice
-                  key={one.id}
-                  client={one}
-                  chosen={one.id === birthOfId}
-                  onPress={() => setBirthOfId(one.id)}
-                />
-              ))}
-            </Column>
-          </Field>
-        </Confirm>
-      )}
-    </Loaded>
+  const choice = (one: Client, beside: Client) => (
+    <BirthChoice client={one} beside={beside} chosen={one.id === birthOfId} onPress={() => setBirthOfId(one.id)} />
   );
+  return (
+    <Confirm
+      detail={t.takingBack.mergeDetail(client.name, other.name)}
+      action={t.takingBack.merge}
+      onConfirm={confirm}
+      onCancel={onCancel}
+    >
+      <Field label={t.takingBack.whichBirth}>
+        <Column gap="sm" role="radiogroup" aria-label={t.takingBack.whichBirth}>
+          {choice(client, other)}
+          {choice(other, client)}
+        </Column>
+      </Field>
+    </Confirm>
+  );
+}
+
+function WithOther({ otherId, ...props }: Props & { otherId: string; onCancel: () => void }) {
+  return <Loaded from={useClient(otherId)}>{(other) => <ChooseBirth {...props} other={other} />}</Loaded>;
 }
 
 /** The body of a tall drawer: choose the client who is the same person, and then whose birth is right. */
 export function MergeClients(props: Props) {
   const [otherId, setOtherId] = useState<string>();
   return otherId ? (
-    <ChooseBirth {...props} otherId={otherId} onCancel={() => setOtherId(undefined)} />
+    <WithOther {...props} otherId={otherId} onCancel={() => setOtherId(undefined)} />
   ) : (
     <ClientPicker taken={[props.client.id]} onPick={({ id }) => setOtherId(id)} />
   );

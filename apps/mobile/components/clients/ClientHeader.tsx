@@ -9,7 +9,7 @@ import { goBack, Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { useTheme } from '@/components/ui/theme';
 import { toast } from '@/components/ui/Toasts';
-import { useClientMending } from '@/store/bin/bin';
+import { useClientMending, useDraftWarning } from '@/store/bin/bin';
 import { useWords } from '@/store/preferences';
 import { useSessionCount } from '@/store/sessions/sessions';
 
@@ -18,6 +18,7 @@ function ClientMenu({ client, onClose }: { client: Client; onClose: () => void }
   const { id, name } = client;
   const { remove, toBin } = useClientMending(id);
   const sessions = useSessionCount(id).data ?? 0;
+  const drafts = useDraftWarning(id);
   async function leaveAfter(work: () => Promise<unknown>, done: string) {
     await work();
     goBack();
@@ -49,7 +50,7 @@ function ClientMenu({ client, onClose }: { client: Client; onClose: () => void }
       ]}
       deletion={{
         title: t.clients.deleteTitle(name),
-        detail: t.clients.deleteDetail(sessions),
+        detail: t.clients.deleteDetail(sessions) + drafts,
         run: () => leaveAfter(remove, t.clients.deleted),
         toBin: () => leaveAfter(toBin, t.bin.moved),
       }}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { ActionsDrawer } from '@/components/ui/ActionsDrawer';
 import { toast } from '@/components/ui/Toasts';
 import type { SessionFormValues } from '@/lib/forms/session-form';
+import { useDraftWarning } from '@/store/bin/bin';
 import { useWords } from '@/store/preferences';
 import type { SessionEditing } from '@/store/sessions/session-editor';
 import { MoveSession } from './MoveSession';
@@ -18,6 +19,7 @@ export function SessionMenu({ clientId, startAt, ...props }: Props) {
   const t = useWords();
   const { recordId, editor, saving, onClose } = props;
   const hasRecord = editor.isStored() || editor.draft !== undefined;
+  const drafts = useDraftWarning(recordId);
   const exportPdf = () => router.push({ pathname: '/sheet/[id]', params: { id: clientId, session: recordId } });
 
   async function leaveAfter(work: () => Promise<unknown>, done: string) {
@@ -54,7 +56,7 @@ export function SessionMenu({ clientId, startAt, ...props }: Props) {
       ]}
       deletion={{
         title: t.sessions.deleteTitle,
-        detail: t.sessions.deleteDetail,
+        detail: t.sessions.deleteDetail + drafts,
         run: () => leaveAfter(editor.remove, t.sessions.deleted),
         toBin: hasRecord ? () => takeAway(editor.toBin, t.bin.moved) : undefined,
       }}

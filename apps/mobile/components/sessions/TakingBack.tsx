@@ -31,10 +31,7 @@ function DiscardChanges<Values extends FieldValues>({ editor, saving, reopen, on
 }
 
 /** The rows of an editor's menu. */
-export function takingBackActions<Values extends FieldValues>(
-  t: Words,
-  props: TakingBackProps<Values>,
-): (Action | false)[] {
+export function takingBackActions<Values extends FieldValues>(t: Words, props: TakingBackProps<Values>): Action[] {
   const { recordId, editor, saving, reopen, onClose } = props;
   // What is on the screen is saved first, and so becomes an earlier version itself.
   async function bringBack(field: NoteField, text: string) {
@@ -43,7 +40,7 @@ export function takingBackActions<Values extends FieldValues>(
     toast(t.takingBack.broughtBack);
   }
   return [
-    editor.isStored() && {
+    {
       icon: 'arrow-undo-outline',
       title: t.takingBack.earlierVersions,
       tall: true,

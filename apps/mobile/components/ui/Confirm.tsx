@@ -50,7 +50,7 @@ export function Confirm({ detail, action, onConfirm, onCancel, disabled, harmles
       {children}
       {problem && <Notice kind="error" text={problem} />}
       {button(action, onConfirm, harmless ? 'primary' : 'danger')}
-      <Button kind="secondary" label={t.common.cancel} onPress={onCancel} />
+      <Button kind="secondary" label={t.common.cancel} disabled={busy} onPress={onCancel} />
     </Scroll>
   );
 }

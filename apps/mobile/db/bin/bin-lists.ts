@@ -49,3 +49,14 @@ export async function countBin(db: Database): Promise<number> {
   const [row] = await db.all<{ count: number }>(`SELECT ${counts.join(' + ')} AS count`);
   return row?.count ?? 0;
 }
+
+/** The drafts that would go with one client or session or, given `'bin'`, with all that is in the bin. */
+export async function countDraftsOf(db: Database, id: string): Promise<number> {
+  const [row] = await db.all<{ count: number }>(
+    `SELECT count(*) AS count
+     FROM drafts LEFT JOIN clients ON clients.id = drafts.clientId LEFT JOIN sessions ON sessions.id = drafts.id
+     WHERE iif($id = 'bin', ${inBin('clients')} OR ${inBin('sessions')}, $id IN (drafts.id, drafts.clientId))`,
+    { id },
+  );
+  return row?.count ?? 0;
+}

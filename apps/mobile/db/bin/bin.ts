@@ -1,9 +1,11 @@
 // The bin is a field of the record, so it syncs like any other. A client's sessions and memberships are hidden with it.
+import type { Pace } from '@saju/intake';
 import { CAME_BACK, childrenOf, digestOf, keyOf, stampsByField, type Change } from '@saju/records';
 import { countClients } from '../clients/clients';
 import type { Database, Transaction } from '../connection/database';
 import { deleteWithDrafts } from '../writing/deletions';
 import { DbFailure } from '../connection/failure';
+import { inSlices } from '../transfer/slices';
 import { saveFields } from '../writing/saves';
 import { childIds, readRecords, selectIds, tableOf } from '../writing/tables';
 import { readChanges } from '../writing/versions';
@@ -60,13 +62,22 @@ export function restoreFromBin(db: Database, kind: BinKind, id: string, { cap }:
     const [client] = await readRecords(tx, 'client', ['clientId' in record ? record.clientId : id]);
     if (client?.binnedAt && cap !== undefined && (await countClients(tx)) >= cap) throw new DbFailure('clientCap');
     const fields = { binnedAt: null };
-    if (client) await saveFields(tx, 'client', [{ id: client.id, fields }]);
+    if (client) await saveFields(tx, 'client', [{ id: client.id, fields: { ...fields, mergedInto: null } }]);
     await saveFields(tx, kind, [{ id, fields }]);
   });
 }
 
-export function emptyBin(db: Database): Promise<void> {
+/** All or nothing: a `pace` that throws leaves the bin as it was. */
+export function emptyBin(db: Database, pace: Pace = () => {}): Promise<void> {
   return db.write('save', async (tx) => {
-    for (const kind of BIN_KINDS) await deleteWithDrafts(tx, kind, await idsInBin(tx, kind));
+    const binned = [];
+    for (const kind of BIN_KINDS) binned.push((await idsInBin(tx, kind)).map((id) => ({ kind, id })));
+    await inSlices(binned.flat(), pace, async (slice) => {
+      for (const kind of BIN_KINDS) {
+        const ids = slice.filter((record) => record.kind === kind).map(({ id }) => id);
+        await deleteWithDrafts(tx, kind, ids);
+      }
+    });
+    await pace(1);
   });
 }

@@ -1,26 +1,52 @@
-import { BIRTH_COLUMNS, childrenOf, countCodePoints, idOf, TEXT_LIMITS, type Client } from '@saju/records';
+import { BIRTH_COLUMNS, countCodePoints, TEXT_LIMITS, type Client } from '@saju/records';
+import { birthBeside } from '@/lib/chart/birth-beside';
+import { phoneParts } from '@/lib/chart/phone-numbers';
+import { dotted } from '@/lib/format';
+import { wordsIn, type Words } from '@/lib/i18n';
+import { dialled, numbersIn } from '@/lib/search/phone';
 import { binRecords } from './bin';
 import { editClient, type ClientFields } from '../clients/clients';
-import type { Database, Transaction } from '../connection/database';
+import type { Database } from '../connection/database';
 import { DbFailure } from '../connection/failure';
-import { saveFields, saveRecord } from '../writing/saves';
-import { childIds, isShown, readRecords } from '../writing/tables';
+import { saveRecord } from '../writing/saves';
+import { isShown, readRecords } from '../writing/tables';
+import { handOver } from './hand-over';
 
 const CHART = [...BIRTH_COLUMNS, 'timeZone', 'school', 'termChoice', 'gender'] as const;
 
-const joined = (parts: string[], between: string) => [...new Set(parts.filter(Boolean))].join(between);
+const joined = (parts: (string | false)[], between: string) => [...new Set(parts.filter(Boolean))].join(between);
 const fits = (text: string, limit: number) => countCodePoints(text) <= limit;
 
-/** Both clients' texts. What would pass its field's limit goes into the standing note, and past that into `overflow`. */
-function mergedTexts(keep: Client, other: Client) {
-  const phone = joined([keep.phone, other.phone], ', ');
-  const memo = joined(
-    [keep.memo, other.memo].flatMap((tags) => tags.split('\n')),
-    '\n',
-  );
+/** The numbers and remarks of `phone` that `known` lacks, however each spells them. */
+function furtherPhone(phone: string, known: string): string {
+  const [parts, numbers] = [phoneParts(phone), numbersIn(known)];
+  const further = parts.filter(({ text, dial }) => !(dial ? numbers.includes(dialled(dial)) : known.includes(text)));
+  return further.length === parts.length ? phone : further.map(({ text }) => text).join(' ');
+}
+
+/** The `unchosen` birth, unless it is the same. */
+function birthLine(t: Words, unchosen: Client, chosen: Client): string | false {
+  const inWords = (one: Client, other: Client) => dotted(birthBeside(t, one, other), t.chart.genders[one.gender]);
+  const birth = inWords(unchosen, chosen);
+  return birth !== inWords(chosen, unchosen) && `${t.takingBack.mergedLabels.birth}: ${birth}`;
+}
+
+/**
+ * Both clients' texts. What has no room in its field goes into the standing note, and past that into `overflow`.
+ * Each such line begins with a label, so that none is taken for a life event.
+ */
+function mergedTexts(t: Words, keep: Client, other: Client, birth: string | false) {
+  const labels = t.takingBack.mergedLabels;
+  const phone = joined([keep.phone, furtherPhone(other.phone, keep.phone)], ', ');
+  const memo = joined(`${keep.memo}\n${other.memo}`.split('\n'), '\n');
   const [phoneFits, memoFits] = [fits(phone, TEXT_LIMITS.phone), fits(memo, TEXT_LIMITS.memo)];
   const spilled = joined(
-    [other.name === keep.name ? '' : other.name, phoneFits ? '' : other.phone, memoFits ? '' : other.memo],
+    [
+      other.name !== keep.name && `${labels.name}: ${other.name}`,
+      birth,
+      !phoneFits && `${labels.phone}: ${other.phone}`,
+      !memoFits && `${labels.memo}: ${other.memo.replaceAll('\n', ', ')}`,
+    ],
     '\n',
   );
   const standingNote = joined([keep.standingNote, other.standingNote, spilled], '\n\n');
@@ -31,50 +57,29 @@ function mergedTexts(keep: Client, other: Client) {
   };
 }
 
-async function handOver(tx: Transaction, from: string, clientId: string) {
-  for (const child of childrenOf('client')) {
-    const ids = await childIds(tx, child, [from]);
-    if (child.kind === 'session' || child.kind === 'rival') {
-      await saveFields(
-        tx,
-        child.kind,
-        ids.map((id) => ({ id, fields: { clientId } })),
-      );
-      continue;
-    }
-    const own = new Set(await childIds(tx, child, [clientId]));
-    for (const { groupId, relation } of await readRecords(tx, 'member', ids)) {
-      const fields = { groupId, clientId, relation };
-      const id = idOf('member', fields);
-      if (!own.has(id)) await saveRecord(tx, 'member', { id, fields });
-    }
-  }
-  // The draft of the other's standing note stays with it, in the bin.
-  if (
-    await tx.run('UPDATE drafts SET clientId = $clientId WHERE clientId = $from AND id <> $from', { from, clientId })
-  ) {
-    tx.changed('draft');
-  }
-}
-
 /** Makes two clients one, with the chart of `birthOfId` and all the sessions, texts and groups of both. The other goes to the bin. */
-export function mergeClients(db: Database, ids: { keepId: string; otherId: string; birthOfId: string }): Promise<void> {
+export function mergeClients(
+  db: Database,
+  ids: { keepId: string; otherId: string; birthOfId: string },
+  t = wordsIn('ko'),
+): Promise<void> {
   return db.write('save', async (tx) => {
     const [[keep], [other]] = [
       await readRecords(tx, 'client', [ids.keepId]),
       await readRecords(tx, 'client', [ids.otherId]),
     ];
     if (!isShown(keep) || !isShown(other) || keep.id === other.id) throw new DbFailure('gone');
-    const chart: ClientFields =
-      ids.birthOfId === other.id ? Object.fromEntries(CHART.map((column) => [column, other[column]])) : {};
-    const { fields, overflow } = mergedTexts(keep, other);
-    await editClient(tx, keep.id, { ...chart, ...fields });
+    const [chosen, unchosen] = ids.birthOfId === other.id ? [other, keep] : [keep, other];
+    const chart: ClientFields = Object.fromEntries(CHART.map((column) => [column, other[column]]));
+    const { fields, overflow } = mergedTexts(t, keep, other, birthLine(t, unchosen, chosen));
+    await editClient(tx, keep.id, { ...(chosen === other && chart), ...fields });
     // Were another device to merge the two the other way round, this keeps both from staying in the bin.
     await saveRecord(tx, 'client', { id: keep.id, fields: {}, reaffirms: 'name' });
     for (const standingNote of overflow) {
       await saveRecord(tx, 'rival', { id: tx.newId(), fields: { clientId: keep.id, lost: { standingNote } } });
     }
     await handOver(tx, other.id, keep.id);
+    await saveRecord(tx, 'client', { id: other.id, fields: { mergedInto: keep.id } });
     await binRecords(tx, 'client', [other.id]);
   });
 }

@@ -40,11 +40,32 @@ export type Database = Identity & {
   write<Result>(origin: Origin, work: (tx: Transaction) => Promise<Result>): Promise<Result>;
 };
 
+/** The rows that are written between two checkpoints. */
+const CHECKPOINT_ROWS = 500;
+
 /** Everything waits in one queue: on a shared connection, a rollback would take other callers' writes with it. */
 export function createDatabase(sql: ReturnType<typeof connect>, identity: Identity, hasPairIndex: boolean): Database {
   const listeners = new Set<(change: DbChange) => void>();
   let queue: Promise<unknown> = Promise.resolve();
   let closing: Promise<void> | undefined;
+  // The last run may have left a log.
+  let rowsInLog = CHECKPOINT_ROWS;
+
+  async function run(source: string, params?: Params) {
+    const rows = await sql.run(source, params);
+    rowsInLog += rows;
+    return rows;
+  }
+
+  /**
+   * Empties the write-ahead log into the file. SQLite would do so within a COMMIT, where a browser that is short of
+   * room throws although all is stored. After a failure the next commit tries again.
+   */
+  const checkpoint = () =>
+    sql.exec('PRAGMA wal_checkpoint(TRUNCATE)').then(
+      () => (rowsInLog = 0),
+      () => (rowsInLog = CHECKPOINT_ROWS),
+    );
 
   function exclusively<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {
     if (closing) return Promise.reject(new DbFailure('closed'));
@@ -64,10 +85,11 @@ export function createDatabase(sql: ReturnType<typeof connect>, identity: Identi
       exclusively(async () => {
         const kinds = new Set<DataKind>();
         const changed = (...more: DataKind[]) => more.forEach((kind) => kinds.add(kind));
-        const result = await inTransaction(sql, () => work({ ...sql, ...identity, changed }));
+        const result = await inTransaction(sql, () => work({ ...sql, ...identity, run, changed }));
         // Each listener runs on its own, so that one that throws cannot make a committed save look failed.
         const change = { kinds: [...kinds], origin };
         if (kinds.size > 0) listeners.forEach((listener) => void Promise.resolve(change).then(listener));
+        if (kinds.has('purge') || rowsInLog >= CHECKPOINT_ROWS) await checkpoint();
         return result;
       }),
 

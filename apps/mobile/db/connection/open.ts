@@ -16,10 +16,11 @@ type OpenOptions = Omit<Identity, 'accountId'> & {
 export const databaseName = (accountId: string) => `saju-${accountId}.db`;
 
 // A commit is one flush, and outlasts a power cut. Freed space is zeroed, and no text goes to a temporary file.
-// A long pull's transaction may outgrow the cache, rather than write its index pages several times.
+// `createDatabase` makes the checkpoints. A long pull's transaction may outgrow the cache, rather than write its index pages several times.
 const SETTINGS = `
   PRAGMA page_size = 8192;
   PRAGMA journal_mode = WAL;
+  PRAGMA wal_autocheckpoint = 0;
   PRAGMA synchronous = FULL;
   PRAGMA secure_delete = ON;
   PRAGMA temp_store = MEMORY;

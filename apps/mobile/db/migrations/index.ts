@@ -5,11 +5,13 @@ import { addImports } from './second-imports';
 import { addListKeys } from './second-lists';
 import { addRecordFields } from './second-records';
 import { addStamps } from './second-stamps';
+import { addDraftVersions } from './third-drafts';
 import { addReadingFields } from './third-records';
+import { addSessionIndexes } from './third-session-indexes';
 
 /** Migration n takes `user_version` from n - 1 to n, through its steps. A released one is never edited: add the next. */
 export const MIGRATIONS: ((sql: Sql) => Promise<void>)[][] = [
   [(sql) => sql.exec(FIRST)],
   [addRecordFields, addStamps, addListKeys, addEarlierTexts, addImports],
-  [addReadingFields],
+  [addReadingFields, addDraftVersions, addSessionIndexes],
 ];

@@ -11,21 +11,33 @@ export type DraftInput = { id: string; clientId: string; fields: Record<string, 
 
 export type Draft = DraftInput & { updatedAt: string };
 
-export function putDraft(db: Database, { id, clientId, fields, seen }: DraftInput): Promise<void> {
+export async function writeDraft(tx: Transaction, { id, clientId, fields, seen }: DraftInput): Promise<void> {
+  await tx.run(
+    // Another device may have moved the session since the editor opened.
+    `REPLACE INTO drafts (id, clientId, updatedAt, fields, seen)
+     VALUES ($id, coalesce((SELECT clientId FROM sessions WHERE id = $id), $clientId), $updatedAt, $fields, $seen)`,
+    {
+      id,
+      clientId,
+      updatedAt: new Date(tx.now()).toISOString(),
+      fields: JSON.stringify(fields),
+      seen: JSON.stringify(seen),
+    },
+  );
+  tx.changed('draft');
+}
+
+const UNSAVED_WITH_EARLIER_TEXTS = `
+  SELECT 1 FROM earlierTexts WHERE recordId = $id AND $id <> $clientId
+    AND NOT EXISTS (SELECT 1 FROM sessions WHERE id = $id) LIMIT 1`;
+
+/** A draft with no fields is removed, unless it is the only way to a session's earlier texts. Says whether one is left. */
+export function putDraft(db: Database, draft: DraftInput): Promise<boolean> {
+  const { id, clientId, fields } = draft;
   return db.write('device', async (tx) => {
-    await tx.run(
-      // Another device may have moved the session since the editor opened.
-      `REPLACE INTO drafts (id, clientId, updatedAt, fields, seen)
-       VALUES ($id, coalesce((SELECT clientId FROM sessions WHERE id = $id), $clientId), $updatedAt, $fields, $seen)`,
-      {
-        id,
-        clientId,
-        updatedAt: new Date(tx.now()).toISOString(),
-        fields: JSON.stringify(fields),
-        seen: JSON.stringify(seen),
-      },
-    );
-    tx.changed('draft');
+    const isNeeded = Object.keys(fields).length > 0 || !!(await tx.first(UNSAVED_WITH_EARLIER_TEXTS, { id, clientId }));
+    await (isNeeded ? writeDraft(tx, draft) : eraseDraft(tx, id));
+    return isNeeded;
   });
 }
 
@@ -42,10 +54,15 @@ export function seenWithDraft(stored: Seen, draft: Draft | null): Seen {
   ]);
 }
 
-export async function removeDraft(tx: Transaction, id: string): Promise<void> {
-  if (await tx.run('DELETE FROM drafts WHERE id = $id', { id })) tx.changed('draft');
+/** For a draft whose text has gone somewhere else. False if there was none. */
+export async function removeDraft(tx: Transaction, id: string): Promise<boolean> {
+  const removed = (await tx.run('DELETE FROM drafts WHERE id = $id', { id })) > 0;
+  if (removed) tx.changed('draft');
+  return removed;
 }
 
-export function discardDraft(db: Database, id: string): Promise<void> {
-  return db.write('device', (tx) => removeDraft(tx, id));
+async function eraseDraft(tx: Transaction, id: string) {
+  if (await removeDraft(tx, id)) tx.changed('purge');
 }
+
+export const discardDraft = (db: Database, id: string) => db.write('device', (tx) => eraseDraft(tx, id));

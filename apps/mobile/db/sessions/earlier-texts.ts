@@ -1,11 +1,11 @@
-// What a text said before a save or a pull replaced it. Triggers keep these on this device, and purge them with the record.
+// What a text said before a save, a pull or a sharp cut replaced it. It stays on this device, and is purged with the record.
 import type { NoteField } from '@/lib/forms/session-form';
 import type { Database } from '../connection/database';
 
 export interface EarlierText {
   id: string;
   field: NoteField;
-  /** When the record was last saved with this text. */
+  /** When the record was last saved with this text, or the editor last held it. */
   savedAt: string;
   text: string;
 }
@@ -16,4 +16,23 @@ export function listEarlierTexts(db: Database, recordId: string): Promise<Earlie
     'SELECT CAST(seq AS TEXT) AS id, field, savedAt, text FROM earlierTexts WHERE recordId = $recordId ORDER BY seq DESC',
     { recordId },
   );
+}
+
+/** As many as the triggers keep. */
+const KEPT = 20;
+
+/** For what an editor held and no save did. */
+export function keepEarlierText(db: Database, recordId: string, field: string, text: string): Promise<void> {
+  const ofField = 'FROM earlierTexts WHERE recordId = $recordId AND field = $field';
+  return db.write('device', async (tx) => {
+    await tx.run(
+      `DELETE ${ofField} AND seq NOT IN (SELECT seq ${ofField} AND text <> $text ORDER BY seq DESC LIMIT ${KEPT - 1})`,
+      { recordId, field, text },
+    );
+    await tx.run(
+      'INSERT INTO earlierTexts (recordId, field, savedAt, text) VALUES ($recordId, $field, $savedAt, $text)',
+      { recordId, field, text, savedAt: new Date(tx.now()).toISOString() },
+    );
+    tx.changed('draft');
+  });
 }

@@ -1,6 +1,7 @@
 import { addClient, addSession, openTestDatabase } from '@/test/records';
 import { eraseAllDatabases } from '@/test/sqlite';
-import { moveToBin, restoreFromBin } from '../bin/bin';
+import { moveToBin } from '../bin/bin';
+import { countDraftsOf } from '../bin/bin-lists';
 import { putDraft } from './drafts';
 import { listDraftOffers, listFrequentTopics } from './session-lists';
 
@@ -36,22 +37,15 @@ test('a draft is offered by its first 200 characters, with a count of all', asyn
   expect(await listDraftOffers(db, other.id, 3)).toMatchObject([{ topic: '', firstLines: '정관격', total: 1 }]);
 });
 
-test.each(['client', 'session'])('a draft goes to the bin with its %s, and comes back with it', async (kind) => {
+test.each(['client', 'session'])('a draft is offered while its %s is in the bin, and counted', async (kind) => {
   let now = 0;
   const db = await openTestDatabase({ now: () => (now += 1000) });
   const client = await addClient(db);
   const session = await addSession(db, client);
   const { id } = { client, session }[kind];
-  const type = (note) => putDraft(db, { id: session.id, clientId: client.id, fields: { note }, seen: {} });
-  const offered = async () => (await listDraftOffers(db, undefined, 3)).map(({ firstLines }) => firstLines);
-
-  await type('남편 의심');
+  await putDraft(db, { id: session.id, clientId: client.id, fields: { note: '남편 의심' }, seen: {} });
+  expect([await countDraftsOf(db, id), await countDraftsOf(db, 'bin')]).toEqual([1, 0]);
   await moveToBin(db, kind, [id]);
-  expect(await offered()).toEqual([]);
-  await restoreFromBin(db, kind, id);
-  expect(await offered()).toEqual(['남편 의심']);
-
-  await moveToBin(db, kind, [id]);
-  await type('아직 쓰는 중');
-  expect(await offered()).toEqual(['아직 쓰는 중']);
+  expect(await listDraftOffers(db, undefined, 3)).toMatchObject([{ firstLines: '남편 의심' }]);
+  expect(await countDraftsOf(db, 'bin')).toBe(1);
 });

@@ -86,6 +86,15 @@ export async function countFollowUps(db: Database, until: string): Promise<numbe
   return row?.count ?? 0;
 }
 
+/** The conflict copies that are not settled yet, the latest first. */
+export async function listConflictCopies(db: Database, limit: number): Promise<SessionSummary[]> {
+  return decode(
+    await db.all(`SELECT ${SUMMARY} FROM ${SHOWN_SESSIONS} AND conflictCopy = 1 ORDER BY at DESC LIMIT $limit`, {
+      limit,
+    }),
+  );
+}
+
 export interface DraftOffer {
   id: string;
   clientId: string;
@@ -100,17 +109,13 @@ export interface DraftOffer {
 const draftText = (...names: string[]) =>
   `substr(coalesce(${names.map((name) => `nullif(fields ->> '${name}', '')`).join(', ')}, ''), 1, 200)`;
 
-/** A draft goes to the bin with its record, and comes back with it. One typed afterwards is still offered. */
-const binnedSince = (table: string) => `(${table}.deletedAt IS NULL AND ${table}.binnedAt >= drafts.updatedAt) IS TRUE`;
-
 /** How the latest drafts begin, of one client or of all. A draft may be of any length, so none is read whole. */
 export function listDraftOffers(db: Database, clientId: string | undefined, limit: number): Promise<DraftOffer[]> {
   return db.all(
     `SELECT drafts.id, drafts.clientId, name AS clientName, count(*) OVER () AS total,
        ${draftText('topic')} AS topic, ${draftText('note', 'clientText', 'standingNote')} AS firstLines
-     FROM drafts LEFT JOIN clients ON clients.id = drafts.clientId LEFT JOIN sessions ON sessions.id = drafts.id
-     WHERE ($clientId IS NULL OR drafts.clientId = $clientId)
-       AND NOT ${binnedSince('clients')} AND NOT ${binnedSince('sessions')}
+     FROM drafts LEFT JOIN clients ON clients.id = drafts.clientId
+     WHERE $clientId IS NULL OR drafts.clientId = $clientId
      ORDER BY drafts.updatedAt DESC LIMIT $limit`,
     { clientId: clientId ?? null, limit },
   );

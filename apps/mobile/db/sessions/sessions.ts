@@ -33,8 +33,9 @@ export function saveSession(db: Database, { id, clientId, ...entered }: SessionI
     for (const name of TEXTS) if (entered[name] !== undefined) fields[name] = toStoredText(entered[name]);
     // A new date is a new follow-up.
     if (entered.followUp !== undefined && entered.followUp !== stored?.followUp) fields.followUpDone ??= false;
-    await removeDraft(tx, id);
     const saved = await saveRecord(tx, 'session', { id, fields, seen });
+    // Only now: the earlier texts of a session that is not stored go with its draft.
+    await removeDraft(tx, id);
     return { session: saved.record, seen: saved.seen };
   });
 }
@@ -75,7 +76,10 @@ export function openSession(db: Database, id: string, newFor?: string): Promise<
 
 /** Deletes a session and its draft; for one that was never saved, the draft alone. */
 export function deleteSession(db: Database, id: string): Promise<void> {
-  return db.write('save', (tx) => deleteWithDrafts(tx, 'session', [id]));
+  return db.write('save', async (tx) => {
+    await deleteWithDrafts(tx, 'session', [id]);
+    tx.changed('purge');
+  });
 }
 
 /** Ticks a follow-up, keeps a conflict copy as an ordinary session, or moves a session to another client. Fails as `gone`. */

@@ -43,6 +43,12 @@ export const bin = {
     (count) =>
       `Everything in the bin (${count}) is erased on all your devices, with those clients’ sessions. This cannot be undone.`,
   ),
+  emptying: both('휴지통을 비우는 중', 'Emptying the bin'),
+  emptied: both('휴지통을 비웠습니다', 'The bin was emptied'),
+  draftsToo: both(
+    (count: number) => `쓰다 만 임시 저장본 ${withCommas(count)}건도 함께 지워집니다.`,
+    (count) => `It also erases ${plural(count, 'unsaved draft')}.`,
+  ),
   nothing: both('휴지통이 비어 있습니다', 'The bin is empty'),
   nothingDetail: both(
     '휴지통으로 옮긴 고객, 상담, 그룹은 30일 동안 여기서 되살릴 수 있습니다.',

@@ -112,8 +112,8 @@ export const takingBack = {
   allVersions: both('전체 목록', 'All versions'),
   noVersions: both('이전 버전이 없습니다', 'No earlier versions'),
   noVersionsDetail: both(
-    '저장한 글을 고치면 고치기 전의 글이 이 기기에 남습니다.',
-    'When a saved text is changed, this device keeps what it said before.',
+    '저장한 글을 고치거나 쓰던 글을 많이 지우면 그 전의 글이 이 기기에 남습니다.',
+    'When a saved text is changed, or much of a draft is erased, this device keeps what it said before.',
   ),
   length: both(
     (count: string) => `${count}자`,
@@ -137,9 +137,13 @@ export const takingBack = {
   mergeTitle: both('다른 고객과 합치기', 'Merge with another client'),
   mergeDetail: both(
     (name: string, other: string) =>
-      `${other} 고객의 상담, 태그, 전화번호, 간명 메모, 그룹이 ${name} 고객에게 더해지고, ${other} 고객은 휴지통으로 갑니다.`,
+      `${other} 고객의 상담, 태그, 전화번호, 간명 메모, 그룹이 ${name} 고객에게 더해지고, ${other} 고객은 휴지통으로 갑니다. 고르지 않은 생년월일시는 간명 메모에 적어 둡니다. 합친 것은 되돌릴 수 없습니다.`,
     (name, other) =>
-      `${name} gains the sessions, tags, phone, standing note and groups of ${other}, who goes to the bin.`,
+      `${name} gains the sessions, tags, phone, standing note and groups of ${other}, who goes to the bin. The other birth is written into the standing note. A merge cannot be undone.`,
+  ),
+  mergedLabels: both(
+    { name: '다른 이름', birth: '다른 생년월일시', phone: '다른 전화번호', memo: '다른 태그' },
+    { name: 'Other name', birth: 'Other birth', phone: 'Other phone', memo: 'Other tags' },
   ),
   whichBirth: both('남길 생년월일시', 'The birth to keep'),
   merge: both('합치기', 'Merge'),

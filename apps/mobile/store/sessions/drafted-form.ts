@@ -5,7 +5,11 @@ import { AppState } from 'react-native';
 import type { z } from 'zod';
 import type { Database } from '@/db/connection/database';
 import { discardDraft, type Draft, putDraft } from '@/db/sessions/drafts';
+import { keepEarlierText } from '@/db/sessions/earlier-texts';
 import type { Seen } from '@/db/writing/saves';
+import { NOTE_LIMITS } from '@/lib/forms/session-form';
+import { watchCuts } from '@/lib/forms/sharp-cuts';
+import { leaveLastWords } from '@/lib/platform/last-words';
 import { useKeptFromPurge } from '../clients/clients';
 import { useDb } from '../shell/practice';
 
@@ -50,6 +54,8 @@ function createKeeper<Values extends FieldValues>(
   let leftover = subject.draft && { ...stored, ...subject.draft.fields };
   let timer: ReturnType<typeof setTimeout> | undefined;
   let closed = false;
+  /** Something was typed that SQLite may not have yet. */
+  let isAhead = false;
 
   function stopTimer() {
     clearTimeout(timer);
@@ -68,15 +74,17 @@ function createKeeper<Values extends FieldValues>(
     return Object.fromEntries(changed.map((name) => [name, values[name]])) as Partial<Values>;
   }
 
+  const currentDraft = () => ({ id, clientId, fields: (changes(false) ?? {}) as Draft['fields'], seen });
+
   /** Brings the draft up to date, and says whether that worked. `failure` is that of the save before it. */
   async function writeDraft(failure?: unknown): Promise<boolean> {
     stopTimer();
     if (closed) return true;
-    const fields = changes(false);
     try {
-      await (fields ? putDraft(db, { id, clientId, fields: fields as Draft['fields'], seen }) : discardDraft(db, id));
-      if (!fields) leftover = null;
-      report({ draft: fields ? (leftover ? 'leftover' : 'kept') : undefined, failure });
+      const isKept = await putDraft(db, currentDraft());
+      isAhead = timer !== undefined;
+      if (!isKept) leftover = null;
+      report({ draft: isKept ? (leftover ? 'leftover' : 'kept') : undefined, failure });
       return true;
     } catch (error) {
       report({ failure: error });
@@ -99,6 +107,7 @@ function createKeeper<Values extends FieldValues>(
       try {
         ({ seen } = await subject.write(changed, seen));
         [stored, startsWith, leftover] = [values, undefined, null];
+        isAhead = timer !== undefined;
         report({});
         return 'saved';
       } catch (error) {
@@ -124,13 +133,23 @@ function createKeeper<Values extends FieldValues>(
 
   function watch() {
     const flush = () => void (timer && writeDraft());
-    const stopWatching = form.subscribe({
-      formState: { values: true },
-      callback: () => void (timer ??= setTimeout(writeDraft, DRAFT_DELAY_MS)),
-    });
+    const texts = Object.entries(form.getValues())
+      .filter(([name]) => name in NOTE_LIMITS)
+      .map(([name, text]) => ({ name, cutFrom: watchCuts(text) }));
+    function onChange({ values }: { values: Values }) {
+      isAhead = true;
+      timer ??= setTimeout(writeDraft, DRAFT_DELAY_MS);
+      for (const { name, cutFrom } of texts) {
+        const lost = cutFrom(values[name]);
+        if (lost && !closed) keepEarlierText(db, id, name, lost).catch((failure) => report({ failure }));
+      }
+    }
+    const stopWatching = form.subscribe({ formState: { values: true }, callback: onChange });
+    const stopLeaving = leaveLastWords(db.accountId, () => (isAhead && !closed ? currentDraft() : null));
     const background = AppState.addEventListener('change', flush);
     return () => {
       stopWatching();
+      stopLeaving();
       background.remove();
       flush();
       // A browser's Back button takes the form away without asking it.

@@ -51,7 +51,7 @@ export const useGroupmates = (clientId: string) =>
   useRead([['group', 'member'], 'groupmates', clientId], (db) => listGroupmates(db, clientId, GROUPMATES_OFFERED));
 
 export const useEarlierTexts = (recordId: string) =>
-  useRead([['client', 'session'], 'earlier texts', recordId], (db) => listEarlierTexts(db, recordId));
+  useRead([['client', 'session', 'draft'], 'earlier texts', recordId], (db) => listEarlierTexts(db, recordId));
 
 export const useSession = (id: string | undefined) =>
   useRead([['session'], 'session', id], async (db) => (id ? getSession(db, id) : null));

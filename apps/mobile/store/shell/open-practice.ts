@@ -8,11 +8,13 @@ import { openDatabase } from '@/db/connection/open';
 import { getProfile } from '@/db/account/profile';
 import { storage } from '@/db/connection/storage';
 import { startUpkeep } from '@/db/connection/upkeep';
+import { putDraft } from '@/db/sessions/drafts';
 import { createAccountApi } from '@/lib/api/account-api';
 import { createPublicApi } from '@/lib/api/public-api';
 import { localBilling } from '@/lib/platform/billing';
 import { clearExports } from '@/lib/platform/export-file';
 import { newRecordId } from '@/lib/platform/ids';
+import { takeLastWords } from '@/lib/platform/last-words';
 import { SERVER_ADDRESS } from '@/lib/platform/server-address';
 import { vault } from '@/lib/platform/vault';
 import { createSync } from '@/sync/runner';
@@ -108,6 +110,8 @@ export async function openPractice(practitioner: Practitioner, { remembered = fa
   let db: Database | undefined;
   try {
     db = await openDatabase({ storage, practitioner, now: Date.now, newId: newRecordId });
+    // On a full disk they wait for the next launch.
+    await takeLastWords(db.accountId, putDraft.bind(null, db)).catch(() => undefined);
     const profile = remembered ? { ...NEW_PROFILE, ...practitioner } : await getProfile(db);
     // With its first rows already read, Clients is drawn once, and they do not queue behind its counts and notices.
     await readFirstClients(db, profile.sortPref);

@@ -1,0 +1,8 @@
+import type { Sql } from '../connection/connection';
+
+/** A session that was never saved has earlier texts only for as long as it has a draft. */
+export const addDraftVersions = (sql: Sql) =>
+  sql.exec(`
+    CREATE TRIGGER draftRemoved AFTER DELETE ON drafts
+    WHEN NOT EXISTS (SELECT 1 FROM sessions WHERE id = old.id UNION ALL SELECT 1 FROM clients WHERE id = old.id)
+    BEGIN DELETE FROM earlierTexts WHERE recordId = old.id; END;`);
