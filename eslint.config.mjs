@@ -22,6 +22,24 @@ const layerRules = LAYERS.map((folders, index) => ({
   },
 }));
 
+// What Node and browsers have, and the phone's engine has not.
+const NOT_ON_HERMES = 'Hermes lacks this.';
+const INTL = ['Segmenter', 'PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'DurationFormat', 'Locale'];
+const hermesRules = {
+  files: ['apps/mobile/**/*.{ts,tsx}', 'packages/*/src/**'],
+  ignores: [...TESTS, '**/*.web.*'],
+  rules: {
+    'no-restricted-globals': [
+      'error',
+      ...['FinalizationRegistry', 'WebAssembly', 'SharedArrayBuffer', 'Atomics', 'Iterator', 'Temporal'].map((name) => ({ name, message: NOT_ON_HERMES })),
+    ],
+    'no-restricted-properties': [
+      'error',
+      ...[{ property: 'toSorted' }, ...INTL.map((property) => ({ object: 'Intl', property }))].map((use) => ({ ...use, message: NOT_ON_HERMES })),
+    ],
+  },
+};
+
 export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', '**/*.generated.ts', '**/test-results/', 'apps/mobile/{android,ios}/']),
   expo,
@@ -40,4 +58,5 @@ export default defineConfig([
   },
   { files: ['**/*.ts', '**/*.tsx'], ignores: TESTS, rules: { '@typescript-eslint/no-explicit-any': 'error' } },
   ...layerRules,
+  hermesRules,
 ]);

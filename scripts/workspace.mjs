@@ -1,7 +1,7 @@
 // What every command shares: running programs, and installing with nothing but Node and npm.
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, readFileSync, realpathSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, realpathSync, writeFileSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -9,7 +9,8 @@ export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 export const APP = join(ROOT, 'apps/mobile');
 // The program itself: a signal sent to its wrapper in .bin would not reach it.
 export const BUN = join(ROOT, 'node_modules/bun/bin/bun.exe');
-export const EXPO = join(APP, 'node_modules/expo/bin/cli');
+const EXPO_CLI = 'node_modules/expo/bin/cli';
+export const EXPO = join(APP, EXPO_CLI);
 
 /** Every command keeps Expo offline, so that none depends on an account. Only `npm run phone` leaves it to the caller. */
 export const CALLERS_EXPO_OFFLINE = process.env.EXPO_OFFLINE;
@@ -54,12 +55,19 @@ export function install({ forTests = false } = {}) {
   if (forTests && !existsSync(join(sqlite, 'build/Release/better_sqlite3.node'))) build(sqlite, 'install');
 }
 
+// Hermes's compiler ships for x64 Linux only; elsewhere the bundles stay JavaScript.
+const HAS_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
+
 /** Bundles the app for `web`, `ios` or `android`. Without `apiUrl`, the web app calls the server that serves it. */
-export function exportApp(platform, folder, apiUrl = '') {
-  // Hermes's compiler ships for x64 Linux only; elsewhere the bundles stay JavaScript.
-  const noCompiler = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-  run('node', [EXPO, 'export', '--platform', platform, '--output-dir', folder, ...noCompiler], {
-    cwd: APP,
-    env: { EXPO_PUBLIC_API_URL: apiUrl },
-  });
+export function exportApp(platform, folder, apiUrl = '', { bytecode = HAS_COMPILER, app = APP } = {}) {
+  const options = ['--platform', platform, '--output-dir', folder, ...(bytecode ? [] : ['--no-bytecode'])];
+  run('node', [join(app, EXPO_CLI), 'export', ...options], { cwd: app, env: { EXPO_PUBLIC_API_URL: apiUrl } });
+}
+
+/** A phone's bundle as JavaScript, for the stand-in in e2e/bundles, which answers at this address. Gives its file. */
+export function exportForStandIn(platform, app = APP) {
+  const folder = join(app, 'dist', platform);
+  exportApp(platform, folder, 'https://saju.example', { bytecode: false, app });
+  const scripts = join(folder, '_expo/static/js', platform);
+  return join(scripts, readdirSync(scripts)[0]);
 }
