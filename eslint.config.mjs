@@ -24,18 +24,31 @@ const layerRules = LAYERS.map((folders, index) => ({
 
 // What Node and browsers have, and the phone's engine has not.
 const NOT_ON_HERMES = 'Hermes lacks this.';
-const INTL = ['Segmenter', 'PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'DurationFormat', 'Locale'];
+const INTL = [
+  'Segmenter',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'ListFormat',
+  'DisplayNames',
+  'DurationFormat',
+  'Locale',
+];
 const hermesRules = {
   files: ['apps/mobile/**/*.{ts,tsx}', 'packages/*/src/**'],
   ignores: [...TESTS, '**/*.web.*'],
   rules: {
     'no-restricted-globals': [
       'error',
-      ...['FinalizationRegistry', 'WebAssembly', 'SharedArrayBuffer', 'Atomics', 'Iterator', 'Temporal'].map((name) => ({ name, message: NOT_ON_HERMES })),
+      ...['FinalizationRegistry', 'WebAssembly', 'SharedArrayBuffer', 'Atomics', 'Iterator', 'Temporal'].map(
+        (name) => ({ name, message: NOT_ON_HERMES }),
+      ),
     ],
     'no-restricted-properties': [
       'error',
-      ...[{ property: 'toSorted' }, ...INTL.map((property) => ({ object: 'Intl', property }))].map((use) => ({ ...use, message: NOT_ON_HERMES })),
+      ...[{ property: 'toSorted' }, ...INTL.map((property) => ({ object: 'Intl', property }))].map((use) => ({
+        ...use,
+        message: NOT_ON_HERMES,
+      })),
     ],
   },
 };

@@ -23,7 +23,10 @@ export function createLoop(onError: (error: unknown) => void) {
   const timerOf =
     (start) =>
     (task, ms = 0, ...values) => {
-      timers.set(++lastId, start(run, ms, () => task(...values)));
+      timers.set(
+        ++lastId,
+        start(run, ms, () => task(...values)),
+      );
       return lastId;
     };
   const cancel = (id) => clearTimeout(timers.get(id));

@@ -61,12 +61,19 @@ export function userOf({ loop, views, emit, faults, natively }: Device) {
     until,
     screen,
     see: (text: string) => until(text, () => screen().includes(text)),
-    textAt: async (testID: string) => textOf(await until(testID, () => nodes().find(({ props }) => props.testID === testID))),
+    textAt: async (testID: string) =>
+      textOf(await until(testID, () => nodes().find(({ props }) => props.testID === testID))),
     follow: (path: string) => emit('url', { url: `sajulog:/${path}` }),
     async tap(label: string) {
       const button = await find(label, isButton);
       // A second apart, or the guard against double taps would drop them.
-      const touch = { identifier: 0, target: button.view.tag, pageX: 5, pageY: 5, timestamp: Date.now() + 1000 * ++taps };
+      const touch = {
+        identifier: 0,
+        target: button.view.tag,
+        pageX: 5,
+        pageY: 5,
+        timestamp: Date.now() + 1000 * ++taps,
+      };
       views.send(button, 'topTouchStart', { ...touch, touches: [touch], changedTouches: [touch] });
       views.send(button, 'topTouchEnd', { ...touch, touches: [], changedTouches: [touch] });
     },
@@ -77,7 +84,11 @@ export function userOf({ loop, views, emit, faults, natively }: Device) {
         const begun = key.normalize('NFD').slice(0, 2).normalize('NFC');
         if (key === '\b') await press((before) => before.slice(0, -1));
         else if (begun === key) await press((before) => before + key);
-        else await press((before) => before + begun, (before) => before.slice(0, -1) + key);
+        else
+          await press(
+            (before) => before + begun,
+            (before) => before.slice(0, -1) + key,
+          );
       }
     },
     async type(label: string, text: string) {
