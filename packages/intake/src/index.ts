@@ -1,6 +1,16 @@
 // This entry brings the spreadsheet libraries with it. What the forms need is in `@saju/intake/typed`.
-export { type Practice, writeBackup } from './backup/write-backup';
-export { clientContent, clientIdOf, type Defaults, groupIdOf, sessionContent, sessionIdOf } from './records/to-records';
+export type { Settings } from './backup/settings';
+export { type Practice, writeBackup, writeBackupInParts } from './backup/write-backup';
+export {
+  clientContent,
+  clientIdOf,
+  type Defaults,
+  groupIdOf,
+  phraseIdOf,
+  sessionContent,
+  sessionIdOf,
+  type WholeContent,
+} from './records/to-records';
 export { checkDayPillars, type DayPillarCheck } from './preview/day-pillars';
 export { FILE_LIMITS, FileRefusal, holdTo, MEGABYTE, type RefusalCause } from './files/limits';
 export type { Row } from './files/worksheet';

@@ -1,9 +1,19 @@
+import { readFileSync } from 'node:fs';
 import { expect, test } from 'bun:test';
 import { read as readWithSheetJs, utils } from '@e965/xlsx';
 import { CORRECTIONS, placeById, PLACES, RAT_HOURS, STARTING_AGES } from '@saju/engine';
-import { chartFieldsOf, MEMBER_RELATIONS, TEXT_LIMITS, toStoredText } from '@saju/records';
+import { chartFieldsOf, MEMBER_RELATIONS, SORT_PREFS, TEXT_LIMITS, toStoredText } from '@saju/records';
 import fc from 'fast-check';
-import { clientContent, clientIdOf, groupIdOf, sessionContent, sessionIdOf, writeBackup } from '../src';
+import {
+  clientContent,
+  clientIdOf,
+  groupIdOf,
+  sessionContent,
+  sessionIdOf,
+  writeBackup,
+  writeBackupInParts,
+} from '../src';
+import OF_2_0_0 from './exports/2.0.0.json';
 import { causes, read, workbook } from './files';
 
 const ACCOUNT = '00000000-0000-4000-8000-000000000000';
@@ -61,6 +71,14 @@ const day = (min, max) => between(min, max).map((each) => each.slice(0, 10));
 const orNull = (arbitrary) => fc.option(arbitrary, { freq: 2 });
 const record = (fields) => fc.record(fields, { noNullPrototype: true });
 
+const school = orNull(
+  record({
+    correction: fc.constantFrom(...CORRECTIONS),
+    ratHour: fc.constantFrom(...RAT_HOURS),
+    startingAge: fc.constantFrom(...STARTING_AGES),
+  }),
+);
+
 const client = record({
   id: fc.uuid(),
   createdAt: instant,
@@ -80,13 +98,8 @@ const client = record({
   place: fc.constantFrom(...PLACES, { id: 'of-a-later-release', timeZone: 'Asia/Tokyo' }),
   longitude: fc.integer({ min: -180_000, max: 180_000 }).map((each) => each / 1000),
   hasZone: fc.boolean(),
-  school: orNull(
-    record({
-      correction: fc.constantFrom(...CORRECTIONS),
-      ratHour: fc.constantFrom(...RAT_HOURS),
-      startingAge: fc.constantFrom(...STARTING_AGES),
-    }),
-  ),
+  school,
+  mergedInto: orNull(fc.uuid()),
   termChoice: orNull(
     record({ side: fc.constantFrom('before', 'after'), solarBirthDate: fc.constantFrom('2024-02-04', '2021-02-03') }),
   ),
@@ -112,6 +125,9 @@ const session = record({
   topic: text(TEXT_LIMITS.topic),
   note,
   clientText: note,
+  clientTitle: text(TEXT_LIMITS.clientTitle),
+  readForYear: orNull(fc.integer({ min: 1900, max: 2100 })),
+  aboutClientIds: fc.array(fc.uuid(), { maxLength: 3 }),
   followUp: orNull(day('1950-01-01', '2090-01-01')),
   followUpDone: fc.boolean(),
   pillarsAsRead: orNull(
@@ -121,6 +137,20 @@ const session = record({
 });
 const group = record({ id: fc.uuid(), createdAt: instant, name: name(TEXT_LIMITS.groupName) });
 const member = record({ relation: fc.constantFrom(...MEMBER_RELATIONS), createdAt: instant });
+const phrase = record({
+  id: fc.uuid(),
+  createdAt: instant,
+  name: text(TEXT_LIMITS.phraseName),
+  text: note,
+  conflictCopy: fc.boolean(),
+});
+const settings = record({
+  displayName: text(TEXT_LIMITS.displayName),
+  contactLine: text(TEXT_LIMITS.contactLine),
+  defaultPlaceId: fc.constantFrom(...PLACES.map(({ id }) => id), 'of-a-later-release'),
+  defaultSchool: school,
+  sortPref: fc.constantFrom(...SORT_PREFS),
+});
 const distinct = (arbitrary, maxLength) => fc.uniqueArray(arbitrary, { selector: ({ id }) => id, maxLength });
 
 const practice = fc
@@ -129,8 +159,10 @@ const practice = fc
     distinct(session, 8),
     distinct(group, 3),
     fc.array(orNull(member), { minLength: 15, maxLength: 15 }),
+    record({ phrases: distinct(phrase, 2), settings }),
   )
-  .map(([clients, sessions, groups, members]) => ({
+  .map(([clients, sessions, groups, members, rest]) => ({
+    ...rest,
     clients,
     sessions: clients.flatMap(({ id }, at) =>
       sessions.filter((_, index) => index % clients.length === at).map((each) => ({ ...each, clientId: id })),
@@ -144,9 +176,11 @@ const practice = fc
   }));
 
 /** What an import into an empty account stores. */
-function stored({ clients, groups }) {
+function stored({ clients, groups, phrases = [], settings }) {
   const idOf = (client) => clientIdOf(ACCOUNT, client);
   return {
+    phrases,
+    settings,
     clients: clients.map((each) => clientContent(each, idOf(each), DEFAULTS)),
     sessions: clients.flatMap((each) =>
       each.sessions.map((visit) => sessionContent(visit, sessionIdOf(idOf(each), visit), idOf(each))),
@@ -198,11 +232,28 @@ const SMALL = {
   sessions: [{ ...visit, clientId: birth.id, note: '😀'.repeat(20_000) }],
   groups: [],
   members: [],
+  phrases: [],
 };
+
+test.each(['ko', 'en'])('a workbook that 2.0.0 exported in %s is read whole', async (language) => {
+  const back = await read(new Uint8Array(readFileSync(new URL(`exports/2.0.0-${language}.xlsx`, import.meta.url))));
+  expect(causes(back)).toEqual([]);
+  expect(stored(back)).toMatchObject(OF_2_0_0);
+});
+
+test('a practice past the limits of one file is exported as several, which all import', async () => {
+  const clients = fc.sample(fc.uuid(), { seed: 1, numRuns: 2 }).map((id) => ({ ...SMALL.clients[0], id }));
+  const long = { ...visit, note: 'a'.repeat(20_000), clientText: 'b'.repeat(20_000) };
+  const sessions = Array.from({ length: 5200 }, (_, at) => ({ ...long, clientId: clients[at % 2].id }));
+  const counts = [];
+  for (const part of await writeBackupInParts({ ...SMALL, clients, sessions }, 'ko'))
+    counts.push((await read(part)).clients.map((each) => [each.id, each.sessions.length]));
+  expect(counts).toEqual(clients.map(({ id }) => [[id, 2600]]));
+}, 60_000);
 
 test('another reader finds only text, in cells within the limit of Excel', async () => {
   const { Sheets, SheetNames } = readWithSheetJs(await writeBackup(SMALL, 'en'), { dense: true, cellNF: true });
-  expect(SheetNames).toEqual(['Clients', 'Sessions', 'Groups']);
+  expect(SheetNames).toEqual(['Clients', 'Sessions', 'Groups', 'Phrases', 'Settings']);
   for (const cell of SheetNames.flatMap((each) => Sheets[each]['!data'].flat())) {
     expect(cell).toMatchObject({ t: 's', z: '@' });
     expect(cell.f).toBeUndefined();

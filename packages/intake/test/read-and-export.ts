@@ -7,7 +7,7 @@ const createdAt = '2027-01-06T00:00:00.000Z';
 
 function recordsOf({ clients }) {
   const defaults = { place: placeById('seoul'), school: null };
-  const records = { clients: [], sessions: [], groups: [], members: [] };
+  const records = { clients: [], sessions: [], groups: [], members: [], phrases: [] };
   for (const client of clients) {
     const id = clientIdOf(ACCOUNT, client);
     records.clients.push({ ...clientContent(client, id, defaults), createdAt });

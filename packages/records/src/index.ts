@@ -22,6 +22,7 @@ export { practitionerSchema, receivedProfileSchema, type Practitioner, type Sort
 export { SORT_PREFS, NEW_PROFILE, patchProfile } from './profile';
 export {
   clientSchema,
+  sessionSchema,
   MEMBER_RELATIONS,
   BIRTH_COLUMNS,
   type Rival,

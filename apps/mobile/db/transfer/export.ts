@@ -1,5 +1,6 @@
 import { type Pace, type Practice, stretch } from '@saju/intake';
 import { idOf, type RecordKind, type Records } from '@saju/records';
+import { getProfile } from '../account/profile';
 import type { Database } from '../connection/database';
 import { readRecords, selectIds } from '../writing/tables';
 import { inSlices } from './slices';
@@ -8,7 +9,8 @@ const OF_SHOWN_CLIENT = 'JOIN clients ON clients.id = clientId AND clients.shown
 const BY_CLIENT = 'clients.name, clients.id';
 
 /** Every record that is not in the bin, as of one moment: clients by name, and each one's sessions by date. */
-export function readPractice(db: Database, pace: Pace): Promise<Practice> {
+export async function readPractice(db: Database, pace: Pace): Promise<Practice> {
+  const { id, email, plan, planExpiresAt, ...settings } = await getProfile(db);
   return db.exclusively(async (sql) => {
     async function read<Kind extends RecordKind>(kind: Kind, source: string, part: Pace) {
       const records: Records[Kind][] = [];
@@ -34,6 +36,8 @@ export function readPractice(db: Database, pace: Pace): Promise<Practice> {
          WHERE members.deletedAt IS NULL ORDER BY members.createdAt, members.id`,
         last,
       ),
+      phrases: await read('phrase', 'SELECT id FROM phrases WHERE deletedAt IS NULL ORDER BY createdAt, id', last),
+      settings,
     };
   });
 }

@@ -32,6 +32,7 @@ async function importFile(db, file, { school = null, pace = unpaced, cap } = {})
 }
 
 const all = (db) => readPractice(db, unpaced);
+const recordsOf = ({ settings, ...records }) => Object.values(records);
 const named = async (db, name) => (await all(db)).clients.find((client) => client.name === name);
 
 async function logOf(db) {
@@ -173,17 +174,17 @@ describe('an export', () => {
     return { namesake, practice: await all(db) };
   }
   const contents = (practice) =>
-    Object.values(practice).map((records) => records.map(({ ownerId, updatedAt, ...rest }) => rest));
+    recordsOf(practice).map((records) => records.map(({ ownerId, updatedAt, ...rest }) => rest));
 
   test('holds nothing of the bin, and fills an empty account with every field', async () => {
     const { practice } = await fill();
-    expect(Object.values(practice).map(({ length }) => length)).toEqual([3, 1, 2, 2]);
+    expect(recordsOf(practice).map(({ length }) => length)).toEqual([3, 1, 2, 2, 0]);
     expect(JSON.stringify(practice)).not.toContain('비밀');
     const empty = await openTestDatabase({ practitioner: { ...PRACTITIONER, id: randomUUID() } });
     await importFile(empty, await writeBackup(practice, 'ko'), { school: { ...FLAT_30, correction: 'clock' } });
     expect(contents(await all(empty))).toEqual(contents(practice));
     await undoImport(empty, unpaced);
-    expect(contents(await all(empty))).toEqual([[], [], [], []]);
+    expect(contents(await all(empty))).toEqual([[], [], [], [], []]);
   });
 
   test('gives its own account back what was deleted since, and doubles nothing', async () => {

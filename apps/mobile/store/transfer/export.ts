@@ -1,4 +1,4 @@
-import { stretch, writeBackup } from '@saju/intake';
+import { stretch, writeBackupInParts } from '@saju/intake';
 import { readPractice } from '@/db/transfer/export';
 import { today } from '@/lib/format';
 import { shareFile } from '@/lib/platform/export-file';
@@ -15,8 +15,11 @@ export function useExport(onShared: () => void) {
     job.run(async (begin) => {
       const pace = begin(t.transfer.writing);
       const practice = await readPractice(db, stretch(pace, 0, 0.4));
-      const bytes = await writeBackup(practice, t.language, stretch(pace, 0.4, 1));
-      await shareFile(bytes, `${t.common.appName}_${today()}`, 'xlsx');
+      const parts = await writeBackupInParts(practice, t.language, stretch(pace, 0.4, 1));
+      for (const [index, bytes] of parts.entries()) {
+        const part = parts.length > 1 ? `_${index + 1}of${parts.length}` : '';
+        await shareFile(bytes, `${t.common.appName}_${today()}${part}`, 'xlsx');
+      }
       onShared();
     });
   return { job, start };

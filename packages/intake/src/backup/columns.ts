@@ -1,4 +1,4 @@
-// The export's three worksheets. The reader finds its columns by these headers, in either language.
+// The export's worksheets. The reader finds its columns by these headers, in either language.
 import type { MemberRelation } from '@saju/records';
 import type { Field } from '../people/types';
 
@@ -10,6 +10,8 @@ const column = (ko: string, en: string, width = 12): Column => ({ ko, en, width 
 
 const name = column('이름', 'Name');
 const createdAt = column('만든 때', 'Created', 28);
+const conflictCopy = column('충돌 사본', 'Conflict copy', 14);
+const placeId = column('출생지 ID', 'Place ID');
 const clientId = column('고객 ID', 'Client ID', 38);
 
 const CLIENTS = {
@@ -28,8 +30,9 @@ const CLIENTS = {
   repeatedHour: column('두 번 있은 시각', 'Repeated hour', 15),
   longitude: column('경도', 'Longitude'),
   timeZone: column('시간대', 'Time zone', 18),
-  placeId: column('출생지 ID', 'Place ID'),
+  placeId,
   noteContinued: column('간명 메모 (계속)', 'Standing note, continued', 24),
+  mergedInto: column('합쳐진 고객 ID', 'Merged into', 16),
   createdAt,
   clientId,
 };
@@ -40,12 +43,15 @@ const SESSIONS = {
   topic: column('주제', 'Topic', 20),
   note: column('상담 메모', 'Note', 70),
   clientText: column('고객용 글', 'Text for the client', 50),
+  clientTitle: column('고객용 제목', 'Title for the client', 20),
+  readForYear: column('본 해', 'Read for year', 14),
   followUp: column('재상담', 'Follow-up'),
   followUpDone: column('재상담 완료', 'Follow-up done', 15),
   pillars: column('상담 당시 명식', 'Pillars as read', 22),
-  conflictCopy: column('충돌 사본', 'Conflict copy', 14),
+  conflictCopy,
   noteContinued: column('상담 메모 (계속)', 'Note, continued', 18),
   clientTextContinued: column('고객용 글 (계속)', 'Text for the client, continued', 28),
+  aboutClientIds: column('함께 본 고객 ID', 'Also about', 38),
   createdAt,
   clientId,
   sessionId: column('상담 ID', 'Session ID', 38),
@@ -62,12 +68,32 @@ const GROUPS = {
   groupId: column('그룹 ID', 'Group ID', 38),
 };
 
+const PHRASES = {
+  phraseName: column('문구 이름', 'Phrase', 20),
+  note: column('내용', 'Text', 70),
+  conflictCopy,
+  noteContinued: column('내용 (계속)', 'Text, continued', 18),
+  createdAt,
+  phraseId: column('문구 ID', 'Phrase ID', 38),
+};
+
+const SETTINGS = {
+  displayName: column('표시 이름', 'Display name', 20),
+  contactLine: column('연락처 한 줄', 'Contact line', 30),
+  place: column('기본 출생지', 'Default birthplace', 18),
+  school: column('기본 계산 방식', 'Default school', 24),
+  sortPref: column('고객 정렬', 'Order of clients', 16),
+  placeId,
+};
+
 type Layout = { title: InBoth; columns: Partial<Record<Field, Column>>; knownBy: Field[] };
 
 export const WORKSHEETS = {
   clients: { title: { ko: '고객', en: 'Clients' }, columns: CLIENTS, knownBy: ['clientId', 'placeId'] },
   sessions: { title: { ko: '상담', en: 'Sessions' }, columns: SESSIONS, knownBy: ['clientId', 'sessionId'] },
   groups: { title: { ko: '그룹', en: 'Groups' }, columns: GROUPS, knownBy: ['clientId', 'groupId'] },
+  phrases: { title: { ko: '문구', en: 'Phrases' }, columns: PHRASES, knownBy: ['phraseId'] },
+  settings: { title: { ko: '설정', en: 'Settings' }, columns: SETTINGS, knownBy: ['sortPref', 'placeId'] },
 } satisfies Record<string, Layout>;
 
 export type WorksheetKind = keyof typeof WORKSHEETS;

@@ -1,6 +1,6 @@
 // The app's own export. Text is taken exactly as it stands, and rows that were added or changed in Excel are read too.
 import { calculateChart, type Pillars, placeById, SajuError } from '@saju/engine';
-import { birthOf, clientSchema, MEMBER_RELATIONS, TEXT_LIMITS } from '@saju/records';
+import { birthOf, clientSchema, MEMBER_RELATIONS, sessionSchema, TEXT_LIMITS } from '@saju/records';
 import { birthReader, checkedName, readPlace } from '../people/read-birth';
 import { columnLetter, type Worksheet } from '../files/worksheet';
 import { headerMeanings } from '../tables/headers';
@@ -11,6 +11,7 @@ import { fail, readRows, type RowInHand, within, withLines } from '../tables/rea
 import { followUpReader, visitReader } from '../people/read-visit';
 import { RELATIONS_IN_KOREAN, type WorksheetKind, WORKSHEETS } from './columns';
 import { parseInstant } from './instants';
+import { checked, isPlaceUnchanged, schoolIn, settingsIn } from './settings';
 
 export type Backup = Record<WorksheetKind, Table | undefined>;
 
@@ -34,18 +35,12 @@ function tableOf(kind: WorksheetKind, worksheets: Worksheet[]): Table | undefine
 
 /** The tables of an export, if the file is one. */
 export function findBackup(worksheets: Worksheet[]): Backup | undefined {
-  const [clients, sessions, groups] = (['clients', 'sessions', 'groups'] as const).map((kind) =>
-    tableOf(kind, worksheets),
-  );
-  return clients && { clients, sessions, groups };
+  const kinds = Object.keys(WORKSHEETS) as WorksheetKind[];
+  const backup = Object.fromEntries(kinds.map((kind) => [kind, tableOf(kind, worksheets)])) as Backup;
+  return backup.clients && backup;
 }
 
 const { shape } = clientSchema;
-
-function checked<Value>(field: Field, schema: { safeParse(value: unknown): { data?: Value } }, value: unknown): Value {
-  const { data } = schema.safeParse(value);
-  return data === undefined ? fail(field, 'unreadable') : data;
-}
 
 /** Nothing for a row that was added in Excel, or copied there from another. */
 const freshId = (field: Field, fields: Fields, taken: { has(id: string): boolean }) =>
@@ -64,9 +59,10 @@ const longText = (field: 'note' | 'clientText', { fields, others }: RowInHand) =
   );
 
 /** As exported, unless the birthplace's name was changed since. */
-function placeIn({ place = '', placeId, longitude, timeZone }: Fields): ReadClient['place'] {
-  const known = placeById(placeId ?? '');
-  if (!placeId || ![placeId, known?.ko, known?.en].includes(place)) return readPlace(place);
+function placeIn(fields: Fields): ReadClient['place'] {
+  const { place, placeId = '', longitude, timeZone } = fields;
+  if (!isPlaceUnchanged(fields)) return readPlace(place);
+  const known = placeById(placeId);
   return {
     placeId: checked('placeId', shape.placeId, placeId),
     longitude: checked('longitude', shape.longitude, longitude ? +longitude : known?.longitude),
@@ -74,13 +70,24 @@ function placeIn({ place = '', placeId, longitude, timeZone }: Fields): ReadClie
   };
 }
 
-function settingsIn({ repeatedHour, school, termChoice }: Fields) {
-  const [correction, ratHour, startingAge] = school?.split(' ') ?? [];
+function clientExtrasIn({ repeatedHour, school, termChoice, mergedInto }: Fields) {
   const [side, solarBirthDate] = termChoice?.split(' ') ?? [];
   return {
     repeatedHour: checked('repeatedHour', shape.repeatedHour, repeatedHour || null),
-    school: checked('school', shape.school, school ? { correction, ratHour, startingAge } : null),
+    school: schoolIn(school),
+    mergedInto: checked('mergedInto', shape.mergedInto, mergedInto || null),
     termChoice: checked('termChoice', shape.termChoice, termChoice ? { side, solarBirthDate } : null),
+  };
+}
+
+/** An export of 2.0.0 says nothing of these. */
+function sessionExtrasIn({ clientTitle, readForYear, aboutClientIds }: Fields) {
+  if (clientTitle === undefined) return {};
+  const own = sessionSchema.shape;
+  return {
+    clientTitle: within('clientTitle', clientTitle, TEXT_LIMITS.clientTitle),
+    readForYear: readForYear ? checked('readForYear', own.readForYear, +readForYear) : null,
+    aboutClientIds: aboutClientIds ? checked('aboutClientIds', own.aboutClientIds, aboutClientIds.split(' ')) : [],
   };
 }
 
@@ -132,7 +139,7 @@ export async function readBackup(backup: Backup, options: ReadOptions, pace: Pac
         memo: within('tags', fields.tags ?? '', TEXT_LIMITS.memo),
         standingNote: longText('note', row),
         sessions: [],
-        exported: id ? { id, createdAt: instantIn('createdAt', fields), ...settingsIn(fields) } : undefined,
+        exported: id ? { id, createdAt: instantIn('createdAt', fields), ...clientExtrasIn(fields) } : undefined,
       };
       checkZone(client);
       reading.clients.push(client);
@@ -162,6 +169,7 @@ export async function readBackup(backup: Backup, options: ReadOptions, pace: Pac
           clientText: longText('clientText', row),
           pillarsAsRead: pillarsIn(fields.pillars),
           conflictCopy: flagIn('conflictCopy', fields),
+          ...sessionExtrasIn(fields),
         },
       };
       ids.add(session.exported?.id);
@@ -191,5 +199,20 @@ export async function readBackup(backup: Backup, options: ReadOptions, pace: Pac
     groups.set(group.id ?? name, group);
   });
   reading.groups = [...groups.values()];
+
+  const phraseIds = new Set<string | undefined>();
+  await read(backup.phrases, 1, 1, () => (row) => {
+    const { fields } = row;
+    const phrase = {
+      id: freshId('phraseId', fields, phraseIds),
+      name: within('phraseName', fields.phraseName ?? '', TEXT_LIMITS.phraseName),
+      text: longText('note', row),
+      conflictCopy: flagIn('conflictCopy', fields),
+      createdAt: instantIn('createdAt', fields),
+    };
+    phraseIds.add(phrase.id);
+    (reading.phrases ??= []).push(phrase);
+  });
+  await read(backup.settings, 1, 1, () => (row) => void (reading.settings = settingsIn(row.fields)));
   return reading;
 }

@@ -1,23 +1,24 @@
-import { placeById } from '@saju/engine';
-import type { Client, Group, GroupMember, Session } from '@saju/records';
+import type { Client, Group, GroupMember, Phrase, RecordKind, Records, Session } from '@saju/records';
+import { FileRefusal } from '../files/limits';
 import { LONGEST_CELL, type TableToWrite, writeXlsx } from '../files/write-xlsx';
 import { pillarsText } from '../tables/cell-values';
 import { eachPaced, type Pace, stretch, UNPACED } from '../pace';
 import { namedHourText } from '../typed';
 import { type Cells, type Language, RELATIONS_IN_KOREAN, type WorksheetKind, WORKSHEETS } from './columns';
 import { instantText } from './instants';
+import { placeText, schoolText, type Settings, settingsCells } from './settings';
 
-export interface Practice {
-  clients: Client[];
-  sessions: Session[];
-  groups: Group[];
-  members: GroupMember[];
-}
+/** A rival is a question between this account's devices, and no record of the practice. */
+export type Practice = { [Kind in Exclude<RecordKind, 'rival'> as `${Kind}s`]: Records[Kind][] } & {
+  settings?: Settings;
+};
 
 const WORDS = {
   ko: { M: '남', F: '여', solar: '양력', lunar: '음력', leap: '음력 윤달', yes: '예' },
   en: { M: 'male', F: 'female', solar: 'solar', lunar: 'lunar', leap: 'lunar leap', yes: 'yes' },
 };
+
+const mark = (flag: boolean, language: Language) => (flag ? WORDS[language].yes : '');
 
 /** The longest note, in characters that take two units each, is more than one cell holds. */
 function inTwoCells(text: string): [string, string] {
@@ -35,18 +36,19 @@ function clientCells(client: Client, language: Language): Cells<'clients'> {
     calendar: WORDS[language][isLunar && client.lunarLeap ? 'leap' : calendarInput],
     birthDate: isLunar ? client.lunarBirthDate : client.solarBirthDate,
     birthTime: client.birthTime ?? (namedHour === null ? '' : namedHourText(namedHour, language === 'ko')),
-    place: placeById(client.placeId)?.[language] ?? client.placeId,
+    place: placeText(client.placeId, language),
     phone: client.phone,
     tags: client.memo,
     note,
     noteContinued,
     pillars: pillarsText(client.pillars),
-    school: school ? `${school.correction} ${school.ratHour} ${school.startingAge}` : '',
+    school: schoolText(school),
     termChoice: termChoice ? `${termChoice.side} ${termChoice.solarBirthDate}` : '',
     repeatedHour: client.repeatedHour ?? '',
     longitude: String(client.longitude),
     timeZone: client.timeZone ?? '',
     placeId: client.placeId,
+    mergedInto: client.mergedInto ?? '',
     createdAt: instantText(client.createdAt),
     clientId: client.id,
   };
@@ -55,7 +57,6 @@ function clientCells(client: Client, language: Language): Cells<'clients'> {
 function sessionCells(session: Session, name: string, language: Language): Cells<'sessions'> {
   const [note, noteContinued] = inTwoCells(session.note);
   const [clientText, clientTextContinued] = inTwoCells(session.clientText);
-  const mark = (flag: boolean) => (flag ? WORDS[language].yes : '');
   return {
     name,
     visitDate: instantText(session.at),
@@ -65,9 +66,12 @@ function sessionCells(session: Session, name: string, language: Language): Cells
     clientText,
     clientTextContinued,
     followUp: session.followUp ?? '',
-    followUpDone: mark(session.followUpDone),
+    followUpDone: mark(session.followUpDone, language),
     pillars: pillarsText(session.pillarsAsRead),
-    conflictCopy: mark(session.conflictCopy),
+    conflictCopy: mark(session.conflictCopy, language),
+    clientTitle: session.clientTitle,
+    readForYear: String(session.readForYear ?? ''),
+    aboutClientIds: session.aboutClientIds.join(' '),
     createdAt: instantText(session.createdAt),
     clientId: session.clientId,
     sessionId: session.id,
@@ -83,6 +87,18 @@ function groupCells(group: Group, member: GroupMember | undefined, name: string,
     createdAt: instantText(group.createdAt),
     clientId: member?.clientId ?? '',
     groupId: group.id,
+  };
+}
+
+function phraseCells(phrase: Phrase, language: Language): Cells<'phrases'> {
+  const [note, noteContinued] = inTwoCells(phrase.text);
+  return {
+    phraseName: phrase.name,
+    note,
+    noteContinued,
+    conflictCopy: mark(phrase.conflictCopy, language),
+    createdAt: instantText(phrase.createdAt),
+    phraseId: phrase.id,
   };
 }
 
@@ -114,10 +130,41 @@ export async function writeBackup(practice: Practice, language: Language, pace: 
     const members = practice.members.filter(({ groupId }) => groupId === group.id);
     return (members.length > 0 ? members : [undefined]).map((member) => ({ group, member }));
   });
-  const tables = [
-    await table('clients', practice.clients, (client) => clientCells(client, language)),
-    await table('sessions', practice.sessions, (session) => sessionCells(session, nameOf(session), language)),
-    await table('groups', memberships, ({ group, member }) => groupCells(group, member, nameOf(member), language)),
+  const tables: Record<keyof Omit<Practice, 'members'>, TableToWrite> = {
+    clients: await table('clients', practice.clients, (client) => clientCells(client, language)),
+    sessions: await table('sessions', practice.sessions, (session) => sessionCells(session, nameOf(session), language)),
+    groups: await table('groups', memberships, ({ group, member }) =>
+      groupCells(group, member, nameOf(member), language),
+    ),
+    phrases: await table('phrases', practice.phrases, (phrase) => phraseCells(phrase, language)),
+    settings: await table('settings', practice.settings ? [practice.settings] : [], (each) =>
+      settingsCells(each, language),
+    ),
+  };
+  return writeXlsx(Object.values(tables), pace);
+}
+
+function partOf(practice: Practice, clients: Client[]): Practice {
+  const ids = new Set(clients.map(({ id }) => id));
+  const isOwn = ({ clientId }: { clientId: string }) => ids.has(clientId);
+  return { ...practice, clients, sessions: practice.sessions.filter(isOwn), members: practice.members.filter(isOwn) };
+}
+
+/** One workbook, unless the practice is more than Import takes at once: then several, each with clients of its own. */
+export async function writeBackupInParts(
+  practice: Practice,
+  language: Language,
+  pace: Pace = UNPACED,
+): Promise<Uint8Array[]> {
+  const { clients } = practice;
+  try {
+    return [await writeBackup(practice, language, pace)];
+  } catch (error) {
+    if (!(error instanceof FileRefusal) || clients.length < 2) throw error;
+  }
+  const half = Math.ceil(clients.length / 2);
+  return [
+    ...(await writeBackupInParts(partOf(practice, clients.slice(0, half)), language, stretch(pace, 0, 0.5))),
+    ...(await writeBackupInParts(partOf(practice, clients.slice(half)), language, stretch(pace, 0.5, 1))),
   ];
-  return writeXlsx(tables, pace);
 }

@@ -1,6 +1,7 @@
 // What a spreadsheet is read into, before anything is stored.
 import type { Pillar } from '@saju/engine';
-import type { Client, Group, GroupMember, Session } from '@saju/records';
+import type { Client, Group, GroupMember, Phrase, Session } from '@saju/records';
+import type { Settings } from '../backup/settings';
 import type { Row, Worksheet } from '../files/worksheet';
 import type { Meaning } from '../tables/meanings';
 import type { Calendar, DayProblem, TimeProblem } from '../typed';
@@ -25,7 +26,16 @@ export type BackupField =
   | 'createdAt'
   | 'clientId'
   | 'sessionId'
-  | 'groupId';
+  | 'groupId'
+  | 'mergedInto'
+  | 'clientTitle'
+  | 'readForYear'
+  | 'aboutClientIds'
+  | 'phraseName'
+  | 'phraseId'
+  | 'displayName'
+  | 'contactLine'
+  | 'sortPref';
 
 export type Field = Meaning | BackupField;
 export type Fields = Partial<Record<Field, string>>;
@@ -94,7 +104,7 @@ export interface ReadSession extends Pick<Session, 'topic' | 'note' | 'followUp'
   date: string;
   time: string | null;
   /** The fields that only an export has. */
-  exported?: Partial<Pick<Session, 'id' | 'createdAt' | 'at' | 'clientText' | 'pillarsAsRead' | 'conflictCopy'>>;
+  exported?: Partial<Omit<Session, 'clientId' | 'topic' | 'note' | 'followUp' | 'followUpDone'>>;
 }
 
 export type Person = Pick<Client, 'name' | 'gender' | 'solarBirthDate' | 'birthTime' | 'namedHour'>;
@@ -106,16 +116,21 @@ export interface ReadClient extends Person, Pick<Client, 'calendarInput' | 'phon
   dayPillar?: Pillar;
   sessions: ReadSession[];
   /** The fields that only an export has. */
-  exported?: Partial<Pick<Client, 'id' | 'createdAt' | 'repeatedHour' | 'school' | 'termChoice'>>;
+  exported?: Partial<Pick<Client, 'id' | 'createdAt' | 'repeatedHour' | 'school' | 'termChoice' | 'mergedInto'>>;
 }
 
 export interface ReadGroup extends Pick<Group, 'name'>, Partial<Pick<Group, 'id' | 'createdAt'>> {
   members: (Pick<GroupMember, 'relation'> & { client: ReadClient; createdAt?: string })[];
 }
 
+export type ReadPhrase = Pick<Phrase, 'name' | 'text' | 'conflictCopy'> & Partial<Pick<Phrase, 'id' | 'createdAt'>>;
+
 export interface Reading {
   clients: ReadClient[];
   groups: ReadGroup[];
+  /** Only an export has these two. */
+  phrases?: ReadPhrase[];
+  settings?: Settings;
   problems: Problem[];
   /** How many rows each question bears on, answered or not. */
   questions: Partial<Record<Question, number>>;

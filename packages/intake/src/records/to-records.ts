@@ -1,14 +1,20 @@
 // From what was read to what is stored. Ids derive from the content, so that two devices make the same records.
 import type { Place, School } from '@saju/engine';
-import { chartFieldsOf, derivedId } from '@saju/records';
+import { chartFieldsOf, derivedId, type RecordKind, type Records } from '@saju/records';
 import { personKey } from '../people/same-person';
-import type { ReadClient, ReadGroup, ReadSession } from '../people/types';
+import type { ReadClient, ReadGroup, ReadPhrase, ReadSession } from '../people/types';
 
 /** For clients of whom the file does not say. */
 export interface Defaults {
   place: Place;
   school: School | null;
 }
+
+/** Every field of a kind, so that the compiler asks where a file keeps a new one. */
+export type WholeContent<Kind extends RecordKind> = Omit<
+  Records[Kind],
+  'ownerId' | 'createdAt' | 'updatedAt' | 'deletedAt' | 'binnedAt'
+> & { createdAt?: string };
 
 export const clientIdOf = (accountId: string, client: ReadClient) =>
   client.exported?.id ?? derivedId(accountId, `client|${personKey(client)}`);
@@ -26,19 +32,31 @@ export const sessionIdOf = (clientId: string, { exported, date, time, followUp, 
 
 export const groupIdOf = (accountId: string, { id, name }: ReadGroup) => id ?? derivedId(accountId, `group|${name}`);
 
-export function clientContent(client: ReadClient, id: string, { place: home, school }: Defaults) {
+export const phraseIdOf = (accountId: string, { id, name, text }: ReadPhrase) =>
+  id ?? derivedId(accountId, `phrase|${name}|${digest(text)}`);
+
+export function clientContent(
+  client: ReadClient,
+  id: string,
+  { place: home, school }: Defaults,
+): WholeContent<'client'> {
   const { place, dayPillar: _, sessions: __, exported, ...own } = client;
   const fields = {
     ...own,
     ...(place ?? { placeId: home.id, longitude: home.longitude, timeZone: home.timeZone }),
-    ...{ repeatedHour: null, school, termChoice: null },
+    ...{ repeatedHour: null, school, termChoice: null, mergedInto: null },
     ...exported,
   };
   return { ...fields, ...chartFieldsOf(fields), id };
 }
 
 /** A visit without a time is put at noon, so that it keeps its date in nearby time zones. */
-export function sessionContent({ date, time, exported, ...own }: ReadSession, id: string, clientId: string) {
+export function sessionContent(
+  { date, time, exported, ...own }: ReadSession,
+  id: string,
+  clientId: string,
+): WholeContent<'session'> {
   const at = exported?.at ?? new Date(`${date}T${time ?? '12:00'}`).toISOString();
-  return { ...own, clientText: '', pillarsAsRead: null, conflictCopy: false, ...exported, at, id, clientId };
+  const blank = { clientText: '', clientTitle: '', readForYear: null, aboutClientIds: [], pillarsAsRead: null };
+  return { ...own, ...blank, conflictCopy: false, ...exported, at, id, clientId };
 }
