@@ -247,7 +247,7 @@ test('a practice past the limits of one file is exported as several, which all i
   const sessions = Array.from({ length: 5200 }, (_, at) => ({ ...long, clientId: clients[at % 2].id }));
   const counts = [];
   for (const part of await writeBackupInParts({ ...SMALL, clients, sessions }, 'ko'))
-    counts.push((await read(part)).clients.map((each) => [each.id, each.sessions.length]));
+    counts.push((await read(part)).clients.map((each) => [each.exported.id, each.sessions.length]));
   expect(counts).toEqual(clients.map(({ id }) => [[id, 2600]]));
 }, 60_000);
 
