@@ -114,7 +114,7 @@ test('sync: signing out keeps unsent work for the next sign-in, and otherwise re
   await phone.enterCode();
   await expect.poll(() => account.records('session')).toMatchObject([{ note: '보내지 못한 글' }]);
 
-  await signOut('Everything is on the server');
+  await signOut('Your records are on the server');
   await expect.poll(() => isStored(phone, '보내지 못한 글')).toBe(false);
 });
 

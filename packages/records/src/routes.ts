@@ -50,7 +50,11 @@ export const verifyRequestSchema = z.object({
     .trim()
     .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `must be ${CODE_LENGTH} digits`),
 });
-export const verifyResponseSchema = tokensSchema.extend({ practitioner: receivedProfileSchema });
+export const verifyResponseSchema = tokensSchema.extend({
+  practitioner: receivedProfileSchema,
+  /** The clients outside the bin, which count against the free limit before a device has fetched them. */
+  clientCount: z.int().default(0),
+});
 export type VerifyResponse = z.infer<typeof verifyResponseSchema>;
 
 // PATCH /account takes the changed fields. It and GET /account answer with the whole practitioner.

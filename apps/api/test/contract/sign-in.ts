@@ -1,6 +1,7 @@
 import { expect, test } from 'bun:test';
 import { verifyResponseSchema } from '@saju/records';
 import { newEmail, outcome, phoneOf, post, signIn } from '../support/api';
+import { minute, newClient, newSession } from '../support/samples';
 
 export function signInContract(api) {
   const ask = (email) => post(api, '/auth/request-code', { email });
@@ -21,6 +22,16 @@ export function signInContract(api) {
     await ask('  Hana@Example.COM ');
     const { body } = await verify('HANA@example.com', ` ${api.lastCode('hana@example.com')}\n`);
     expect(verifyResponseSchema.parse(body).practitioner).toEqual(first.practitioner);
+  });
+
+  test('a sign-in counts the account’s own clients, but for those that are deleted or in the bin', async () => {
+    const first = await signIn(api);
+    const client = newClient();
+    const hidden = [newClient({ binnedAt: minute(0) }), newClient({ deletedAt: minute(0) })];
+    await first.push([client, newClient(), newSession(client, '상담'), ...hidden]);
+    api.wait(60);
+    const [again, stranger] = [await signIn(api, first.practitioner.email), await signIn(api)];
+    expect([first, again, stranger].map(({ clientCount }) => clientCount)).toEqual([0, 2, 0]);
   });
 
   test('known and unknown emails get the same answer, which holds no code', async () => {

@@ -7,17 +7,19 @@ import { localDate } from '@/lib/format';
 import { eraseKept, type KeptAccount, useKeptAccounts } from '@/store/account/kept-records';
 import { useWords } from '@/store/preferences';
 
-function KeptNotice({ id, left }: KeptAccount) {
-  const words = useWords().signIn;
+function KeptNotice({ id, left, isDeleted }: KeptAccount) {
+  const { signIn: words, sync } = useWords();
   const [asking, setAsking] = useState(false);
   const close = () => setAsking(false);
   return (
-    <Notice text={left ? words.kept(left.email, localDate(left.at)) : words.keptUnnamed}>
+    <Notice
+      text={left ? words[isDeleted ? 'keptOfDeleted' : 'kept'](left.email, localDate(left.at)) : words.keptUnnamed}
+    >
       <Button kind="quiet" label={words.eraseKept} onPress={() => setAsking(true)} />
       {asking && (
         <Drawer title={words.eraseKept} onClose={close}>
           <Confirm
-            detail={words.eraseKeptDetail}
+            detail={isDeleted ? sync.eraseDetail : words.eraseKeptDetail}
             action={words.eraseForGood}
             onConfirm={() => eraseKept(id)}
             onCancel={close}

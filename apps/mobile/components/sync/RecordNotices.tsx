@@ -3,9 +3,16 @@ import { router } from 'expo-router';
 import { Button } from '@/components/ui/Button';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Notice } from '@/components/ui/Notice';
-import { dotted } from '@/lib/format';
+import { dotted, localDate } from '@/lib/format';
 import { useWords } from '@/store/preferences';
-import { type SetAside, useClientsWithRivals, useDismissReturns, useReturns, useSetAside } from '@/store/sync/sync';
+import {
+  type SetAside,
+  useClientsWithRivals,
+  useConflictCopies,
+  useDismissReturns,
+  useReturns,
+  useSetAside,
+} from '@/store/sync/sync';
 
 function open({ kind, id, clientId }: Pick<SetAside, 'kind' | 'id' | 'clientId'>) {
   if (kind === 'session') router.push(`/session/${id}`);
@@ -51,6 +58,24 @@ export function RivalsNotice() {
     <Notice kind="caution" text={t.sync.rivalsToSettle}>
       {clients.map(({ id, name }) => (
         <MenuRow key={id} title={name} onPress={() => router.push(`/client/${id}`)} />
+      ))}
+    </Notice>
+  );
+}
+
+export function CopiesNotice() {
+  const t = useWords();
+  const copies = useConflictCopies();
+  if (!copies?.length) return null;
+  return (
+    <Notice kind="caution" text={t.sync.copiesToSettle}>
+      {copies.map(({ id, clientName, topic, at }) => (
+        <MenuRow
+          key={id}
+          title={clientName}
+          detail={dotted(localDate(at), topic)}
+          onPress={() => router.push(`/session/${id}`)}
+        />
       ))}
     </Notice>
   );

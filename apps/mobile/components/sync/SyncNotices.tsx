@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { FirstSyncNotice } from './FirstSync';
 import { OrphanNotice } from './Orphans';
-import { ReturnsNotice, RivalsNotice, SetAsideNotice } from './RecordNotices';
+import { CopiesNotice, ReturnsNotice, RivalsNotice, SetAsideNotice } from './RecordNotices';
 import { Button } from '@/components/ui/Button';
 import { Confirm } from '@/components/ui/Confirm';
 import { Notice } from '@/components/ui/Notice';
@@ -64,6 +64,7 @@ export function SyncNotices() {
       {unread > 0 && <Notice kind="caution" text={t.sync.unread} />}
       {setAside > 0 && <SetAsideNotice count={setAside} />}
       <RivalsNotice />
+      <CopiesNotice />
       <ReturnsNotice />
       <OrphanNotice />
     </>

@@ -17,6 +17,8 @@ type State = {
   /** Records pulled so far by a first sync, or null once it has reached the end. */
   firstSyncCount: number | null;
   firstSyncTotal: number | null;
+  /** The clients that the account had, and when. */
+  clientsAtSignIn: { count: number; at: string };
   /** Sync has moved records since `reconcile` last ran. A deletion may have met an edit that only this device can mend. */
   reconcileDue: boolean;
   /** Purged text may still lie in the search index or the write-ahead log. */

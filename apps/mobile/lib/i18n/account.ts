@@ -35,13 +35,19 @@ export const signIn = {
   ),
   kept: both(
     (email: string, date: string) =>
-      `${date}에 로그아웃한 ${email} 계정의 기록이 이 기기에 남아 있습니다. 다시 로그인하면 보내지 못한 변경을 보냅니다.`,
+      `${date}에 로그아웃한 ${email} 계정의 기록이 이 기기에 남아 있습니다. 그사이 계정을 삭제하지 않았다면, 다시 로그인할 때 보내지 못한 변경을 보냅니다.`,
     (email, date) =>
-      `The records of ${email}, signed out on ${date}, are still on this device. Sign in again to send what is unsent.`,
+      `The records of ${email}, signed out on ${date}, are still on this device. Unless the account has been deleted since, signing in again sends what is unsent.`,
+  ),
+  keptOfDeleted: both(
+    (email: string, date: string) =>
+      `${date}에 로그아웃한 ${email} 계정은 삭제되었습니다. 그 기록이 이 기기에 남아 있으나, 더는 보낼 수 없습니다.`,
+    (email, date) =>
+      `The account of ${email} that signed out on ${date} was deleted. Its records are still on this device, and can no longer be sent.`,
   ),
   keptUnnamed: both(
-    '전에 로그아웃한 계정의 기록이 이 기기에 남아 있습니다. 그 계정으로 로그인하면 보내지 못한 변경을 보냅니다.',
-    'The records of an earlier account are still on this device. Sign in to it to send what is unsent.',
+    '전에 로그아웃한 계정의 기록이 이 기기에 남아 있습니다. 계정을 삭제하지 않았다면, 그 계정으로 로그인할 때 보내지 못한 변경을 보냅니다.',
+    'The records of an earlier account are still on this device. Unless it has been deleted, signing in to it sends what is unsent.',
   ),
   eraseKept: both('남은 기록 지우기', 'Erase these records'),
   eraseKeptDetail: both(
@@ -78,8 +84,8 @@ export const account = {
   ),
   signOut: both('로그아웃', 'Sign out'),
   signOutClean: both(
-    '모든 기록이 서버에 있습니다. 이 기기의 사본은 지워지고, 다시 로그인하면 돌아옵니다.',
-    'Everything is on the server. The copy on this device is removed, and comes back when you sign in again.',
+    '저장한 기록은 모두 서버에 있어, 이 기기에서 지워져도 다시 로그인하면 돌아옵니다. 글의 이전 버전과 가져오기 되돌리기는 이 기기에만 있어 사라집니다.',
+    'Your records are on the server. They are removed from this device, and come back when you sign in again. Earlier versions of texts and Undo import exist only here, and are erased for good.',
   ),
   signOutUnsent: both(
     '아직 보내지 못한 변경이나 임시 저장본이 있습니다. 기록은 이 기기에 남겨 두었다가 다음 로그인 때 보냅니다.',

@@ -49,6 +49,10 @@ export const sync = {
   orphansTitle: both('고객 없는 기록', 'Notes without a client'),
   rehome: both('다른 고객에게 옮기기', 'Move to a client'),
   orphanDeletion: both('이 글을 삭제합니다. 되돌릴 수 없습니다.', 'This deletes the text. It cannot be undone.'),
+  copiesToSettle: both(
+    '두 기기에서 같은 상담을 고쳐, 덮어쓰인 글을 충돌 사본으로 남겼습니다.',
+    'Two devices changed the same session. The replaced text is kept as a conflict copy.',
+  ),
   rivalsToSettle: both(
     '두 기기에서 서로 다르게 저장한 고객이 있습니다.',
     'Two devices saved these clients differently.',

@@ -8,7 +8,7 @@ import { listStoredFiles, storage } from '@/db/connection/storage';
 import { tokensOf } from '../shell/open-practice';
 
 /** `left` is missing for a database of which only the file is known. */
-export type KeptAccount = { id: string; left?: { email: string; at: string } };
+export type KeptAccount = { id: string; left?: { email: string; at: string }; isDeleted?: boolean };
 
 const PREFIX = 'kept.';
 const ACCOUNT_ID = /[\da-f]{8}-[\da-f-]{27}/;
@@ -30,9 +30,16 @@ export async function findKeptAccounts(): Promise<void> {
   useKeptAccounts.setState({ accounts: [...marked, ...unmarked] });
 }
 
-export function markKept({ id, email }: Practitioner): Promise<void> {
-  const account: KeptAccount = { id, left: { email, at: new Date().toISOString() } };
-  return AsyncStorage.setItem(PREFIX + id, JSON.stringify(account));
+const mark = (account: KeptAccount) => AsyncStorage.setItem(PREFIX + account.id, JSON.stringify(account));
+
+export const markKept = ({ id, email }: Practitioner, isDeleted: boolean) =>
+  mark({ id, left: { email, at: new Date().toISOString() }, isDeleted });
+
+/** An email gets another id only after its account was deleted. */
+export async function markReplaced({ id, email }: Practitioner): Promise<void> {
+  for (const account of useKeptAccounts.getState().accounts) {
+    if (account.left?.email === email && account.id !== id) await mark({ ...account, isDeleted: true });
+  }
 }
 
 /** Removes a closed database, its tokens, and every stored value whose key names its account. */

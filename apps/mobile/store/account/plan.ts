@@ -3,6 +3,7 @@ import { type ClientInput, saveClient } from '@/db/clients/clients';
 import type { Database } from '@/db/connection/database';
 import { DbFailure } from '@/db/connection/failure';
 import { getProfile, saveProfile } from '@/db/account/profile';
+import { countUnfetched } from '@/db/account/unfetched';
 import { type BillingStatus, FREE_CLIENTS, isPro, localBilling, type PlanId } from '@/lib/platform/billing';
 import { useNow } from '../shell/clock';
 import { type Practice, usePractice, useProfile } from '../shell/practice';
@@ -25,12 +26,17 @@ async function accountEnd({ db, api }: Practice): Promise<string | null> {
 
 export const usePlans = () => useRead([[], 'plans'], (db) => localBilling(db.accountId).getPlans());
 
-/** Buys a plan, or restores a purchase. A subscription that is running is extended. */
+/** Buys a plan, or restores a purchase. A running subscription is extended, but only if the screen has shown it. */
 export function useSubscribe() {
   const practice = usePractice();
   const billing = localBilling(practice.db.accountId, () => accountEnd(practice));
+  const isKnownPro = useIsPro();
+  async function obtain(what: PlanId | 'restore') {
+    const restored = await billing.restore();
+    return what === 'restore' || (restored.plan === 'pro' && !isKnownPro) ? restored : billing.purchase(what);
+  }
   return async (what: PlanId | 'restore'): Promise<'active' | 'nothingToRestore' | 'refused'> => {
-    const status = await (what === 'restore' ? billing.restore() : billing.purchase(what)).catch(() => null);
+    const status = await obtain(what).catch(() => null);
     if (status) await recordPlan(practice.db, status);
     if (status?.plan === 'pro') return 'active';
     return status && what === 'restore' ? 'nothingToRestore' : 'refused';
@@ -39,7 +45,7 @@ export function useSubscribe() {
 
 /** Runs work that adds clients under the plan's cap. False, with nothing saved, if they would pass it. */
 export async function withinPlan(db: Database, work: (cap: number | undefined) => Promise<unknown>): Promise<boolean> {
-  const cap = isPro(await getProfile(db), Date.now()) ? undefined : FREE_CLIENTS;
+  const cap = isPro(await getProfile(db), Date.now()) ? undefined : FREE_CLIENTS - (await countUnfetched(db));
   try {
     await work(cap);
     return true;

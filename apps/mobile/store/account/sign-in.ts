@@ -1,9 +1,10 @@
 import { getProfile } from '@/db/account/profile';
+import { expectClients } from '@/db/account/unfetched';
 import { hasUnsent, holdsUnsent } from '@/db/sync/progress';
 import { failedWith } from '@/lib/api/failure';
 import { clearExports } from '@/lib/platform/export-file';
 import { useAccount, useSyncStatus } from './account';
-import { eraseKept, findKeptAccounts, markKept } from './kept-records';
+import { eraseKept, findKeptAccounts, markKept, markReplaced } from './kept-records';
 import { closePractice, openPractice, publicApi, tokensOf } from '../shell/open-practice';
 import type { Practice } from '../shell/practice';
 import { usePreferences } from '../preferences';
@@ -20,7 +21,7 @@ export async function restoreSignIn(): Promise<void> {
 let leaving: Promise<unknown> = Promise.resolve();
 
 export async function signIn(email: string, code: string): Promise<void> {
-  const { practitioner, ...tokens } = await publicApi.verify(email, code);
+  const { practitioner, clientCount, ...tokens } = await publicApi.verify(email, code);
   await leaving;
   await tokensOf(practitioner.id).writeTokens(tokens);
   const { practice } = useAccount.getState();
@@ -31,18 +32,24 @@ export async function signIn(email: string, code: string): Promise<void> {
     return;
   }
   await (practice ? leave(practice, 'keep') : closePractice());
+  await markReplaced(practitioner);
   await openPractice(practitioner);
+  const opened = useAccount.getState().practice;
+  if (opened) await expectClients(opened.db, clientCount);
 }
 
-function leave(practice: Practice, records: 'keep' | 'erase'): Promise<void> {
+/** What becomes of the records on the device. Those of a `deleted` account are erased too. */
+type Fate = 'keep' | 'erase' | 'deleted';
+
+function leave(practice: Practice, records: Fate): Promise<void> {
   const left = closeAccount(practice, records);
   leaving = left.catch(() => undefined);
   return left;
 }
 
-async function closeAccount({ db }: Practice, records: 'keep' | 'erase') {
+async function closeAccount({ db }: Practice, records: Fate) {
   // Marked first, so that an erasing which is cut short can be finished from the sign-in screen.
-  await markKept(await getProfile(db));
+  await markKept(await getProfile(db), records === 'deleted');
   const tokens = tokensOf(db.accountId);
   const { refreshToken } = (await tokens.readTokens()) ?? {};
   await tokens.forgetTokens();
@@ -51,7 +58,7 @@ async function closeAccount({ db }: Practice, records: 'keep' | 'erase') {
   // Offline, the server cannot be told; the token is gone from here all the same.
   if (refreshToken) publicApi.logout(refreshToken).catch(() => undefined);
   try {
-    if (records === 'erase') await eraseKept(db.accountId);
+    if (records !== 'keep') await eraseKept(db.accountId);
   } finally {
     await findKeptAccounts();
   }
@@ -66,7 +73,7 @@ export async function signOut(practice: Practice): Promise<void> {
 }
 
 /** For an account that is gone from the server, once the practitioner has agreed. */
-export const eraseFromDevice = (practice: Practice) => leave(practice, 'erase');
+export const eraseFromDevice = (practice: Practice) => leave(practice, 'deleted');
 
 export async function deleteAccount(practice: Practice): Promise<void> {
   await practice.api.deleteAccount().catch((error: unknown) => {

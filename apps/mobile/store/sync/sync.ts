@@ -1,6 +1,7 @@
 // What the screens show of sync, and what the practitioner can settle.
 import type { Rival } from '@saju/records';
 import type { ClientFields } from '@/db/clients/clients';
+import { listConflictCopies } from '@/db/sessions/session-lists';
 import { dismissReturns, listReturns } from '@/db/sync/returns';
 import { confirmBirth, isBirthInDoubt, listClientsWithRivals, listRivals, settleRival } from '@/db/sync/rivals';
 import { hasUnread } from '@/db/sync/inbox';
@@ -39,6 +40,9 @@ export function useDismissReturns() {
 
 export const useClientsWithRivals = () =>
   useRead([['rival'], 'clients with rivals'], (db) => listClientsWithRivals(db, NAMED)).data;
+
+export const useConflictCopies = () =>
+  useRead([['session'], 'conflict copies'], (db) => listConflictCopies(db, NAMED)).data;
 
 export const useConflicts = (clientId: string) =>
   useRead([['rival', 'notice'], 'conflicts', clientId], async (db) => ({

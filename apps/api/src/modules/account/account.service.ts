@@ -7,7 +7,7 @@ import { logFailure } from '../../common/log';
 import type { Turn } from '../../common/turns';
 import type { Db } from '../../db/schema';
 import { keyedHash } from '../auth/tokens';
-import { sizesAfter } from '../sync/sync.repo';
+import { countClients, sizesAfter } from '../sync/sync.repo';
 import * as repo from './account.repo';
 
 const STEP_ROWS = 200;
@@ -57,6 +57,8 @@ export function createAccountService({ db, scrub, secret }: Context) {
     },
 
     read: (id: string) => orRefuse(id, repo.findAccount(db, 'id', id)),
+
+    countClients: (id: string) => countClients(db, id),
 
     update: (id: string, patch: AccountPatch) =>
       db.transaction().execute(async (tx) => {

@@ -20,7 +20,8 @@ export const authRoutes = (env: Env, codes: CodeService, auth: AuthService, acco
       const { email, code } = await readBody(request, verifyRequestSchema);
       await codes.spend(email, code);
       const practitioner = await accounts.findOrCreate(email);
-      return { ...(await auth.signIn(practitioner.id)), practitioner };
+      const clientCount = await accounts.countClients(practitioner.id);
+      return { ...(await auth.signIn(practitioner.id)), practitioner, clientCount };
     })
     .post('/refresh', async ({ request }) => auth.refresh((await readBody(request, refreshRequestSchema)).refreshToken))
     .post('/logout', async ({ request }) => {

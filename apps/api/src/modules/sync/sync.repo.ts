@@ -85,6 +85,15 @@ export async function countRecords(db: Db, accountId: string): Promise<number> {
   return count;
 }
 
+/** Those that are neither deleted nor in the bin. */
+export async function countClients(db: Db, accountId: string): Promise<number> {
+  const clients = recordsAfter(db, accountId, 0).where('id', 'like', within(accountId, 'client:%'));
+  return (await clients.select('change').execute()).filter(({ change }) => {
+    const { record } = JSON.parse(utf8.decode(change)) as Change;
+    return !record.deletedAt && !record.binnedAt;
+  }).length;
+}
+
 export async function changesBetween(db: Db, accountId: string, sinceMs: number, untilMs: number) {
   const rows = await recordsAfter(db, accountId, sinceMs).select('change').where('stampMs', '<=', untilMs).execute();
   return rows.map(({ change }) => change);
