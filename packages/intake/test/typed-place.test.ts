@@ -30,6 +30,15 @@ test.each([
   ['yanji', ['연변', '연길', '중국 길림성 연길시']],
   ['longjing', ['연변 용정']],
   ['shenyang', ['심양', '요녕성 심양시']],
+  ['hwaseong', ['동탄', '동탄신도시', '경기 화성시 동탄2신도시', 'Dongtan']],
+  ['yongin', ['용인 광교']],
+  ['jinan', ['Jinan', '진안']],
+  ['anyang', ['안양', 'Anyang']],
+  ['anyang-henan', ['중국 안양', 'Anyang, China']],
+  ['wuhan', ['Wuhan', '우한', '중국 호북성 무한시']],
+  ['kaohsiung', ['Kaohsiung, Taiwan', '대만 가오슝']],
+  ['edmonton', ['Edmonton, AB', '캐나다 에드먼턴']],
+  ['san-antonio', ['San Antonio, TX', '텍사스 샌안토니오']],
   ['osaka', ['대판', '일본 오사카']],
   ['los-angeles', ['LA', 'Los Angeles, CA, USA', '미국 캘리포니아주 엘에이']],
   ['new-york', ['뉴욕', 'New York City', 'New York, NY']],
@@ -41,7 +50,10 @@ test.each([
   ['광주', ['gwangju', 'gwangju-gyeonggi']],
   ['강서구', ['seoul', 'busan']],
   ['뉴저지', ['fort-lee']],
-  ['Texas', ['dallas', 'houston', 'austin']],
+  ['Texas', ['dallas', 'houston', 'austin', 'fort-worth', 'san-antonio', 'el-paso']],
+  ['사천성', ['zigong', 'neijiang', 'nanchong', 'chengdu', 'mianyang']],
+  ['위례신도시', ['seoul', 'seongnam', 'hanam']],
+  ['우루무치', ['urumqi-xinjiang-time', 'urumqi-beijing-time']],
   ['제주도', ['jeju', 'seogwipo']],
   ['Santiago, Cuba', ['santiago']],
   ['서울 또는 부산', ['seoul']],
@@ -50,7 +62,7 @@ test.each([
   expect([problem, candidates.map(({ id }) => id)]).toEqual(['whichPlace', ids]);
 });
 
-test.each(['없는곳', '사천성', 'Paris, Texas', 'London, Ontario', '경기도 부산', '서', '가'.repeat(100_000)])(
+test.each(['없는곳', '사천왕사', 'Paris, Texas', 'London, Ontario', '경기도 부산', '서', '가'.repeat(100_000)])(
   'text %# names no place',
   (text) => expect(resolvePlace(text).problem).toBe('unknownPlace'),
 );

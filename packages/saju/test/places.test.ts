@@ -39,9 +39,12 @@ test.each([
   expect(places.filter(({ longitude }) => longitude < west || longitude > east)).toEqual([]);
 });
 
-test("every place lies within 90 minutes of its zone's meridian", () => {
+test("every place lies within 90 minutes of its zone's meridian, but for Xinjiang on Beijing time", () => {
   const seconds = (place) => calculateChart({ date: '2020-01-15', time: '12:00', place }).correction.longitudeSeconds;
-  expect(PLACES.filter((place) => Math.abs(seconds(place)) > 90 * 60)).toEqual([]);
+  expect(PLACES.filter((place) => Math.abs(seconds(place)) > 90 * 60).map(({ id }) => id)).toEqual([
+    'urumqi-beijing-time',
+    'shihezi-beijing-time',
+  ]);
 });
 
 test('every zone of the fixture has a place', () => {

@@ -63,7 +63,9 @@ type Closeness = Map<Place, number>;
 
 function endingsOf(place: Place, closeness: number): string[] {
   if (closeness === AREA) return ['', '도', '성', '주', '현', '시', '군', 'do', 'province', 'state'];
-  return place.country === 'KR' ? ['', '시', '군', '구', 'si', 'gun', 'gu', 'city'] : ['', '시', 'city'];
+  return place.country === 'KR'
+    ? ['', '시', '군', '구', '신도시', '국제도시', '혁신도시', 'si', 'gun', 'gu', 'city', 'newtown']
+    : ['', '시', 'city'];
 }
 
 let byName: Map<string, Closeness> | undefined;
@@ -86,7 +88,7 @@ function named(name: string): Closeness | undefined {
   return byName.get(name);
 }
 
-/** 경기도수원시 is two names run together. Nothing may be left over: 사천성 is not 사천. */
+/** 경기도수원시 is two names run together. Nothing may be left over: 사천왕사 is not 사천. */
 function runTogether(word: string): Closeness[] | undefined {
   const whole = named(word);
   if (whole) return [whole];
