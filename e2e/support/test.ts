@@ -17,11 +17,14 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
-  /** A device with an email of its own. An uncaught error in the app fails the test. */
-  phone: async ({ page, context, server }, provide) => {
+  /** A device with an email of its own. An uncaught error in any page of any device fails the test. */
+  phone: async ({ browser, page, context, server }, provide) => {
     const phone = new Phone(page, server, `${randomUUID().slice(0, 8)}@example.com`);
-    context.on('weberror', (error) => phone.errors.push(error.error().message));
+    const watch = (device) => device.on('weberror', (error) => phone.errors.push(error.error().message));
+    watch(context);
+    browser.on('context', watch);
     await provide(phone);
+    browser.off('context', watch);
     expect(phone.errors).toEqual([]);
   },
 

@@ -2,6 +2,7 @@ import { type ErrorBoundaryProps, SplashScreen, Stack } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { AppLock } from '@/components/lock/AppLock';
 import { Frame } from '@/components/shell/Frame';
+import { Scene } from '@/components/shell/Scene';
 import { CannotOpen, Crashed } from '@/components/shell/Trouble';
 import { useStackOptions } from '@/components/shell/use-stack-options';
 import { Later } from '@/components/ui/Later';
@@ -18,7 +19,7 @@ function Routes() {
   const isOpen = practice !== null && practitioner !== null;
   if (failure) return <CannotOpen failure={failure} />;
   return (
-    <Stack screenOptions={options}>
+    <Stack screenLayout={(screen) => <Scene {...screen} />} screenOptions={options}>
       <Stack.Protected guard={isOpen}>
         <Stack.Screen name="(practice)" />
       </Stack.Protected>

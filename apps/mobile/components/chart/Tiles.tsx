@@ -7,6 +7,9 @@ import { HANJA_FONT } from '@/lib/tokens';
 
 export const TILE_GAP = 3;
 
+/** The Hanja font's own line, in ems. iOS does not centre a character in a shorter one. */
+const FONT_LINE = 1.44;
+
 /** Without a reading, the Hanja's own box is the tile. */
 interface Look {
   hanja: TextStyle;
@@ -29,8 +32,10 @@ function buildLook({ scheme, colors }: Theme, size: number, character?: Characte
   }
   const [hanjaLine, readingLine] = [Math.round(hanjaSize * 1.15), Math.round(readingSize * 1.2)];
   const margin = (size - hanjaLine - readingLine) / 2;
+  const spill = Math.ceil((hanjaSize * FONT_LINE - hanjaLine) / 2);
+  const line = hanjaLine + 2 * spill;
   return StyleSheet.create({
-    hanja: { ...hanja, height: hanjaLine, lineHeight: hanjaLine, marginTop: margin },
+    hanja: { ...hanja, height: line, lineHeight: line, marginTop: margin - spill, marginBottom: -spill },
     reading: {
       ...text,
       height: readingLine,

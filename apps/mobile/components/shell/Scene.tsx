@@ -1,4 +1,6 @@
-import { type ReactNode, useEffect } from 'react';
+import { useIsFocused } from 'expo-router';
+import { type ReactNode, useEffect, useLayoutEffect } from 'react';
+import { Keyboard } from 'react-native';
 import { InFrontContext, refreshUncovered } from '@/store/data/queries';
 
 interface Props {
@@ -9,5 +11,8 @@ interface Props {
 /** Holds one screen. While it is covered it reads nothing, and so draws nothing; it catches up when it is back in front. */
 export function Scene({ navigation, children }: Props) {
   useEffect(() => navigation.addListener('focus', refreshUncovered), [navigation]);
+  // The keyboard goes with its screen. A layout effect ends before the next screen can focus a field of its own.
+  const inFront = useIsFocused();
+  useLayoutEffect(() => (inFront ? () => Keyboard.dismiss() : undefined), [inFront]);
   return <InFrontContext value={navigation.isFocused}>{children}</InFrontContext>;
 }

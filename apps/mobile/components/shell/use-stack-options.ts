@@ -8,6 +8,8 @@ export function useStackOptions(): ComponentProps<typeof Stack>['screenOptions']
     headerShown: false,
     animation: 'slide_from_right',
     animationDuration: TRANSITION_MS,
+    // From iOS 26 a swipe anywhere would go back, also across an editor's text. The edge still does.
+    fullScreenGestureEnabled: false,
     contentStyle: { backgroundColor: useTheme().colors.page },
   };
 }

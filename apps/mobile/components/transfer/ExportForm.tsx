@@ -7,9 +7,9 @@ import { useWords } from '@/store/preferences';
 import { ProgressBar } from './ProgressBar';
 
 /** The word before an export, and its progress. */
-export function ExportForm({ onShared }: { onShared: () => void }) {
+export function ExportForm() {
   const t = useWords();
-  const { job, start } = useExport(onShared);
+  const { job, start } = useExport();
   return (
     <Scroll>
       <Text tone="secondary">{t.transfer.exportDetail}</Text>

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { Button } from '@/components/ui/Button';
 import { ProgressTrack } from '@/components/ui/ProgressTrack';
 import { Column, Row } from '@/components/ui/Flex';
@@ -5,8 +6,10 @@ import { Text } from '@/components/ui/Text';
 import type { Progress } from '@/store/transfer/import-job';
 import { useWords } from '@/store/preferences';
 
+/** The screen stays on while it is shown: a sleeping phone would stop the work. */
 export function ProgressBar({ title, done, cancel }: Progress) {
   const t = useWords();
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const percent = Math.floor(done * 100);
   return (
     <Column gap="sm">

@@ -65,5 +65,6 @@ const styles = StyleSheet.create({
   copy: { position: 'absolute', top: 0, left: 0, right: 0 },
   unseen: { opacity: 0 },
   input: { position: 'relative', overflow: 'hidden' },
-  inkless: { color: 'transparent' },
+  // Android takes 'transparent', which is 0, for no colour at all, and draws black.
+  inkless: { color: '#ffffff00' },
 });

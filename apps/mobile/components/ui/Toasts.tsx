@@ -34,7 +34,9 @@ export function Toasts() {
   return (
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
       <View style={styles.room}>
+        {/* Until its first toast, the library would hide a button of its own here, within reach of Tab. */}
         <Toast
+          type="message"
           config={config}
           position="bottom"
           bottomOffset={bottom + ABOVE_FOOTER}

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { runErrand } from './errand';
 import { FILE_TYPES, type FileType } from './export-types';
 
 const OURS = 'Exports';
@@ -23,7 +24,7 @@ export function exportedFile(name: string, type: FileType): File {
 }
 
 export const shareExported = (file: File, type: FileType) =>
-  shareAsync(file.uri, { ...FILE_TYPES[type], dialogTitle: file.name });
+  runErrand(() => shareAsync(file.uri, { ...FILE_TYPES[type], dialogTitle: file.name }));
 
 /** Opens the phone's share panel on these bytes. `name` has no extension, and is safe as a file's name. */
 export async function shareFile(bytes: Uint8Array, name: string, type: FileType): Promise<void> {

@@ -1,5 +1,6 @@
-import { File } from 'expo-file-system';
+import type { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
+import { runErrand } from './errand';
 import { exportedFile, shareExported } from './export-file';
 import type { Sheet } from './paper';
 
@@ -11,9 +12,10 @@ const CANCELLED = /PRINT_INCOMPLETE|did not complete/;
 
 async function toFile({ html, fileName }: Sheet): Promise<File> {
   // No `margins`, since the sheet draws its own. Android would scale text by the system's size.
-  const { uri } = await printToFileAsync({ html, ...A4, textZoom: 100 });
-  const file = new File(uri);
-  await file.move(exportedFile(fileName, 'pdf'));
+  const { base64 = '' } = await printToFileAsync({ html, ...A4, textZoom: 100, base64: true });
+  // Expo Go on Android may not read the file that expo-print wrote.
+  const file = exportedFile(fileName, 'pdf');
+  file.write(base64, { encoding: 'base64' });
   return file;
 }
 
@@ -21,7 +23,7 @@ export const sharePdf = async (sheet: Sheet) => shareExported(await toFile(sheet
 
 export async function printPdf(sheet: Sheet): Promise<void> {
   const { uri } = await toFile(sheet);
-  await printAsync({ uri }).catch((error: Error & { code?: string }) => {
+  await runErrand(() => printAsync({ uri })).catch((error: Error & { code?: string }) => {
     if (!CANCELLED.test(`${error.code} ${error.message}`)) throw error;
   });
 }

@@ -1,16 +1,21 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { runErrand } from './errand';
 import type { PickFile } from './picked-file';
+
+/** Expo Go on Android may not read the picker's copy, so there the user's own file is read, and must never be deleted. */
+const IS_COPY = Platform.OS === 'ios';
 
 /** Any kind can be picked: phones give a CSV file half a dozen types, and the reader goes by the content. */
 export const pickFile: PickFile = async (checkSize) => {
-  const [asset] = (await getDocumentAsync({ copyToCacheDirectory: true })).assets ?? [];
+  const [asset] = (await runErrand(() => getDocumentAsync({ copyToCacheDirectory: IS_COPY }))).assets ?? [];
   if (!asset) return undefined;
-  const copy = new File(asset.uri);
+  const file = new File(asset.uri);
   try {
     checkSize(asset.size ?? 0);
-    return { name: asset.name, bytes: await copy.bytes() };
+    return { name: asset.name, bytes: await file.bytes() };
   } finally {
-    copy.delete();
+    if (IS_COPY) file.delete();
   }
 };

@@ -5,6 +5,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { Words } from '@/lib/i18n';
 import { type Answer, askOwner, hideFromSwitcher } from '@/lib/platform/device-lock';
+import { escortErrands, type RunErrand } from '@/lib/platform/errand';
 
 export const AWAY_MINUTES = [0, 1, 5, 15];
 
@@ -19,6 +20,8 @@ export const useLockSetting = create<{ awayMinutes: number | null }>()(
 
 const useLock = create(() => ({ locked: false, inFront: true }));
 
+const hidesScreens = ({ locked, inFront }: { locked: boolean; inFront: boolean }) => locked || !inFront;
+
 export const useLockIsOn = () => useLockSetting(({ awayMinutes }) => awayMinutes !== null);
 export const useLocked = () => useLock(({ locked }) => locked);
 export const useInFront = () => useLock(({ inFront }) => inFront);
@@ -26,37 +29,62 @@ export const useInFront = () => useLock(({ inFront }) => inFront);
 /** Whether the screens must be out of sight: locked, or on show in the app switcher. */
 export function useCovered() {
   const isOn = useLockIsOn();
-  return useLock(({ locked, inFront }) => isOn && (locked || !inFront));
+  return useLock((lock) => isOn && hidesScreens(lock));
 }
 
 const readClocks = () => ({ wall: Date.now(), steady: performance.now() });
 /** What a phone's own correction of its clock may come to. */
 const DRIFT_MS = 2000;
 
-let leftAt: ReturnType<typeof readClocks> | null = null;
+/** How long after it opens a picker or a share sheet may keep the app away. */
+const ERRAND_MINUTES = 2;
+
+type Moment = ReturnType<typeof readClocks>;
+
+let errandBegan: Moment | null = null;
+let left: { at: Moment; errandBegan: Moment | null } | null = null;
 let openPrompts = 0;
 
 /** The wall clock can be set back, and the steady one stops while the phone sleeps: each checks the other. */
+function havePassed(minutes: number, since: Moment): boolean {
+  const now = readClocks();
+  const [wall, steady] = [now.wall - since.wall, now.steady - since.steady];
+  return wall < steady - DRIFT_MS || Math.max(wall, steady) >= minutes * 60_000;
+}
+
 function wasAwayTooLong(): boolean {
   const { awayMinutes } = useLockSetting.getState();
-  if (awayMinutes === null || !leftAt) return false;
-  const now = readClocks();
-  const [wall, steady] = [now.wall - leftAt.wall, now.steady - leftAt.steady];
-  return wall < steady - DRIFT_MS || Math.max(wall, steady) >= awayMinutes * 60_000;
+  if (awayMinutes === null || !left) return false;
+  return havePassed(awayMinutes, left.at) && (!left.errandBegan || havePassed(ERRAND_MINUTES, left.errandBegan));
 }
+
+/** A job can end behind the cover. Its share sheet waits until the owner is back. */
+const escort: RunErrand = async (errand) => {
+  await new Promise<void>((resolve) => {
+    const check = () => {
+      if (hidesScreens(useLock.getState())) return;
+      stop();
+      resolve();
+    };
+    const stop = useLock.subscribe(check);
+    check();
+  });
+  errandBegan = readClocks();
+  return errand().finally(() => (errandBegan = null));
+};
 
 function follow(state: AppStateStatus) {
   // iOS is merely `inactive` under its own prompts and the notification shade, which is no time away.
-  if (state === 'background') leftAt ??= readClocks();
+  if (state === 'background') left ??= { at: readClocks(), errandBegan };
   const inFront = state === 'active';
   useLock.setState(({ locked }) => ({ inFront, locked: locked || (inFront && wasAwayTooLong()) }));
-  if (inFront) leftAt = null;
+  if (inFront) left = null;
 }
 
 /** Reads the setting and locks if it is on. No screen may be drawn before this ends. */
 export async function restoreLock(): Promise<void> {
   await useLockSetting.persist.rehydrate();
-  leftAt = null;
+  left = null;
   useLock.setState({ locked: useLockSetting.getState().awayMinutes !== null });
 }
 
@@ -65,8 +93,10 @@ export function guardApp(): () => void {
   useLock.setState({ inFront: AppState.currentState !== 'background' });
   const watching = AppState.addEventListener('change', follow);
   void hideFromSwitcher(true);
+  escortErrands(escort);
   return () => {
     watching.remove();
+    escortErrands(null);
     // Android's window may be gone already, and its flag with it.
     hideFromSwitcher(false).catch(() => undefined);
   };
@@ -80,7 +110,7 @@ export async function unlock(t: Words): Promise<Answer> {
   const answer = await askOwner(t.lock.prompt, t.common.cancel).finally(() => openPrompts--);
   if (answer === 'refused') return answer;
   // Android's passcode screen sends the app to the background, which must not lock it again.
-  leftAt = null;
+  left = null;
   useLock.setState({ locked: false });
   return answer;
 }

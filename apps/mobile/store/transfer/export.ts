@@ -7,7 +7,7 @@ import { useDb } from '../shell/practice';
 import { useWords } from '../preferences';
 
 /** Hands all records to the share sheet as one workbook, on any plan. */
-export function useExport(onShared: () => void) {
+export function useExport() {
   const t = useWords();
   const db = useDb();
   const job = useJob();
@@ -20,7 +20,6 @@ export function useExport(onShared: () => void) {
         const part = parts.length > 1 ? `_${index + 1}of${parts.length}` : '';
         await shareFile(bytes, `${t.common.appName}_${today()}${part}`, 'xlsx');
       }
-      onShared();
     });
   return { job, start };
 }

@@ -21,7 +21,7 @@ test('check 12: the previewed HTML goes to expo-print at A4, and the named file 
   const { html } = screen.UNSAFE_getByType('WebView').props.source;
   expect(html).toMatch(/성춘향.*丁卯.*丁未.*乙丑.*庚辰/s);
   // The margins are drawn in the page, so neither the options nor the CSS add any.
-  expect(printToFileAsync).toHaveBeenCalledWith({ html, width: 595, height: 842, textZoom: 100 });
+  expect(printToFileAsync).toHaveBeenCalledWith({ html, width: 595, height: 842, textZoom: 100, base64: true });
   expect(html).toMatch(/@page { size: A4; margin: 0; }/);
 
   const [uri, options] = shareAsync.mock.lastCall;

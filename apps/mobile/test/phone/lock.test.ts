@@ -1,6 +1,12 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { printAsync } from 'expo-print';
 import { act, screen, waitFor } from 'expo-router/testing-library';
 import * as ScreenCapture from 'expo-screen-capture';
+import { shareAsync } from 'expo-sharing';
 import { AppState, BackHandler, Modal, Platform } from 'react-native';
+import { shareFile } from '@/lib/platform/export-file';
+import { printPdf } from '@/lib/platform/export-pdf';
+import { pickFile } from '@/lib/platform/pick-file';
 import { useAccount } from '@/store/account/account';
 import { useLockSetting } from '@/store/lock/lock';
 import { labelled, launch, quit, see, signInAndAddClient, tap, type, world } from './app';
@@ -204,4 +210,51 @@ test('the owner is never locked out: by a prompt that fails or hangs, or by remo
   expect(showsClient()).toBe(true);
   await switchLock();
   await waitFor(() => expect(screen.getByRole('switch', { name: 'App lock' })).not.toBeChecked());
+});
+
+const share = () => shareFile(new Uint8Array(1), '고객', 'xlsx');
+
+test('picking or sharing a file may keep the app away for two minutes from its start, and no longer', async () => {
+  await lockAfter('At once');
+  for (const [panel, open] of [
+    [getDocumentAsync, () => pickFile(() => {})],
+    [shareAsync, share],
+  ]) {
+    for (const [absences, locks] of [
+      [[1.5], false],
+      [[2], true],
+      [[1.5, 1], true],
+    ]) {
+      device.owner = false;
+      let close;
+      panel.mockImplementationOnce(() => new Promise((resolve) => (close = () => resolve({ assets: null }))));
+      await act(async () => void open());
+      for (const minutes of absences.slice(0, -1)) {
+await leave();
+await comeBack(minutes * MINUTE);
+}
+      await leave();
+      // Android answers before the app is back in front.
+      await act(async () => close());
+      await comeBack(absences.at(-1) * MINUTE);
+      expect([absences, showsClient()]).toEqual([absences, !locks]);
+      if (!locks) {
+        await leave();
+        await comeBack(0);
+        expect(showsClient()).toBe(false);
+      }
+      await unlockAsOwner();
+    }
+  }
+});
+
+test('a file that is ready behind the lock is shared or printed only once the owner is back', async () => {
+  await lockAfter('At once');
+  await leave();
+  await act(async () => void share());
+  await comeBack(0);
+  await act(async () => void printPdf({ html: '성춘향', fileName: '성춘향' }));
+  expect([shareAsync.mock.calls.length, printAsync.mock.calls.length]).toEqual([0, 0]);
+  await unlockAsOwner();
+  expect([shareAsync.mock.calls.length, printAsync.mock.calls.length]).toEqual([1, 1]);
 });

@@ -18,6 +18,8 @@ jest.mock('expo-print', () => ({
   printToFileAsync: jest.fn(jest.requireActual('./files').printToFile),
   printAsync: jest.fn(async () => {}),
 }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-local-authentication', () => jest.requireActual('./screen-lock'));
 jest.mock('expo-screen-capture', () => ({

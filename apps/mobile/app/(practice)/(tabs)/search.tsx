@@ -21,7 +21,12 @@ function Search() {
   // On coming to this tab, but not on coming back from a result, which the keyboard would hide.
   const field = useRef<{ focus: () => void }>(null);
   const isChosenTab = useNavigationState(({ routes, index }) => routes[index]?.name === 'search');
-  useEffect(() => void (isChosenTab && field.current?.focus()), [isChosenTab]);
+  useEffect(() => {
+    if (!isChosenTab) return;
+    // Android raises no keyboard for a field whose tab is not back in the window yet.
+    const frame = requestAnimationFrame(() => field.current?.focus());
+    return () => cancelAnimationFrame(frame);
+  }, [isChosenTab]);
 
   return (
     <Screen tab>
@@ -29,6 +34,7 @@ function Search() {
       <Gutter>
         <SearchField
           ref={field}
+          autoFocus
           label={t.search.title}
           placeholder={t.search.placeholder}
           query={typed}
