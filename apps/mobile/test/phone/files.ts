@@ -30,7 +30,8 @@ class Entry {
   }
   async bytes() {
     // As in Expo Go, whose cache is not the one that these two libraries write to.
-    if (Platform.OS === 'android' && /\/(Print|DocumentPicker)\//.test(this.path)) throw new Error('Missing permission');
+    if (Platform.OS === 'android' && /\/(Print|DocumentPicker)\//.test(this.path))
+      throw new Error('Missing permission');
     return new Uint8Array(readFileSync(this.path));
   }
   delete() {

@@ -230,9 +230,9 @@ test('picking or sharing a file may keep the app away for two minutes from its s
       panel.mockImplementationOnce(() => new Promise((resolve) => (close = () => resolve({ assets: null }))));
       await act(async () => void open());
       for (const minutes of absences.slice(0, -1)) {
-await leave();
-await comeBack(minutes * MINUTE);
-}
+        await leave();
+        await comeBack(minutes * MINUTE);
+      }
       await leave();
       // Android answers before the app is back in front.
       await act(async () => close());
