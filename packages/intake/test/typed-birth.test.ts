@@ -1,5 +1,6 @@
 import { expect, test } from 'bun:test';
 import fc from 'fast-check';
+import { readSpreadsheet } from '../src';
 import { parseBirthTime, parseCalendar, readBirthDate, splitCell } from '../src/typed';
 
 const today = '2027-01-06';
@@ -177,4 +178,21 @@ test('any text gives a day of the calendar or a reason', () => {
     expect(value?.solarBirthDate ?? problem.code).toMatch(/^(\d{4}-\d\d-\d\d|[a-zA-Z]+)$/);
   });
   fc.assert(property, { seed: 5, numRuns: 3000 });
+});
+
+test('a spreadsheet is read by the same readers', async () => {
+  const rows = [
+    '음 1980.5.5 (양 6.17),인시초',
+    '양 1980.6.17,점심 12시17분',
+    '양 1980.6.17,寅(03:30~05:30)',
+    '음 1980.5.5 (양 6.18),',
+  ];
+  const file = ['이름,성별,생년월일,시간', ...rows.map((row, index) => `손님${index},여,${row}`)].join('\n');
+  const { clients, problems } = await readSpreadsheet(new TextEncoder().encode(file), { today });
+  expect(clients.map((client) => `${client.solarBirthDate} ${client.birthTime ?? client.namedHour}`)).toEqual([
+    '1980-06-17 2',
+    '1980-06-17 12:17',
+    '1980-06-17 2',
+  ]);
+  expect(problems.map(({ cause }) => cause.date.code)).toEqual(['twoDates']);
 });

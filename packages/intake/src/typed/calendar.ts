@@ -30,7 +30,7 @@ function signsAsWords(plain: string): string {
 }
 
 /** The text, tidied, without its calendar's words and signs. */
-export const withoutCalendar = (text: string) =>
+const withoutCalendar = (text: string) =>
   tidy(
     signsAsWords(tidy(text))
       .replace(WORDS, ' ')
@@ -55,5 +55,5 @@ export function takeCalendar(plain: string): Parsed<CalendarSaid & { rest: strin
 export function parseCalendar(text: string): { calendar: Calendar; leap: boolean } | undefined {
   const plain = tidy(text.slice(0, LONGEST_TYPED_VALUE)).replace(/^[-−–]/, '음 ');
   const { calendar, leap = false, rest = '' } = takeCalendar(plain).value ?? {};
-  return calendar && /^[ ,/·생-]*$/.test(rest) ? { calendar, leap } : undefined;
+  return calendar && /^[ ,/·생()-]*$/.test(rest) ? { calendar, leap } : undefined;
 }

@@ -15,7 +15,7 @@ export interface Cell extends CalendarSaid {
   twin?: { date: string; leap?: boolean };
 }
 
-export const YEAR_NAME = new RegExp(`\\([${STEMS}]([${BRANCHES}])[년年]?생?\\)|[${STEMS}]([${BRANCHES}])[년年]생?`);
+const YEAR_NAME = new RegExp(`\\([${STEMS}]([${BRANCHES}])[년年]?생?\\)|[${STEMS}]([${BRANCHES}])[년年]생?`);
 export const ANIMAL = /\(?(쥐|소|호랑이|범|토끼|용|뱀|말|양|원숭이|닭|개|돼지) ?띠\)?/;
 export const WEEKDAY = /\([월화수목금토일](요일)?\)|[월화수목금토일]요일/;
 // Not inside `String.raw`: Korean there stays unescaped in the web app's script, which then takes twice as long to read in.

@@ -53,6 +53,8 @@ export function parseTime(text: string): Parsed<string, TimeProblem> {
     .replace(/([ap])\.? ?m\.?/, '$1m')
     .replace(/오전|午前/, 'am')
     .replace(/오후|午後/, 'pm')
+    .replace(/[한오]?밤중|한밤|심야/, '밤')
+    .replace('초저녁', '저녁')
     .replace(/정오|noon/, '12:00')
     .replace(/ ?([:;.시분時分]) ?/g, '$1')
     .replace(/(^|\D)(\d{1,2})(\d\d)(?!\d)/, '$1$2:$3');

@@ -5,7 +5,7 @@ import { SPOKEN_HOUR, SPOKEN_MINUTE } from '../time';
 import { BRANCHES, STEMS } from '../typed';
 import { type Scan, type Span, TAKEN } from './pieces';
 import { RESIDENT_NUMBER } from './resident-number';
-import { BORN, COPULA, isFiller, OCCASION } from './words';
+import { BORN, COPULA, isFiller, OCCASION, WORD_END } from './words';
 
 const MONTH_NAME = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}\\.?';
 const DAY = '\\d\\d?(?:st|nd|rd|th)?';
@@ -36,8 +36,9 @@ function isOccasion(scan: Scan, span: Span): boolean {
   const label = before.trim().split(/ +/).slice(-2).join(' ');
   return (
     (!isTopic && OCCASION.test(nextWords)) ||
+    (/^에 /.test(after) && !BORN.test(scan.after(span)) && !/^에 (?:\d|[가-힣]{1,2} ?\d)/.test(after)) ||
     (OCCASION.test(label) && !new RegExp(`${COPULA}|[요다]\\W*$`).test(label)) ||
-    /오늘|내일|모레|어제|[이번음] ?주 /.test(before.slice(-10))
+    /(?:오늘|내일|모레|어제|[이번음] ?주)[은는]?[^가-힣]*$/.test(before)
   );
 }
 
@@ -76,7 +77,7 @@ export function findDates(scan: Scan) {
   scan.take('occasion', `(?:[양음]력 ?)?\\d\\d? ?월`);
 }
 
-const PERIOD = '(?:오전|오후|새벽|아침|점심|낮|저녁|밤|午[前後]|\\b[ap]\\.?m\\.?)';
+export const PERIOD = '(?:오전|오후|새벽|아침|점심|낮|초?저녁|(?:한|오)?밤중?|심야|午[前後]|\\b[ap]\\.?m\\.?)';
 const MINUTES = `(?: ?(?:(?:\\d\\d?|${SPOKEN_MINUTE}) ?[분分]|\\d\\d(?![\\d가-힣])|반))?`;
 const HOUR = `(?:\\d\\d?|(?<![가-힣])${SPOKEN_HOUR}|(?<=${PERIOD})${SPOKEN_HOUR}) ?[시時](?![간작험])${MINUTES}`;
 const DIAL = `(?:\\d\\d? ?[:;] ?\\d\\d(?::\\d\\d)?|${HOUR}|\\d\\d?(?:\\.\\d\\d)?(?= ?[ap]\\.?m\\b)|정오|자정)`;
@@ -101,6 +102,7 @@ export function findTimes(scan: Scan) {
     const isBirths = (followsDate && !/^ ?(?:쯤|경)?에/.test(scan.after(span))) || !isOccasion(scan, span);
     scan.add({ ...span, kind: isBirths ? 'time' : 'occasion', text, sure: isSure(span) });
   });
+  scan.take('time', `(?<![가-힣])${PERIOD}(?=에|${WORD_END})`, isSure);
   scan.take('time', `(?<=${TAKEN}[ /,]{1,3}|${TIME_LABEL})(?:[01]\\d|2[0-3])\\.?[0-5]\\d(?![-\\d가-힣])`, isSure);
   scan.take('time', `${TIME_LABEL}(?:잘 |정확히 )?${UNKNOWN}`, () => true, '모름');
   scan.take('time', `(?<=${TAKEN}[^가-힣${TAKEN}]{0,8}(?:[가-힣]{1,2}[^가-힣]{1,3})?)모름`);

@@ -53,6 +53,7 @@ const NOISE = [
   '윤달(?: ?여부)? ?: ?(?:아니[가-힣]|아님|x|없음|$)|성씨 ?:? ?[가-힣]{1,2}',
   '(?:사는 ?곳|거주지?|주소|현재 ?지역) ?:.*',
   `(?<![가-힣])[${STEMS}][${BRANCHES}](?:[년年]생?|생)|\\([${STEMS}][${BRANCHES}]\\)`,
+  '오전 ?[/,·] ?오후',
   ANIMAL,
   WEEKDAY,
 ];
@@ -85,13 +86,14 @@ function findGenders(scan: Scan) {
 }
 
 const PLACE_WORDS = '[가-힣a-z][가-힣a-z.-]{0,19}?(?:,? [가-힣a-z][가-힣a-z.-]{0,19}?){0,4}?';
+const EVERYDAY = /통화|요양|위해|소주|신경|신호|영구|진화|주장|지시|상위|선전|지난|연기|동안|사상|상당|수영|장수/;
 const NO_PLACE = /병원|산부인과|조산원|^집$|모름|몰라|제왕|자연|새벽|아침|저녁|오[전후]|[밤낮]$/;
 
 /** Places that the text calls the birthplace. These are taken even when they are not known, so that the user is asked. */
 function findStatedPlaces(scan: Scan) {
   const ends = `(?=${COPULA}|에서| *(?:$|[/()${TAKEN}\\d]|[.,] ?(?![ a-z])))`;
   scan.each(
-    `(${PLACE_LABEL}[은는]?[ :=)-]{1,4}|\\bborn in |${TAKEN} in )(${PLACE_WORDS})${ends}`,
+    `(${PLACE_LABEL}[은는]?[ :=)\\n-]{1,4}|\\bborn in |${TAKEN} in )(${PLACE_WORDS})${ends}`,
     ({ end }, _, __, text = '') => {
       if (!NO_PLACE.test(text)) scan.add({ kind: 'place', start: end - text.length, end, text, sure: true });
     },
@@ -132,7 +134,11 @@ function findBarePlaces(scan: Scan) {
       const isKnown = value ?? (/[가-힣]/.test(text) && resolvePlace(text.split(' ')[0] ?? '').candidates?.length);
       const mayBeName = GIVEN_NAME.test(text) && value && value.ko !== text && !/[산남동]$/.test(text);
       const isHome = /^ ?(?:거주|살|사는|삽|근무|직장|에)/.test(scan.after(span));
-      if (isKnown && !mayBeName && !isHome) scan.add({ ...span, kind: 'place', text });
+      // 통화, 지난 and 연기 are places too.
+      const isOwnName = value?.country === 'KR' && value.ko === text;
+      const mayBeWord =
+        text.length === 2 && !isOwnName && !!value && (EVERYDAY.test(text) || /^ [가-힣]/.test(scan.after(span)));
+      if (isKnown && !mayBeName && !mayBeWord && !isHome) scan.add({ ...span, kind: 'place', text });
     },
   );
 }

@@ -1,6 +1,6 @@
 // Which pieces are about a birth, and whose.
 import type { Piece, Scan } from './pieces';
-import { COPULA, isFiller } from './words';
+import { COPULA, CORRECTION, isFiller } from './words';
 
 /** A date, and what is said with it. */
 export interface Group {
@@ -34,7 +34,9 @@ function aboutBirths(scan: Scan): Piece[] {
     const ofOccasion = (back ?? forth)?.kind === 'occasion' && piece.kind !== 'name' && piece.kind !== 'gender';
     if (ofOccasion || piece.start < othersUntil) return false;
     const isPlain = isFiller(scan.before(piece)) && isFiller(after);
-    if (piece.kind !== 'relation') return piece.sure || isPlain || back?.kind === 'date';
+    const before = scan.rest.slice(Math.max(0, piece.start - 20), piece.start);
+    const corrects = piece.kind !== 'name' && CORRECTION.test(before) && (isFiller(after) || STATED.test(after));
+    if (piece.kind !== 'relation') return piece.sure || corrects || isPlain || back?.kind === 'date';
 
     if (!/^[은는이가도] /.test(after) || piece.text === 'self') {
       const heads = all.slice(index).some(({ kind }) => kind === 'date');

@@ -5,7 +5,8 @@ import { type Calendar, type CalendarSaid, takeCalendar } from '../calendar';
 import { dateReadings } from '../date';
 import { type PlaceProblem, resolvePlace } from '../place';
 import type { TimeProblem } from '../time';
-import type { Parsed } from '../typed';
+import { BRANCHES, type Parsed } from '../typed';
+import { PERIOD } from './find-moments';
 import type { Group } from './group';
 import type { Piece, PieceKind, Span } from './pieces';
 import { CORRECTION } from './words';
@@ -67,17 +68,23 @@ export function dateText(text: string, birth: Birth): string {
   return `${first} (${second.startsWith(' ') ? (first?.startsWith('양') ? '음' : '양') : ''}${second})`;
 }
 
-/** A clock time says more than the named hour beside it, but they must agree. */
+const DAY_HALF = new RegExp(`^${PERIOD}$`);
+const NAMED = new RegExp(`^[^\\d]*[${BRANCHES}](?:[시時()])`);
+
+/** A clock time says more than the named hour beside it, but they must agree. 오후 may stand apart from its 3시. */
 function timeOf(pieces: Piece[]): Parsed<BirthTime, TimeProblem> & { piece?: Piece } {
-  const known = pieces.filter(({ text }) => text !== '모름');
-  const clocks = known.filter(({ text }) => !/[자축인묘진사오미신유술해]시|[一-鿿]/.test(text));
-  const named = known.filter((piece) => !clocks.includes(piece)).map(({ text }) => text);
-  const piece = clocks[0] ?? known[0] ?? pieces[0];
-  if (known.length === 0) return { value: UNKNOWN_TIME, piece };
-  if (new Set(clocks.map(({ text }) => parseBirthTime(text).value?.birthTime)).size > 1)
-    return { problem: 'twoHours', piece };
-  const names = clocks[0] ? named.map((text) => text.replace(/\(\d.*/, '').replace(/^.$/, '$&시')) : named;
-  return { ...parseBirthTime([...names, clocks[0]?.text ?? ''].join(' ')), piece };
+  const half = pieces.find(({ text }) => DAY_HALF.test(text));
+  const hours = pieces.filter(({ text }) => text !== '모름' && !DAY_HALF.test(text));
+  const clocks = hours.filter(({ text }) => !NAMED.test(text));
+  const piece = clocks[0] ?? hours[0];
+  if (!piece) return half ? { problem: 'span', piece: half } : { value: UNKNOWN_TIME, piece: pieces[0] };
+  const [clock, ...others] = clocks.map(({ text }) => (half && /^\d/.test(text) ? `${half.text} ${text}` : text));
+  const read = (text = '') => parseBirthTime(text).value?.birthTime;
+  if (others.some((other) => read(other) !== read(clock))) return { problem: 'twoHours', piece };
+  const names = hours
+    .filter((hour) => !clocks.includes(hour))
+    .map(({ text }) => (clock ? text.replace(/시? ?\(\d.*/, '시') : text));
+  return { ...parseBirthTime([...names, clock ?? ''].join(' ')), piece };
 }
 
 function genderOf(text: string, birth: Birth): Piece | undefined {

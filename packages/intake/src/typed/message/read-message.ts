@@ -4,7 +4,7 @@ import { dateReadings, withYear } from '../date';
 import { findPieces } from './find-pieces';
 import { type Group, groupPieces } from './group';
 import { type Birth, calendarOf, dateText, type MessagePerson, personOf, piecesOf } from './person';
-import { Scan } from './pieces';
+import { type PieceKind, Scan } from './pieces';
 import { CORRECTION, ON_PAPER } from './words';
 
 /** In UTF-16 units. */
@@ -16,8 +16,11 @@ const notCalendar = ({ pieces }: Group) => pieces.filter(({ kind }) => kind !== 
 /** The two as one birth, if `next` gives it in the other calendar, corrects it, or is only the date on paper. */
 function joined(scan: Scan, birth: Birth, next: Group, today: string): Birth | undefined {
   const year = yearOf(birth);
-  const inBoth = (kind: 'name' | 'gender' | 'time') => [birth, next].every((group) => piecesOf(group, kind).length > 0);
-  const isOther = piecesOf(next, 'relation').some(({ text }) => text !== 'self') || inBoth('name') || inBoth('gender');
+  const inBoth = (kind: PieceKind) => [birth, next].every((group) => piecesOf(group, kind).length > 0);
+  const isOther =
+    piecesOf(next, 'relation').some(({ text }) => text !== 'self' || inBoth('relation')) ||
+    inBoth('name') ||
+    inBoth('gender');
   if (!year || !next.date.text || isOther) return undefined;
 
   const { plain } = scan;
@@ -35,7 +38,7 @@ function joined(scan: Scan, birth: Birth, next: Group, today: string): Birth | u
   }
   const yearsApart = Math.abs(+(yearOf(next) ?? year) - +year) % 100;
   const isBeside =
-    /\([^)]*$/.test(gap) || !yearOf(next) || (first && !inBoth('time') && [0, 1, 99].includes(yearsApart));
+    !yearOf(next) || /\([^)]*$/.test(gap) || (first && !inBoth('time') && [0, 1, 99].includes(yearsApart));
   return second && first !== second && isBeside ? both : undefined;
 }
 

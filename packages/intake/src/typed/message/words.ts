@@ -29,12 +29,13 @@ export const BORN = /태어|태여|출생|생일|생년|생시|낳|born|birth|do
 /** What a date or a time is for, when it is no birth's. */
 export const OCCASION = new RegExp(
   anyOf(
-    '예약 통화 방문 가능 입금 뵙 뵐 갈게 갈께 연락 전화(?!번호) 상담(?:일|했|받았) 입사 퇴사 퇴직 결혼(?!운) 이혼 이사(?!운) 개업 창업 ' +
+    '예약 통화 방문 가능 입금 뵙 뵐 갈게 갈께 연락 전화(?!번호) 상담 ?(?:일|날|했|받[았은]) 입사 퇴사 퇴직 결혼(?!운) 이혼 이사(?!운) 개업 창업 ' +
       '폐업 오픈 계약 수술 사고 면접 시험(?!운) 합격 졸업 입학 입대 사망 별세 돌아가 기일 만났 만난 사귀 헤어 시작 예정 택일 작성 접수 신청일 ' +
       '부터 까지 appointment married',
   ),
 );
-export const CORRECTION = /실제|진짜|아니[라고]|아니다|아니네|정정|수정|잘못|오타|죄송(?:해요|합니다)|아 /;
+export const CORRECTION =
+  /실제|진짜|아니[라고]|아니다|아니네|정정|수정|잘못|오타|말고|죄송(?:해요|합니다)|(?<![가-힣])아 /;
 export const ON_PAPER = /호적|서류|주민등록상|등본|민증|신고/;
 
 const FILLER = new RegExp(
