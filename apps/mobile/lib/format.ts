@@ -1,6 +1,9 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { countCodePoints } from '@saju/records';
 import type { Words } from './i18n';
+import { withCommas } from './i18n/table';
+
+export { withCommas };
 
 /** The date of an instant on this phone's clock. For sessions and today only: a birth never passes through a `Date`. */
 export const localDate = (instant: string | number | Date) => lightFormat(instant, 'yyyy-MM-dd');
@@ -18,8 +21,6 @@ export function twelveHourTime(t: Words, time: string): string {
   const hour = +time.slice(0, 2);
   return t.entry.twelveHour(hour >= 12, `${hour % 12 || 12}${time.slice(2)}`);
 }
-
-export const withCommas = (count: number) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 
 /** The parts that are there, on one line. */
 export const dotted = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');

@@ -1,6 +1,5 @@
 import type { SortPref } from '@saju/records';
-import { withCommas } from '../format';
-import { both, plural } from './table';
+import { both, plural, withCommas } from './table';
 
 export const clients = {
   title: both('고객', 'Clients'),

@@ -1,5 +1,4 @@
-import { withCommas } from '../format';
-import { both, plural } from './table';
+import { both, plural, withCommas } from './table';
 
 export const sessions = {
   title: both('상담', 'Sessions'),

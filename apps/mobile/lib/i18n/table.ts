@@ -1,5 +1,3 @@
-import { withCommas } from '../format';
-
 export const LANGUAGES = ['ko', 'en'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
@@ -7,5 +5,7 @@ export type Language = (typeof LANGUAGES)[number];
 export function both<Entry>(ko: Entry, en: NoInfer<Entry>): Record<Language, Entry> {
   return { ko, en };
 }
+
+export const withCommas = (count: number) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 
 export const plural = (count: number, noun: string) => `${withCommas(count)} ${noun}${count === 1 ? '' : 's'}`;
