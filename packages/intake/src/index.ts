@@ -14,17 +14,18 @@ export {
 export { checkDayPillars, type DayPillarCheck } from './preview/day-pillars';
 export { FILE_LIMITS, FileRefusal, holdTo, MEGABYTE, type RefusalCause } from './files/limits';
 export type { Row } from './files/worksheet';
-export { lackingMeanings, withMeaning } from './tables/find-table';
-export { type Meaning, MEANINGS } from './tables/meanings';
+export { type Columns, holdsVisitsAlone, lackingMeanings, withMeaning } from './tables/find-tables';
+export { BIRTH_MEANINGS, isOfVisit, type Meaning, MEANINGS } from './tables/meanings';
 export { parseGender, pillarsText } from './tables/cell-values';
 export { eachPaced, type Pace, stretch } from './pace';
-export { peopleIndex } from './people/same-person';
+export { dayKey, exactness, nameKey, peopleIndex, timesFit } from './people/same-person';
 export {
   commonCause,
   correctableFields,
   type SharedProblem,
   shareProblems,
+  withCorrection,
   writeProblems,
 } from './preview/problem-rows';
 export type * from './people/types';
-export { openSpreadsheet, readOpened, readSpreadsheet, type Spreadsheet } from './read-spreadsheet';
+export { type Ledger, openSpreadsheet, readOpened, readSpreadsheet, type Spreadsheet } from './read-spreadsheet';

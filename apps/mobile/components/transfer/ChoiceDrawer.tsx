@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Drawer } from '@/components/ui/Drawer';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Scroll } from '@/components/ui/Scroll';
@@ -10,9 +11,11 @@ interface Props<Value> {
   value: Value;
   onChange: (value: Value) => void;
   onClose: () => void;
+  /** Above the options. */
+  children?: ReactNode;
 }
 
-export function ChoiceDrawer<Value>({ title, detail, options, value, onChange, onClose }: Props<Value>) {
+export function ChoiceDrawer<Value>({ title, detail, options, value, onChange, onClose, children }: Props<Value>) {
   const choose = (chosen: Value) => {
     onClose();
     if (chosen !== value) onChange(chosen);
@@ -21,6 +24,7 @@ export function ChoiceDrawer<Value>({ title, detail, options, value, onChange, o
     <Drawer title={title} onClose={onClose}>
       <Scroll style={{ gap: 0 }}>
         {detail ? <Text tone="secondary">{detail}</Text> : null}
+        {children}
         {options.map(({ value: option, ...words }) => (
           <MenuRow key={String(option)} {...words} selected={option === value} onPress={() => choose(option)} />
         ))}

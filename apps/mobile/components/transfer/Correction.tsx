@@ -1,5 +1,5 @@
 import { correctableFields, type Field, type Fields, parseGender, type SharedProblem } from '@saju/intake';
-import { parseCalendar } from '@saju/intake/typed';
+import { parseCalendar, splitCell, withoutCalendar } from '@saju/intake/typed';
 import { useState } from 'react';
 import { PlaceDrawer } from '@/components/entry/PlaceDrawer';
 import { Button } from '@/components/ui/Button';
@@ -40,25 +40,49 @@ function choiceOf({ chart }: Words, field: Field, text: string) {
   return among(labels, said?.leap ? 'leap' : said?.calendar);
 }
 
-function CorrectionForm({ shared, busy, onCorrect, onApart, onClose }: Props) {
+/** The calendar that a date names by itself, as in "음 1987.6.20". */
+function calendarIn(date = '') {
+  const { calendar, leap } = splitCell(date).value ?? {};
+  return leap ? 'leap' : calendar;
+}
+
+function CorrectionForm({
+  shared,
+  busy,
+  onCorrect,
+  onApart,
+  onClose,
+  onChoosePlace,
+}: Props & { onChoosePlace: () => void }) {
   const t = useWords();
   const { first, problems } = shared;
   const [typed, setTyped] = useState<Fields>({});
-  const fields = correctableFields(shared);
+  const [revision, setRevision] = useState(0);
+  const isPlace = first.field === 'place';
+  const fields = isPlace ? [] : correctableFields(shared);
+  const date = fields.includes('birthDate') ? (typed.birthDate ?? first.fields.birthDate) : undefined;
+  // What is shown is what is corrected: a word in the date moves the switch, and a tap on the switch removes the word.
+  const said = fields.includes('calendar') ? calendarIn(date) : undefined;
+  const given = said ? { ...typed, calendar: said } : typed;
+  function type(field: Field, next: string) {
+    const dropsWord = field === 'calendar' && said;
+    setTyped({ ...typed, ...(dropsWord && { birthDate: withoutCalendar(date ?? '') }), [field]: next });
+    if (dropsWord) setRevision(revision + 1);
+  }
 
   function input(field: Field) {
-    const text = typed[field] ?? first.fields[field] ?? '';
+    const text = given[field] ?? first.fields[field] ?? '';
     const label = fieldName(t, first, field);
     const error = field === first.field ? causeText(t, first) : undefined;
-    const type = (next: string) => setTyped({ ...typed, [field]: next });
+    const change = (next: string) => type(field, next);
     const choice = choiceOf(t, field, text);
     if (!choice) {
       const height = LONG_TEXTS.includes(field) ? 180 : undefined;
-      return <TextField key={field} {...{ label, error, text, height }} onChangeText={type} />;
+      return <TextField key={field} {...{ label, error, text, height, revision }} onChangeText={change} />;
     }
     return (
       <Labelled key={field} label={label} error={error}>
-        <Segmented label={label} {...choice} onChange={type} />
+        <Segmented label={label} {...choice} onChange={change} />
       </Labelled>
     );
   }
@@ -69,7 +93,8 @@ function CorrectionForm({ shared, busy, onCorrect, onApart, onClose }: Props) {
       )}
       {fields.length === 0 && <Notice kind="caution" text={causeText(t, first)} />}
       {fields.map(input)}
-      {fields.length > 0 && <Button busy={busy} label={t.transfer.correct} onPress={() => onCorrect(typed)} />}
+      {fields.length > 0 && <Button busy={busy} label={t.transfer.correct} onPress={() => onCorrect(given)} />}
+      {isPlace && <Button label={t.transfer.choosePlace} onPress={onChoosePlace} />}
       {!shared.onePerson && <Button kind="secondary" label={t.transfer.oneByOne} onPress={onApart} />}
       <Button kind="secondary" label={t.transfer.leaveOut} onPress={onClose} />
     </Scroll>
@@ -80,7 +105,9 @@ function CorrectionForm({ shared, busy, onCorrect, onApart, onClose }: Props) {
 export function Correction(props: Props) {
   const t = useWords();
   const { title, shared, onCorrect, onClose } = props;
-  if (shared.first.field === 'place') {
+  // One name may be several places, so several people's birthplace is not chosen at once unasked.
+  const [choosesForAll, setChoosesForAll] = useState(false);
+  if (shared.first.field === 'place' && (shared.onePerson || choosesForAll)) {
     return (
       <PlaceDrawer
         title={title}
@@ -93,7 +120,7 @@ export function Correction(props: Props) {
   }
   return (
     <Drawer title={title} onClose={onClose}>
-      <CorrectionForm key={shared.first.row} {...props} />
+      <CorrectionForm key={shared.first.row} {...props} onChoosePlace={() => setChoosesForAll(true)} />
     </Drawer>
   );
 }

@@ -17,13 +17,19 @@ import { Columns } from './Columns';
 import { DayPillars } from './DayPillars';
 import { ImportFrame } from './ImportFrame';
 import { ProblemRows } from './ProblemRows';
-import { CalendarQuestion } from './Questions';
+import { FirstQuestion } from './Questions';
 import { Samples } from './Samples';
 
-function Summary({ choices, preview: { counts } }: { choices: Choices; preview: Preview }) {
+function Summary({ choices, preview: { counts, reading } }: { choices: Choices; preview: Preview }) {
   const t = useWords();
   const groups = counts.groups > 0 && t.transfer.groups(counts.groups);
-  const notes = [choices.spreadsheet.backup && t.transfer.isExport, counts.known > 0 && t.transfer.known(counts.known)];
+  const { visitDates = 0, places = 0 } = reading.keptAsText ?? {};
+  const notes = [
+    choices.spreadsheet.backup && t.transfer.isExport,
+    counts.known > 0 && t.transfer.known(counts.known),
+    visitDates > 0 && t.transfer.doubtfulDates(visitDates),
+    places > 0 && t.transfer.unknownPlaces(places),
+  ];
   return (
     <Panel testID="import-summary">
       <Text variant="detail" tone="secondary">
@@ -103,7 +109,8 @@ export function ImportPreview({ work, picked }: { work: Import; picked: Choices 
   return (
     <ImportFrame job={work.job} action={<Start preview={preview} cap={work.cap} busy={isFetching} onStart={start} />}>
       <Summary choices={choices} preview={preview} />
-      <CalendarQuestion {...said} />
+      <FirstQuestion question="calendar" {...said} />
+      <FirstQuestion question="timeColumn" {...said} />
       <Columns spreadsheet={choices.spreadsheet} onChange={(spreadsheet) => change({ spreadsheet })} />
       <Samples clients={preview.fresh} defaults={defaults} />
       <DayPillars check={preview.dayPillars} adopts={adoptsSchool} onAdopt={adoptSchool} />

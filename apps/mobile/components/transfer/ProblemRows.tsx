@@ -1,4 +1,11 @@
-import { commonCause, type Fields, type Row, type SharedProblem, shareProblems } from '@saju/intake';
+import {
+  commonCause,
+  type Fields,
+  type Problem,
+  type SharedProblem,
+  shareProblems,
+  withCorrection,
+} from '@saju/intake';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
@@ -20,7 +27,7 @@ function titleOf(t: Words, { first, problems, onePerson }: SharedProblem, namesW
   const where = namesWorksheet && firstWords(table.worksheet.name, 31);
   return onePerson
     ? dotted(where, t.transfer.row(row), firstWords(fields.name ?? '', 40), rows)
-    : dotted(where, firstWords(fields[field] ?? '', 40), rows);
+    : dotted(firstWords(fields[field] ?? '', 40), rows);
 }
 
 /** The rows that cannot be imported as they stand, by cause. */
@@ -32,19 +39,18 @@ export function ProblemRows({ busy, onSave, ...asking }: Asking & { busy: boolea
   const [apart, setApart] = useState<(string | undefined)[]>([]);
   const causes = shareProblems(problems, apart);
   // The drawer follows its row from one fault to the next, and closes when none is left.
-  const [row, setRow] = useState<Row>();
-  const open = row && causes.find((shared) => shared.problems.some(({ source }) => source === row));
+  const [row, setRow] = useState<Problem>();
+  const isRow = ({ source, table }: Problem) => source === row?.source && table.part === row.table.part;
+  const open = row && causes.find((shared) => shared.problems.some(isRow));
   if (row && !open) setRow(undefined);
 
-  const asked = (['calendar', 'ratHour', 'dateOrder'] as const).filter((question) => questions[question]);
+  const asked = (['calendar', 'timeColumn', 'ratHour', 'dateOrder'] as const).filter((question) => questions[question]);
   if (asked.length + causes.length === 0) return null;
 
-  const title = (shared: SharedProblem) => titleOf(t, shared, !!choices.spreadsheet.backup);
-  function correct(shared: SharedProblem, fields: Fields) {
-    const corrections = new Map(choices.corrections);
-    for (const { source } of shared.problems) corrections.set(source, { ...corrections.get(source), ...fields });
-    onChange({ corrections });
-  }
+  const { spreadsheet, corrections } = choices;
+  const title = (shared: SharedProblem) => titleOf(t, shared, !!spreadsheet.backup || spreadsheet.used.length > 1);
+  const correct = (shared: SharedProblem, fields: Fields) =>
+    onChange({ corrections: withCorrection(corrections, shared.problems, fields) });
   return (
     <>
       <SectionTitle title={t.transfer.problems(problems.length)} />
@@ -57,7 +63,7 @@ export function ProblemRows({ busy, onSave, ...asking }: Asking & { busy: boolea
             key={index}
             title={title(shared)}
             detail={causeText(t, shared.first)}
-            onPress={() => setRow(shared.first.source)}
+            onPress={() => setRow(shared.first)}
           />
         ))}
         {causes.length > count && (

@@ -21,24 +21,30 @@ export interface Asking {
 
 const OPTIONS = {
   calendar: ['solar', 'lunar'],
+  timeColumn: ['birthTime', 'visitTime'],
   ratHour: [0, 12, 'unknown'],
   dateOrder: ['monthFirst', 'dayFirst'],
 } as const satisfies { [Asked in Question]: Answers[Asked][] };
 
-/** It comes first, since often no row can be read without it. */
-export function CalendarQuestion({ preview, choices: { answers }, onChange }: Asking) {
+/** These come first, since often no row can be read without them. */
+export function FirstQuestion({
+  question,
+  preview,
+  choices: { answers },
+  onChange,
+}: Asking & { question: 'calendar' | 'timeColumn' }) {
   const t = useWords();
-  const rows = preview.reading.questions.calendar;
+  const rows = preview.reading.questions[question];
   if (!rows) return null;
   return (
     <Card>
       <Column gap="sm">
-        <Text variant="strong">{`${t.transfer.questions.calendar} (${t.transfer.rows(rows)})`}</Text>
+        <Text variant="strong">{`${t.transfer.questions[question]} (${t.transfer.rows(rows)})`}</Text>
         <Segmented
-          label={t.transfer.asked.calendar}
-          options={OPTIONS.calendar.map((value) => ({ value, label: t.transfer.answers[value] }))}
-          value={answers.calendar ?? null}
-          onChange={(calendar) => onChange({ answers: { ...answers, calendar } })}
+          label={t.transfer.asked[question]}
+          options={OPTIONS[question].map((value) => ({ value, label: t.transfer.answers[value] }))}
+          value={answers[question] ?? null}
+          onChange={(answer) => onChange({ answers: { ...answers, [question]: answer } })}
         />
       </Column>
     </Card>
@@ -56,7 +62,7 @@ export function QuestionRow({ question, preview, choices: { answers }, onChange,
   const [open, setOpen] = useState(false);
   const answer = answers[question];
   const title = dotted(t.transfer.asked[question], t.transfer.rows(preview.reading.questions[question] ?? 0));
-  const options = [...OPTIONS[question], 'apart' as const].map((value) => ({
+  const options = [...OPTIONS[question], ...(question === 'timeColumn' ? [] : ['apart' as const])].map((value) => ({
     value,
     title: value === 'apart' ? t.transfer.oneByOne : t.transfer.answers[value],
   }));

@@ -1,10 +1,12 @@
 import type { Meaning, PlainCause, Question, RefusalCause } from '@saju/intake';
 import { withCommas as number } from '../format';
+import { ledger } from './ledger';
 import { both } from './table';
 
 const counted = (count: number, noun: string) => `${number(count)} ${noun}${count === 1 ? '' : 's'}`;
 
 export const transfer = {
+  ...ledger,
   importTitle: both('가져오기', 'Import'),
   importRow: both('엑셀에서 가져오기', 'Import a spreadsheet'),
   invitation: both('쓰시던 고객 명부를 그대로 가져옵니다', 'Bring your client list as it is'),
@@ -73,7 +75,6 @@ export const transfer = {
     (count: number, place: string) => `출생지가 없는 ${number(count)}명은 기본 출생지(${place})로 계산합니다.`,
     (count, place) => `${counted(count, 'client')} without a birthplace will take your default, ${place}.`,
   ),
-  worksheet: both('시트', 'Worksheet'),
   rows: both(
     (count: number) => `${number(count)}개 행`,
     (count) => counted(count, 'row'),
@@ -106,6 +107,9 @@ export const transfer = {
       followUp: '재상담일',
       dayPillar: '일주',
       other: '간명 메모',
+      visitDetail: '상담 메모에 덧붙임',
+      clientNumber: '고객 번호',
+      eitherTime: '태어난 시각 또는 상담 시각',
       solarDate: '양력 생년월일',
       lunarDate: '음력 생년월일',
       isLunar: '음력 여부',
@@ -134,6 +138,9 @@ export const transfer = {
       followUp: 'Follow-up',
       dayPillar: 'Day pillar',
       other: 'Standing note',
+      visitDetail: 'Added to the session note',
+      clientNumber: 'Client number',
+      eitherTime: 'Birth or visit time',
       solarDate: 'Solar birth date',
       lunarDate: 'Lunar birth date',
       isLunar: 'Lunar (yes or no)',
@@ -161,23 +168,27 @@ export const transfer = {
   questions: both<Record<Question, string>>(
     {
       calendar: '양력인지 음력인지 적혀 있지 않습니다.',
+      timeColumn: '상담일 옆의 시간이 태어난 시각인지 상담 시각인지 알 수 없습니다.',
       ratHour: '0시대인지 23시대인지 알 수 없습니다.',
       dateOrder: '어느 쪽이 월인지 알 수 없습니다.',
     },
     {
       calendar: 'The file does not say solar or lunar.',
+      timeColumn: 'The time beside the visit date could be the birth’s or the visit’s.',
       ratHour: 'It could be just after midnight or just before.',
       dateOrder: 'Either number could be the month.',
     },
   ),
   asked: both<Record<Question, string>>(
-    { calendar: '양력·음력', ratHour: '자시', dateOrder: '월·일 순서' },
-    { calendar: 'Solar or lunar', ratHour: '子 hour', dateOrder: 'Day and month' },
+    { calendar: '양력·음력', timeColumn: '시간 열', ratHour: '자시', dateOrder: '월·일 순서' },
+    { calendar: 'Solar or lunar', timeColumn: 'Time column', ratHour: '子 hour', dateOrder: 'Day and month' },
   ),
   answers: both(
     {
       solar: '양력',
       lunar: '음력',
+      birthTime: '태어난 시각',
+      visitTime: '상담 시각',
       0: '그날 0시대 (00–01)',
       12: '그날 23시대 (23–24)',
       unknown: '시간 모름으로',
@@ -187,6 +198,8 @@ export const transfer = {
     {
       solar: 'Solar',
       lunar: 'Lunar',
+      birthTime: 'Birth time',
+      visitTime: 'Visit time',
       0: 'Start of that day (00–01)',
       12: 'End of that day (23–24)',
       unknown: 'Time unknown',
@@ -212,6 +225,8 @@ export const transfer = {
       serialOrDigits: () => '이 숫자는 두 가지 날짜로 읽힙니다. 1987-07-15처럼 입력해 주세요.',
       unknownPlace: () => '목록에 없는 출생지입니다. 가까운 곳을 골라 주세요.',
       whichPlace: () => '어느 곳인지 알 수 없습니다. 출생지를 골라 주세요.',
+      noYear: () => '태어난 해가 적혀 있지 않습니다. 1987-07-15처럼 입력해 주세요.',
+      whichClient: () => '같은 이름의 고객이 여럿입니다. 두 시트에 고객 번호나 전화번호를 적어 주세요.',
       noClient: () => '이 행의 고객을 고객 시트에서 읽지 못했습니다.',
     },
     {
@@ -224,6 +239,8 @@ export const transfer = {
       serialOrDigits: () => 'This number can be read as two dates. Enter it as in 1987-07-15.',
       unknownPlace: () => 'The birthplace is not in our list. Choose the nearest.',
       whichPlace: () => 'The birthplace could be several places. Choose one.',
+      noYear: () => 'The date shows no year of birth. Enter it as in 1987-07-15.',
+      whichClient: () => 'Several clients have this name. Give both worksheets a client number or a phone.',
       noClient: () => 'Its client was not read from the Clients worksheet.',
     },
   ),

@@ -1,5 +1,5 @@
 // Why a file or a row cannot be read, in words.
-import { type Field, FILE_LIMITS, type FileRefusal, type Meaning, type Problem } from '@saju/intake';
+import { type Field, FILE_LIMITS, type FileRefusal, type Meaning, type Problem, type Table } from '@saju/intake';
 import { firstWords, withCommas } from '../format';
 import { dayProblemText } from '../forms/birth-entry';
 import type { Words } from '../i18n';
@@ -34,8 +34,14 @@ export function causeText(t: Words, problem: Problem): string {
 
 const LISTED = 8;
 
-export const rowList = (t: Words, problems: Problem[]) =>
-  problems
+const nameOf = ({ worksheet }: Table) => firstWords(worksheet.name, 31);
+
+export const worksheetNames = (tables: Table[]) => tables.map(nameOf).join(', ');
+
+export function rowList(t: Words, problems: Problem[]): string {
+  const spansWorksheets = problems.some(({ table }) => table.worksheet !== problems[0]?.table.worksheet);
+  const rows = problems
     .slice(0, LISTED)
-    .map(({ row }) => t.transfer.row(row))
-    .join(', ') + (problems.length > LISTED ? ' …' : '');
+    .map(({ row, table }) => (spansWorksheets ? `${nameOf(table)} ` : '') + t.transfer.row(row));
+  return rows.join(', ') + (problems.length > LISTED ? ' …' : '');
+}

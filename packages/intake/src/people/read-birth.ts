@@ -1,7 +1,9 @@
 // From a row's cells to a person. Cells that disagree are a problem, and nothing is guessed.
 import { lunarFields, TEXT_LIMITS } from '@saju/records';
-import { dateHabits, type Respell, timeHabits } from '../tables/habits';
-import { parseGender, parseLeap, parseYes } from '../tables/cell-values';
+import { calendarHabits, dateHabits, type Respell, timeHabits } from '../tables/habits';
+import { parseGender, parseLeap, parseLunarMark } from '../tables/cell-values';
+import { BIRTH_MEANINGS } from '../tables/meanings';
+import { exactness } from './same-person';
 import type { Field, Fields, Person, ReadClient, Table } from './types';
 import { fail, type RowInHand, within } from '../tables/read-rows';
 import {
@@ -17,30 +19,13 @@ import {
   UNKNOWN_TIME,
 } from '../typed';
 
-/** All that gender and birth are read from. */
-export const BIRTH_FIELDS: Field[] = [
-  'gender',
-  'calendar',
-  'isLunar',
-  'leap',
-  'birthDate',
-  'solarDate',
-  'lunarDate',
-  'year',
-  'month',
-  'day',
-  'dayHalf',
-  'birthTime',
-  'minute',
-];
-
 const DATE_FIELDS: Field[] = ['birthDate', 'solarDate', 'lunarDate', 'day', 'month', 'year'];
 
 /** What the calendar and leap columns say. */
-function calendarBeside({ calendar: word, isLunar, leap: mark = '' }: Fields): CalendarSaid {
+function calendarBeside(word: string, { isLunar, leap: mark = '' }: Fields): CalendarSaid {
   const said = word ? (parseCalendar(word.replace(/\.$/, '')) ?? fail('calendar', 'unreadable')) : undefined;
-  const ticked = isLunar === undefined ? undefined : (parseYes(isLunar) ?? fail('isLunar', 'unreadable'));
-  const leap = (parseLeap(mark) ?? fail('leap', 'unreadable')) || !!said?.leap;
+  const ticked = isLunar === undefined ? undefined : (parseLunarMark(isLunar) ?? fail('isLunar', 'unreadable'));
+  const leap = (parseLeap(mark) ?? fail('leap', 'unreadable')) || !!(said ?? parseCalendar(isLunar ?? ''))?.leap;
   const calendar = said?.calendar ?? (ticked || leap ? 'lunar' : ticked === false ? 'solar' : undefined);
   return leap && calendar === 'solar' ? fail('leap', 'calendarsDiffer') : { calendar, leap };
 }
@@ -56,6 +41,7 @@ function joinedDate({ year = '', month = '', day = '', birthDate = '' }: Fields)
 
 function dateIn(row: RowInHand, field: Field, text: string, given: CalendarSaid): BirthDate {
   const { today } = row;
+  if (/^\D*\d\d?월/.test(text)) fail(field, 'noYear');
   const { value, problem } = readBirthDate(text, { ...given, today });
   if (problem?.code === 'noCalendar') return dateIn(row, field, text, { calendar: row.ask('calendar', 'calendar') });
   if (problem) return fail(field, { code: 'date', date: problem });
@@ -77,9 +63,9 @@ function inBothCalendars(
 }
 
 /** The date, and the fields that it came from. */
-function readDate(row: RowInHand, [written, solar, lunar]: string[]): [BirthDate, ...Field[]] {
+function readDate(row: RowInHand, [word = '', written, solar, lunar]: string[]): [BirthDate, ...Field[]] {
   const { fields } = row;
-  const beside = calendarBeside(fields);
+  const beside = calendarBeside(word, fields);
   function read(field: Field, text: string, calendar = beside.calendar): BirthDate {
     const date = dateIn(row, field, text, { ...beside, calendar });
     const differs = (beside.calendar && date.calendarInput !== beside.calendar) || (beside.leap && !date.leap);
@@ -104,7 +90,7 @@ function timeIn(row: RowInHand, field: Field, text: string): BirthTime {
   return answer === 'unknown' ? UNKNOWN_TIME : { birthTime: null, namedHour: answer };
 }
 
-export const isTimeKnown = ({ birthTime, namedHour }: BirthTime) => birthTime !== null || namedHour !== null;
+const isTimeKnown = (time: BirthTime) => exactness(time) > 0;
 
 function readTime(row: RowInHand, hour: string, dateField: Field, afterDate: string): BirthTime {
   const { minute = '', dayHalf = '' } = row.fields;
@@ -128,7 +114,10 @@ type Birth = Omit<Person, 'name'> &
 
 /** The reader of one table's genders and births. */
 export function birthReader(table: Table): (row: RowInHand) => Birth {
-  const dates: Respell[] = (['birthDate', 'solarDate', 'lunarDate'] as const).map((field) => dateHabits(table, field));
+  const dates: Respell[] = [
+    calendarHabits(table),
+    ...(['birthDate', 'solarDate', 'lunarDate'] as const).map((field) => dateHabits(table, field)),
+  ];
   const hour = timeHabits(table, 'birthTime');
   function read(row: RowInHand): Birth {
     const { gender: word } = row.fields;
@@ -147,7 +136,7 @@ export function birthReader(table: Table): (row: RowInHand) => Birth {
   // Each visit repeats its client's birth. A row that asks a question is read every time, so that it is counted.
   const known = new Map<string, Birth>();
   return (row) => {
-    const key = BIRTH_FIELDS.map((field) => row.fields[field] ?? '\0').join('\0');
+    const key = BIRTH_MEANINGS.map((field) => row.fields[field] ?? '\0').join('\0');
     const birth = known.get(key) ?? read(row);
     if (row.asked.size === 0) known.set(key, birth);
     return birth;

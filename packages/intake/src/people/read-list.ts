@@ -1,117 +1,112 @@
-// A practitioner's own list: a row for each client or each visit. No cell is dropped.
-import { TEXT_LIMITS } from '@saju/records';
-import { birthReader, checkedName, isTimeKnown, readPlace } from './read-birth';
-import type { Pace } from '../pace';
-import { peopleIndex, personKey } from './same-person';
-import type { Field, Fields, ReadClient, Reading, ReadOptions, ReadSession, Table } from './types';
-import { fits, readRows, type RowInHand, within, withLines } from '../tables/read-rows';
-import { splitTags } from '../typed';
-import { followUpReader, visitReader } from './read-visit';
-import { parsePillar, phoneOf } from '../tables/cell-values';
+// A practitioner's own ledger: rows of clients, of visits or of both, on any number of worksheets.
+import type { Row } from '../files/worksheet';
+import { eachPaced, type Pace, stretch } from '../pace';
+import { isUnknown } from '../tables/cell-values';
+import { holdsVisitsAlone } from '../tables/find-tables';
+import { IDENTITY_MEANINGS, isOfVisit, type Meaning } from '../tables/meanings';
+import { fail, linesOf, readRows, type RowInHand } from '../tables/read-rows';
+import { NO_DETAILS, withDetails } from './client-details';
+import { groupsOf } from './couples';
+import { clientFinder, type Listed } from './join-visits';
+import { hasBirthDate, labelOf, type PersonInRow, personReader } from './read-people';
+import { settledSessions, type Visits, visitsReader } from './read-sessions';
+import { mostExact } from './same-person';
+import type { Person, ReadClient, Reading, ReadOptions, Table } from './types';
 
-const oneLine = (text: string) =>
-  text
-    .replace(/[\u200B\uFEFF]/g, '')
-    .replace(/\s+/g, ' ')
-    .trim();
-
-function fullName({ name = '', surname = '' }: Fields): string {
-  return checkedName(oneLine(/[a-z]/i.test(surname) ? `${name} ${surname}` : name && surname + name));
-}
-
-/** The fields that a row's birth or visit did not use, as lines. */
-const linesOf = (row: RowInHand, fields: Field[]) => fields.filter((field) => row.fields[field]).map(row.labelled);
-
-function sessionReader(table: Table): (row: RowInHand) => ReadSession | undefined {
-  const [readVisit, readFollowUp] = [visitReader(table), followUpReader(table)];
-  return (row) => {
-    const visit = readVisit(row);
-    if (!visit) return undefined;
-    const topic = oneLine(row.fields.topic ?? '');
-    const followUp = readFollowUp(row) ?? '';
-    const [topicFits, followsUp] = [fits(topic, TEXT_LIMITS.topic), followUp >= visit.date];
-    const lines = linesOf(row, [...(topicFits ? [] : ['topic' as const]), ...(followsUp ? [] : ['followUp' as const])]);
-    return {
-      ...visit,
-      topic: topicFits ? topic : '',
-      note: within('note', withLines(row.fields.note ?? '', lines), TEXT_LIMITS.note),
-      followUp: followsUp ? followUp : null,
-      followUpDone: false,
-    };
-  };
-}
-
-type Details = Pick<ReadClient, 'phone' | 'memo' | 'place' | 'dayPillar' | 'standingNote'>;
-const NO_DETAILS: Details = { phone: '', memo: '', place: null, standingNote: '' };
-const digits = (phone: string) => phone.replace(/\D/g, '');
-
-/** What earlier rows gave stands. What differs from it, or does not fit its field, goes to the standing note. */
-function withDetails(known: Details, row: RowInHand, place: Details['place'], lines: string[]): Details {
-  const { fields } = row;
-  const phone = phoneOf(oneLine(fields.phone ?? ''));
-  const takesPhone = fits(phone, TEXT_LIMITS.phone) && (!known.phone || digits(known.phone) === digits(phone));
-  const memo = withLines(known.memo, splitTags(fields.tags ?? ''));
-  const takesTags = fits(memo, TEXT_LIMITS.memo);
-
-  const spare: Field[] = ['dayPillar'];
-  if (!takesPhone) spare.push('phone');
-  if (!takesTags) spare.push('tags');
-  if (known.place && known.place.placeId !== place?.placeId) spare.push('place');
-  const standingNote = withLines(known.standingNote, [...lines, ...linesOf(row, spare), ...row.others]);
-  return {
-    phone: known.phone || (takesPhone ? phone : ''),
-    memo: takesTags ? memo : known.memo,
-    place: known.place ?? place,
-    dayPillar: known.dayPillar ?? parsePillar(fields.dayPillar ?? ''),
-    standingNote: within(lines.length > 0 ? 'note' : 'other', standingNote, TEXT_LIMITS.note),
-  };
-}
-
-/** Later visits often leave the time of birth blank. */
-function foldUntimed(clients: ReadClient[]): ReadClient[] {
-  const timed = peopleIndex(clients.filter(isTimeKnown));
-  return clients.filter((client) => {
-    const same = isTimeKnown(client) ? undefined : timed.find(client);
-    if (!same) return true;
-    const standingNote = withLines(same.standingNote, client.standingNote.split('\n').filter(Boolean));
-    const memo = withLines(same.memo, splitTags(client.memo));
-    const differ = (one?: string, other?: string) => one && other && one !== other;
-    const clashes =
-      differ(digits(same.phone), digits(client.phone)) || differ(same.place?.placeId, client.place?.placeId);
-    if (clashes || !fits(standingNote, TEXT_LIMITS.note) || !fits(memo, TEXT_LIMITS.memo)) return true;
-    Object.assign(same, { standingNote, memo, phone: same.phone || client.phone, place: same.place ?? client.place });
-    same.sessions.push(...client.sessions);
-    return false;
+/** The table once for each person and visit that a row can hold: the first of both, then the second, and so on. */
+function partsOf(table: Table<Meaning>, timeColumn: Meaning): Table[] {
+  const parts = [...new Set([0, ...table.columns.map(({ part = 0 }) => part)])].sort((a, b) => a - b);
+  const only = (part: number, takes: (field: Meaning) => boolean) => ({
+    ...table,
+    part,
+    columns: table.columns.map((column) => {
+      const field = column.field === 'eitherTime' ? timeColumn : column.field;
+      const isOwn = (column.part ?? 0) === part && takes(field);
+      return isOwn ? { ...column, field } : { ...column, field: 'skip' as const, passedOver: field };
+    }),
   });
+  return parts
+    .flatMap((part) => (part ? [only(part, (field) => !isOfVisit(field)), only(part, isOfVisit)] : only(0, () => true)))
+    .filter(({ part, columns }) => !part || columns.some(({ field }) => field !== 'skip'));
 }
 
-/** One visit given twice is one session. A follow-up is done once the client has come again. */
-function settleSessions(client: ReadClient): void {
-  const last = client.sessions.reduce((latest, { date }) => (date > latest ? date : latest), '');
-  const distinct = new Map(client.sessions.map((session) => [JSON.stringify(session), session]));
-  client.sessions = [...distinct.values()];
-  for (const session of client.sessions) session.followUpDone = session.followUp !== null && session.date < last;
+const clean = (text: string) => text.replace(/\r\n?/g, '\n').trim();
+
+/** One person's or one visit's cells in a row. Without `who`, they are of the row's first person. */
+interface Entry {
+  row: RowInHand;
+  table: Table;
+  visits: Visits;
+  who?: PersonInRow;
+  listed?: Listed;
 }
 
-export async function readList(table: Table, options: ReadOptions, pace: Pace): Promise<Reading> {
+export async function readList(tables: Table<Meaning>[], options: ReadOptions, pace: Pace): Promise<Reading> {
   const reading: Reading = { clients: [], groups: [], problems: [], questions: {} };
-  const [readBirth, readSession] = [birthReader(table), sessionReader(table)];
-  const clients = new Map<string, ReadClient>();
-  const clean = (text: string) => text.replace(/\r\n?/g, '\n').trim();
+  const lists = tables.filter(({ columns }) => !holdsVisitsAlone(columns));
+  const isOfVisits = (table: Table<Meaning>) => lists.length > 0 && !lists.includes(table);
+  const parts = [...tables.filter((table) => !isOfVisits(table)), ...tables.filter(isOfVisits)].flatMap((whole) =>
+    partsOf(whole, options.answers?.timeColumn ?? 'birthTime').map((table) => ({ table, whole })),
+  );
 
-  await readRows(table, reading, { ...options, clean }, pace, (row) => {
-    const name = fullName(row.fields);
-    const { unused, ...birth } = readBirth(row);
-    const place = readPlace(row.fields.place);
-    const session = readSession(row);
-    const lines = linesOf(row, session ? unused : ['topic', 'note', 'followUp', 'visitTime', ...unused]);
-    const key = personKey({ name, ...birth });
-    const client = clients.get(key) ?? { name, ...birth, ...NO_DETAILS, sessions: [] };
-    clients.set(key, Object.assign(client, withDetails(client, row, place, lines)));
-    if (session) client.sessions.push(session);
-  });
+  // First every row is read. Only then can it be told who is one person.
+  const entries: Entry[] = [];
+  const listed: Listed[] = [];
+  for (const [index, { table, whole }] of parts.entries()) {
+    const hasPeople = !isOfVisits(whole) && (!table.part || table.columns.some(({ field }) => field === 'name'));
+    const asksTime = whole.columns.some(({ field, part = 0 }) => field === 'eitherTime' && part === table.part);
+    const [readPerson, readVisits] = [personReader(table, asksTime), visitsReader(table)];
+    const own = stretch(pace, (0.7 * index) / parts.length, (0.7 * (index + 1)) / parts.length);
+    await readRows(table, reading, { ...options, clean }, own, (row) => {
+      if (!hasPeople || (table.part && !hasBirthDate(row.fields))) {
+        return void entries.push({ row, table, visits: readVisits(row) });
+      }
+      const entry = { fields: row.fields };
+      listed.push(entry);
+      entries.push({ row, table, who: readPerson(row), visits: readVisits(row), listed: entry });
+    });
+  }
 
-  reading.clients = foldUntimed([...clients.values()]);
-  reading.clients.forEach(settleSessions);
-  return reading;
+  const identify = mostExact(entries.flatMap(({ who }) => who?.person ?? []));
+  const clients = new Map<Person, ReadClient>();
+  const inRows = new Map<Row, { client: ReadClient; label: string }[]>();
+  const firstOf = new Map<Row, ReadClient>();
+  const finders = new Map<Table, (row: RowInHand) => ReadClient>();
+  const labels = new Map(parts.map(({ table }) => [table, labelOf(table)]));
+  const [doubtful, placeless] = [new Set<RowInHand>(), new Set<ReadClient>()];
+
+  function add(client: ReadClient, { row, table, visits, who }: Entry, lines: string[]): void {
+    Object.assign(client, withDetails(client, row, who?.place ?? null, [...visits.undated, ...lines]));
+    client.sessions.push(...visits.sessions);
+    if (visits.isDoubtful) doubtful.add(row);
+    if (isUnknown(row.fields.place)) placeless.add(client);
+    if (!table.part) firstOf.set(row.source, client);
+  }
+  function place(entry: Entry): void {
+    const { row, table, who, listed: inList } = entry;
+    if (who && inList) {
+      const person = identify(who.person);
+      const client = clients.get(person) ?? { ...person, ...NO_DETAILS, sessions: [] };
+      add(client, entry, who.lines);
+      clients.set(person, (inList.client = client));
+      inRows.set(row.source, [...(inRows.get(row.source) ?? []), { client, label: labels.get(table) ?? '' }]);
+    } else if (!table.part) {
+      if (!finders.has(table)) finders.set(table, clientFinder(listed, table));
+      add(finders.get(table)?.(row) ?? fail('name', 'noClient'), entry, []);
+    } else {
+      // A partner without a birth is no client. Nothing of theirs may pass for the first person's own.
+      const client = firstOf.get(row.source);
+      const lines = linesOf(row, [...IDENTITY_MEANINGS, 'phone', 'place', 'tags', 'dayPillar', 'clientNumber']);
+      if (client) add(client, { ...entry, row: { ...row, fields: {} } }, lines);
+    }
+  }
+  await eachPaced(entries, stretch(pace, 0.7, 1), (entry) => entry.row.attempt(() => place(entry)));
+
+  reading.clients = [...clients.values()];
+  for (const client of reading.clients) client.sessions = settledSessions(client.sessions, options.today);
+  reading.groups = groupsOf(inRows.values());
+  const order = new Map(tables.map(({ worksheet }, index) => [worksheet, index]));
+  reading.problems.sort((a, b) => order.get(a.table.worksheet)! - order.get(b.table.worksheet)! || a.row - b.row);
+  const unknownPlaces = [...placeless].filter((client) => !client.place).length;
+  return { ...reading, keptAsText: { visitDates: doubtful.size, places: unknownPlaces } };
 }

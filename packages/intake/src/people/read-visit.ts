@@ -6,7 +6,7 @@ import { parseBirthTime, readBirthDate } from '../typed';
 /** A visit may be planned, so a two-digit year reaches this many years ahead. */
 const YEARS_AHEAD = 10;
 
-const readDay = (text: string, today: string) =>
+export const readDay = (text: string, today: string) =>
   readBirthDate(text, { calendar: 'solar', today: `${+today.slice(0, 4) + YEARS_AHEAD}-12-31` });
 
 /** The reader of one table's visits. It gives nothing for a row without a visit date. */

@@ -43,13 +43,25 @@ export type Fields = Partial<Record<Field, string>>;
 /** The rows under a header, with each column's meaning. */
 export interface Table<Column extends Field = Field> {
   worksheet: Worksheet;
-  columns: { header: string; field: Column; sample: string }[];
+  columns: {
+    header: string;
+    field: Column;
+    sample: string;
+    /** Which of a row's people or visits it is of, counted from 0. */
+    part?: number;
+    /** Its meaning, while another part is read and it is skipped. */
+    passedOver?: Column;
+  }[];
+  /** The one person or visit of each row that is being read. */
+  part?: number;
   rows: Row[];
 }
 
 /** What the file leaves open, settled once for all its rows. */
 export interface Answers {
   calendar?: Calendar;
+  /** For 시간 beside 상담일, holding clock times alone. */
+  timeColumn?: 'birthTime' | 'visitTime';
   /** For 자시 alone: the named hour that opens the date or closes it, or no time at all. */
   ratHour?: 0 | 12 | 'unknown';
   /** For 03/04/1990. */
@@ -75,6 +87,8 @@ export type PlainCause =
   | 'serialOrDigits'
   | 'unknownPlace'
   | 'whichPlace'
+  | 'noYear'
+  | 'whichClient'
   | 'noClient';
 
 export type Cause =
@@ -103,6 +117,8 @@ export interface ReadSession extends Pick<Session, 'topic' | 'note' | 'followUp'
   /** On the practitioner's own clock, which is the device's. */
   date: string;
   time: string | null;
+  /** The note without the lines that other columns add, such as a fee. They are no part of what tells visits apart. */
+  bareNote?: string;
   /** The fields that only an export has. */
   exported?: Partial<Omit<Session, 'clientId' | 'topic' | 'note' | 'followUp' | 'followUpDone'>>;
 }
@@ -120,6 +136,8 @@ export interface ReadClient extends Person, Pick<Client, 'calendarInput' | 'phon
 }
 
 export interface ReadGroup extends Pick<Group, 'name'>, Partial<Pick<Group, 'id' | 'createdAt'>> {
+  /** What tells it from another of its name, where it has no id. */
+  key?: string;
   members: (Pick<GroupMember, 'relation'> & { client: ReadClient; createdAt?: string })[];
 }
 
@@ -132,6 +150,8 @@ export interface Reading {
   phrases?: ReadPhrase[];
   settings?: Settings;
   problems: Problem[];
+  /** How many visit dates name no day, and how many clients' birthplaces are given as unknown. */
+  keptAsText?: { visitDates: number; places: number };
   /** How many rows each question bears on, answered or not. */
   questions: Partial<Record<Question, number>>;
 }

@@ -1,7 +1,9 @@
-import { BIRTH_FIELDS } from '../people/read-birth';
+import type { Row, Worksheet } from '../files/worksheet';
 import { type TableToWrite, writeXlsx } from '../files/write-xlsx';
 import type { Pace } from '../pace';
-import type { Field, Problem } from '../people/types';
+import type { Field, Fields, Problem } from '../people/types';
+import { IDENTITY_MEANINGS } from '../tables/meanings';
+import { cellOf, correctionKey } from '../tables/read-rows';
 
 /** Rows with one cause, which one correction mends. */
 export interface SharedProblem {
@@ -26,7 +28,7 @@ const BY_WORD: Field[] = [
 ];
 const OF_THE_VISIT: Field[] = ['visitDate', 'visitTime', 'note', 'other', 'topic', 'clientText'];
 
-const PERSON_FIELDS: Field[] = ['surname', 'name', ...BIRTH_FIELDS];
+const PERSON_FIELDS: Field[] = IDENTITY_MEANINGS;
 
 const personIn = ({ fields }: Problem) => PERSON_FIELDS.map((field) => fields[field]).join('|');
 
@@ -38,8 +40,10 @@ export function commonCause({ field, cause, fields }: Problem): string | undefin
 }
 
 function ownCause(problem: Problem): string {
-  const { field, cause, fields, row } = problem;
-  return [field, cause.code, OF_THE_VISIT.includes(field) || !fields.name ? row : personIn(problem)].join('|');
+  const { field, cause, fields, row, table } = problem;
+  const isOfRow = OF_THE_VISIT.includes(field) || !fields.name;
+  const whose = isOfRow ? [table.worksheet.name, table.part, row] : [personIn(problem), fields[field]];
+  return [field, cause.code, ...whose].join('|');
 }
 
 /**
@@ -52,7 +56,7 @@ export function shareProblems(problems: Problem[], apart: (string | undefined)[]
     const common = commonCause(problem);
     const isTogether = common && !apart.includes(common);
     if (isTogether && problem.cause.code === 'question') continue;
-    const key = `${problem.table.worksheet.name}|${isTogether ? common : ownCause(problem)}`;
+    const key = isTogether ? common : ownCause(problem);
     const group = shared.get(key) ?? { first: problem, problems: [], onePerson: true };
     group.problems.push(problem);
     group.onePerson &&= personIn(group.first) === personIn(problem);
@@ -63,10 +67,24 @@ export function shareProblems(problems: Problem[], apart: (string | undefined)[]
 
 /** What a correction may change: the field at fault, and for one person the rest of the name and birth. */
 export function correctableFields({ first: { field, fields, cause }, onePerson }: SharedProblem): Field[] {
-  if (field === 'other' || cause.code === 'noClient') return [];
+  if (field === 'other' || cause.code === 'noClient' || cause.code === 'whichClient') return [];
   if (!onePerson || !PERSON_FIELDS.includes(field)) return [field];
   return PERSON_FIELDS.filter((each) => each === field || each in fields);
 }
+
+/** The corrections, with these fields given to each of the rows. */
+export function withCorrection(corrections: ReadonlyMap<Row, Fields>, problems: Problem[], fields: Fields) {
+  const next = new Map(corrections);
+  for (const { source, table } of problems) {
+    const own = Object.entries(fields).map(([field, text]) => [correctionKey(table, field), text]);
+    next.set(source, { ...next.get(source), ...Object.fromEntries(own) });
+  }
+  return next;
+}
+
+/** Apart from the rows above it, a row that continues them must say whose it is. */
+const cellsOf = ({ source, table, fields }: Problem) =>
+  table.columns.map(({ field, passedOver = field }, at) => cellOf(source, passedOver, at) || (fields[field] ?? ''));
 
 /** Import passes over the column of this name, so that the file can be mended and imported as it is. */
 const WHY = { ko: '가져오지 못한 이유', en: 'Why it was left out' };
@@ -78,12 +96,21 @@ export function writeProblems(
   why: (problem: Problem) => string,
   pace: Pace,
 ) {
-  const tables = [...new Set(problems.map(({ table }) => table))].map((table): TableToWrite => ({
-    name: table.worksheet.name || 'Sheet1',
-    columns: [{ header: WHY[language], width: 50 }, ...table.columns.map(({ header }) => ({ header, width: 16 }))],
-    rows: problems
-      .filter((problem) => problem.table === table)
-      .map((problem) => [why(problem), ...problem.source.cells]),
-  }));
-  return writeXlsx(tables, pace);
+  const tables = new Map<Worksheet, TableToWrite & { rows: string[][] }>();
+  const written = new Map<Row, string[]>();
+  for (const problem of problems) {
+    const { worksheet, columns } = problem.table;
+    const table = tables.get(worksheet) ?? {
+      name: worksheet.name || 'Sheet1',
+      columns: [{ header: WHY[language], width: 50 }, ...columns.map(({ header }) => ({ header, width: 16 }))],
+      rows: [],
+    };
+    tables.set(worksheet, table);
+    // Both of a row's people may have a fault.
+    const cells = written.get(problem.source) ?? ['', ...cellsOf(problem)];
+    cells[0] = `${cells[0]} ${why(problem)}`.trim();
+    if (!written.has(problem.source)) table.rows.push(cells);
+    written.set(problem.source, cells);
+  }
+  return writeXlsx([...tables.values()], pace);
 }

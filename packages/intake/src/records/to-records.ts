@@ -27,10 +27,11 @@ function digest(text: string): string {
 }
 
 /** `clientId` is what `clientIdOf` gave, even if the session then goes to a client who was here already. */
-export const sessionIdOf = (clientId: string, { exported, date, time, followUp, topic, note }: ReadSession) =>
-  exported?.id ?? derivedId(clientId, [date, time, followUp, topic, digest(note)].join('|'));
+export const sessionIdOf = (clientId: string, { exported, date, time, followUp, topic, note, bareNote }: ReadSession) =>
+  exported?.id ?? derivedId(clientId, [date, time, followUp, topic, digest(bareNote ?? note)].join('|'));
 
-export const groupIdOf = (accountId: string, { id, name }: ReadGroup) => id ?? derivedId(accountId, `group|${name}`);
+export const groupIdOf = (accountId: string, { id, key, name }: ReadGroup) =>
+  id ?? derivedId(accountId, `group|${key ?? name}`);
 
 export const phraseIdOf = (accountId: string, { id, name, text }: ReadPhrase) =>
   id ?? derivedId(accountId, `phrase|${name}|${digest(text)}`);
@@ -52,7 +53,7 @@ export function clientContent(
 
 /** A visit without a time is put at noon, so that it keeps its date in nearby time zones. */
 export function sessionContent(
-  { date, time, exported, ...own }: ReadSession,
+  { date, time, exported, bareNote: _, ...own }: ReadSession,
   id: string,
   clientId: string,
 ): WholeContent<'session'> {

@@ -73,3 +73,10 @@ export function timeHabits(table: Table, field: Field): Respell {
     return +text > 24 ? `00:${text}` : fail(field, 'hourOrMinutes');
   };
 }
+
+/** A dash is lunar where a plus is solar. Among words alone it is as likely a blank. */
+export function calendarHabits(table: Table): Respell {
+  const values = new Set(valuesOf(table, 'calendar'));
+  const dashIsBlank = values.size > 1 && !values.has('+');
+  return ({ fields: { calendar = '' } }) => (dashIsBlank && calendar === '-' ? '' : calendar);
+}

@@ -1,4 +1,4 @@
-/** What a column of a practitioner's own list can hold. `other` goes to the standing note. */
+/** What a column of a practitioner's own list can hold. `other` goes to the standing note, and `visitDetail` to its visit's. */
 export const MEANINGS = [
   'name',
   'gender',
@@ -14,6 +14,8 @@ export const MEANINGS = [
   'followUp',
   'dayPillar',
   'other',
+  'visitDetail',
+  'clientNumber',
   'solarDate',
   'lunarDate',
   'isLunar',
@@ -24,11 +26,38 @@ export const MEANINGS = [
   'minute',
   'dayHalf',
   'visitTime',
+  'eitherTime',
   'surname',
   'skip',
 ] as const;
 
 export type Meaning = (typeof MEANINGS)[number];
 
-/** Any other meaning belongs to one column. */
-export const isShared = (meaning: Meaning) => meaning === 'other' || meaning === 'skip';
+/** Any other meaning belongs to one column of a person or a visit. */
+export const isShared = (meaning: string) => meaning === 'other' || meaning === 'visitDetail' || meaning === 'skip';
+
+export const DATE_MEANINGS: Meaning[] = ['birthDate', 'solarDate', 'lunarDate', 'day'];
+
+/** All that gender and birth are read from. */
+export const BIRTH_MEANINGS: Meaning[] = [
+  'gender',
+  'calendar',
+  'isLunar',
+  'leap',
+  'birthDate',
+  'solarDate',
+  'lunarDate',
+  'year',
+  'month',
+  'day',
+  'dayHalf',
+  'birthTime',
+  'minute',
+];
+
+/** All that tells one person from another. */
+export const IDENTITY_MEANINGS: Meaning[] = ['surname', 'name', ...BIRTH_MEANINGS];
+
+export const VISIT_MEANINGS: Meaning[] = ['visitDate', 'visitTime', 'topic', 'note', 'followUp', 'visitDetail'];
+
+export const isOfVisit = (meaning: string) => VISIT_MEANINGS.some((each) => each === meaning);

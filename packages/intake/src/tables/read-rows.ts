@@ -13,6 +13,7 @@ import type {
   Reading,
   Table,
 } from '../people/types';
+import { isShared } from './meanings';
 
 /** Thrown to give up a row. Not an `Error`: a stack for each of 100,000 rows would cost more than reading them. */
 class RowFault implements Fault {
@@ -32,9 +33,12 @@ export const within = (field: Field, text: string, limit: number) =>
   fits(text, limit) ? text : fail(field, { code: 'tooLong', limit });
 
 export interface RowInHand {
+  source: Row;
   fields: Fields;
   /** The cells that have no field, each as "header: value". */
   others: string[];
+  /** The same, for those that go with the visit. */
+  details: string[];
   today: string;
   /** The questions that it has asked so far. */
   asked: ReadonlySet<Question>;
@@ -42,7 +46,19 @@ export interface RowInHand {
   labelled(field: Field): string;
   /** The practitioner's answer. Without one the row is a problem. */
   ask<Asked extends Question>(question: Asked, field: Field): NonNullable<Answers[Asked]>;
+  /** Does work on this row. If that `fail`s, the row joins the reading's problems. */
+  attempt(work: (row: RowInHand) => void): void;
 }
+
+/** Where a correction of a row's second person or visit is kept, beside the first's. */
+export const correctionKey = ({ part }: Table, field: string) => (part ? `${field}@${part}` : field);
+
+/** For a date that is no birth, the year that a spreadsheet added and does not show is the right one. */
+export const cellOf = ({ cells, wholeDates }: Row, field: Field | undefined, at: number) =>
+  ((field === 'visitDate' || field === 'followUp') && wholeDates?.[at]) || (cells[at] ?? '');
+
+/** A line of a note that began with a year would pass for a life event. */
+const lineOf = (header = '', text = '') => `${/^\d\d/.test(header) ? `[${header}]` : header}: ${text}`;
 
 /** Reads each row of a table. One that `fail`s joins the reading's problems, so `read` must store nothing before it can. */
 export function readRows(
@@ -57,38 +73,44 @@ export function readRows(
   function inHand(row: Row): RowInHand {
     const fields: Fields = {};
     const others: string[] = [];
+    const details: string[] = [];
     table.columns.forEach(({ field, header }, column) => {
-      const text = clean(toStoredText(row.cells[column] ?? ''));
-      if (field !== 'other') fields[field] = text;
-      else if (text) others.push(`${header}: ${text}`);
+      if (field === 'skip') return;
+      const text = clean(toStoredText(cellOf(row, field, column)));
+      if (!isShared(field)) fields[field] = text;
+      else if (text) (field === 'other' ? others : details).push(lineOf(header, text));
     });
-    for (const [field, text] of Object.entries(corrections?.get(row) ?? {})) {
-      fields[field as Field] = clean(toStoredText(text));
+    for (const [key, text] of Object.entries(corrections?.get(row) ?? {})) {
+      const field = key.replace(/@.*/, '') as Field;
+      if (key === correctionKey(table, field)) fields[field] = clean(toStoredText(text));
     }
     const asked = new Set<Question>();
-    return {
+    const hand: RowInHand = {
+      source: row,
       fields,
       others,
+      details,
       today,
       asked,
-      labelled: (field) => `${headers.get(field)}: ${fields[field]}`,
+      labelled: (field) => lineOf(headers.get(field), fields[field]),
       ask(question, field) {
         if (!asked.has(question)) reading.questions[question] = (reading.questions[question] ?? 0) + 1;
         asked.add(question);
         return answers[question] ?? fail(field, { code: 'question', question });
       },
+      attempt(work) {
+        try {
+          work(hand);
+        } catch (error) {
+          if (!(error instanceof RowFault)) throw error;
+          reading.problems.push({ ...error, row: row.number, source: row, table, fields });
+        }
+      },
     };
+    return hand;
   }
 
-  return eachPaced(table.rows, pace, (source) => {
-    const row = inHand(source);
-    try {
-      read(row);
-    } catch (error) {
-      if (!(error instanceof RowFault)) throw error;
-      reading.problems.push({ ...error, row: source.number, source, table, fields: row.fields });
-    }
-  });
+  return eachPaced(table.rows, pace, (source) => inHand(source).attempt(read));
 }
 
 /** Adds the lines that a note lacks. */
@@ -96,3 +118,7 @@ export function withLines(note: string, lines: string[]): string {
   const lacks = (whole: string, line: string) => !`\n${whole}\n`.includes(`\n${line}\n`);
   return lines.reduce((whole, line) => (!lacks(whole, line) ? whole : whole ? `${whole}\n${line}` : line), note);
 }
+
+/** Those of these fields that hold something, each as "header: value". */
+export const linesOf = (row: RowInHand, fields: Field[]) =>
+  fields.filter((field) => row.fields[field]).map(row.labelled);
