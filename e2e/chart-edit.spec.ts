@@ -1,5 +1,6 @@
 import { client } from './support/records';
 import { expect, test } from './support/test';
+import { typeKeys } from './support/typing';
 
 const FLAT_30 = { correction: 'flat30', ratHour: 'nextDay', startingAge: 'exact' };
 
@@ -70,4 +71,26 @@ test('chart: a client born in a place that this release lacks can be edited', as
   await phone.field('Birth time').fill('14:30');
   await phone.tap('Save');
   await phone.expectPillars('chart', '丁卯 丁未 乙丑 壬午');
+});
+
+test('chart: backspacing through a date in Edit leaves it solar', async ({ phone, page }) => {
+  await phone.signIn(client('성춘향', '1987-09-20', '10:00'));
+  await edit(phone, '성춘향');
+  await phone.field('Birth date').press('End');
+  await typeKeys(page, '\b\b\b\b\b07-15');
+  await phone.tap('Save');
+  await phone.expectPillars('chart', '丁卯 丁未 乙丑 庚辰');
+});
+
+test('school: a form that was kept takes the default school of the time when it is saved', async ({ phone, page }) => {
+  const account = await phone.signIn();
+  await phone.tap('Add chart');
+  await phone.fillChart({ date: '1968-11-05', time: '23:20' });
+  await phone.expectPillars('preview', /庚辰 丙子$/);
+  await page.goBack();
+  await account.call('PATCH', '/account', { defaultSchool: FLAT_30 });
+  await phone.syncNow();
+  await phone.tap('Add chart');
+  await phone.tap('Save');
+  await phone.expectPillars('chart', /己卯 乙亥$/);
 });

@@ -90,3 +90,39 @@ test('unsaved: its address alone leads to an empty form', async ({ phone }) => {
   await phone.open('/unsaved?form=none');
   await expect(phone.field('Name')).toHaveValue('');
 });
+
+test('unsaved: a held birth is saved with its own birthplace, and a gender outlasts Back', async ({ phone }) => {
+  await phone.signIn();
+  await read(phone, '870715', '1000');
+  await phone.choose('Male');
+  await phone.tap('Hold');
+  await phone.tap('Back');
+  await expect(phone.screen.getByRole('radio', { name: 'Male', exact: true })).toBeChecked();
+  await phone.type('Name', '방자');
+  await phone.tap('Birthplace: Seoul');
+  await phone.type('Search', 'Busan');
+  await phone.drawer.getByRole('radio').first().click();
+  await part(phone, 'preview').click();
+  await phone.tap('Swap');
+  await expect(part(phone, 'shown-detail')).toContainText('Seoul');
+  await phone.tap('Save as client');
+  await expect(part(phone, 'hero')).toContainText(/Seoul.*08:22/s);
+});
+
+test('unsaved: Save waits for a time that the form refuses, and the next hour keeps the birthday', async ({
+  phone,
+}) => {
+  await phone.signIn();
+  await phone.tap('Add chart');
+  await phone.fillChart({ date: '870804', time: '자시' });
+  await part(phone, 'preview').click();
+  await expect(phone.screen).toContainText('comes twice a day');
+  await expect(phone.button('Save as client')).toBeDisabled();
+  await phone.tap('Back');
+  await phone.type('Birth time', '0030');
+  await part(phone, 'preview').click();
+  await phone.tap('Hour after');
+  await phone.tap('Save as client');
+  await expect(part(phone, 'hero')).toContainText('Solar 1987-08-04');
+  await phone.expectPillars('chart', '丁卯 丁未 乙酉 丙子');
+});

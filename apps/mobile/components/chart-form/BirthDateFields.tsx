@@ -1,9 +1,10 @@
 import { TypedField } from '@/components/entry/TypedField';
 import { Segmented } from '@/components/ui/Segmented';
-import { Row } from '@/components/ui/Flex';
+import { Column, Row } from '@/components/ui/Flex';
+import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/components/ui/theme';
 import { Toggle } from '@/components/ui/Toggle';
-import type { BirthEntry } from '@/lib/forms/birth-entry';
-import { type ClientForm, useFormPart } from '@/store/chart-form/client-form-state';
+import type { ClientForm } from '@/store/chart-form/client-form';
 import { useWords } from '@/store/preferences';
 import { useTextField } from './use-text-field';
 
@@ -11,44 +12,49 @@ const PICKER_START = '1990-01-01';
 
 export function CalendarChoice({ form }: { form: ClientForm }) {
   const t = useWords();
-  const { calendar, leap } = useFormPart(form, ({ values }) => ({ calendar: values.calendar, leap: values.leap }));
-  const choose = (choice: Partial<BirthEntry>) => {
-    form.settleDate();
-    form.set(choice);
-  };
+  const { colors } = useTheme();
+  const { change, person, submitted } = form;
+  const { calendar, leap } = person.values;
+  const problem = person.problems.calendar;
   return (
-    <Row wrap gap="md">
-      <Segmented
-        label={t.form.calendar}
-        value={calendar}
-        onChange={(chosen) => choose({ calendar: chosen })}
-        options={[
-          { value: 'solar', label: t.chart.solar },
-          { value: 'lunar', label: t.chart.lunar },
-        ]}
-        style={{ flexGrow: 1 }}
-      />
-      {calendar === 'lunar' && <Toggle label={t.form.leapMonth} value={leap} onChange={(on) => choose({ leap: on })} />}
-    </Row>
+    <Column gap="xs">
+      <Row wrap gap="md">
+        <Segmented
+          label={t.form.calendar}
+          value={calendar}
+          onChange={(chosen) => change({ calendar: chosen })}
+          options={[
+            { value: 'solar', label: t.chart.solar },
+            { value: 'lunar', label: t.chart.lunar },
+          ]}
+          invalid={!!problem && submitted}
+          style={[{ flexGrow: 1 }, !!problem && !submitted && { borderColor: colors.caution }]}
+        />
+        {calendar === 'lunar' && (
+          <Toggle label={t.form.leapMonth} value={leap} onChange={(on) => change({ calendar, leap: on })} />
+        )}
+      </Row>
+      {problem && (
+        <Text role={submitted ? 'alert' : undefined} variant="label" tone={submitted ? 'danger' : 'caution'}>
+          {problem}
+        </Text>
+      )}
+    </Column>
   );
 }
 
 export function BirthDateField({ form }: { form: ClientForm }) {
   const t = useWords();
-  const { hint, lunar, timeUnknown } = useFormPart(form, ({ values, birth }) => ({
-    hint: birth.dateHint,
-    lunar: values.calendar === 'lunar',
-    timeUnknown: values.timeUnknown,
-  }));
-  const field = useTextField(form, 'date', timeUnknown ? undefined : 'time');
+  const { values, birth } = form.person;
+  const field = useTextField(form, 'date', values.timeUnknown ? undefined : 'time');
   return (
     <TypedField
       mode="date"
       onKeyboardSwap={() => form.focus('date')}
       label={t.form.date}
-      hint={hint}
-      pickFrom={lunar ? undefined : () => form.store.getState().birth.preview?.fields.solarBirthDate ?? PICKER_START}
-      onPick={(date) => form.set({ date })}
+      hint={birth.dateHint}
+      pickFrom={values.calendar === 'solar' ? (birth.preview?.fields.solarBirthDate ?? PICKER_START) : undefined}
+      onPick={(date) => form.change({ date, calendar: 'solar' })}
       {...field}
     />
   );

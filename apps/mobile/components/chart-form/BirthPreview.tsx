@@ -1,5 +1,6 @@
 import { lunarFields } from '@saju/records';
 import { router } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { Keyboard } from 'react-native';
 import { MiniChart } from '@/components/chart/MiniChart';
 import { Panel } from '@/components/ui/Card';
@@ -13,8 +14,7 @@ import { solarTimeLine } from '@/lib/chart/ledger';
 import { schoolName } from '@/lib/chart/school';
 import type { BirthPreview as Preview } from '@/lib/forms/birth-entry';
 import { space } from '@/lib/tokens';
-import type { OpenForm } from '@/store/chart-form/client-form';
-import { useTypedBirth } from '@/store/chart-form/client-form-state';
+import type { ClientForm } from '@/store/chart-form/client-form';
 import { useWords } from '@/store/preferences';
 
 function Glance({ preview: { fields, chart } }: { preview: Preview }) {
@@ -48,10 +48,11 @@ function Glance({ preview: { fields, chart } }: { preview: Preview }) {
 }
 
 /** The chart of what has been typed so far, with the date in both calendars. A tap opens its whole reading. */
-export function BirthPreview({ open: { form, id } }: { open: OpenForm }) {
+export function BirthPreview({ form: { id, person } }: { form: ClientForm }) {
   const t = useWords();
   const styles = useStyles();
-  const preview = useTypedBirth(form);
+  // Drawn after the key itself, so that quick typing skips the charts in between.
+  const preview = useDeferredValue(person.birth.preview);
   const read = () => {
     Keyboard.dismiss();
     router.push(`/unsaved?form=${id}`);
@@ -65,7 +66,7 @@ export function BirthPreview({ open: { form, id } }: { open: OpenForm }) {
       ) : (
         <Column gap="xs" style={styles.content}>
           <Text tone="secondary" center dense>
-            {t.form.previewEmpty}
+            {person.problems.calendar ? t.paste.chooseCalendar : (person.problems.place ?? t.form.previewEmpty)}
           </Text>
           <Text variant="caption" tone="secondary" center dense>
             {t.form.previewAnyDate}

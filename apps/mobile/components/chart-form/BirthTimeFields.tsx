@@ -7,61 +7,48 @@ import { Segmented } from '@/components/ui/Segmented';
 import { Column, Row } from '@/components/ui/Flex';
 import { Toggle } from '@/components/ui/Toggle';
 import { twelveHourTime } from '@/lib/format';
-import { type ClientForm, useFormPart, useTypedBirth } from '@/store/chart-form/client-form-state';
+import type { ClientForm } from '@/store/chart-form/client-form';
 import { useWords } from '@/store/preferences';
 import { NamedHourDrawer, spanOf } from './NamedHourDrawer';
 import { useTextField } from './use-text-field';
 
-/** The time as it was understood, so that 230 typed for the afternoon is noticed. */
-function TimeEcho({ form }: { form: ClientForm }) {
-  const t = useWords();
-  const { birthTime = null, namedHour = null } = useTypedBirth(form)?.fields ?? {};
-  return birthTime ? twelveHourTime(t, birthTime) : namedHour === null ? '' : spanOf(namedHour);
-}
-
 function TimeField({ form }: { form: ClientForm }) {
   const t = useWords();
-  const timeUnknown = useFormPart(form, ({ values }) => values.timeUnknown);
+  const { values, birth } = form.person;
+  const { birthTime = null, namedHour = null } = birth.preview?.fields ?? {};
   const field = useTextField(form, 'time');
   return (
     <TypedField
       mode="time"
       onKeyboardSwap={() => form.focus('time')}
       label={t.form.time}
-      pickFrom={() => form.store.getState().birth.preview?.fields.birthTime ?? '12:00'}
-      onPick={(time) => form.set({ time, timeUnknown: false })}
-      aside={<TimeEcho form={form} />}
+      pickFrom={birthTime ?? '12:00'}
+      onPick={(time) => form.change({ time, timeUnknown: false })}
+      // The time as it was understood, so that 230 typed for the afternoon is noticed.
+      aside={birthTime ? twelveHourTime(t, birthTime) : namedHour !== null && spanOf(namedHour)}
       {...field}
-      {...(timeUnknown && { placeholder: t.chart.timeUnknown })}
+      {...(values.timeUnknown && { placeholder: t.chart.timeUnknown })}
     />
   );
 }
 
-function WithoutClockTime({ form }: { form: ClientForm }) {
+function WithoutClockTime({ form: { person, change } }: { form: ClientForm }) {
   const t = useWords();
   const [naming, setNaming] = useState(false);
-  const [putAside, setPutAside] = useState('');
-  const { namedHour, school, timeUnknown } = useFormPart(form, ({ values, birth }) => ({
-    namedHour: birth.preview?.fields.namedHour ?? null,
-    school: values.school,
-    timeUnknown: values.timeUnknown,
-  }));
+  const { namedHour = null, school = null } = person.birth.preview?.fields ?? {};
   return (
     <Row spread wrap>
       <Chip label={t.form.namedHour} onPress={() => setNaming(true)} />
       <Toggle
         label={t.form.timeUnknown}
-        value={timeUnknown}
-        onChange={(unknown) => {
-          if (unknown) setPutAside(form.store.getState().values.time);
-          form.set({ time: unknown ? '' : putAside, timeUnknown: unknown });
-        }}
+        value={person.values.timeUnknown}
+        onChange={(timeUnknown) => change({ timeUnknown })}
       />
       {naming && (
         <NamedHourDrawer
           chosen={namedHour}
           school={school}
-          onPick={(hour) => form.set({ time: namedHourText(hour, t.language === 'ko'), timeUnknown: false })}
+          onPick={(hour) => change({ time: namedHourText(hour, t.language === 'ko'), timeUnknown: false })}
           onClose={() => setNaming(false)}
         />
       )}
@@ -71,10 +58,7 @@ function WithoutClockTime({ form }: { form: ClientForm }) {
 
 export function BirthTimeFields({ form }: { form: ClientForm }) {
   const t = useWords();
-  const { clockStatus, repeatedHour } = useFormPart(form, ({ values, birth }) => ({
-    clockStatus: birth.preview?.chart.clockStatus ?? 'normal',
-    repeatedHour: values.repeatedHour,
-  }));
+  const clockStatus = form.person.birth.preview?.chart.clockStatus;
   return (
     <Column gap="xs">
       <TimeField form={form} />
@@ -84,8 +68,8 @@ export function BirthTimeFields({ form }: { form: ClientForm }) {
         <Notice kind="caution" text={t.form.whichRepeat}>
           <Segmented
             label={t.form.whichRepeat}
-            value={repeatedHour}
-            onChange={(which) => form.set({ repeatedHour: which })}
+            value={form.person.values.repeatedHour}
+            onChange={(which) => form.change({ repeatedHour: which })}
             options={(['first', 'second'] as const).map((value) => ({ value, label: t.form.repeats[value] }))}
           />
         </Notice>

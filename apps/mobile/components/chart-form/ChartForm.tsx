@@ -1,32 +1,36 @@
+import { Fragment } from 'react';
 import { useJoining } from '@/components/groups/use-joining';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { Pinned, Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
-import { type FormSubject, useOpenForm } from '@/store/chart-form/client-form';
+import { useClientForm } from '@/store/chart-form/client-form';
+import { type FormSubject, useOpenForm } from '@/store/chart-form/open-form';
 import { useWords } from '@/store/preferences';
 import { BeforeAndAfter } from './BeforeAndAfter';
 import { BirthDateField, CalendarChoice } from './BirthDateFields';
 import { BirthPreview } from './BirthPreview';
 import { BirthTimeFields } from './BirthTimeFields';
 import { DuplicateNotice } from './DuplicateNotice';
+import { PastedMessage, KeepMessage } from './PastedMessage';
+import { PastedPeople } from './PastedPeople';
 import { NameAndGender, PhoneField } from './PersonFields';
 import { PlaceFields } from './PlaceFields';
 import { SaveButton } from './SaveButton';
 import { TagFields } from './TagFields';
 
-/** Add chart or Edit chart. Typing never draws this component again: each of its parts follows its own fields. */
+/** Add chart or Edit chart. */
 export function ChartForm({ subject }: { subject: FormSubject }) {
   const t = useWords();
   const { open, restored, startOver } = useOpenForm(subject);
   const joining = useJoining();
-  const { form, id } = open;
+  const form = useClientForm(open);
   return (
-    <Screen key={String(restored)} footer={<SaveButton open={open} onAdded={joining?.join} />}>
+    <Screen key={String(restored)} footer={<SaveButton form={form} onAdded={joining?.join} />}>
       <Header title={form.edited ? t.form.edit : t.form.add} />
       <Pinned>
-        <BirthPreview open={open} />
+        <BirthPreview form={form} />
       </Pinned>
       <Scroll>
         {restored && (
@@ -34,16 +38,21 @@ export function ChartForm({ subject }: { subject: FormSubject }) {
             <Button kind="quiet" label={t.form.startOver} onPress={startOver} />
           </Notice>
         )}
-        <NameAndGender form={form} />
-        {joining?.field}
-        <CalendarChoice form={form} />
-        <BirthDateField form={form} />
-        <BirthTimeFields form={form} />
-        <DuplicateNotice form={form} id={id} />
-        {form.edited && <BeforeAndAfter form={form} before={form.edited.pillars} />}
-        <PlaceFields form={form} />
-        <TagFields form={form} />
-        <PhoneField form={form} />
+        {!form.edited && <PastedMessage form={form} />}
+        <PastedPeople form={form} />
+        <Fragment key={form.person.values.id}>
+          <NameAndGender form={form} />
+          {joining?.field}
+          <CalendarChoice form={form} />
+          <BirthDateField form={form} />
+          <BirthTimeFields form={form} />
+          <DuplicateNotice form={form} />
+          {form.edited && <BeforeAndAfter form={form} before={form.edited.client.pillars} />}
+          <PlaceFields form={form} />
+          <KeepMessage form={form} />
+          <TagFields form={form} />
+          <PhoneField form={form} />
+        </Fragment>
       </Scroll>
     </Screen>
   );

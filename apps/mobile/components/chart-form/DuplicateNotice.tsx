@@ -1,24 +1,17 @@
 import { router } from 'expo-router';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { type ClientForm, useFormPart, useTypedBirth } from '@/store/chart-form/client-form-state';
-import { useSameClients } from '@/store/clients/client-lists';
+import type { ClientForm } from '@/store/chart-form/client-form';
 import { useWords } from '@/store/preferences';
 
-function SameClient({ id, name, solarBirthDate }: { id: string; name: string; solarBirthDate: string }) {
+export function DuplicateNotice({ form }: { form: ClientForm }) {
   const t = useWords();
-  const same = useSameClients(id, name, solarBirthDate).data?.[0];
-  if (!same) return null;
+  const { sameId, said } = form.person;
+  if (!sameId) return null;
+  if (said) return <Notice text={`${t.form.duplicate} ${t.paste.notDoubled}`} />;
   return (
     <Notice text={t.form.duplicate}>
-      <Button kind="quiet" label={t.form.openDuplicate} onPress={() => router.push(`/client/${same.id}`)} />
+      <Button kind="quiet" label={t.form.openDuplicate} onPress={() => router.push(`/client/${sameId}`)} />
     </Notice>
   );
-}
-
-/** The database is asked only once there are both a name and a date. */
-export function DuplicateNotice({ form, id }: { form: ClientForm; id: string }) {
-  const solarBirthDate = useTypedBirth(form)?.fields.solarBirthDate;
-  const name = useFormPart(form, ({ values, problems }) => (solarBirthDate && !problems.name ? values.name : ''));
-  return name && solarBirthDate ? <SameClient {...{ id, name, solarBirthDate }} /> : null;
 }

@@ -3,7 +3,7 @@ import { FieldPair } from '@/components/ui/FieldPair';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import { useTheme } from '@/components/ui/theme';
-import { type ClientForm, useFormPart } from '@/store/chart-form/client-form-state';
+import type { ClientForm } from '@/store/chart-form/client-form';
 import { useWords } from '@/store/preferences';
 import { GenderChoice } from './GenderChoice';
 import { useTextField } from './use-text-field';
@@ -11,16 +11,16 @@ import { useTextField } from './use-text-field';
 function NameField({ form }: { form: ClientForm }) {
   const t = useWords();
   const field = useTextField(form, 'name', 'date');
-  return <TextField label={t.form.name} autoFocus={!form.edited} autoCorrect={false} {...field} />;
+  return (
+    <TextField label={t.form.name} autoFocus={!form.edited && !form.values.message} autoCorrect={false} {...field} />
+  );
 }
 
 export function NameAndGender({ form }: { form: ClientForm }) {
   const t = useWords();
   const { narrow } = useTheme();
-  const { gender, error } = useFormPart(form, ({ values, problems, submitted }) => ({
-    gender: values.gender,
-    error: submitted ? problems.gender : undefined,
-  }));
+  const { gender } = form.person.values;
+  const error = form.submitted ? form.person.problems.gender : undefined;
   return (
     <>
       <FieldPair share={t.language === 'ko' ? 0.62 : narrow ? 0.44 : 0.52}>
@@ -28,13 +28,13 @@ export function NameAndGender({ form }: { form: ClientForm }) {
         <Field label={t.form.gender} error={error}>
           <GenderChoice
             value={gender}
-            onChange={(chosen) => form.set({ gender: chosen })}
+            onChange={(chosen) => form.change({ gender: chosen })}
             invalid={!!error}
             style={{ minHeight: 56 }}
           />
         </Field>
       </FieldPair>
-      {form.edited && gender !== form.edited.gender && <Notice kind="caution" text={t.form.genderChanged} />}
+      {form.edited && gender !== form.edited.client.gender && <Notice kind="caution" text={t.form.genderChanged} />}
     </>
   );
 }

@@ -9,8 +9,9 @@ import { degrees } from '@/lib/chart/ledger';
 import { placeEntry } from '@/lib/forms/client-form';
 import type { Words } from '@/lib/i18n';
 import { placeName } from '@/lib/places';
-import { type ClientForm, useFormPart } from '@/store/chart-form/client-form-state';
+import type { ClientForm } from '@/store/chart-form/client-form';
 import { useWords } from '@/store/preferences';
+import { useProfile } from '@/store/shell/practice';
 import { useTextField } from './use-text-field';
 
 export const farFromCity = (t: Words, placeId: string) =>
@@ -19,26 +20,30 @@ export const farFromCity = (t: Words, placeId: string) =>
 export function PlaceFields({ form }: { form: ClientForm }) {
   const t = useWords();
   const [choosing, setChoosing] = useState(false);
-  const { placeId, far, problem } = useFormPart(form, ({ values, birth, problems }) => ({
-    placeId: values.placeId,
-    far: birth.farLongitude !== undefined,
-    problem: problems.place,
-  }));
+  const { values, birth, problems, said } = form.person;
+  const { placeId } = values;
+  const name = placeName(t, placeId);
+  const isDefault = placeId === useProfile().defaultPlaceId && said && !said.spans.place;
   const longitude = useTextField(form, 'longitude');
   return (
     <>
       <FieldPair>
-        <ChoiceField label={t.form.place} value={placeName(t, placeId)} onPress={() => setChoosing(true)} />
+        <ChoiceField
+          label={t.form.place}
+          value={isDefault ? t.paste.byDefault(name) : name}
+          onPress={() => setChoosing(true)}
+        />
         <TextField label={t.form.longitude} inputMode="decimal" {...longitude} />
       </FieldPair>
-      {problem && <Notice kind="error" text={problem} />}
-      {far && <Notice kind="caution" text={farFromCity(t, placeId)} />}
+      {problems.place && <Notice kind="error" text={problems.place} />}
+      {birth.farLongitude !== undefined && <Notice kind="caution" text={farFromCity(t, placeId)} />}
       {choosing && (
         <PlaceDrawer
           title={t.form.place}
           chosenId={placeId}
+          startWith={placeId ? undefined : said?.problems.find(({ field }) => field === 'place')?.text}
           onClose={() => setChoosing(false)}
-          onPick={(place) => form.set(placeEntry(place))}
+          onPick={(place) => form.change(placeEntry(place))}
         />
       )}
     </>

@@ -7,10 +7,11 @@ import { goBack } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { useLeaveGuard } from '@/components/ui/use-leave-guard';
 import { degrees } from '@/lib/chart/ledger';
+import type { ReadEntry } from '@/lib/forms/client-form';
 import { useUnloadQuestion } from '@/lib/platform/unload-question';
 import { useAction } from '@/store/data/action';
-import { type OpenForm, useSaveForm } from '@/store/chart-form/client-form';
-import { TEXT_FIELDS, useFormPart } from '@/store/chart-form/client-form-state';
+import type { ClientForm } from '@/store/chart-form/client-form';
+import { type Saved, useSaveForm } from '@/store/chart-form/save-form';
 import { useWords } from '@/store/preferences';
 import { farFromCity } from './PlaceFields';
 
@@ -23,20 +24,24 @@ interface Question {
 }
 
 interface Props {
-  open: OpenForm;
-  /** What else to do with a client that was added. It gives the way on. */
-  onAdded?: (id: string) => Promise<() => void>;
+  form: ClientForm;
+  /** What to do with the clients that were added, in place of opening them. It gives the way on. */
+  onAdded?: (ids: string[]) => Promise<() => void>;
 }
 
+const openSaved =
+  ({ clientIds: [id], groupId }: Saved) =>
+  () =>
+    router.replace(groupId ? `/group/${groupId}` : `/client/${id}`);
+
 /** The form's two ways out: Save, and the question before anything typed is dropped. */
-export function SaveButton({ open, onAdded }: Props) {
+export function SaveButton({ form, onAdded }: Props) {
   const t = useWords();
-  const { form, id } = open;
-  const write = useSaveForm(open);
+  const { dirty, store } = form;
+  const write = useSaveForm(form);
   const [question, ask] = useState<Question>();
-  const dirty = useFormPart(form, (state) => state.dirty);
   const closing = (navigate: () => void) => () => {
-    form.store.setState({ closed: true });
+    store.setState({ closed: true });
     navigate();
   };
   useUnloadQuestion(dirty);
@@ -49,34 +54,34 @@ export function SaveButton({ open, onAdded }: Props) {
     }),
   );
 
-  const save = useAction(async () => {
+  const save = useAction(async (people: ReadEntry[]) => {
     ask(undefined);
-    if (!(await write())) return router.push('/paywall?for=client');
-    const onward = form.edited ? goBack : await onAdded?.(id);
-    leave(closing(onward ?? (() => router.replace(`/client/${id}`))));
+    const saved = await write(people, { grouped: !onAdded });
+    if (!saved) return router.push('/paywall?for=client');
+    leave(closing(form.edited ? goBack : ((await onAdded?.(saved.clientIds)) ?? openSaved(saved))));
   });
 
-  const submit = () => {
-    form.reread(t);
-    form.store.setState({ submitted: true, saveAsked: false });
-    const { problems, birth, values } = form.store.getState();
-    if (Object.values(problems).some(Boolean)) {
-      form.focus(TEXT_FIELDS.find((name) => problems[name]) ?? (problems.place ? 'longitude' : 'name'));
-    } else if (birth.farLongitude === undefined) save.run();
-    else {
+  const submit = () =>
+    form.submit((people) => {
+      const { birth, values } = people.find((person) => person.birth.farLongitude !== undefined) ?? {};
+      if (birth?.farLongitude === undefined || !values) return save.run(people);
       const title = t.form.longitudeFarTitle(degrees(birth.farLongitude));
       const detail = farFromCity(t, values.placeId);
-      ask({ title, detail, action: t.form.keepLongitude, harmless: true, onConfirm: save.run });
-    }
-  };
+      ask({ title, detail, action: t.form.keepLongitude, harmless: true, onConfirm: () => save.run(people) });
+    });
   useFocusEffect(() => {
-    if (form.store.getState().saveAsked) submit();
+    if (!store.getState().saveAsked) return;
+    store.setState({ saveAsked: false });
+    void submit();
   });
 
+  const ticked = form.people.filter(({ values }) => !form.values.leftOut.includes(values.id));
+  const opens = ticked.length === 1 && ticked[0]?.said && ticked[0].sameId;
+  const label = opens ? t.form.openDuplicate : ticked.length > 1 ? t.paste.saveAll(ticked.length) : t.common.save;
   return (
     <>
       {save.problem && <Notice kind="error" text={save.problem} />}
-      <Button label={t.common.save} onPress={submit} />
+      <Button label={label} disabled={ticked.length === 0} onPress={submit} />
       {question && (
         <Drawer title={question.title} onClose={() => ask(undefined)}>
           <Confirm {...question} onCancel={() => ask(undefined)} />

@@ -1,25 +1,46 @@
-import { useSyncExternalStore } from 'react';
-import type { TextInput } from 'react-native';
-import { useTheme } from '@/components/ui/theme';
-import { type ClientForm, errorOf, type TextName, useFormPart } from '@/store/chart-form/client-form-state';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { localDate } from '@/lib/format';
+import type { TextName } from '@/lib/forms/client-form';
+import { isMessage } from '@/lib/forms/client-form-message';
+import { useWholePaste } from '@/lib/platform/whole-paste';
+import type { ClientForm } from '@/store/chart-form/client-form';
+import { usePasteMessage } from './PasteButton';
 
-const unsubscribed = () => () => {};
+/** More than this arrives at once only by a paste. The shortest date has six digits. */
+const LONGEST_KEY = 5;
 
 /** The props of one of the form's text fields. With a `next` field, the return key moves on to it. */
 export function useTextField(form: ClientForm, name: TextName, next?: TextName) {
-  const shown = useFormPart(form, (state) => ({
-    revision: state.revisions[name],
-    error: errorOf(state, name),
-  }));
-  // The input owns its text, and takes it from here only with a new revision or theme. A key need not draw it again.
-  useTheme();
-  const text = useSyncExternalStore(unsubscribed, () => form.store.getState().values[name]);
+  const { values, birth, problems, doubts = {} } = form.person;
+  const { field, fieldState } = useController({
+    control: form.formControl.control,
+    name: `people.${form.values.at}.${name}`,
+  });
+  const text = values[name];
+  // The input owns its text. When anything but its own keys changes that, it starts afresh with a new revision.
+  const [held, hold] = useState({ text, revision: 0 });
+  if (held.text !== text) hold({ text, revision: held.revision + 1 });
+
+  const paste = usePasteMessage(form);
+  const wholePaste = useWholePaste();
+  function onChangeText(typed: string) {
+    hold({ text: typed, revision: held.revision });
+    const mayBeMessage = !form.edited && Math.abs(typed.length - text.length) > LONGEST_KEY;
+    if (mayBeMessage && isMessage(name, wholePaste(typed), localDate(Date.now()))) paste(wholePaste(typed));
+    else form.type(name, typed);
+  }
+
+  // Half-typed text is no error yet; one shows once the field is left, or the text can only be wrong.
+  const settled = name === 'date' ? birth.dateTypedInFull : name !== 'time' && name !== 'longitude';
+  const showsError = form.submitted || name in doubts || (text && (settled || fieldState.isTouched));
   return {
-    ...shown,
     text,
-    ref: (input: TextInput | null) => form.attach(name, input),
-    onChangeText: (typed: string) => form.type(name, typed),
-    onBlur: () => form.leave(name),
+    revision: held.revision,
+    error: showsError ? problems[name] : undefined,
+    ref: field.ref,
+    onChangeText,
+    onBlur: field.onBlur,
     returnKeyType: next ? ('next' as const) : ('done' as const),
     ...(next && { submitBehavior: 'submit' as const, onSubmitEditing: () => form.focus(next) }),
   };

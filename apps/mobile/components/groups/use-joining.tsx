@@ -10,7 +10,7 @@ const RELATIONS: MemberRelation[] = ['spouse', 'child', 'parent', 'sibling', 'fr
 
 /**
  * For Add chart opened with `?family=<client>` or `?group=<group>`, and otherwise null. `field` asks for the relation.
- * Nothing is written until `join` is given the saved client; it returns the way on to the group.
+ * Nothing is written until `join` is given the saved clients; it returns the way on to the group.
  */
 export function useJoining() {
   const t = useWords();
@@ -28,10 +28,13 @@ export function useJoining() {
         onChoose={setRelation}
       />
     ),
-    async join(clientId: string): Promise<() => void> {
-      if (group) return writes.join({ id: group }, { clientId, relation }).then(() => goBack);
-      const groupId = await writes.addToFamily(family!, { clientId, relation });
-      return () => router.replace(`/group/${groupId}`);
+    async join(clientIds: string[]): Promise<() => void> {
+      let groupId = group;
+      for (const clientId of clientIds.filter((id) => id !== family)) {
+        if (group) await writes.join({ id: group }, { clientId, relation });
+        else groupId = await writes.addToFamily(family!, { clientId, relation });
+      }
+      return group || !groupId ? goBack : () => router.replace(`/group/${groupId}`);
     },
   };
 }

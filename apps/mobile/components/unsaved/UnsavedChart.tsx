@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useStore } from 'zustand';
 import { ChartPair } from '@/components/chart/ChartPair';
 import { Reading } from '@/components/chart/Reading';
 import { GenderChoice } from '@/components/chart-form/GenderChoice';
@@ -8,25 +9,38 @@ import { Screen } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { type BirthPreview, isFuture, momentEntry, previewOf } from '@/lib/forms/birth-entry';
-import { type ClientForm, useFormPart } from '@/store/chart-form/client-form-state';
+import { placeEntry } from '@/lib/forms/client-form';
+import { useReadForm } from '@/store/chart-form/client-form';
+import type { OpenForm } from '@/store/chart-form/open-form';
+import type { Settled } from '@/store/school/school';
 import { useNow } from '@/store/shell/clock';
 import { useWords } from '@/store/preferences';
 import { Steppers, timeText } from './Steppers';
 
-/** The whole reading of the birth in a form. Stepping it leaves the form alone until a birth is settled on. */
-export function UnsavedChart({ form, typed }: { form: ClientForm; typed: BirthPreview }) {
-  const t = useWords();
-  const [shown, show] = useState(typed);
-  const entry = useFormPart(form, ({ values }) => values);
-  const [gender, setGender] = useState(entry.gender);
-  const held = useFormPart(form, (state) => state.held);
-  const hold = (birth?: BirthPreview) => form.store.setState({ held: birth });
-  const future = isFuture(shown.chart, useNow());
+type Form = ReturnType<typeof useReadForm>;
 
+const placeOf = ({ fields }: BirthPreview) => placeEntry({ ...fields, id: fields.placeId });
+
+function SteppedChart({ form, typed }: { form: Form; typed: BirthPreview }) {
+  const t = useWords();
+  const { change, store } = form;
+  const { gender, calendar } = form.person.values;
+  const [shown, show] = useState(typed);
+  const held = useStore(store, (state) => state.held);
+  const hold = (birth?: BirthPreview) => store.setState({ held: birth });
+  const refusedTime = shown.chart.precision === 'unknown' ? form.person.birth.refusedTime : undefined;
+  const obstacle = isFuture(shown.chart, useNow()) ? t.form.future : refusedTime;
+
+  const choose = (chosen: Settled) => {
+    show(previewOf({ ...shown.fields, ...chosen }));
+    if (!chosen.termChoice || shown.fields.solarBirthDate === typed.fields.solarBirthDate) change(chosen);
+  };
   const settle = () => {
     const { school, termChoice } = shown.fields;
-    form.set({ ...momentEntry(t, shown.fields, entry.calendar), school, termChoice, gender });
-    form.store.setState({ saveAsked: !form.edited });
+    // A longitude that the form refuses stays there to be corrected.
+    const moved = JSON.stringify(placeOf(shown)) !== JSON.stringify(placeOf(typed));
+    change({ ...momentEntry(t, shown.fields, calendar), ...(moved && placeOf(shown)), school, termChoice });
+    store.setState({ saveAsked: !form.edited });
     goBack();
   };
   const dayText = (date: string) => (date.startsWith(shown.fields.solarBirthDate.slice(0, 4)) ? date.slice(5) : date);
@@ -39,24 +53,27 @@ export function UnsavedChart({ form, typed }: { form: ClientForm; typed: BirthPr
   return (
     <Screen
       footer={
-        future ? (
-          <Text variant="label" tone="muted" center dense>
-            {t.form.future}
-          </Text>
-        ) : (
-          <Button label={form.edited ? t.unsaved.use : t.unsaved.save} onPress={settle} />
-        )
+        <>
+          {obstacle && (
+            <Text variant="label" tone="muted" center dense>
+              {obstacle}
+            </Text>
+          )}
+          {obstacle !== t.form.future && (
+            <Button label={form.edited ? t.unsaved.use : t.unsaved.save} disabled={!!obstacle} onPress={settle} />
+          )}
+        </>
       }
     >
       <Header title={t.unsaved.title} />
       <Reading
         person={{ ...shown.fields, gender }}
-        onSettle={(settled) => show(previewOf({ ...shown.fields, ...settled }))}
+        onSettle={choose}
         top={
           <>
             <Steppers shown={shown} typedTime={typed.fields.birthTime} onShow={show} />
             <Row wrap>
-              <GenderChoice value={gender} onChange={setGender} style={{ flexGrow: 1 }} />
+              <GenderChoice value={gender} onChange={(chosen) => change({ gender: chosen })} style={{ flexGrow: 1 }} />
               <Button kind="quiet" icon="pin-outline" label={t.unsaved.hold} onPress={() => hold(shown)} />
             </Row>
             {!gender && (
@@ -86,4 +103,11 @@ export function UnsavedChart({ form, typed }: { form: ClientForm; typed: BirthPr
       />
     </Screen>
   );
+}
+
+/** The whole reading of the birth in a form. Its gender and school are the form's; its steps are not, until it is saved. */
+export function UnsavedChart({ open }: { open: OpenForm }) {
+  const form = useReadForm(open);
+  const typed = form.person.birth.preview;
+  return typed && <SteppedChart form={form} typed={typed} />;
 }

@@ -105,15 +105,12 @@ export async function findNextPlanned(db: Database): Promise<string | null> {
 }
 
 /** Clients other than `id` with this name and solar birth date: perhaps the person being added. */
-export async function findSameClients(
-  db: Database,
+export function findSameClients(
+  sql: Pick<Database, 'all'>,
   { id, name, solarBirthDate }: Pick<Client, 'id' | 'name' | 'solarBirthDate'>,
-): Promise<ClientRow[]> {
-  return decode(
-    await db.all(
-      `SELECT ${CLIENT_ROW} FROM clients
-       WHERE shown AND nameKey = $nameKey AND solarBirthDate = $solarBirthDate AND id <> $id`,
-      { id, nameKey: foldName(name), solarBirthDate, ...clientRowParams(db) },
-    ),
+): Promise<{ id: string }[]> {
+  return sql.all(
+    'SELECT id FROM clients WHERE shown AND nameKey = $nameKey AND solarBirthDate = $solarBirthDate AND id <> $id',
+    { id, nameKey: foldName(name), solarBirthDate },
   );
 }

@@ -39,17 +39,14 @@ function toStored(fields: ClientFields, stored?: Client) {
  * Adds a client. With a `cap`, adding to that many clients or more fails as `clientCap`. Whether the birth lies in the
  * future is the form's to check.
  */
-export function saveClient(
-  db: Database,
-  { id, ...fields }: ClientInput,
-  { cap }: { cap?: number } = {},
-): Promise<Client> {
-  return db.write('save', async (tx) => {
-    const [stored] = await readRecords(tx, 'client', [id]);
-    if (cap !== undefined && !isShown(stored) && (await countClients(tx)) >= cap) throw new DbFailure('clientCap');
-    return (await saveRecord(tx, 'client', { id, fields: toStored(fields, stored) })).record;
-  });
+export async function writeClient(tx: Transaction, { id, ...fields }: ClientInput, cap?: number): Promise<Client> {
+  const [stored] = await readRecords(tx, 'client', [id]);
+  if (cap !== undefined && !isShown(stored) && (await countClients(tx)) >= cap) throw new DbFailure('clientCap');
+  return (await saveRecord(tx, 'client', { id, fields: toStored(fields, stored) })).record;
 }
+
+export const saveClient = (db: Database, client: ClientInput, { cap }: { cap?: number } = {}) =>
+  db.write('save', (tx) => writeClient(tx, client, cap));
 
 /** Saves over a client that another device may have binned or deleted meanwhile: what was typed brings it back, whole. */
 export async function editClient(tx: Transaction, id: string, fields: ClientFields, seen?: Seen) {

@@ -13,7 +13,7 @@ export type Member = { client: Client; relation: MemberRelation };
 
 export type Relative = Pick<GroupMember, 'clientId' | 'relation'>;
 
-async function writeMember(tx: Transaction, member: MemberKey & Relative): Promise<void> {
+export async function writeMember(tx: Transaction, member: MemberKey & Relative): Promise<void> {
   const parents = await tx.first(
     `SELECT 1 FROM groups, clients
      WHERE groups.id = $groupId AND clients.id = $clientId AND groups.shown AND clients.shown`,

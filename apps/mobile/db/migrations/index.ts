@@ -6,6 +6,7 @@ import { addListKeys } from './second-lists';
 import { addRecordFields } from './second-records';
 import { addStamps } from './second-stamps';
 import { addDraftVersions } from './third-drafts';
+import { addLunarCheck } from './third-lunar-check';
 import { addReadingFields } from './third-records';
 import { addSessionIndexes } from './third-session-indexes';
 
@@ -13,5 +14,5 @@ import { addSessionIndexes } from './third-session-indexes';
 export const MIGRATIONS: ((sql: Sql) => Promise<void>)[][] = [
   [(sql) => sql.exec(FIRST)],
   [addRecordFields, addStamps, addListKeys, addEarlierTexts, addImports],
-  [addReadingFields, addDraftVersions, addSessionIndexes],
+  [addLunarCheck, addReadingFields, addDraftVersions, addSessionIndexes],
 ];

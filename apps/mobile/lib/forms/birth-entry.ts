@@ -3,14 +3,12 @@ import { calculateChart, type Chart, leapMonthOf, placeById } from '@saju/engine
 import {
   type BirthDate,
   type BirthTime,
-  dateReadings,
   type DayProblem,
   namedHourText,
   parseBirthTime,
   type Parsed,
   parseLongitude,
   readBirthDate,
-  splitCell,
   UNKNOWN_TIME,
 } from '@saju/intake/typed';
 import { type BirthFields, birthOf, type Client, lunarFields } from '@saju/records';
@@ -18,8 +16,12 @@ import { chartOf } from '../chart/chart-of';
 import { localDate } from '../format';
 import type { Words } from '../i18n';
 
-export interface BirthEntry extends Pick<Client, 'placeId' | 'timeZone' | 'school' | 'termChoice'> {
-  calendar: Client['calendarInput'];
+/** The texts as they are typed, and the switches as the practitioner set them. */
+export interface BirthEntry extends Pick<Client, 'placeId' | 'timeZone' | 'termChoice'> {
+  /** Until one is chosen, the practitioner's default at the time of saving. */
+  school: Client['school'] | 'default';
+  /** Null for a message that names none. */
+  calendar: Client['calendarInput'] | null;
   leap: boolean;
   date: string;
   time: string;
@@ -67,28 +69,6 @@ export function momentEntry(t: Words, birth: BirthFields, calendar: BirthEntry['
   };
 }
 
-/** What a whole date's text says beside the date: its calendar and its time. A half-typed date says nothing. */
-export function saidWithDate(text: string): Partial<BirthEntry> {
-  const cell = splitCell(text).value;
-  if (!cell || dateReadings(cell.date).problem) return {};
-  const time = parseBirthTime(cell.time).value;
-  const timeUnknown = time?.birthTime === null && time.namedHour === null;
-  return {
-    ...(cell.calendar && { calendar: cell.calendar }),
-    ...(cell.leap !== undefined && { leap: cell.leap }),
-    ...(cell.time && { time: timeUnknown ? '' : cell.time, timeUnknown }),
-  };
-}
-
-const readDay = ({ date, calendar, leap }: BirthEntry, today: string) => readBirthDate(date, { calendar, leap, today });
-
-/** The date field without the calendar and time that it has handed on, which could later contradict their own fields. */
-export function dateAlone(entry: BirthEntry, now: number): string {
-  const cell = splitCell(entry.date).value;
-  if (!cell || !(cell.calendar || cell.time)) return entry.date;
-  return readDay(entry, localDate(now)).value?.written ?? cell.date;
-}
-
 /** A two-digit year may have been meant for a birth that is planned, if that would be within this many years. */
 const PLANNING_YEARS = 5;
 
@@ -122,7 +102,9 @@ export const isFuture = (chart: Chart, now: number) =>
 const FAR_DEGREES = 15;
 
 export interface BirthReading {
-  problems: Partial<Record<'date' | 'time' | 'place' | 'longitude', string>>;
+  problems: Partial<Record<'calendar' | 'date' | 'time' | 'place' | 'longitude', string>>;
+  /** Why the time that was typed is none. The preview then has no hour, though the hour is not unknown. */
+  refusedTime?: string;
   /** Tells a date that does not exist from one that may be half typed. */
   dateTypedInFull: boolean;
   dateHint?: string;
@@ -132,24 +114,30 @@ export interface BirthReading {
   preview?: BirthPreview;
 }
 
-export function readBirth(t: Words, entry: BirthEntry, now: number): BirthReading {
-  const { placeId, timeZone, school, termChoice, repeatedHour } = entry;
+/** Of an entry as it is shown. */
+export function readBirth(t: Words, entry: BirthEntry, defaultSchool: Client['school'], now: number): BirthReading {
+  const { calendar, leap, placeId, timeZone, termChoice, repeatedHour } = entry;
+  const school = entry.school === 'default' ? defaultSchool : entry.school;
   const today = localDate(now);
-  const day = readDay(entry, today);
+  const day = readBirthDate(entry.date, { calendar: calendar ?? undefined, leap, today });
   const time = readTime(t, entry);
+  const strayText = parseBirthTime(day.value?.time ?? '').problem === 'format' ? t.form.afterDate : undefined;
   const usual = placeById(placeId)?.longitude;
   const typed = parseLongitude(entry.longitude, usual);
   const longitude = typed ?? usual ?? 0;
   const reading: BirthReading = {
     problems: {
-      date: day.problem && dayProblemText(t, day.problem),
+      calendar: calendar ? undefined : t.paste.noCalendar,
+      date: day.problem && day.problem.code !== 'noCalendar' ? dayProblemText(t, day.problem) : strayText,
       time: time.problem,
-      longitude: typed === undefined ? t.form.longitudeProblem : undefined,
+      place: placeId ? undefined : t.form.placeMissing,
+      longitude: placeId && typed === undefined ? t.form.longitudeProblem : undefined,
     },
-    dateTypedInFull: !day.problem || !(day.problem.code in t.entry.dateProblems),
+    refusedTime: strayText ?? (entry.time.trim() ? time.problem : undefined),
+    dateTypedInFull: day.problem ? !(day.problem.code in t.entry.dateProblems) : !strayText,
     farLongitude: Math.abs(longitude - (usual ?? longitude)) > FAR_DEGREES ? longitude : undefined,
   };
-  if (day.problem) return reading;
+  if (day.problem || !placeId) return reading;
 
   const moment = { solarBirthDate: day.value.solarBirthDate, ...(time.value ?? UNKNOWN_TIME), repeatedHour };
   const birth = { ...moment, placeId, longitude, timeZone, school, termChoice };

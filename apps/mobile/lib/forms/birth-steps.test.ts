@@ -59,3 +59,9 @@ test('the first and last minute of a span on the clock have its branch, and thei
   const school = { correction: 'flat30', ratHour: 'nextDay', startingAge: 'exact' };
   expect(clockSpan(born('2027-03-15', null, { school }), 12)).toBe('23:30–00:29');
 });
+
+test('a step into the 子 hour keeps the birthday, though the sun is still on the day before', () => {
+  const next = stepHour(born('1987-08-04', '00:30'), 1, '00:30');
+  expect(next.fields).toMatchObject({ solarBirthDate: '1987-08-04', namedHour: 0 });
+  expect(dayAndHour(next)).toBe('乙酉 丙子');
+});

@@ -53,7 +53,10 @@ function nextNamedHour(from: BirthPreview, step: Step): BirthPreview | undefined
  * In the branch of the `typedTime`, that time comes back.
  */
 export function stepHour(from: BirthPreview, step: Step, typedTime: string | null): BirthPreview | undefined {
-  const named = nextNamedHour(from, step);
+  const next = nextNamedHour(from, step);
+  // The 子 hour can be named from either of its dates, and the birthday stays if it is one of them.
+  const halves = [0, LATE_RAT_HOUR].map((half) => atNamedHour(from, half, from.fields.solarBirthDate));
+  const named = halves.find((half) => half && next && isSameChart(half.chart, next.chart)) ?? next;
   if (!named || !typedTime) return named;
   const typed = [0, 1, -1]
     .map((days) => moved(named, shifted(named.fields.solarBirthDate, days), { birthTime: typedTime, namedHour: null }))

@@ -1,12 +1,16 @@
-import { DEFAULT_PLACE_ID, type Place, placeById } from '@saju/engine';
+import { DEFAULT_PLACE_ID, placeById } from '@saju/engine';
 import { splitTags } from '@saju/intake/typed';
-import { type Client, type Practitioner, TEXT_LIMITS } from '@saju/records';
+import { type Client, TEXT_LIMITS } from '@saju/records';
 import { degrees } from '../chart/ledger';
 import { lengthProblem } from '../format';
 import type { Words } from '../i18n';
-import { type BirthEntry, type BirthReading, momentEntry } from './birth-entry';
+import { type BirthEntry, type BirthReading, momentEntry, readBirth } from './birth-entry';
+import { shownEntry } from './birth-switches';
 
-export interface ClientFormValues {
+/** One person in the chart form. */
+export interface ClientEntry extends BirthEntry {
+  /** The client's, made beforehand so that a double tap saves one. */
+  id: string;
   name: string;
   /** Never preselected: a wrong one would turn the luck cycles round unnoticed. */
   gender: Client['gender'] | null;
@@ -16,21 +20,19 @@ export interface ClientFormValues {
   phone: string;
 }
 
-/** All that the chart form holds. */
-export type ClientEntry = ClientFormValues & BirthEntry;
-
 export const tagsOf = (memo: string) => memo.split('\n').filter(Boolean);
 
-export const allTags = ({ tags, nextTag }: ClientFormValues) => [...new Set([...tags, ...splitTags(nextTag)])];
+export const allTags = ({ tags, nextTag }: ClientEntry) => [...new Set([...tags, ...splitTags(nextTag)])];
 
-export const placeEntry = ({ id, timeZone, longitude }: Place) => ({
+export const placeEntry = ({ id, timeZone, longitude }: Pick<Client, 'id' | 'timeZone' | 'longitude'>) => ({
   placeId: id,
   timeZone,
   longitude: degrees(longitude),
 });
 
-export function blankEntry({ defaultPlaceId, defaultSchool }: Practitioner, date = ''): ClientEntry {
+export function blankEntry(id: string, defaultPlaceId: string, date = ''): ClientEntry {
   return {
+    id,
     name: '',
     gender: null,
     calendar: 'solar',
@@ -40,7 +42,7 @@ export function blankEntry({ defaultPlaceId, defaultSchool }: Practitioner, date
     timeUnknown: false,
     repeatedHour: 'first',
     ...placeEntry(placeById(defaultPlaceId) ?? placeById(DEFAULT_PLACE_ID)!),
-    school: defaultSchool,
+    school: 'default',
     termChoice: null,
     tags: [],
     nextTag: '',
@@ -49,9 +51,9 @@ export function blankEntry({ defaultPlaceId, defaultSchool }: Practitioner, date
 }
 
 export function entryOf(t: Words, client: Client): ClientEntry {
-  const { name, gender, placeId, timeZone, school, termChoice, phone } = client;
+  const { id, name, gender, placeId, timeZone, school, termChoice, phone } = client;
   return {
-    ...{ name, gender, placeId, timeZone, school, termChoice, phone },
+    ...{ id, name, gender, placeId, timeZone, school, termChoice, phone },
     ...momentEntry(t, client, client.calendarInput),
     longitude: degrees(client.longitude),
     tags: tagsOf(client.memo),
@@ -59,10 +61,10 @@ export function entryOf(t: Words, client: Client): ClientEntry {
   };
 }
 
-const nameOf = ({ name }: ClientFormValues) => name.trim().replace(/\s+/g, ' ');
+const nameOf = ({ name }: ClientEntry) => name.trim().replace(/\s+/g, ' ');
 
 /** What is wrong with each field outside the birth. */
-export function personProblems(t: Words, values: ClientFormValues) {
+function personProblems(t: Words, values: ClientEntry) {
   const name = nameOf(values);
   return {
     name: name ? lengthProblem(t, name, TEXT_LIMITS.clientName) : t.form.nameMissing,
@@ -72,11 +74,39 @@ export function personProblems(t: Words, values: ClientFormValues) {
   };
 }
 
-/** An entry with the reading of its birth. */
+/** The fields that are typed in, in the order of the screen. */
+export const TEXT_FIELDS = ['name', 'date', 'time', 'longitude', 'nextTag', 'phone'] as const;
+export type TextName = (typeof TEXT_FIELDS)[number];
+
+/** An entry as it is shown, with the reading of its birth. */
 export interface ReadEntry {
   values: ClientEntry;
   birth: BirthReading;
+  problems: BirthReading['problems'] & Partial<Record<TextName | 'gender', string>>;
 }
+
+export interface Setting {
+  t: Words;
+  now: number;
+  defaultSchool: Client['school'];
+  /** The entry of the client that is being edited. */
+  stored?: ClientEntry;
+}
+
+const birthText = (entry: ClientEntry) =>
+  JSON.stringify({ ...entry, name: 0, gender: 0, tags: 0, nextTag: 0, phone: 0 });
+
+/** All that the form shows and saves follows from here, so the keys that led to an entry cannot matter. */
+export function readEntry(entry: ClientEntry, { t, now, defaultSchool, stored }: Setting): ReadEntry {
+  const values = shownEntry(entry);
+  const read = readBirth(t, values, defaultSchool, now);
+  // A stored birth that is left alone is not saved, so it need not be one that this device would accept.
+  const leftAlone = stored && birthText(entry) === birthText(stored);
+  const birth = leftAlone ? { ...read, problems: {}, farLongitude: undefined } : read;
+  return { values, birth, problems: { ...personProblems(t, values), ...birth.problems } };
+}
+
+export const firstProblem = ({ problems }: ReadEntry) => Object.values(problems).find(Boolean);
 
 /** The client's fields in the parts that are saved separately. A birth is one part, so that two can never be mixed. */
 function partsOf({ values, birth }: ReadEntry) {

@@ -110,6 +110,10 @@ export const form = {
     (year) => `Read as ${year}. For ${year + 100}, type all four digits of the year.`,
   ),
   future: both('아직 오지 않은 생년월일시는 저장할 수 없습니다.', 'A birth in the future cannot be saved.'),
+  afterDate: both(
+    '날짜 뒤의 글을 시각으로 읽을 수 없습니다. 고치거나 지워 주세요.',
+    'What follows the date is not a time. Correct or remove it.',
+  ),
   time: both('태어난 시각', 'Birth time'),
   timeMissing: both('시각을 입력하거나 ‘모름’을 켜 주세요.', 'Enter a time, or switch on Unknown.'),
   timeUnknown: both('모름', 'Unknown'),
@@ -124,6 +128,7 @@ export const form = {
   ),
   repeats: both({ first: '첫 번째', second: '두 번째' }, { first: 'First', second: 'Second' }),
   place: both('출생지', 'Birthplace'),
+  placeMissing: both('출생지를 골라 주세요.', 'Choose a birthplace.'),
   unknownPlace: both(
     '이 버전에 없는 출생지입니다. 생년월일시를 고치려면 앱을 업데이트하거나 출생지를 다시 골라 주세요.',
     'This version lacks this birthplace. To change the birth, update the app or choose another place.',

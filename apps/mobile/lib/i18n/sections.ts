@@ -10,6 +10,7 @@ export { groups, compare } from './compare';
 export { events } from './events';
 export { entry, form, unsaved } from './form';
 export { lock } from './lock';
+export { paste, lunarCheck } from './paste';
 export { luck, stars, school, shown } from './reading';
 export { search } from './search';
 export { sessions, standingNote, takingBack } from './sessions';

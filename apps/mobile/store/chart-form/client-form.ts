@@ -1,93 +1,110 @@
-// Opening, keeping and saving the chart form.
-import { useEffect, useState } from 'react';
-import { changeClient, type OpenedClient } from '@/db/clients/clients';
-import type { Database } from '@/db/connection/database';
-import { blankEntry, changedFields, entryOf, fieldsOf } from '@/lib/forms/client-form';
-import { type ClientForm, createClientForm } from './client-form-state';
-import { rememberClient, useKeptFromPurge } from '../clients/clients';
-import { saveWithinPlan } from '../account/plan';
-import { useDb, useProfile } from '../shell/practice';
+// The chart form as its screens see it. Everything here is worked out from its values.
+import type { MessagePerson } from '@saju/intake/typed';
+import { type FieldErrors, type ResolverResult, useForm, useFormState, useWatch } from 'react-hook-form';
+import { findSameClients } from '@/db/clients/client-list';
+import { localDate } from '@/lib/format';
+import {
+  blankEntry,
+  type ClientEntry,
+  type ReadEntry,
+  readEntry,
+  type Setting,
+  TEXT_FIELDS,
+  type TextName,
+} from '@/lib/forms/client-form';
+import { messageDoubts } from '@/lib/forms/client-form-message';
+import { useRead } from '../data/queries';
 import { useWords } from '../preferences';
+import { useNow } from '../shell/clock';
+import { useDb, useProfile } from '../shell/practice';
+import type { FormValues } from './form-control';
+import { isDirty, type OpenForm } from './open-form';
 
-/** What a form is opened on. Forms with the same `key` are for the same job. */
-export interface FormSubject {
-  key: string;
-  edited?: OpenedClient;
-  date?: string;
+export interface Person extends ReadEntry {
+  /** What a pasted message says of them, and why it left a field empty. */
+  said?: MessagePerson;
+  doubts?: ReturnType<typeof messageDoubts>;
+  /** A client who is here already under this name and birth date. */
+  sameId?: string;
 }
 
-export interface OpenForm {
-  /** The client's, made when the form opens so that a double tap saves one. */
-  id: string;
-  form: ClientForm;
-  edited: FormSubject['edited'];
+function readPeople({ people, message }: FormValues, setting: Setting, sameIds?: (string | undefined)[]): Person[] {
+  return people.map((entry, index) => {
+    const person = { ...readEntry(entry, setting), said: message?.said[index], sameId: sameIds?.[index] };
+    if (!person.said) return person;
+    // A message never changes a client who is here, so it need not say all of them.
+    if (person.sameId) return { ...person, problems: {} };
+    const doubts = messageDoubts(setting.t, person.said, person.values);
+    return { ...person, doubts, problems: { ...person.problems, ...doubts } };
+  });
 }
 
-interface Forms {
-  /** By id. */
-  showing: Map<string, OpenForm>;
-  /** By key: those taken away without a question, as the browser's Back does. */
-  dropped: Map<string, OpenForm>;
+function errorsOf({ problems }: Person) {
+  const found = Object.entries(problems).filter(([, message]) => message);
+  if (found.length === 0) return undefined;
+  return Object.fromEntries(found.map(([name, message]) => [name, { type: 'validate', message }]));
 }
 
-const formsByAccount = new WeakMap<Database, Forms>();
-
-function forms(db: Database): Forms {
-  const known = formsByAccount.get(db) ?? { showing: new Map(), dropped: new Map() };
-  formsByAccount.set(db, known);
-  return known;
+/** The database is asked only of those who have both a name and a date. */
+function useSameIds(people: ReadEntry[]) {
+  const asked = people.map(({ values: { id, name }, birth: { preview }, problems }) =>
+    preview && !problems.name ? { id, name, solarBirthDate: preview.fields.solarBirthDate } : null,
+  );
+  return useRead([['client'], 'same clients', asked], (db) =>
+    Promise.all(asked.map(async (person) => (person ? (await findSameClients(db, person))[0]?.id : undefined))),
+  ).data;
 }
 
-/** A fresh form, or the one for this job that was dropped with something typed in it. */
-export function useOpenForm({ key, edited, date }: FormSubject) {
+export function useReadForm(open: OpenForm) {
   const t = useWords();
+  const { defaultSchool } = useProfile();
+  const setting: Setting = { t, defaultSchool, now: useNow(), stored: open.edited && open.start };
+  const values = useWatch({ control: open.formControl.control }) as FormValues;
+  const people = readPeople(values, setting);
+  const change = (changes: Partial<ClientEntry>) => open.change(t, changes);
+  return { ...open, setting, values, people, person: people[values.at]!, change };
+}
+
+export function useClientForm(open: OpenForm) {
   const db = useDb();
-  const profile = useProfile();
-  const fresh = () => {
-    const client = edited?.client;
-    const form = createClientForm(t, client ? entryOf(t, client) : blankEntry(profile, date), client);
-    return { open: { id: client?.id ?? db.newId(), form, edited }, restored: false };
-  };
-  const [{ open, restored }, setOpen] = useState(() => {
-    const dropped = forms(db).dropped.get(key);
-    return dropped ? { open: dropped, restored: true } : fresh();
+  const { defaultPlaceId } = useProfile();
+  const form = useReadForm(open);
+  const { setting, values } = form;
+  const sameIds = useSameIds(form.people);
+  const people = sameIds?.some(Boolean) ? readPeople(values, setting, sameIds) : form.people;
+
+  const { control, handleSubmit, setFocus, setValue } = useForm<FormValues, unknown, ReadEntry[]>({
+    formControl: open.formControl,
+    shouldFocusError: false,
+    reValidateMode: 'onSubmit',
+    resolver(entered): ResolverResult<FormValues, ReadEntry[]> {
+      const all = readPeople(entered, { ...setting, now: Date.now() }, sameIds);
+      const isTicked = (person: Person) => !entered.leftOut.includes(person.values.id);
+      const errors = all.map((person) => (isTicked(person) ? errorsOf(person) : undefined));
+      if (errors.some(Boolean)) return { values: {}, errors: { people: errors } };
+      return { values: all.filter(isTicked), errors: {} };
+    },
   });
 
-  useEffect(() => {
-    const { showing, dropped } = forms(db);
-    dropped.delete(key);
-    showing.set(open.id, open);
-    return () => {
-      showing.delete(open.id);
-      const { dirty, closed } = open.form.store.getState();
-      if (dirty && !closed) dropped.set(key, open);
-    };
-  }, [db, key, open]);
-  useKeptFromPurge(edited?.client.id);
-  useEffect(() => open.form.reread(t), [open, t]);
+  function showFault({ people: errors = [] }: FieldErrors<FormValues>) {
+    const at = errors.findIndex?.(Boolean) ?? 0;
+    const fault = errors[at] ?? {};
+    setValue('at', at);
+    setFocus(`people.${at}.${TEXT_FIELDS.find((name) => name in fault) ?? ('place' in fault ? 'longitude' : 'name')}`);
+  }
 
-  return { open, restored, startOver: () => setOpen(fresh()) };
-}
-
-/** For a screen opened from a form: that form, and the birth that was typed in it. */
-export function useFormBelow(id: string) {
-  const db = useDb();
-  const [below] = useState(() => {
-    const form = forms(db).showing.get(id)?.form;
-    const typed = form?.store.getState().birth.preview;
-    return form && typed && { form, typed };
-  });
-  return below;
-}
-
-/** Saves a form that has no problems. False, with nothing saved, if the plan has no room for another client. */
-export function useSaveForm({ id, form, edited }: OpenForm) {
-  const db = useDb();
-  return async () => {
-    const entry = form.store.getState();
-    if (!edited) return saveWithinPlan(db, { id, ...fieldsOf(entry) });
-    const fields = changedFields(form.start, entry);
-    if (Object.keys(fields).length > 0) rememberClient((await changeClient(db, id, fields, edited.seen)).client);
-    return true;
+  return {
+    ...form,
+    people,
+    person: people[values.at]!,
+    dirty: isDirty(open, values.people),
+    submitted: useFormState({ control }).isSubmitted,
+    type: (name: TextName, text: string) => open.type(setting.t, name, text),
+    paste: (text: string) =>
+      open.paste(setting.t, text, localDate(Date.now()), () => blankEntry(db.newId(), defaultPlaceId)),
+    focus: (name: TextName) => setFocus(`people.${values.at}.${name}`),
+    submit: (save: (people: ReadEntry[]) => void) => handleSubmit(save, showFault)(),
   };
 }
+
+export type ClientForm = ReturnType<typeof useClientForm>;

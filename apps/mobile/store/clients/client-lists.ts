@@ -1,6 +1,6 @@
 import type { SortPref } from '@saju/records';
 import { useEffect } from 'react';
-import { type ClientRow, findNextPlanned, findSameClients, listClients, listInitials } from '@/db/clients/client-list';
+import { type ClientRow, findNextPlanned, listClients, listInitials } from '@/db/clients/client-list';
 import { countClients } from '@/db/clients/clients';
 import type { Database } from '@/db/connection/database';
 import { isPlanned } from '@/lib/forms/session-form';
@@ -31,8 +31,3 @@ export function useVisitsComingDue(): void {
 }
 
 export const useClientCount = () => useRead([['client'], 'client count'], countClients);
-
-export const useSameClients = (id: string, name: string, solarBirthDate = '') =>
-  useRead([['client'], 'same clients', id, name, solarBirthDate], (db) =>
-    findSameClients(db, { id, name, solarBirthDate }),
-  );

@@ -1,4 +1,5 @@
 import { SyncNotices } from '@/components/sync/SyncNotices';
+import { LunarCheck } from '@/components/chart-form/LunarCheck';
 import { ClientCounter } from '@/components/clients/ClientCounter';
 import { ClientList } from '@/components/clients/ClientList';
 import { SortChips } from '@/components/clients/SortChips';
@@ -15,6 +16,7 @@ const notices = (
   <Column gap="sm" style={{ paddingTop: 4 }}>
     <Later>
       <SyncNotices />
+      <LunarCheck />
       <DraftOffers />
       <FollowUpBanner />
     </Later>

@@ -1,0 +1,61 @@
+// Saving the people of a pasted message, all of them or none.
+import { type Client, toStoredText } from '@saju/records';
+import type { Database, Transaction } from '../connection/database';
+import { writeGroup } from '../groups/groups';
+import { writeMember } from '../groups/members';
+import { saveRecord } from '../writing/saves';
+import { AMONG_IDS, readRecords } from '../writing/tables';
+import { findSameClients } from './client-list';
+import { type ClientInput, writeClient } from './clients';
+
+interface Request {
+  clients: ClientInput[];
+  /** Becomes a session of the first client. */
+  note?: string;
+  /** For the group that several clients are put in. */
+  groupName?: string;
+}
+
+export interface Saved {
+  clientIds: string[];
+  groupId?: string;
+}
+
+async function keepNote(tx: Transaction, { id: clientId, pillars }: Client, note: string) {
+  const same = 'SELECT 1 FROM sessions WHERE clientId = $clientId AND shown AND note = $note';
+  if (await tx.first(same, { clientId, note })) return;
+  const at = new Date(tx.now()).toISOString();
+  const fields = { clientId, at, topic: '', note, followUp: null, pillarsAsRead: pillars };
+  await saveRecord(tx, 'session', { id: tx.newId(), fields });
+}
+
+/** A group that has them all already, or else a new one. */
+async function groupOf(tx: Transaction, clientIds: string[], name: string): Promise<string> {
+  const known = await tx.first<{ groupId: string }>(
+    `SELECT groupId FROM members CROSS JOIN groups ON groups.id = groupId
+     WHERE clientId ${AMONG_IDS} AND members.deletedAt IS NULL AND groups.shown
+     GROUP BY groupId HAVING count(*) = json_array_length($ids)`,
+    { ids: JSON.stringify(clientIds) },
+  );
+  if (known) return known.groupId;
+  const { id: groupId } = await writeGroup(tx, { id: tx.newId(), name });
+  for (const [index, clientId] of clientIds.entries()) {
+    await writeMember(tx, { groupId, clientId, relation: index === 0 ? 'self' : 'other' });
+  }
+  return groupId;
+}
+
+/** Someone who is here already, by name and birth date, stays as they are. Passing `cap` fails as `clientCap`. */
+export function saveRequest(db: Database, { clients, note, groupName }: Request, cap?: number): Promise<Saved> {
+  return db.write('save', async (tx) => {
+    const ids = new Set<string>();
+    for (const client of clients) {
+      const [same] = await findSameClients(tx, client);
+      ids.add((same ?? (await writeClient(tx, client, cap))).id);
+    }
+    const clientIds = [...ids];
+    const [first] = await readRecords(tx, 'client', clientIds.slice(0, 1));
+    if (first && note) await keepNote(tx, first, toStoredText(note));
+    return { clientIds, groupId: groupName && ids.size > 1 ? await groupOf(tx, clientIds, groupName) : undefined };
+  });
+}

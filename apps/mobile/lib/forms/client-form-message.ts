@@ -1,0 +1,76 @@
+// From a client's message to the form's entries. What it does not state is left unset.
+import { placeById } from '@saju/engine';
+import { type MessagePerson, namedHourText, readBirthDate, readMessage } from '@saju/intake/typed';
+import type { Words } from '../i18n';
+import type { Range } from '../search/highlight';
+import { dayProblemText } from './birth-entry';
+import { saidWithDate } from './birth-switches';
+import { type ClientEntry, placeEntry, type TextName } from './client-form';
+
+const NO_PLACE = { placeId: '', timeZone: null, longitude: '' };
+
+const problemWith = (said: MessagePerson, field: 'date' | 'time' | 'place') =>
+  said.problems.find((problem) => problem.field === field);
+
+/** A field that the message leaves in doubt is empty, so that Save waits for it. */
+export function messageEntry(t: Words, said: MessagePerson, blank: ClientEntry): ClientEntry {
+  const { calendar, leap, birthTime, namedHour } = said;
+  const place = placeById(said.placeId ?? '');
+  const time = birthTime ?? (namedHour === null ? '' : namedHourText(namedHour, t.language === 'ko'));
+  return {
+    ...blank,
+    name: said.name ?? blank.name,
+    gender: said.gender ?? blank.gender,
+    phone: said.phone ?? blank.phone,
+    calendar,
+    leap,
+    date: problemWith(said, 'date') ? '' : said.date,
+    time,
+    timeUnknown: !time && !!said.spans.time && !problemWith(said, 'time'),
+    ...(place ? placeEntry(place) : problemWith(said, 'place') && NO_PLACE),
+  };
+}
+
+/** Why the message left a field empty, in words, for as long as it is empty. */
+export function messageDoubts(t: Words, said: MessagePerson, { date, time, timeUnknown, placeId }: ClientEntry) {
+  const doubts: Partial<Record<'date' | 'time' | 'place', string>> = {};
+  const settled = { date, time: time || timeUnknown, place: placeId };
+  for (const doubt of said.problems.filter(({ field }) => !settled[field])) {
+    const cause =
+      doubt.field === 'place'
+        ? t.paste.places[doubt.problem === 'whichPlace' ? 'several' : 'none']
+        : doubt.field === 'time'
+          ? t.entry.timeProblems[doubt.problem]
+          : doubt.problem.code === 'twoDates'
+            ? t.paste.datesDisagree
+            : dayProblemText(t, doubt.problem);
+    doubts[doubt.field] = `‘${doubt.text}’: ${cause}`;
+  }
+  return doubts;
+}
+
+/** Where in the message a person's fields stand: in order, and joined where they overlap. */
+export function markedRanges({ spans, problems }: MessagePerson): Range[] {
+  const ranges: Range[] = [];
+  for (const { start, end } of [...Object.values(spans), ...problems].sort((one, other) => one.start - other.start)) {
+    const last = ranges[ranges.length - 1];
+    if (last && start <= last.end) last.end = Math.max(last.end, end);
+    else ranges.push({ start, end });
+  }
+  return ranges;
+}
+
+/** More words than a date and its time have. */
+const SENTENCE = /[가-힣]{4}|([a-z]+\W+){4}/i;
+
+/** Whether text that was pasted into a field is a message, rather than a value of that field. */
+export function isMessage(field: TextName, text: string, today: string): boolean {
+  if (field !== 'name' && field !== 'date') return false;
+  const { people, problem } = readMessage(text, { today });
+  if (problem || people.length !== 1 || field === 'name') return !!problem || people.length > 0;
+  // A date, with or without its time, stays in its field even if it is mistyped.
+  const { name, gender, phone, spans } = people[0]!;
+  const day = readBirthDate(text, { calendar: 'solar', today }).value;
+  const isWhole = day && (!day.time || 'time' in saidWithDate(text));
+  return !isWhole && (!!(name ?? gender ?? phone ?? spans.place) || SENTENCE.test(text));
+}

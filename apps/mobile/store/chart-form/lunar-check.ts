@@ -1,0 +1,15 @@
+import { type DoubtfulBirth, endLunarCheck, listDoubtfulBirths, readBirthAs } from '@/db/clients/lunar-check';
+import { useRead } from '../data/queries';
+import { useDb } from '../shell/practice';
+
+export type { DoubtfulBirth };
+
+export function useLunarCheck() {
+  const db = useDb();
+  return {
+    births: useRead([['client', 'notice'], 'doubtful births'], listDoubtfulBirths).data ?? [],
+    /** From lunar to solar, or back. */
+    turn: (birth: DoubtfulBirth) => readBirthAs(db, birth, birth.calendarInput === 'lunar' ? 'solar' : 'lunar'),
+    end: () => endLunarCheck(db),
+  };
+}
