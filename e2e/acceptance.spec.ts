@@ -12,7 +12,8 @@ test('the main job: sign in, add a client, read the chart, log a session, and fi
   await phone.open();
   await phone.openClient('성춘향');
   await phone.expectPillars('chart', '丁卯 丁未 乙丑 庚辰');
-  await phone.screen.getByTestId('session').click();
+  await phone.row(/Last visit/);
+  await phone.drawer.getByTestId('session').click();
   await expect(phone.field('Note')).toHaveValue('3월쯤 분당으로 이사를 생각 중.');
 });
 

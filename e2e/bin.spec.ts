@@ -10,7 +10,7 @@ const clients = (phone) => phone.screen.getByTestId('client');
 const binned = (phone) => phone.screen.getByTestId('binned');
 
 async function openVisit(phone) {
-  await phone.openClient('성춘향');
+  await phone.openSessions('성춘향');
   await sessions(phone).click();
   await phone.field('Note').waitFor();
 }
@@ -44,7 +44,7 @@ test('bin: Discard changes brings back a note that was cleared, and leaves no dr
   await chooseFrom(phone, 'Session actions', 'Discard changes');
   await discardChanges(phone);
   await phone.killAndRelaunch();
-  await phone.openClient('성춘향');
+  await phone.openSessions('성춘향');
   await expect(sessions(phone)).toContainText('처음 쓴 글');
   await expect(phone.screen).not.toContainText('unfinished');
 });
@@ -77,13 +77,13 @@ test('bin: a note that Back saved empty is brought back after a restart, on the 
   await other.killAndRelaunch();
   await other.syncNow();
   await phone.syncNow();
-  await phone.openClient('성춘향');
+  await phone.openSessions('성춘향');
   await expect(sessions(phone)).toContainText('처음 쓴 글');
 });
 
 test('bin: a standing note has its earlier versions too', async ({ phone }) => {
   await phone.signIn(client('성춘향', '1987-07-15', '10:00', { standingNote: '정관격' }));
-  await phone.openClient('성춘향');
+  await phone.openSessions('성춘향');
   await phone.row(/Standing note/);
   await phone.field('Standing note').fill('ㅁ');
   await phone.tap('Back');
@@ -227,8 +227,8 @@ test('bin: a session moves to another client with what was just typed', async ({
   await phone.killAndRelaunch();
   await phone.syncNow();
   await other.signIn();
-  await other.openClient('이몽룡');
-  await expect(sessions(other)).toHaveText('Latest session · 이직2026-09-12몽룡의 상담이었다');
+  await other.openSessions('이몽룡');
+  await expect(sessions(other)).toHaveText('이직2026-09-12몽룡의 상담이었다');
 });
 
 test('bin: two clients merge with the chosen birth, and lose nothing', async ({ phone, other }) => {

@@ -25,13 +25,11 @@ for (const [locale, height] of [
 
 test('chart: gods, hidden stems, stages, elements, void and relations are all shown', async ({ phone }) => {
   await show(phone);
-  await expect(part(phone, 'column-hour')).toHaveText(
-    /^HourDirect\sOfficer庚.*辰.*Direct\sWealth乙癸戊Capping\sBanan$/,
-  );
-  await expect(part(phone, 'column-day')).toHaveText(/Day\smaster.*癸辛己Decline\sWolsal\sGwasuk$/s);
+  await expect(part(phone, 'column-hour')).toHaveText(/^HourDirect\sOfficer庚.*辰.*Direct\sWealth乙癸戊CappingBanan$/);
+  await expect(part(phone, 'column-day')).toHaveText(/Day\smaster.*癸辛己DeclineWolsal\sGwasuk$/s);
   await expect(part(phone, 'element-counts')).toHaveText('Wood 2Fire 2Earth 3Metal 1Water 0');
   await expect(part(phone, 'relations')).toContainText(
-    /Void 戌亥.*combine乙庚day stem · hour stem.*clash, punishment丑未day branch · month branch/,
+    /Void 戌亥.*乙庚combineday stem · hour stem.*丑未clash, punishmentday branch · month branch/,
   );
   await expect(phone.screen.getByRole('img', { name: /^day stem, eul, yin wood/ })).toBeVisible();
 });
@@ -42,13 +40,13 @@ const column = (phone, within, key) => part(phone, within).getByTestId(`column-$
 
 test("luck: today's cycle and year stand beside the pillars, and next year is one tap away", async ({ phone }) => {
   await show(phone);
-  await expect(column(phone, 'chart', 'cycle')).toHaveText(/^Cycle 38Indirect\sOfficer辛.*亥.*Death\sVoid\sJisal$/s);
+  await expect(column(phone, 'chart', 'cycle')).toHaveText(/^Cycle 38Indirect\sOfficer辛.*亥.*DeathVoid\sJisal$/s);
   await expect(column(phone, 'chart', 'annual')).toContainText(/^2026.*丙.*午/s);
-  await expect(ringed(phone, 'years')).toHaveText(/^2026age\s39丙午Samjae\s2\/3$/);
+  await expect(ringed(phone, 'years')).toHaveText(/^2026age\s39Hurting\sOfficer丙午Eating\sGodBirth\sSamjae\s2\/3$/);
   await expect(phone.button('Next year')).toBeInViewport();
   await phone.tap('Next year');
-  await expect(column(phone, 'chart', 'annual')).toHaveText(/^2027Eating\sGod丁.*未.*Nurture\sHwagae\sSamjae 3\/3$/s);
-  for (const line of ['three harmony亥卯未', 'clash, punishment丑未day branch · Annual', 'clash乙辛day stem · Cycle'])
+  await expect(column(phone, 'chart', 'annual')).toHaveText(/^2027Eating\sGod丁.*未.*NurtureHwagae\sSamjae 3\/3$/s);
+  for (const line of ['亥卯未three harmony', '丑未clash, punishmentday branch · Annual', '乙辛clashday stem · Cycle'])
     await expect(part(phone, 'luck-relations')).toContainText(line);
   await phone.tap('Today');
   await expect(ringed(phone, 'years')).toContainText('2026');
@@ -56,14 +54,14 @@ test("luck: today's cycle and year stand beside the pillars, and next year is on
 
 test('luck: the chart stays pinned while the rows scroll, and a chosen month joins it', async ({ phone }) => {
   await show(phone);
-  await expect(period(phone, 'months', /current/)).toContainText(/Minor\sCold2027\/1\/5辛丑/);
+  await expect(period(phone, 'months', /current/)).toContainText(/^Jan 2027.*Minor\sCold 1\/5辛丑/s);
   await period(phone, 'years', /^2027/).click();
-  await period(phone, 'months', /^Start of Spring/).click();
+  await period(phone, 'months', /^Feb/).click();
   await part(phone, 'luck-relations').evaluate((list) => list.scrollIntoView({ block: 'center' }));
   await expect(part(phone, 'pinned-chart')).toBeInViewport({ ratio: 1 });
   await phone.expectPillars('pinned-chart', '丁卯 丁未 乙丑 庚辰');
   await expect(column(phone, 'pinned-chart', 'monthly')).toContainText('壬寅');
-  await expect(part(phone, 'luck-relations')).toContainText('directional寅卯辰');
+  await expect(part(phone, 'luck-relations')).toContainText('寅卯辰directional');
   await ringed(phone, 'months').click();
   await expect(part(phone, 'column-monthly')).toHaveCount(0);
 });
@@ -74,11 +72,11 @@ test('luck: another cycle opens its years, and the choice carries into the edito
   await show(phone, '1990-05-15', '14:30', { gender: 'M' });
   await expect(phone.screen).toContainText('Forward · starting age 7');
   await expect(part(phone, 'cycles').getByRole('button')).toHaveCount(10);
-  await expect(ringed(phone, 'cycles')).toContainText('272017甲申');
+  await expect(ringed(phone, 'cycles')).toContainText(/^272017.*甲申/s);
   await period(phone, 'cycles', /^7 /).click();
   await expect(phone.screen).toContainText(/壬午 cycle · from 1997-08-(08|09|10|11|12)/);
   await period(phone, 'years', /^2000/).click();
-  await expect(period(phone, 'months', /^Start of Spring/)).toContainText('2/4戊寅');
+  await expect(period(phone, 'months', /^Feb/)).toContainText('2/4戊寅');
   await phone.tap('New session');
   await expect(part(phone, 'chart-strip')).toContainText('2000庚辰Cycle壬午');
   await phone.tap('Back');

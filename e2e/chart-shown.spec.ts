@@ -1,17 +1,17 @@
 import { client, group, session } from './support/records';
 import { expect, test } from './support/test';
 
-const MARKERS = /TOPIC|NOTE|STANDING|TAG|9999|OTHER|TYPED/;
+const MARKERS = /TOPIC|NOTE|STANDING|TAG|9999|OTHER|TYPED|event/;
 
 async function openMarked(phone) {
   const marked = client('성춘향', '1987-07-15', '10:00', {
     memo: 'TAG',
     phone: '010-9999-0000',
-    standingNote: 'STANDING',
+    standingNote: '2026 STANDING',
   });
   const partner = client('OTHER');
   await phone.signIn(marked, partner, session(marked, 'TOPIC', 'NOTE'), group('OTHER family', [marked, partner]));
-  await phone.openClient('성춘향');
+  await phone.openSessions('성춘향');
   for (const marker of ['TOPIC', 'NOTE', 'STANDING', 'TAG', '9999']) await expect(phone.screen).toContainText(marker);
 }
 

@@ -99,7 +99,7 @@ test('private: a default PDF and picture hold no topic, note, standing note, tag
 test('private: the topic and the note go only on the one export for which they are switched on', async ({ phone }) => {
   test.slow();
   await phone.signIn(chunhyang, marked({ clientText: 'CLIENTMARK' }), other());
-  await phone.openClient('성춘향');
+  await phone.openSessions('성춘향');
   await phone.screen.getByTestId('session').first().click();
   await phone.tap('Session actions');
   await phone.tap('Export PDF');

@@ -24,7 +24,7 @@ test('check 8: work done in airplane mode survives a restart, and syncs on recon
   await phone.addClient({ date: '870715', time: '1000' });
   await phone.writeSession('비행기', '연결 없이 쓴 글');
   await phone.killAndRelaunch();
-  await phone.openClient('성춘향');
+  await phone.openSessions('성춘향');
   await expect(phone.screen.getByTestId('session')).toContainText('연결 없이 쓴 글');
   await phone.tap('Back');
   await phone.tab('More');
@@ -43,7 +43,7 @@ test('sync: a second phone gets everything, and then each change', async ({ phon
   await rewrite(phone, '첫 폰에서 고친 글');
   await expect.poll(() => account.records('session')).toMatchObject([{ note: '첫 폰에서 고친 글' }]);
   await other.syncNow();
-  await other.openClient('성춘향');
+  await other.openSessions('성춘향');
   await expect(other.screen.getByTestId('session')).toContainText('첫 폰에서 고친 글');
   await other.tab('Groups 1');
   await expect(other.screen).toContainText('춘향이네');

@@ -88,6 +88,11 @@ export class Phone {
 
   openClient = (name) => this.screen.getByTestId('client').filter({ hasText: name }).first().click();
 
+  async openSessions(name) {
+    await this.openClient(name);
+    await this.tab('Sessions');
+  }
+
   /** From a client's detail, and back to it. */
   async writeSession(topic, note) {
     await this.tap('New session');

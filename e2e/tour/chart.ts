@@ -4,17 +4,26 @@ export const records = () => [
   client('방자', '1968-11-05', '23:20', {
     school: { correction: 'flat30', ratHour: 'sameDay', startingAge: 'wholeDays' },
     phone: '010-1234-5678 (딸) 02-123-4567',
+    standingNote: '정관격, 용신 水\n1995 결혼\n19년 3월 이직\n2021.5 무릎 수술, 석 달 쉬고 가게를 동생에게 맡김',
   }),
 ];
 
 export async function tour({ phone, t, seen, scrolledTo, inScreen, back }) {
   const close = () => phone.tap(t.common.close);
   await phone.openClient('성춘향');
-  await seen('client', inScreen('session'));
+  await seen('client', inScreen('months'));
+  await inScreen('client-notes').click();
+  await seen('client-notes', phone.drawer.getByTestId('session'));
+  await close();
   await phone.tap(t.luck.nextYear);
-  await inScreen('months').getByRole('button').last().click();
   await inScreen('cycles').evaluate((row) => row.scrollIntoView());
-  await seen('luck', inScreen('pinned-chart'));
+  await seen('luck', inScreen('years'));
+  await inScreen('months').getByRole('button').nth(2).click();
+  await inScreen('months')
+    .getByRole('button')
+    .first()
+    .evaluate((row) => row.scrollIntoView());
+  await seen('months', inScreen('pinned-chart'));
   await scrolledTo('relations', inScreen('luck-relations'));
   await scrolledTo('client-month', inScreen('hero'));
   await phone.toggle(t.verify.mode);
@@ -33,6 +42,12 @@ export async function tour({ phone, t, seen, scrolledTo, inScreen, back }) {
 
   await phone.openClient('방자');
   await seen('other-school', inScreen('chart'));
+  await phone.tap(t.events.count(3));
+  await phone.row(/19년 3월 이직/);
+  await scrolledTo('events', inScreen('cycles'));
+  await phone.tap(t.events.add);
+  await seen('add-event', phone.drawer);
+  await close();
   await inScreen('school-mark').click();
   await seen('school-charts', phone.drawer);
   await close();

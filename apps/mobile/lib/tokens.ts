@@ -5,6 +5,9 @@ export const radius = { xs: 8, sm: 12, field: 16, panel: 20, card: 24, drawer: 2
 export const TOUCH_TARGET = 44;
 /** On a tablet or in a desktop browser the app is a centred column of this width. */
 export const COLUMN_WIDTH = 600;
+/** The choices of Text size. Each multiplies the system's, as far as the most. */
+export const TEXT_SIZES = { usual: 1, large: 1.12, larger: 1.25, largest: 1.5 } as const;
+export type TextSize = keyof typeof TEXT_SIZES;
 export const MAX_TEXT_SCALE = 2;
 export const TRANSITION_MS = 260;
 export const HANJA_FONT = 'SajuHanja';

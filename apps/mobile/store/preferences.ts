@@ -4,12 +4,13 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { type Language, type Words, wordsIn } from '@/lib/i18n';
 import { getSystemLanguage, useSystemLanguage } from '@/lib/platform/system-language';
-import type { Scheme } from '@/lib/tokens';
+import type { Scheme, TextSize } from '@/lib/tokens';
 
 /** What belongs to this phone rather than to the account. */
 interface Preferences {
   language: Language | 'system';
   scheme: Scheme | 'system';
+  textSize: TextSize;
   verificationMode: boolean;
   /** Not stored. */
   systemLanguage: Language;
@@ -22,6 +23,7 @@ export const usePreferences = create<Preferences>()(
     (): Preferences => ({
       language: 'system',
       scheme: 'system',
+      textSize: 'usual',
       verificationMode: false,
       systemLanguage: languageIn(getSystemLanguage()),
     }),

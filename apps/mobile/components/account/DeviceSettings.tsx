@@ -35,11 +35,11 @@ function Choices<Value extends string>({ title, values, labels, chosen, onChoose
   );
 }
 
-/** Language and theme. */
+/** Language, theme and text size. */
 export function DeviceSettings() {
   const words = useWords().account;
-  const { language, scheme } = usePreferences();
-  const [open, setOpen] = useState<'language' | 'theme'>();
+  const { language, scheme, textSize } = usePreferences();
+  const [open, setOpen] = useState<'language' | 'theme' | 'textSize'>();
   const close = () => setOpen(undefined);
   return (
     <>
@@ -55,6 +55,12 @@ export function DeviceSettings() {
           title={words.theme}
           detail={words.themes[scheme]}
           onPress={() => setOpen('theme')}
+        />
+        <MenuRow
+          icon="text"
+          title={words.textSize}
+          detail={words.textSizes[textSize]}
+          onPress={() => setOpen('textSize')}
         />
       </ListCard>
       {open === 'language' && (
@@ -74,6 +80,16 @@ export function DeviceSettings() {
           labels={words.themes}
           chosen={scheme}
           onChoose={(value) => usePreferences.setState({ scheme: value })}
+          onClose={close}
+        />
+      )}
+      {open === 'textSize' && (
+        <Choices
+          title={words.textSize}
+          values={['usual', 'large', 'larger', 'largest']}
+          labels={words.textSizes}
+          chosen={textSize}
+          onChoose={(value) => usePreferences.setState({ textSize: value })}
           onClose={close}
         />
       )}

@@ -3,13 +3,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card, Divider } from '@/components/ui/Card';
 import { themedStyles, useTheme } from '@/components/ui/theme';
+import { useWidth } from '@/components/ui/use-width';
 import { natalColumns, periodColumns } from '@/lib/chart/columns';
 import type { Periods } from '@/lib/chart/periods';
 import type { ShownStars } from '@/lib/chart/stars';
-import { radius, space } from '@/lib/tokens';
+import { radius } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import { ElementCounts } from './ElementCounts';
-import { PillarColumns } from './PillarColumns';
+import { PillarColumns, RowNames } from './PillarColumns';
 
 interface Props {
   pillars: Pillars;
@@ -21,26 +22,30 @@ interface Props {
 
 const INSET = 6;
 /** What a column needs for its words at the usual text size. */
-const NARROWEST_COLUMN = { ko: 44, en: 50 };
+const NARROWEST_COLUMN = { ko: 44, en: 54 };
 
 /** The chart with the chosen periods of luck beside it, or under it where six columns do not fit. */
 export function ChartCard({ pillars, periods, stars, children }: Props) {
   const t = useWords();
   const styles = useStyles();
-  const { width, scale, large } = useTheme();
-  const natal = natalColumns(t, pillars, stars);
-  const passing = periods ? periodColumns(t, pillars, periods, stars) : [];
+  const { scale, large } = useTheme();
+  const [width, onLayout] = useWidth();
   const room = width - 2 * INSET - 2;
-  const beside = !large && room / 6 >= NARROWEST_COLUMN[t.language] * scale;
+  const fitting = Math.floor(room / (NARROWEST_COLUMN[t.language] * scale));
+  const beside = !large && fitting >= 6;
+  const natal = natalColumns(t, pillars, stars);
+  // A month joins only where it fits, so that choosing one far below does not move the page.
+  const passing = (periods ? periodColumns(t, pillars, periods, stars) : []).slice(beside ? natal.length - fitting : 0);
   const columnWidth = Math.floor(room / (beside ? natal.length + passing.length : natal.length));
-  const size = Math.min(Math.round(58 * scale), columnWidth - (columnWidth < 50 ? 4 : 6));
+  const size = Math.min(Math.round(58 * scale), columnWidth - (columnWidth < 54 ? 4 : 8));
+  const sizes = { size, columnWidth, listed: large };
   return (
-    <Card testID="chart" style={styles.card}>
+    <Card testID="chart" onLayout={onLayout} style={styles.card}>
       <View style={beside ? styles.beside : styles.under}>
-        <PillarColumns columns={natal} {...{ size, columnWidth }} />
-        {periods && <PillarColumns testID="periods" columns={passing} style={styles.luck} {...{ size, columnWidth }} />}
+        <PillarColumns columns={natal} {...sizes} />
+        {periods && <PillarColumns testID="periods" columns={passing} style={styles.luck} {...sizes} />}
       </View>
-      <Divider />
+      {large ? <Divider /> : <RowNames columns={[...natal, ...passing]} />}
       <ElementCounts pillars={pillars} />
       {children}
     </Card>
@@ -48,7 +53,7 @@ export function ChartCard({ pillars, periods, stars, children }: Props) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  card: { gap: INSET, padding: INSET, paddingBottom: space.sm },
+  card: { gap: 2, padding: INSET, paddingBottom: 4 },
   beside: { flexDirection: 'row-reverse', justifyContent: 'center' },
   under: { gap: INSET },
   luck: { borderRadius: radius.card - INSET, backgroundColor: colors.tint },

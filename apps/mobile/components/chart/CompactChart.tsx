@@ -19,7 +19,7 @@ const [ABOVE, BETWEEN, BELOW] = [2, 1, space.xs + 1];
 
 /** With small tiles of this size, and text at this scale. */
 export const compactHeight = (size: number, scale: number) =>
-  ABOVE + (denseFontOf('micro', scale).lineHeight ?? 0) + BETWEEN + 2 * size + TILE_GAP + BELOW;
+  ABOVE + (denseFontOf('caption', scale).lineHeight ?? 0) + BETWEEN + 2 * size + TILE_GAP + BELOW;
 
 /** The chosen periods and the four pillars as tiles alone, low enough to stay in view over something else. */
 export function CompactChart({ pillars, periods, size }: Props) {
@@ -28,7 +28,7 @@ export function CompactChart({ pillars, periods, size }: Props) {
   const passing = periods ? periodHeads(t, periods) : [];
   const column = ({ key, position, short, pillar }: ReturnType<typeof natalHeads | typeof periodHeads>[number]) => (
     <View key={key} testID={`column-${key}`} style={styles.column}>
-      <Text variant="micro" tone="muted" dense numberOfLines={1} style={styles.title}>
+      <Text variant="caption" tone="muted" dense numberOfLines={1} style={styles.title}>
         {short}
       </Text>
       <PillarTiles {...{ position, pillar, size }} />

@@ -1,48 +1,52 @@
+import type { Pillars } from '@saju/engine';
 import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { themedStyles, useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
-import type { LuckColumn } from '@/lib/chart/columns';
+import { useWidth } from '@/components/ui/use-width';
+import { godsAndStage, type LuckColumn } from '@/lib/chart/columns';
 import { radius, space, TOUCH_TARGET } from '@/lib/tokens';
+import { useWords } from '@/store/preferences';
+import { God } from './God';
 import { PillarTiles } from './PillarTiles';
 
 interface Props {
   title: string;
+  /** The chart that the columns are read against. */
+  pillars: Pillars;
   columns: LuckColumn[];
   selected?: number;
+  /** The column of each life event. */
+  events?: (number | undefined)[];
   onSelect: (key: number) => void;
   /** Of a tile, at the usual text size. */
   size?: number;
   testID: string;
 }
 
-/** About how wide the longest line of a text is at the usual size, so that no column needs measuring. */
-const widthOf = (text: string) =>
-  Math.max(...text.split('\n').map((line) => 7.4 * line.length + 3.6 * (line.match(/[가-힣]/g)?.length ?? 0)));
-
-/** Long English names break before their last word. */
-const stacked = (text: string) => text.replace(/ (?=\S+$)/, '\n');
+/** What a column needs for its longest words at the usual text size, so that none needs measuring. */
+const WORDS_WIDTH = { ko: 38, en: 66 };
+const DIGIT_WIDTH = { ko: 7.4, en: 9 };
 
 /**
- * Cycles, years or months, running from right to left. A ring is the chosen one and a dot today's.
- * It opens at the chosen one, or today's, or the first, and follows a choice that is made elsewhere.
+ * Cycles or years, running from right to left. A ring is the chosen one, a dot today's, and a bookmark one with events.
+ * It opens at the chosen one, or the first, and follows a choice that is made elsewhere.
  */
-export function LuckRow({ title, columns, selected, onSelect, size = 32, testID }: Props) {
+export function LuckRow({ title, pillars, columns, selected, events, onSelect, size = 32, testID }: Props) {
+  const t = useWords();
   const styles = useStyles();
-  const { width, scale } = useTheme();
+  const { scale } = useTheme();
+  const [width, onLayout] = useWidth();
   const scroller = useRef<ScrollView>(null);
   const tapped = useRef(false);
 
   const tile = Math.round(size * Math.min(scale, 1.6));
-  const cells = columns.map((column) => {
-    const [label, note] = [stacked(column.label), stacked(column.note ?? '')];
-    const words = Math.ceil(widthOf([label, column.detail, note].join('\n')) * scale);
-    return { ...column, label, note, width: Math.max(TOUCH_TARGET, tile + 12, words + 6) };
-  });
-  const focus = cells.findIndex(({ key, current }) => (selected === undefined ? current : key === selected));
-  const upToFocus = cells.slice(0, focus < 0 ? undefined : focus + 1).reduce((sum, cell) => sum + cell.width, 0);
-  const x = Math.max(0, upToFocus - (width + tile) / 2);
+  const narrowest = Math.max(TOUCH_TARGET, tile + 8, Math.ceil(WORDS_WIDTH[t.language] * scale) + 4);
+  const cellWidth = Math.max(narrowest, Math.floor(width / Math.max(columns.length, 10)));
+  const focus = columns.findIndex(({ key }) => key === selected);
+  const x = Math.max(0, ((focus < 0 ? columns.length : focus) + 0.5) * cellWidth - width / 2);
   const first = columns[0]?.pillar;
 
   useEffect(() => {
@@ -52,58 +56,76 @@ export function LuckRow({ title, columns, selected, onSelect, size = 32, testID 
   }, [x, first, selected]);
 
   return (
-    <ScrollView
-      ref={scroller}
-      horizontal
-      role="group"
-      aria-label={title}
-      testID={testID}
-      showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.content}
-    >
-      {cells.map(({ key, label, detail, note, pillar, current, width: cellWidth }) => (
-        <Touchable
-          key={key}
-          aria-pressed={key === selected}
-          accessibilityState={{ selected: key === selected }}
-          onPress={() => {
-            tapped.current = true;
-            onSelect(key);
-          }}
-          style={[styles.cell, { width: cellWidth }, key === selected && styles.selected]}
-        >
-          <Text variant="caption" center>
-            {label}
-          </Text>
-          <Text variant="micro" tone={key === selected ? 'accent' : 'muted'} center>
-            {detail}
-          </Text>
-          <PillarTiles current={current} pillar={pillar} size={tile} />
-          {note ? (
-            <Text variant="micro" tone="muted" center>
-              {note}
-            </Text>
-          ) : null}
-          {current && <View style={styles.dot} />}
-        </Touchable>
-      ))}
-    </ScrollView>
+    <View onLayout={onLayout}>
+      <ScrollView
+        ref={scroller}
+        horizontal
+        role="group"
+        aria-label={title}
+        testID={testID}
+        showsHorizontalScrollIndicator={false}
+        style={styles.row}
+        contentContainerStyle={styles.content}
+      >
+        {columns.map(({ key, label, detail, note, pillar, current }) => {
+          const { stemGod, branchGod, stage } = godsAndStage(t, pillars, pillar);
+          const count = events?.filter((at) => at === key).length ?? 0;
+          return (
+            <Touchable
+              key={key}
+              aria-pressed={key === selected}
+              accessibilityState={{ selected: key === selected }}
+              onPress={() => {
+                tapped.current = key !== selected;
+                onSelect(key);
+              }}
+              style={[styles.cell, { width: cellWidth }, key === selected && styles.selected]}
+            >
+              <Text variant="label" style={styles.label}>
+                {label}
+              </Text>
+              <Text variant="caption" tone={key === selected ? 'accent' : 'muted'} style={styles.detail}>
+                {detail}
+              </Text>
+              <God small name={stemGod} />
+              <PillarTiles current={current} pillar={pillar} size={tile} />
+              <God small name={branchGod} />
+              <Text variant={t.language === 'en' ? 'micro' : 'caption'} tone="secondary" center style={styles.stage}>
+                {note ? `${stage}\n${note}` : stage}
+              </Text>
+              {count > 0 && <Icon name="bookmark" size={14 * scale} tone="accent" label={t.events.count(count)} />}
+              {current && (
+                <View style={[styles.dot, { marginLeft: (label.length * DIGIT_WIDTH[t.language] * scale) / 2 }]} />
+              )}
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, scale }) => ({
   row: { flexGrow: 0, marginHorizontal: -space.gutter },
-  content: { flexGrow: 1, justifyContent: 'space-between', alignItems: 'flex-start', paddingHorizontal: space.lg },
+  content: { flexGrow: 1, justifyContent: 'flex-end', alignItems: 'flex-start', paddingHorizontal: space.gutter },
   cell: {
     alignItems: 'center',
-    gap: 1,
-    paddingTop: 3,
-    paddingBottom: space.xs,
+    paddingVertical: 1,
     borderRadius: radius.field,
     borderWidth: 2,
     borderColor: 'transparent',
   },
+  label: { lineHeight: Math.round(16 * scale), letterSpacing: -0.3 },
+  detail: { lineHeight: Math.round(15 * scale) },
+  stage: { lineHeight: Math.round(15 * scale), fontWeight: '400', letterSpacing: -0.3 },
   selected: { backgroundColor: colors.tint, borderColor: colors.accent },
-  dot: { position: 'absolute', top: 1, right: 1, width: 6, height: 6, borderRadius: 3, backgroundColor: colors.accent },
+  dot: {
+    position: 'absolute',
+    top: 4,
+    left: '50%',
+    width: 5,
+    height: 5,
+    borderRadius: 3,
+    backgroundColor: colors.accent,
+  },
 }));

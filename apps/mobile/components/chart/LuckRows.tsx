@@ -5,22 +5,27 @@ import { SectionTitle } from '@/components/ui/Header';
 import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
-import { cycleCaption, cycleColumns, luckCaption, monthColumns, withAges, yearColumns } from '@/lib/chart/columns';
-import { choiceOfCycle, type PeriodChoice, type Periods } from '@/lib/chart/periods';
+import { cycleCaption, cycleColumns, luckCaption, withAges, yearColumns } from '@/lib/chart/columns';
+import type { LifeEvent } from '@/lib/chart/events';
+import { choiceOfCycle, choiceOfYear, cycleOfYear, type PeriodChoice, type Periods } from '@/lib/chart/periods';
 import { samjaeName, type ShownStars } from '@/lib/chart/stars';
+import { space } from '@/lib/tokens';
 import { useNow } from '@/store/shell/clock';
 import { useWords } from '@/store/preferences';
 import { LuckRow } from './LuckRow';
 
 interface Props {
+  chart: Chart;
   periods: Periods;
+  /** Their years and cycles are marked. */
+  events?: LifeEvent[];
   /** Without a choice, back to today. */
   onChoose: (choice?: PeriodChoice) => void;
   size?: number;
 }
 
 /** The cycles, under a title that leads to next year or back to today. */
-export function Cycles({ periods, onChoose, size }: Props) {
+export function Cycles({ chart, periods, events, onChoose, size }: Props) {
   const t = useWords();
   const now = useNow();
   const { large } = useTheme();
@@ -29,7 +34,7 @@ export function Cycles({ periods, onChoose, size }: Props) {
   const atToday = year.year === thisYear && !month;
   return (
     <Column gap="none">
-      <Row wrap={large}>
+      <Row wrap={large} style={styles.heading}>
         <Row wrap style={styles.title}>
           <Text role="heading" aria-level={2} variant="heading">
             {t.chart.luck}
@@ -47,8 +52,10 @@ export function Cycles({ periods, onChoose, size }: Props) {
         testID="cycles"
         title={t.chart.luck}
         size={size}
+        pillars={chart.pillars}
         columns={cycleColumns(luck, running)}
         selected={cycle?.index}
+        events={events?.map((event) => cycleOfYear(luck, event.year)?.index)}
         onSelect={(index) => onChoose(choiceOfCycle(periods, index, now))}
       />
     </Column>
@@ -56,7 +63,7 @@ export function Cycles({ periods, onChoose, size }: Props) {
 }
 
 /** The years of the chosen cycle, with ages. */
-export function Years({ chart, stars, periods, onChoose, size }: Props & { chart: Chart; stars: ShownStars }) {
+export function Years({ chart, stars, periods, events, onChoose, size }: Props & { stars: ShownStars }) {
   const t = useWords();
   const now = useNow();
   const { luck, cycle, year } = periods;
@@ -71,36 +78,18 @@ export function Years({ chart, stars, periods, onChoose, size }: Props & { chart
         testID="years"
         title={t.chart.years}
         size={size}
+        pillars={chart.pillars}
         columns={columns}
         selected={year.year}
-        onSelect={(picked) => onChoose({ cycle: cycle?.index ?? -1, year: picked })}
+        events={events?.map((event) => event.year)}
+        onSelect={(picked) => onChoose(choiceOfYear(periods, picked))}
       />
     </Column>
   );
 }
 
-/** The months of the chosen year. A second tap takes the month away from the chart again. */
-export function Months({ periods: { cycle, year, month }, onChoose }: Props) {
-  const t = useWords();
-  const now = useNow();
-  return (
-    <Column gap="xs">
-      <SectionTitle title={t.chart.months(year.year)} />
-      <LuckRow
-        testID="months"
-        title={t.chart.months(year.year)}
-        columns={monthColumns(t, year.year, now)}
-        selected={month?.monthIndex}
-        onSelect={(picked) =>
-          onChoose({
-            cycle: cycle?.index ?? -1,
-            year: year.year,
-            month: picked === month?.monthIndex ? undefined : picked,
-          })
-        }
-      />
-    </Column>
-  );
-}
-
-const styles = StyleSheet.create({ title: { flexGrow: 1, flexShrink: 1, rowGap: 0 } });
+const styles = StyleSheet.create({
+  // The chip's target reaches into the gap above.
+  heading: { marginTop: -space.sm, marginBottom: -2 },
+  title: { flexGrow: 1, flexShrink: 1, rowGap: 0 },
+});

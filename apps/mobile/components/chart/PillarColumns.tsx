@@ -1,13 +1,14 @@
-import { StyleSheet, Text as NativeText, View, type ViewProps } from 'react-native';
+import { Text as NativeText, StyleSheet, View, type ViewProps } from 'react-native';
 import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
-import { fontOf, themedStyles, useTheme } from '@/components/ui/theme';
+import { fontOf, themedStyles } from '@/components/ui/theme';
 import type { Character } from '@/lib/chart/characters';
 import type { ChartColumn } from '@/lib/chart/columns';
 import { ELEMENT_COLORS } from '@/lib/chart/tile';
 import { dotted } from '@/lib/format';
 import { HANJA_FONT, space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
+import { God } from './God';
 import { PillarTiles } from './PillarTiles';
 
 interface Props extends ViewProps {
@@ -15,9 +16,6 @@ interface Props extends ViewProps {
   size: number;
   columnWidth: number;
 }
-
-/** Below this, English words are set smaller and may break. */
-const ROOMY_COLUMN = 68;
 
 function HiddenStems({ stems }: { stems: Character[] }) {
   const t = useWords();
@@ -34,40 +32,37 @@ function HiddenStems({ stems }: { stems: Character[] }) {
   );
 }
 
-const notesOf = ({ reading }: ChartColumn, isVoid: string) =>
-  reading ? [reading.stage, ...(reading.void ? [isVoid] : []), ...reading.stars] : [];
+const starsOf = ({ reading }: ChartColumn, isVoid: string) =>
+  reading ? [...(reading.void ? [isVoid] : []), ...reading.stars] : [];
 
 function Grid({ columns, size, columnWidth, style, ...props }: Props) {
   const t = useWords();
   const styles = useStyles();
-  const english = t.language === 'en';
-  const tight = english && columnWidth < ROOMY_COLUMN;
-  const fit = (text = '') => (tight ? t.vocabulary.breakable(text) : text);
-  const god = (name: string) => fit(name.replace(' ', '\n'));
-  const word = { center: true, variant: english ? 'micro' : 'label' } as const;
-  const godStyle = [english && styles.twoLines, tight && styles.tight];
+  const variant = t.language === 'en' ? 'micro' : 'caption';
+  const withStars = columns.some((column) => starsOf(column, t.chart.void).length > 0);
   return (
     <View style={[plain.grid, style]} {...props}>
       {columns.map((column) => {
         const { key, position, title, pillar, reading } = column;
         return (
           <View key={key} testID={`column-${key}`} style={[plain.column, { width: columnWidth }]}>
-            <Text variant={english ? 'micro' : 'caption'} tone="muted" numberOfLines={1} style={tight && styles.tight}>
+            <Text variant="caption" tone="muted" numberOfLines={1} style={plain.title}>
               {title}
             </Text>
-            <Text {...word} tone={position === 'day' ? 'accent' : 'text'} style={godStyle}>
-              {god(reading?.stemGod ?? t.chart.unknown)}
-            </Text>
+            <God name={reading?.stemGod ?? t.chart.unknown} tone={position === 'day' ? 'accent' : 'text'} />
             <PillarTiles {...{ position, pillar, size }} />
             {reading && (
               <>
-                <Text {...word} style={godStyle}>
-                  {god(reading.branchGod)}
-                </Text>
+                <God name={reading.branchGod} />
                 <HiddenStems stems={reading.hidden} />
-                <Text variant="micro" tone="muted" center style={[styles.notes, tight && styles.tight]}>
-                  {fit(notesOf(column, t.chart.void).join('\n'))}
+                <Text variant={variant} tone="secondary" center style={styles.row}>
+                  {reading.stage}
                 </Text>
+                {withStars && (
+                  <Text variant={variant} tone="muted" center style={styles.row}>
+                    {t.vocabulary.breakable(starsOf(column, t.chart.void).join('\n'))}
+                  </Text>
+                )}
               </>
             )}
           </View>
@@ -77,14 +72,36 @@ function Grid({ columns, size, columnWidth, style, ...props }: Props) {
   );
 }
 
-/** Large text cannot stand in columns: the tiles keep their order, and each pillar's words get a line. */
+/** Names the rows under the tiles, where the columns leave no room beside them. */
+export function RowNames({ columns }: { columns: ChartColumn[] }) {
+  const t = useWords();
+  const { gods, stage, stars } = t.luck.rows;
+  const withStars = columns.some((column) => column.reading?.stars.length);
+  return (
+    <Text variant="caption" tone="muted" center style={plain.names}>
+      {t.luck.downward(dotted(gods, t.chart.hiddenStems, stage, withStars && stars))}
+    </Text>
+  );
+}
+
+/** Large text cannot stand in columns: the tiles keep their order, and each pillar's words get named lines. */
 function Listed({ columns, size, columnWidth, style, ...props }: Props) {
   const t = useWords();
+  const styles = useStyles();
+  const line = (name: string, words: string) =>
+    words !== '' && (
+      <Text variant="detail" tone="muted">
+        {name} <Text variant="label">{words}</Text>
+      </Text>
+    );
   return (
-    <Column style={[plain.listed, style]} {...props}>
+    <Column gap="sm" style={[plain.listed, style]} {...props}>
       <View style={plain.grid}>
-        {columns.map(({ key, position, pillar }) => (
+        {columns.map(({ key, position, short, pillar }) => (
           <View key={key} style={[plain.column, { width: columnWidth }]}>
+            <Text variant="caption" tone="muted" dense numberOfLines={1}>
+              {short}
+            </Text>
             <PillarTiles {...{ position, pillar, size }} />
           </View>
         ))}
@@ -92,14 +109,21 @@ function Listed({ columns, size, columnWidth, style, ...props }: Props) {
       {columns.map((column) => {
         const { key, title, reading } = column;
         return (
-          <View key={key} testID={`column-${key}`} style={plain.line}>
-            <Row wrap>
-              <Text variant="strong">{title}</Text>
-              {reading && <HiddenStems stems={reading.hidden} />}
-            </Row>
-            <Text variant="detail">
-              {reading ? dotted(reading.stemGod, reading.branchGod, ...notesOf(column, t.chart.void)) : t.chart.unknown}
-            </Text>
+          <View key={key} testID={`column-${key}`} style={styles.pillar}>
+            <Text variant="strong">{dotted(title, !reading && t.chart.unknown)}</Text>
+            {reading && (
+              <>
+                {line(t.luck.rows.gods, dotted(reading.stemGod, reading.branchGod))}
+                <Row wrap>
+                  <Text variant="detail" tone="muted">
+                    {t.chart.hiddenStems}
+                  </Text>
+                  <HiddenStems stems={reading.hidden} />
+                </Row>
+                {line(t.luck.rows.stage, reading.stage)}
+                {line(t.luck.rows.stars, dotted(...starsOf(column, t.chart.void)))}
+              </>
+            )}
           </View>
         );
       })}
@@ -108,33 +132,36 @@ function Listed({ columns, size, columnWidth, style, ...props }: Props) {
 }
 
 /** Pillars side by side, each with its ten gods, hidden stems, stage and stars. */
-export function PillarColumns(props: Props) {
-  return useTheme().large ? <Listed {...props} /> : <Grid {...props} />;
+export function PillarColumns({ listed, ...props }: Props & { listed: boolean }) {
+  return listed ? <Listed {...props} /> : <Grid {...props} />;
 }
 
 const plain = StyleSheet.create({
   hidden: { flexDirection: 'row' },
-  grid: { flexDirection: 'row', justifyContent: 'center', paddingVertical: space.xs },
-  column: { alignItems: 'center', gap: 2 },
+  grid: { flexDirection: 'row', justifyContent: 'center', paddingVertical: 2 },
+  column: { alignItems: 'center', gap: 1 },
+  title: { letterSpacing: -0.3 },
+  names: { fontWeight: '400' },
   listed: { paddingBottom: space.sm },
-  line: { paddingHorizontal: space.sm },
 });
 
 const useHanjaStyles = themedStyles(({ scheme, scale }) =>
   Object.fromEntries(
     Object.entries(ELEMENT_COLORS[scheme]).map(([element, { text }]) => [
       element,
-      { ...fontOf('detail', scale), fontFamily: HANJA_FONT, color: text },
+      { ...fontOf('detail', scale), lineHeight: Math.round(17 * scale), fontFamily: HANJA_FONT, color: text },
     ]),
   ),
 );
 
-const useStyles = themedStyles(({ scale }) => {
-  const { fontSize = 0, lineHeight = 0 } = fontOf('micro', scale);
-  return {
-    // English gods take one line or two, and every column leaves room for two so that the tiles stay level.
-    twoLines: { minHeight: 2 * lineHeight },
-    tight: { fontSize: fontSize - 1, fontWeight: '500', letterSpacing: -0.3, maxWidth: '100%' },
-    notes: { lineHeight: lineHeight + 1 },
-  };
-});
+const useStyles = themedStyles(({ colors }) => ({
+  row: {
+    alignSelf: 'stretch',
+    paddingTop: 1,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    fontWeight: '500',
+    letterSpacing: -0.5,
+  },
+  pillar: { marginHorizontal: space.sm, paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.line },
+}));

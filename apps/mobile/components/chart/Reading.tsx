@@ -1,33 +1,36 @@
 import { calculateChart, type Gender, type School } from '@saju/engine';
-import { type BirthFields, birthOf } from '@saju/records';
+import { type BirthFields, birthOf, type Client } from '@saju/records';
 import { type ReactNode, useId, useRef, useState } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
+import { Events } from '@/components/events/Events';
 import { SchoolMark } from '@/components/school/SchoolMark';
 import { Card } from '@/components/ui/Card';
 import { Later } from '@/components/ui/Later';
 import { Scroll } from '@/components/ui/Scroll';
 import { Column } from '@/components/ui/Flex';
-import { themedStyles, useTheme } from '@/components/ui/theme';
+import { themedStyles } from '@/components/ui/theme';
+import { useWidth } from '@/components/ui/use-width';
+import { eventsIn } from '@/lib/chart/events';
 import type { PeriodChoice } from '@/lib/chart/periods';
 import { storedSchool } from '@/lib/chart/school';
 import { space } from '@/lib/tokens';
 import { choosePeriods, usePeriods, useShownStars } from '@/store/chart/reading';
 import type { Settled } from '@/store/school/school';
+import { useNow } from '@/store/shell/clock';
 import { Cautions } from './Cautions';
 import { ChartCard } from './ChartCard';
 import { CompactChart } from './CompactChart';
-import { Cycles, Months, Years } from './LuckRows';
+import { Cycles, Years } from './LuckRows';
+import { MonthTable } from './MonthTable';
 import { ReadingSettings } from './ReadingSettings';
 import { ChartRelations, LuckRelations } from './Relations';
 
 interface Props {
   /** A client, or a birth that is not one yet. It must be one that the engine can calculate. No gender, no luck. */
-  person: BirthFields & { gender: Gender | null; id?: string };
+  person: Client | (BirthFields & { gender: Gender | null; standingNote?: string; id?: undefined });
   onSettle: (fields: Settled) => unknown;
   /** Scrolls with the reading, above it. */
   top?: ReactNode;
-  /** Follows the relations. */
-  children?: ReactNode;
   onOffset?: (top: number) => void;
 }
 
@@ -38,9 +41,10 @@ const PINNED_HEIGHT = 120;
 const bottomOf = ({ nativeEvent: { layout } }: LayoutChangeEvent) => layout.y + layout.height;
 
 /** A whole chart with its luck, as the scrolling body of a screen. The chart stays pinned while the luck is in view. */
-export function Reading({ person, onSettle, top, children, onOffset }: Props) {
+export function Reading({ person, onSettle, top, onOffset }: Props) {
   const styles = useStyles();
-  const { width } = useTheme();
+  const [width, onLayout] = useWidth();
+  const now = useNow();
   const unsaved = useId();
   const subject = person.id ?? unsaved;
   const birth = birthOf(person);
@@ -48,6 +52,8 @@ export function Reading({ person, onSettle, top, children, onOffset }: Props) {
   const { pillars } = chart;
   const periods = usePeriods(subject, chart, person.gender);
   const stars = useShownStars();
+  const events = eventsIn(person.standingNote ?? '', chart, now);
+  const client = person.id === undefined ? undefined : person;
   const [pinned, setPinned] = useState(false);
   const ends = useRef({ card: Infinity, luck: Infinity });
 
@@ -69,25 +75,30 @@ export function Reading({ person, onSettle, top, children, onOffset }: Props) {
           {...{ birth, chart }}
           onSide={(side) => onSettle({ termChoice: { side, solarBirthDate: person.solarBirthDate } })}
         />
-        <View onLayout={(event) => (ends.current.card = bottomOf(event))}>
+        <View
+          onLayout={(event) => {
+            ends.current.card = bottomOf(event);
+            onLayout(event);
+          }}
+        >
           <ChartCard {...{ pillars, periods, stars }}>
             <SchoolMark {...settings} />
           </ChartCard>
         </View>
-        {periods && <Cycles {...{ periods, onChoose }} />}
+        {periods && <Cycles {...{ chart, periods, events, onChoose }} />}
         <Later>
           <Column onLayout={(event) => (ends.current.luck = bottomOf(event))}>
             {periods && (
               <>
-                <Years {...{ chart, stars, periods, onChoose }} />
-                <Months {...{ periods, onChoose }} />
+                <Years {...{ chart, stars, periods, events, onChoose }} />
+                <Events key={subject} {...{ client, chart, periods, events, onChoose }} />
+                <MonthTable {...{ pillars, periods, onChoose }} />
                 <LuckRelations {...{ pillars, periods }} />
               </>
             )}
             <ChartRelations {...{ pillars, stars }} />
           </Column>
           <ReadingSettings {...settings} />
-          {children}
         </Later>
       </Scroll>
       {pinned && (

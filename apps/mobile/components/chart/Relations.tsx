@@ -1,5 +1,6 @@
 import { BRANCH_HANJA, chartRelations, luckRelations, type Pillar, type Pillars, voidBranches } from '@saju/engine';
 import { View } from 'react-native';
+import { Column } from '@/components/ui/Flex';
 import { SectionTitle } from '@/components/ui/Header';
 import { Text } from '@/components/ui/Text';
 import { themedStyles } from '@/components/ui/theme';
@@ -11,46 +12,34 @@ import { dotted } from '@/lib/format';
 import { HANJA_FONT, space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 
-function Lines({
-  title,
-  detail,
-  lines,
-  testID,
-}: {
-  title: string;
-  detail: string;
-  lines: RelationLine[];
-  testID: string;
-}) {
+/** A row for each relation: its characters, its kinds, and where they stand. */
+export function RelationRows({ lines }: { lines: RelationLine[] }) {
   const t = useWords();
   const styles = useStyles();
-  return (
-    <View testID={testID}>
-      <SectionTitle title={title} detail={detail} />
-      {lines.map(({ name, hanja, places }) => (
-        <View key={name + hanja} accessible testID="relation" style={styles.line}>
-          <Text variant="label" tone="accent" style={t.language === 'ko' ? styles.name : styles.longName}>
-            {name}
-          </Text>
-          <Text variant="prose" style={styles.hanja}>
-            {hanja}
-          </Text>
-          <Text variant="detail" tone="secondary" style={styles.places}>
-            {places}
-          </Text>
-        </View>
-      ))}
-      {lines.length === 0 && <Text tone="secondary">{t.chart.noRelations}</Text>}
+  if (lines.length === 0) return <Text tone="secondary">{t.chart.noRelations}</Text>;
+  return lines.map(({ name, hanja, places }) => (
+    <View key={hanja} accessible testID="relation" style={styles.line}>
+      <Text variant="prose" style={styles.hanja}>
+        {hanja}
+      </Text>
+      <Text variant="label" tone="accent" style={t.language === 'ko' ? styles.name : styles.longName}>
+        {name}
+      </Text>
+      <Text variant="detail" tone="secondary" style={styles.places}>
+        {places}
+      </Text>
     </View>
-  );
+  ));
 }
 
-/** The relations between the chosen periods and the chart. */
+/** The relations of the chosen periods, with the chart and with each other. */
 export function LuckRelations({ pillars, periods }: { pillars: Pillars; periods: Periods }) {
   const t = useWords();
-  const lines = relationLines(t, luckRelations(pillars, periodPillars(periods)));
   return (
-    <Lines testID="luck-relations" title={t.luck.againstChart} detail={periodsCaption(t, periods)} lines={lines} />
+    <Column gap="xs" testID="luck-relations">
+      <SectionTitle title={t.luck.againstChart} detail={periodsCaption(t, periods)} />
+      <RelationRows lines={relationLines(t, luckRelations(pillars, periodPillars(periods)))} />
+    </Column>
   );
 }
 
@@ -67,12 +56,10 @@ export function ChartRelations({ pillars, stars }: { pillars: Pillars; stars: Sh
     stars.kinds.includes('yearVoid') && `${t.stars.kinds.yearVoid} ${voids(pillars.year)}`,
   );
   return (
-    <Lines
-      testID="relations"
-      title={t.chart.relations}
-      detail={detail}
-      lines={relationLines(t, chartRelations(pillars))}
-    />
+    <Column gap="xs" testID="relations">
+      <SectionTitle title={t.chart.relations} detail={detail} />
+      <RelationRows lines={relationLines(t, chartRelations(pillars))} />
+    </Column>
   );
 }
 
@@ -82,12 +69,12 @@ const useStyles = themedStyles(({ colors, scale, large }) => ({
     flexWrap: large ? 'wrap' : 'nowrap',
     alignItems: 'center',
     columnGap: space.sm,
-    paddingVertical: 6,
-    borderBottomWidth: 1,
+    paddingTop: space.xs,
+    borderTopWidth: 1,
     borderColor: colors.line,
   },
-  name: { minWidth: 44 * scale, flexShrink: 0 },
-  longName: large ? {} : { width: 96 * scale, flexShrink: 0 },
-  hanja: { minWidth: 64 * scale, flexShrink: 0, fontFamily: HANJA_FONT, letterSpacing: 3 },
+  hanja: { minWidth: 56 * scale, flexShrink: 0, fontFamily: HANJA_FONT, letterSpacing: 1 },
+  name: large ? {} : { width: 72 * scale, flexShrink: 0 },
+  longName: large ? {} : { width: 88 * scale, flexShrink: 0 },
   places: large ? { width: '100%' } : { flex: 1 },
 }));

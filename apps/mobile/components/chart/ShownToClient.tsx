@@ -25,7 +25,8 @@ import type { useClient } from '@/store/clients/clients';
 import { useWords } from '@/store/preferences';
 import { choosePeriods, usePeriods, useShownStars } from '@/store/chart/reading';
 import { ElementCounts } from './ElementCounts';
-import { Cycles, Months, Years } from './LuckRows';
+import { Cycles, Years } from './LuckRows';
+import { MonthTable } from './MonthTable';
 import { PillarColumns } from './PillarColumns';
 
 const LARGEST_TILE = 112;
@@ -36,7 +37,7 @@ type Shown = Omit<Client, 'memo' | 'phone' | 'standingNote'>;
 
 function LargeChart({ client }: { client: Shown }) {
   const t = useWords();
-  const { width } = useTheme();
+  const { width, large } = useTheme();
   const [withStars, setWithStars] = useState(false);
   const usual = useShownStars();
   const chart = chartOf(client);
@@ -63,6 +64,7 @@ function LargeChart({ client }: { client: Shown }) {
       </Column>
       <PillarColumns
         testID="shown-chart"
+        listed={large}
         columns={natalColumns(t, pillars, stars)}
         columnWidth={columnWidth}
         size={Math.min(LARGEST_TILE, columnWidth - space.sm)}
@@ -71,9 +73,9 @@ function LargeChart({ client }: { client: Shown }) {
       <Divider />
       {chart && periods && (
         <>
-          <Cycles size={LUCK_TILE} {...{ periods, onChoose }} />
+          <Cycles size={LUCK_TILE} {...{ chart, periods, onChoose }} />
           <Years size={LUCK_TILE} {...{ chart, stars, periods, onChoose }} />
-          <Months size={LUCK_TILE} {...{ periods, onChoose }} />
+          <MonthTable {...{ pillars, periods, onChoose }} />
         </>
       )}
       <Toggle label={t.shown.stars} value={withStars} onChange={setWithStars} />

@@ -30,7 +30,9 @@ function buildLook({ scheme, colors }: Theme, size: number, character?: Characte
       hanja: { ...hanja, ...ground, borderStyle, height: size, lineHeight: size - 2, overflow: 'hidden' },
     });
   }
-  const [hanjaLine, readingLine] = [Math.round(hanjaSize * 1.15), Math.round(readingSize * 1.2)];
+  // Larger than on paper: no text in a chart is under 12, or 11 for a long English reading.
+  const readingFont = Math.max(12, Math.round(size * 0.21));
+  const [hanjaLine, readingLine] = [Math.round(hanjaSize * 1.15), Math.round(readingFont * 1.2)];
   const margin = (size - hanjaLine - readingLine) / 2;
   const spill = Math.ceil((hanjaSize * FONT_LINE - hanjaLine) / 2);
   const line = hanjaLine + 2 * spill;
@@ -43,7 +45,9 @@ function buildLook({ scheme, colors }: Theme, size: number, character?: Characte
       marginTop: -TILE_GAP,
       marginBottom: margin,
       fontWeight: '700',
-      fontSize: isLong(character) ? Math.min(readingSize, size / 4.8) : readingSize,
+      ...(isLong(character)
+        ? { fontSize: Math.max(11, Math.floor(size / 4.8)), fontWeight: '500', letterSpacing: -0.3 }
+        : { fontSize: readingFont }),
     },
   });
 }

@@ -13,7 +13,6 @@ import { useSettleChart } from '@/store/school/school';
 interface Props {
   client: Client;
   top?: ReactNode;
-  children?: ReactNode;
   onOffset?: (top: number) => void;
 }
 
@@ -29,7 +28,6 @@ export function ClientChart({ client, ...frame }: Props) {
       <Notice kind="caution" text={t.chart.cannotCalculate} />
       <ChartCard pillars={client.pillars} stars={stars} />
       <ChartRelations pillars={client.pillars} stars={stars} />
-      {frame.children}
     </Scroll>
   );
 }

@@ -3,7 +3,6 @@ import { useEffect, useState } from 'react';
 import { ClientGroups } from '@/components/groups/ClientGroups';
 import { DraftOffers } from '@/components/sessions/DraftOffers';
 import { NewSessionButton } from '@/components/sessions/NewSessionButton';
-import { SessionCard } from '@/components/sessions/SessionCard';
 import { SessionHistory } from '@/components/sessions/SessionHistory';
 import { StandingNoteEntry } from '@/components/sessions/StandingNoteEntry';
 import { ClientConflicts } from '@/components/sync/ClientConflicts';
@@ -11,15 +10,17 @@ import { ListCard } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
 import { Segmented } from '@/components/ui/Segmented';
-import { Column } from '@/components/ui/Flex';
+import { Column, Row } from '@/components/ui/Flex';
+import { useTheme } from '@/components/ui/theme';
 import { space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import { useGroupsOf } from '@/store/groups/groups';
 import { choosePeriods } from '@/store/chart/reading';
-import { useLatestSession, useSessionCount } from '@/store/sessions/sessions';
+import { useSessionCount } from '@/store/sessions/sessions';
 import { ClientChart } from './ClientChart';
 import { ClientHeader } from './ClientHeader';
 import { ClientHero } from './ClientHero';
+import { ClientNotes } from './ClientNotes';
 
 type Section = 'chart' | 'sessions' | 'groups';
 
@@ -55,24 +56,18 @@ function SectionTabs({
 }
 
 export function ClientDetail({ client }: { client: Client }) {
-  const t = useWords();
-  // Read at once, though drawn late: a session saved from here can then take its place without being read back.
-  const latest = useLatestSession(client.id);
+  const { large } = useTheme();
   // The periods chosen here carry into the editor and the sheet, and end with the visit.
   useEffect(() => () => choosePeriods(client.id), [client.id]);
   const [section, setSection] = useState<Section>('chart');
   const [scrolled, setScrolled] = useState(false);
   const onOffset = (offset: number) => setScrolled(offset > NAME_HEIGHT);
-  const standingNote = (
-    <ListCard>
-      <StandingNoteEntry client={client} />
-    </ListCard>
-  );
   const top = (
     <Column gap="sm" style={{ paddingBottom: section === 'sessions' ? space.xs : 0 }}>
       <ClientHero client={client} />
       <ClientConflicts client={client} />
       <DraftOffers of={client.id} />
+      {large && section === 'chart' && <ClientNotes client={client} />}
       <SectionTabs
         clientId={client.id}
         section={section}
@@ -81,18 +76,25 @@ export function ClientDetail({ client }: { client: Client }) {
           setScrolled(false);
         }}
       />
-      {section === 'sessions' && standingNote}
+      {section === 'sessions' && (
+        <ListCard>
+          <StandingNoteEntry client={client} />
+        </ListCard>
+      )}
     </Column>
   );
   return (
-    <Screen hero footer={<NewSessionButton client={client} />}>
+    <Screen
+      hero
+      footer={
+        <Row style={{ alignItems: 'stretch' }}>
+          {!large && <ClientNotes client={client} />}
+          <NewSessionButton client={client} />
+        </Row>
+      }
+    >
       <ClientHeader client={client} named={scrolled} />
-      {section === 'chart' && (
-        <ClientChart client={client} top={top} onOffset={onOffset}>
-          {standingNote}
-          {latest && <SessionCard session={latest} lead={t.sessions.latest} pillars={client.pillars} />}
-        </ClientChart>
-      )}
+      {section === 'chart' && <ClientChart client={client} top={top} onOffset={onOffset} />}
       {section === 'sessions' && <SessionHistory client={client} header={top} onOffset={onOffset} />}
       {section === 'groups' && (
         <Scroll onOffset={onOffset} style={{ paddingTop: 0, gap: space.sm }}>

@@ -74,7 +74,8 @@ export function ClientHero({ client }: { client: Client }) {
   return (
     <LinearGradient colors={colors.soft} style={styles.hero} testID="hero">
       <Row gap="md">
-        {!large && !narrow && <Avatar hero name={client.name} />}
+        {/* English lines need the whole width. */}
+        {!large && !narrow && t.language === 'ko' && <Avatar hero name={client.name} />}
         <Column fill gap="none">
           <Row wrap style={styles.who}>
             <Text role="heading" variant="headline">

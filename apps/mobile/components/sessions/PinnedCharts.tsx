@@ -1,4 +1,5 @@
 import type { Client } from '@saju/records';
+import { EventsChip } from '@/components/events/EventsChip';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Later } from '@/components/ui/Later';
@@ -35,7 +36,7 @@ function Groupmates({ client, pinned, onPin }: Props) {
   );
 }
 
-/** The chart above a session, its standing note, and the members of the client's groups, who can take its place. */
+/** The chart above a session, its standing note and events, and the members of the client's groups, who can take its place. */
 export function PinnedCharts(props: Props) {
   const t = useWords();
   const { pinned } = props;
@@ -49,6 +50,7 @@ export function PinnedCharts(props: Props) {
           onPress={() => openStandingNote(pinned.id)}
         />
         <Later>
+          <EventsChip client={pinned} />
           <Groupmates {...props} />
         </Later>
       </ChipRow>

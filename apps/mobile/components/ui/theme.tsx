@@ -8,6 +8,7 @@ import {
   palettes,
   type Scheme,
   space,
+  TEXT_SIZES,
   typeScale,
   type TypeStyle,
 } from '@/lib/tokens';
@@ -16,7 +17,7 @@ import { usePreferences } from '@/store/preferences';
 export interface Theme {
   scheme: Scheme;
   colors: Palette;
-  /** The system's text size, 1 to 2. The kit applies it itself, so that layout can follow it too. */
+  /** The system's text size times the app's own, 1 to 2. The kit applies it itself, so that layout can follow it too. */
   scale: number;
   /** Text is large enough that things which share a line should take one each. */
   large: boolean;
@@ -39,7 +40,8 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   const chosen = usePreferences((preferences) => preferences.scheme);
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = chosen === 'system' ? system : chosen;
-  const scale = Math.min(Math.max(useTextScale(), 1), MAX_TEXT_SCALE);
+  const textSize = usePreferences((preferences) => preferences.textSize);
+  const scale = Math.min(Math.max(useTextScale(), 1) * TEXT_SIZES[textSize], MAX_TEXT_SCALE);
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * space.gutter;
   const theme = useMemo(
     () => ({ scheme, colors: palettes[scheme], scale, large: scale > 1.25, narrow: width < 320, width }),

@@ -39,6 +39,10 @@ const LOOK_AHEAD_MS = 2 * 366 * 86_400_000;
 export const yearsOf = (luck: Luck, cycle: LuckCycle | undefined, now: number): LuckYear[] =>
   cycle ? cycleYears(cycle, now) : yearsBeforeFirstCycle(luck, now);
 
+/** The cycle in whose row a year stands. None before the first. */
+export const cycleOfYear = ({ cycles }: Luck, year: number) =>
+  cycles.filter(({ startYear }) => startYear <= year).pop();
+
 /**
  * Today's cycle and year unless others are chosen. A choice outlives an edit of the birth, so its year leads: the cycle
  * is one that holds it, and a year outside the life gives way to the nearest within it.
@@ -49,7 +53,7 @@ export function periodsOf(chart: Chart, gender: Gender, now: number, choice?: Pe
   const wanted = choice?.year ?? sajuMonthAt(now).sajuYear;
   const preferred = choice?.cycle === undefined ? (running ?? undefined) : luck.cycles[choice.cycle];
   const holds = yearsOf(luck, preferred, now).some(({ year }) => year === wanted);
-  const cycle = holds ? preferred : luck.cycles.filter(({ startYear }) => startYear <= wanted).pop();
+  const cycle = holds ? preferred : cycleOfYear(luck, wanted);
   const year = yearsOf(luck, cycle, now).reduce((nearest, each) => (each.year <= wanted ? each : nearest));
   const month = choice?.month === undefined ? undefined : yearMonths(year.year, now)[choice.month];
   return { luck, running, cycle, year, month };
@@ -60,6 +64,9 @@ export function choiceOfCycle({ luck }: Periods, cycle: number, now: number): Pe
   const years = yearsOf(luck, luck.cycles[cycle], now);
   return { cycle, year: (years.find(({ current }) => current) ?? years[0]!).year };
 }
+
+/** A year of the row that is shown. */
+export const choiceOfYear = ({ cycle }: Periods, year: number): PeriodChoice => ({ cycle: cycle?.index ?? -1, year });
 
 export const periodPillars = ({ cycle, year, month }: Periods) => ({
   cycle: cycle?.pillar,

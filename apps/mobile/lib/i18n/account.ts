@@ -82,6 +82,11 @@ export const account = {
     { system: '기기 설정', light: '밝게', dark: '어둡게' },
     { system: 'System', light: 'Light', dark: 'Dark' },
   ),
+  textSize: both('글자 크기', 'Text size'),
+  textSizes: both(
+    { usual: '보통', large: '조금 크게', larger: '크게', largest: '아주 크게' },
+    { usual: 'Standard', large: 'Large', larger: 'Larger', largest: 'Largest' },
+  ),
   signOut: both('로그아웃', 'Sign out'),
   signOutClean: both(
     '저장한 기록은 모두 서버에 있어, 이 기기에서 지워져도 다시 로그인하면 돌아옵니다. 글의 이전 버전과 가져오기 되돌리기는 이 기기에만 있어 사라집니다.',

@@ -100,5 +100,9 @@ export const chart = {
     (date: string) => `첫 대운(${date}) 이전`,
     (date) => `Before the first cycle (${date})`,
   ),
+  lastVisit: both(
+    (date: string) => `최근 상담 ${date}`,
+    (date) => `Last visit ${date}`,
+  ),
   current: both('현재', 'current'),
 };

@@ -36,6 +36,15 @@ export const luck = {
     words('Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'),
   ),
   monthRelations: both('합 · 충 · 형', 'combine · clash · punishment'),
+  /** The gods of a stem and a branch. English ones are long, and may be `stacked`. */
+  gods: both<(stem: string, branch: string, stacked: boolean) => string>(
+    (stem, branch) => `${stem} ${branch}`,
+    (stem, branch, stacked) => stem + (stacked ? '\n' : ' · ') + branch,
+  ),
+  downward: both(
+    (rows: string) => `위에서부터 ${rows}`,
+    (rows) => `↓ ${rows}`,
+  ),
   rows: both({ gods: '십성', stage: '12운성', stars: '신살' }, { gods: 'Ten gods', stage: 'Stage', stars: 'Stars' }),
 };
 

@@ -1,5 +1,6 @@
 import { changeClient } from '@/db/clients/clients';
 import { standingNoteSchema } from '@/lib/forms/session-form';
+import { useMarkNoteOpen } from '../chart/events';
 import { rememberClient } from '../clients/clients';
 import { useDraftedForm } from './drafted-form';
 import type { OpenedClient } from './editing';
@@ -9,6 +10,7 @@ import { useWords } from '../preferences';
 export function useStandingNoteEditor({ client: { id, standingNote }, draft, seen }: OpenedClient) {
   const t = useWords();
   const db = useDb();
+  useMarkNoteOpen(id);
   return useDraftedForm(
     {
       id,

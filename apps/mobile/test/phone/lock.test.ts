@@ -176,6 +176,7 @@ test('typed text is drafted behind the lock, out of reach of Back, and is there 
   await unlockAsOwner();
   expect(await labelled('Note')).toBe(note);
   await tap('Save');
+  await tap(/Last visit/);
   await see('남편을 의심함');
 });
 

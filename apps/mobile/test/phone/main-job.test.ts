@@ -23,6 +23,7 @@ test('sign in, add a client, read the chart, log a session, and find both after 
   await tap('New session');
   await type('Note', '포장이사 견적을 받음');
   await tap('Save');
+  await tap(/Last visit/);
   await see('포장이사 견적을 받음');
 
   goOffline();
@@ -33,8 +34,10 @@ test('sign in, add a client, read the chart, log a session, and find both after 
   expect(await screen.findByTestId('match')).toHaveTextContent('이사');
   await tap('Clients', 'tab');
   await tap(/성춘향/);
-  await see('포장이사 견적을 받음');
+  await screen.findByTestId('chart');
   expect(pillars()).toEqual(['丁卯', '丁未', '乙丑', '庚辰']);
+  await tap(/Last visit/);
+  await see('포장이사 견적을 받음');
 });
 
 test('the system’s Back saves a session, which then syncs; tokens are in the secure store alone', async () => {
@@ -42,6 +45,7 @@ test('the system’s Back saves a session, which then syncs; tokens are in the s
   await tap('New session');
   await type('Note', '뒤로 가도 남는다');
   act(() => router.back());
+  await tap(/Last visit/);
   await see('뒤로 가도 남는다');
   await waitFor(() => expect(world.link.requests).toContain('POST /sync/push'), { timeout: 5000 });
 

@@ -1,0 +1,150 @@
+import { luckRelations, type Pillars } from '@saju/engine';
+import { View } from 'react-native';
+import { Column } from '@/components/ui/Flex';
+import { SectionTitle } from '@/components/ui/Header';
+import { Text } from '@/components/ui/Text';
+import { themedStyles, useTheme } from '@/components/ui/theme';
+import { Touchable } from '@/components/ui/Touchable';
+import { useWidth } from '@/components/ui/use-width';
+import { type MonthRow, monthRows } from '@/lib/chart/months';
+import { choiceOfYear, type PeriodChoice, periodPillars, type Periods } from '@/lib/chart/periods';
+import { relationLines } from '@/lib/chart/relations';
+import { dotted } from '@/lib/format';
+import { radius, space } from '@/lib/tokens';
+import { useWords } from '@/store/preferences';
+import { useNow } from '@/store/shell/clock';
+import { PillarTiles } from './PillarTiles';
+import { RelationRows } from './Relations';
+import { TILE_GAP } from './Tiles';
+
+/** What the date, the gods and the relations each need at the usual text size. */
+const NEEDS = { ko: { date: 66, gods: 60, relations: 110 }, en: { date: 124, gods: 112, relations: 160 } };
+const TILE = 34;
+
+interface CellsProps {
+  month: MonthRow;
+  /** The saju year. */
+  year: number;
+  /** Of the row. The relations, and then the gods, take a line of their own where it is too narrow. */
+  width: number;
+}
+
+/** One month of the table: when it begins, its pillar, its gods and stage, and its 합, 충 and 형. */
+export function MonthCells({ month, year, width }: CellsProps) {
+  const t = useWords();
+  const styles = useStyles();
+  const { scale } = useTheme();
+  const { label, calendarYear, term, date, pillar, current, stemGod, branchGod, stage, relations } = month;
+  const needs = NEEDS[t.language];
+  const size = Math.round(TILE * Math.min(scale, 1.4));
+  const tiles = 2 * size + TILE_GAP;
+  const afterTiles = width - needs.date * scale - tiles - 2 * space.sm;
+  const godsBeside = afterTiles >= 0.75 * needs.gods * scale;
+  const relationsBeside = afterTiles >= (needs.gods + needs.relations) * scale + space.sm;
+  const stacked = godsBeside && t.language === 'en';
+  return (
+    <>
+      <Text
+        variant="caption"
+        tone="muted"
+        style={{ width: godsBeside ? needs.date * scale : width - tiles - space.sm - 1 }}
+      >
+        <Text variant="strong">{label}</Text>
+        {calendarYear !== year && ` ${calendarYear}`}
+        {current && (
+          <Text variant="caption" tone="accent" aria-hidden>
+            {' ●'}
+          </Text>
+        )}
+        {`\n${[term, date].filter(Boolean).join(' ')}`}
+      </Text>
+      <PillarTiles across {...{ pillar, size, current }} />
+      <Text
+        variant={stacked ? 'caption' : 'detail'}
+        tone="secondary"
+        style={relationsBeside ? { width: needs.gods * scale } : godsBeside ? styles.rest : styles.ownLine}
+      >
+        <Text variant={stacked ? 'caption' : 'label'}>{t.luck.gods(stemGod, branchGod, stacked)}</Text>
+        {godsBeside ? `\n${stage}` : ` · ${stage}`}
+      </Text>
+      {relations.length > 0 && (
+        <Text variant="detail" style={relationsBeside ? styles.rest : styles.ownLine}>
+          {dotted(...relations)}
+        </Text>
+      )}
+    </>
+  );
+}
+
+interface Props {
+  pillars: Pillars;
+  periods: Periods;
+  onChoose: (choice: PeriodChoice) => void;
+}
+
+/** Every kind of relation that the chosen month has: with the chart, the cycle and the year. */
+function ChosenRelations({ pillars, periods }: Omit<Props, 'onChoose'>) {
+  const t = useWords();
+  const styles = useStyles();
+  const found = luckRelations(pillars, periodPillars(periods)).filter(({ positions }) => positions.includes('monthly'));
+  return (
+    <Column gap="xs" style={[styles.ownLine, styles.relations]}>
+      <RelationRows lines={relationLines(t, found)} />
+    </Column>
+  );
+}
+
+/** The twelve months of the chosen year. A tap sets a month beside the chart, and a second takes it away. */
+export function MonthTable({ pillars, periods, onChoose }: Props) {
+  const t = useWords();
+  const styles = useStyles();
+  const now = useNow();
+  const [width, onLayout] = useWidth();
+  const { year } = periods.year;
+  return (
+    <View testID="months" onLayout={onLayout}>
+      <SectionTitle title={t.chart.months(year)} detail={t.luck.monthRelations} />
+      {monthRows(t, pillars, year, now).map((month) => {
+        const chosen = month.monthIndex === periods.month?.monthIndex;
+        return (
+          <Touchable
+            key={month.monthIndex}
+            aria-pressed={chosen}
+            accessibilityState={{ selected: chosen }}
+            onPress={() => onChoose({ ...choiceOfYear(periods, year), month: chosen ? undefined : month.monthIndex })}
+            style={[styles.row, chosen && styles.chosen]}
+          >
+            <MonthCells month={chosen ? { ...month, relations: [] } : month} {...{ year, width }} />
+            {chosen && <ChosenRelations {...{ pillars, periods }} />}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: 2,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
+  // The ring stands outside the row, so that its cells keep their places.
+  chosen: {
+    marginHorizontal: -space.sm - 2,
+    paddingHorizontal: space.sm,
+    borderWidth: 2,
+    borderBottomWidth: 2,
+    borderRadius: radius.field,
+    borderColor: colors.accent,
+    backgroundColor: colors.tint,
+  },
+  relations: { paddingTop: space.xs },
+  rest: { flex: 1 },
+  ownLine: { width: '100%' },
+}));

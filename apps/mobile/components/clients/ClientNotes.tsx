@@ -1,0 +1,87 @@
+import type { Client } from '@saju/records';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { SessionCard } from '@/components/sessions/SessionCard';
+import { openStandingNote } from '@/components/sessions/StandingNoteEntry';
+import { Button } from '@/components/ui/Button';
+import { Drawer } from '@/components/ui/Drawer';
+import { Column, Row } from '@/components/ui/Flex';
+import { SectionTitle } from '@/components/ui/Header';
+import { Icon } from '@/components/ui/Icon';
+import { Scroll } from '@/components/ui/Scroll';
+import { Text } from '@/components/ui/Text';
+import { themedStyles, useTheme } from '@/components/ui/theme';
+import { Touchable } from '@/components/ui/Touchable';
+import { localDate } from '@/lib/format';
+import { radius, space } from '@/lib/tokens';
+import { useWords } from '@/store/preferences';
+import { useLatestSession } from '@/store/sessions/sessions';
+
+/** The last visit and the standing note. Only the visit's date shows until it is tapped, since the client may look on. */
+export function ClientNotes({ client }: { client: Client }) {
+  const t = useWords();
+  const styles = useStyles();
+  const { narrow } = useTheme();
+  const latest = useLatestSession(client.id);
+  const [open, setOpen] = useState(false);
+  const leaveFor = (navigate: () => void) => () => {
+    setOpen(false);
+    navigate();
+  };
+  const edit = leaveFor(() => openStandingNote(client.id));
+  const nothingToRead = latest === null && client.standingNote === '';
+  return (
+    <>
+      <Touchable testID="client-notes" onPress={nothingToRead ? edit : () => setOpen(true)} style={styles.button}>
+        {!narrow && (t.language === 'ko' || !latest) && (
+          <Icon name={client.standingNote ? 'bookmark' : 'bookmark-outline'} />
+        )}
+        <Column gap="none" style={styles.words}>
+          <Text variant="strong">{t.standingNote.title}</Text>
+          {latest && (
+            <Text variant="caption" tone="secondary">
+              {t.chart.lastVisit(localDate(latest.at))}
+            </Text>
+          )}
+        </Column>
+      </Touchable>
+      {open && (
+        <Drawer title={client.name} onClose={() => setOpen(false)}>
+          <Scroll>
+            {latest && (
+              <SessionCard
+                session={latest}
+                lead={t.sessions.latest}
+                pillars={client.pillars}
+                onPress={leaveFor(() => router.push(`/session/${latest.id}`))}
+              />
+            )}
+            <Row spread wrap>
+              <SectionTitle title={t.standingNote.title} />
+              <Button kind="quiet" icon="create-outline" label={t.common.edit} onPress={edit} />
+            </Row>
+            <Text variant="prose" tone={client.standingNote ? 'text' : 'muted'} selectable>
+              {client.standingNote || t.standingNote.empty}
+            </Text>
+          </Scroll>
+        </Drawer>
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles(({ colors, large }) => ({
+  button: {
+    maxWidth: large ? '100%' : '56%',
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: 2,
+    borderRadius: radius.field,
+    backgroundColor: colors.field,
+  },
+  words: { flexShrink: 1 },
+}));
