@@ -53,6 +53,7 @@ function createKeeper<Values extends FieldValues>(
   let { stored, seen, startsWith } = subject;
   let leftover = subject.draft && { ...stored, ...subject.draft.fields };
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let hasDraft = subject.draft !== null;
   let closed = false;
   /** Something was typed that SQLite may not have yet. */
   let isAhead = false;
@@ -68,7 +69,9 @@ function createKeeper<Values extends FieldValues>(
   function changes(asked: boolean): Partial<Values> | null {
     const values = form.getValues();
     const changed = changedFrom(stored, values);
-    if (!changed.some((name) => asked || name !== startsWith)) return null;
+    // A new record whose text was all erased still has a draft, for its earlier versions, and saving it keeps those.
+    const isWanted = asked && startsWith && hasDraft;
+    if (!isWanted && !changed.some((name) => asked || name !== startsWith)) return null;
     if (startsWith) changed.push(startsWith);
     if (joined.some((name) => changed.includes(name))) changed.push(...joined);
     return Object.fromEntries(changed.map((name) => [name, values[name]])) as Partial<Values>;
@@ -81,10 +84,10 @@ function createKeeper<Values extends FieldValues>(
     stopTimer();
     if (closed) return true;
     try {
-      const isKept = await putDraft(db, currentDraft());
+      hasDraft = await putDraft(db, currentDraft());
       isAhead = timer !== undefined;
-      if (!isKept) leftover = null;
-      report({ draft: isKept ? (leftover ? 'leftover' : 'kept') : undefined, failure });
+      if (!hasDraft) leftover = null;
+      report({ draft: hasDraft ? (leftover ? 'leftover' : 'kept') : undefined, failure });
       return true;
     } catch (error) {
       report({ failure: error });
