@@ -30,7 +30,7 @@ function signsAsWords(plain: string): string {
 }
 
 /** The text, tidied, without its calendar's words and signs. */
-const withoutCalendar = (text: string) =>
+export const withoutCalendar = (text: string) =>
   tidy(
     signsAsWords(tidy(text))
       .replace(WORDS, ' ')
