@@ -1,6 +1,5 @@
 // The import preview's words for a ledger's worksheets, and for rows with several people or visits.
-import { withCommas as number } from '../format';
-import { both } from './table';
+import { both, withCommas as number } from './table';
 
 export const ledger = {
   worksheetsRead: both(

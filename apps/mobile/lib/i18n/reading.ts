@@ -1,5 +1,4 @@
 import type { Period, RelationKind, Samjae, School, Star } from '@saju/engine';
-import type { StarKind } from '../chart/stars';
 import { both, plural } from './table';
 
 const words = (list: string) => list.split(' ');
@@ -52,7 +51,7 @@ export const luck = {
 export const stars = {
   title: both('신살 표시', 'Stars shown'),
   none: both('표시 안 함', 'None'),
-  kinds: both<Record<StarKind, string>>(
+  kinds: both(
     {
       twelve: '12신살 (연지 기준)',
       twelveByDay: '12신살 (일지 기준)',
