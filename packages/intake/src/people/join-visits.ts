@@ -38,18 +38,26 @@ export function clientFinder(listed: Listed[], { columns, rows }: Table): (row: 
   const countsRows = rows.every(({ cells }, index) => numberKey(cells[number]) === `${index + 1}`);
   const numbersJoin = countsRows ? agreeing.length === named.length : agreeing.length >= named.length / 2;
 
-  let above: Fields | undefined;
-  return ({ fields }) => {
-    const own = (numbersJoin && fields.clientNumber) || fields.name ? fields : (above ?? fields);
-    above = Object.assign(fields, { name: own.name, surname: own.surname, clientNumber: own.clientNumber });
-    const [itsNumber, itsName] = [numbersJoin && numberKey(own.clientNumber), nameIn(own)];
-    const [gender, phone] = [parseGender(own.gender ?? ''), phoneDigits(own.phone)];
+  function clientsFor(itsNumber: string, itsName: string, gender: string | undefined, phone: string) {
     const found = ((itsNumber ? byNumber.get(itsNumber) : byName.get(itsName)) ?? []).filter(
-      (each) =>
-        (!itsName || nameIn(each.fields) === itsName) && (!gender || (each.client?.gender ?? gender) === gender),
+      ({ fields, client }) =>
+        (!itsName || nameIn(fields) === itsName) && (!gender || !client || client.gender === gender),
     );
-    const byPhone = found.filter((each) => phone && phoneDigits(each.fields.phone) === phone);
-    const [client, ...more] = new Set((byPhone.length > 0 ? byPhone : found).map((each) => each.client));
-    return more.length > 0 ? fail('name', 'whichClient') : (client ?? fail('name', 'noClient'));
+    const byPhone = found.filter(({ fields }) => phone && phoneDigits(fields.phone) === phone);
+    return [...new Set((byPhone.length > 0 ? byPhone : found).map(({ client }) => client))];
+  }
+
+  const known = new Map<string, (ReadClient | undefined)[]>();
+  let above: Fields = {};
+  return ({ fields }) => {
+    // A row that names nobody continues the one above.
+    const own = (numbersJoin && fields.clientNumber) || fields.name ? fields : above;
+    above = own;
+    Object.assign(fields, { name: own.name, surname: own.surname, clientNumber: own.clientNumber });
+    const itsNumber = numbersJoin ? numberKey(own.clientNumber) : '';
+    const said = [itsNumber, nameIn(own), parseGender(own.gender ?? ''), phoneDigits(own.phone)] as const;
+    const clients = known.get(said.join('|')) ?? clientsFor(...said);
+    known.set(said.join('|'), clients);
+    return clients.length > 1 ? fail('name', 'whichClient') : (clients[0] ?? fail('name', 'noClient'));
   };
 }

@@ -2,7 +2,7 @@
 import { TEXT_LIMITS } from '@saju/records';
 import { oneLine } from '../tables/cell-values';
 import { dateHabits, timeHabits } from '../tables/habits';
-import { fits, linesOf, type RowInHand, within, withLines } from '../tables/read-rows';
+import { fits, linesOf, type RowInHand, unlessFaulty, within, withLines } from '../tables/read-rows';
 import { parseNearDate, parseTime } from '../typed';
 import { followUpReader, readDay } from './read-visit';
 import type { Field, ReadSession, Table } from './types';
@@ -48,7 +48,8 @@ export function visitsReader(table: Table): (row: RowInHand) => Visits {
   return (row) => {
     const { fields, today } = row;
     const written = /^-*$/.test(fields.visitDate ?? '') ? '' : (fields.visitDate ?? '');
-    const days = written && daysIn(written, (visitDate) => date({ ...row, fields: { visitDate } }), today, year);
+    const respell = (visitDate: string) => date({ ...row, fields: { visitDate } });
+    const days = written && unlessFaulty(() => daysIn(written, respell, today, year));
     const last = days && days.pop();
     if (!days || !last) {
       const texts: Field[] = ['topic', 'note', 'followUp', 'visitTime'];
@@ -58,8 +59,8 @@ export function visitsReader(table: Table): (row: RowInHand) => Visits {
     }
 
     const topic = oneLine(fields.topic);
-    const followUp = readFollowUp(row) ?? '';
-    const own = clockIn(/^\d\d?$/.test(fields.visitTime ?? '') ? (fields.visitTime ?? '') : time(row));
+    const followUp = unlessFaulty(() => readFollowUp(row)) ?? '';
+    const own = clockIn(unlessFaulty(() => time(row)) ?? '');
     // After a date, "5.20" is as likely another day.
     const afterDate = /[:시時]|[ap]m|^\d{4}$/.test(last.after) ? clockIn(last.after) : null;
     const [topicFits, followsUp] = [fits(topic, TEXT_LIMITS.topic), followUp >= last.date];

@@ -24,11 +24,7 @@ function withLabels(headers: string[], above: string[]): string[] {
 export function findHeader(rows: Row[]): { index: number; headers: string[] } {
   let best = { index: -1, headers: [] as string[], score: 1 };
   for (const [index, { cells }] of rows.slice(0, HEADER_WITHIN).entries()) {
-    if (cells.some(isDate)) {
-      if (best.score > 2) break;
-      continue;
-    }
-    if (countMeanings(cells) === 0) continue;
+    if (cells.some(isDate) || countMeanings(cells) === 0) continue;
     const above = rows[index - 1]?.cells ?? [];
     const isHeaderAbove = countMeanings(above) > 1;
     const headers = Array.from(

@@ -54,7 +54,8 @@ const BY_VALUES: [Meaning, (text: string) => boolean][] = [
   ['calendar', (text) => !!parseCalendar(text) && text !== '-'],
   ['dayHalf', isDayHalf],
   ['phone', isPhone],
-  ['birthDate', isDate],
+  // No birth is known to the second, and every timestamp is.
+  ['birthDate', (text) => isDate(text) && !/:\d\d:(?!00)/.test(text)],
   ['birthTime', isTime],
   ['name', (text) => /^([가-힣]{2,4}|[A-Za-z]+( [A-Za-z-]+)+)$/.test(text)],
 ];
@@ -92,13 +93,17 @@ function guessPart(columns: Column[], all: Column[]): void {
     }
   }
   for (const [meaning, test] of BY_VALUES) {
-    if (has(meaning) || (meaning === 'birthDate' && DATE_MEANINGS.some(has))) continue;
+    const hasDate = DATE_MEANINGS.some(has);
+    // Beside a client's number and no birth, short words are of a visit.
+    const isNumbered = meaning === 'name' && has('clientNumber') && !hasDate;
+    if (has(meaning) || isNumbered || (meaning === 'birthDate' && hasDate)) continue;
     const isFree = (column: Column) =>
       !column.meaning &&
       !column.ofVisit &&
       !doubtful.includes(column) &&
       (!/^birth/.test(meaning) || OF_BIRTH.test(column.text) || !BUSINESS.test(column.text));
-    const column = columns.find((each) => isFree(each) && share(each, test) >= 0.8);
+    const fitting = columns.filter((each) => isFree(each) && share(each, test) >= 0.8);
+    const column = (meaning !== 'name' && fitting.find(({ text }) => OF_BIRTH.test(text))) || fitting[0];
     if (column && meaning === 'birthTime' && besideVisit(column)) doubtful.push(column);
     else if (column) column.meaning = meaning;
   }

@@ -50,8 +50,8 @@ const NAMES: [Meaning, string][] = [
   ['birthTime', '시|시간|시각|시진|時|時間|time|hour'],
   ['visitDate', `예약${DAY}|appointment(date)?|날짜|일자|일시|date`],
   ['visitDate', `(접수|신청|응답|제출)${DAY}|타임스탬프|timestamp|submitted(at|on)?`],
-  ['note', '메모|비고|노트|기록|특이사항|notes?|memo|comments?|remarks?'],
   ['note', '.*(궁금[한하]|싶[은으]).{0,3}(점|것|내용|사항)|(문의|요청|질문|고민)(내용|사항)'],
+  ['note', '메모|비고|노트|기록|특이사항|notes?|memo|comments?|remarks?'],
   ['clientNumber', '번호|no|id|number'],
 ];
 

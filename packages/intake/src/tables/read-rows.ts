@@ -27,6 +27,16 @@ export function fail(field: Field, cause: Cause | PlainCause): never {
   throw new RowFault(field, typeof cause === 'string' ? { code: cause } : cause);
 }
 
+/** Nothing if the work `fail`s: for a cell that must keep no row out. */
+export function unlessFaulty<Value>(work: () => Value): Value | undefined {
+  try {
+    return work();
+  } catch (error) {
+    if (error instanceof RowFault) return undefined;
+    throw error;
+  }
+}
+
 export const fits = (text: string, limit: number) => text.length <= limit || countCodePoints(text) <= limit;
 
 export const within = (field: Field, text: string, limit: number) =>
