@@ -140,6 +140,15 @@ test('a date that hides its year is no birth, unless a column has the year, and 
   expect([births(reading), visits(reading)]).toEqual([['1987-07-15'], [['2026-07-15']]]);
 });
 
+test('dates that lost their format count from 1904 in such a workbook, and a visit that could be typed is doubtful', async () => {
+  // From 1904, 30511 is 1987-07-15 and 18342 is 1954-03-21.
+  const rows = [30511, 18342, 35377].map((serial, at) => [`손님${at}`, '여', '양', serial]);
+  const reading = await read(workbook({ 명부: [HEADER.split(','), ...rows] }, { date1904: true }));
+  expect(births(reading)).toEqual(['1987-07-15', '1954-03-21', '2000-11-09']);
+  const visited = await read([`${HEADER},상담일`, `${CHUNHYANG},41222`, `${CHUNHYANG},43904`]);
+  expect(visited.clients).toMatchObject([{ standingNote: '상담일: 41222', sessions: [{ date: '2020-03-14' }] }]);
+});
+
 test('a birthplace is corrected on rows with the same text, and on no other', async () => {
   const places = ['광주', '광주', '광주 어딘가 Paris', '경기 광주'];
   const file = await openSpreadsheet(

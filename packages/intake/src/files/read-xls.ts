@@ -28,7 +28,7 @@ export async function readXls(bytes: Uint8Array, pace: Pace): Promise<Worksheet[
       );
       rows.add(index + 1, texts);
     });
-    worksheets.push({ name, rows: rows.finish(sheet['!merges']) });
+    worksheets.push({ name, date1904, rows: rows.finish(sheet['!merges']) });
   }
   return worksheets;
 }

@@ -149,7 +149,7 @@ export async function readXlsx(bytes: Uint8Array, pace: Pace): Promise<Worksheet
   const at = (index: number) => start + ((1 - start) * index) / sheets.length;
   for (const [index, { name, path }] of sheets.entries()) {
     const rows = await readRows(read, path, valueOf, count, stretch(pace, at(index), at(index + 1)));
-    worksheets.push({ name, rows });
+    worksheets.push({ name, date1904, rows });
   }
   return worksheets;
 }

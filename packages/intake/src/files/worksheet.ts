@@ -12,6 +12,8 @@ export interface Row {
 export interface Worksheet {
   name: string;
   rows: Row[];
+  /** Its days are counted from 1904, also in a date that has lost its format. */
+  date1904?: boolean;
 }
 
 export type CellValue = string | { shown: string; whole: string };

@@ -39,13 +39,19 @@ export function dateHabits(table: Table, field: Field): Respell {
   });
   const shortYearIsLast = short.filter(({ ends }) => ends).length >= 2 && !short.some(({ leads }) => leads);
 
+  const isVisit = field === 'visitDate' || field === 'followUp';
+  const counted = (text: string) => serialParts(+text, table.worksheet.date1904) ?? { date: '', time: '' };
+
   return ({ fields, today, ask }) => {
     const text = fields[field] ?? '';
     if (areSerials && /^\d{1,5}(\.\d+)?$/.test(text)) {
-      const { date = '', time = '' } = serialParts(+text) ?? {};
+      const { date, time } = counted(text);
       if (!hasSixDigits || !isTypedDate(text)) return text.includes('.') ? `${date} ${time}` : date;
       if (date <= today) fail(field, 'serialOrDigits');
     }
+    // 41222 is a visit in 2004 as typed, and in 2012 as counted. Typed digits come with others of six.
+    const mayBeSerial = isVisit && !hasSixDigits && /^[34]\d{4}$/.test(text);
+    if (mayBeSerial) return isTypedDate(text) ? fail(field, 'serialOrDigits') : counted(text).date;
     if (/^[1-9]\d*$/.test(text)) return hasSixDigits || text.length >= 5 ? withLeadingZeros(text) : text;
     return (midnightIsPadding ? text.replace(MIDNIGHT, '') : text).replace(
       YEAR_LAST,
