@@ -211,8 +211,11 @@ test('search: chips narrow by gender and period, and the standing note is search
     session(her, '봄', '이혼', visitOn(`${lastYear}-04-10`)),
     session(her, '옛일', '이혼', visitOn(`${lastYear - 2}-04-10`)),
   );
+  await phone.tab('Search');
+  await search(phone, '용신');
+  await expect(phone.screen.getByTestId('standing-note')).toContainText('정관격, 용신 水');
   await expectFound(phone, [
-    ['용신', ['월매.*정관격, 용신 水']],
+    ['용신', ['월매']],
     ['庚午 이혼', [], ['재혼', '봄', '옛일']],
   ]);
   await phone.page.getByRole('checkbox', { name: 'Female' }).click();

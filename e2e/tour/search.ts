@@ -19,6 +19,10 @@ export async function tour({ phone, t, seen, inScreen }) {
   await seen('search-start', phone.screen.getByText(t.search.intro));
   await phone.field(t.search.title).fill('이사');
   await seen('search', inScreen('match'));
+  await phone.field(t.search.title).fill('무토 묘월 수능');
+  await seen('search-casebook', phone.screen.getByTestId('standing-note'));
+  await phone.field(t.search.title).fill('무진 수능');
+  await seen('search-near', phone.button(t.search.tryInstead('무진일주 수능')));
   await phone.row(t.search.anyTime);
   await seen('search-period', phone.drawer.getByText(t.search.months(3)));
   await phone.choose(t.search.months(12));

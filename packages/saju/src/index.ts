@@ -47,6 +47,7 @@ export {
   luckRelations,
   PERIODS,
   RELATION_KINDS,
+  RELATION_MEMBERS,
   relationsBetween,
   type Period,
   type Relation,

@@ -2,7 +2,6 @@ import { ages } from '@saju/engine';
 import { router } from 'expo-router';
 import { PillarTiles } from '@/components/chart/PillarTiles';
 import { Avatar } from '@/components/ui/Avatar';
-import { Marked } from '@/components/ui/Marked';
 import { Column } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { themedStyles, useTheme } from '@/components/ui/theme';
@@ -67,11 +66,6 @@ export function ClientItem({ client, showsVisit, onPress }: Props) {
             {details}
           </Text>
         ) : null}
-        {matched?.standingNote && (
-          <Text variant="detail" tone="secondary">
-            <Marked {...matched.standingNote} />
-          </Text>
-        )}
       </Column>
       <PillarTiles position="day" pillar={dayPillar} size={large ? 36 : 30} across={!large} />
     </Touchable>

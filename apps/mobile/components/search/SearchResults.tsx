@@ -1,15 +1,17 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { ClientItem } from '@/components/clients/ClientItem';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { Pending } from '@/components/ui/Loaded';
 import { Text } from '@/components/ui/Text';
+import { dotted, withCommas } from '@/lib/format';
 import { foldName } from '@/lib/search/fold';
+import { nearQueries, readingOf, termsOf } from '@/lib/search/terms';
 import { space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import { type Chips, type ClientHit, type SessionHit, useClientSearch, useSessionSearch } from '@/store/search/search';
+import { ClientResult } from './ClientResult';
 import { SessionResult } from './SessionResult';
 
 /** Clients give way to sessions down to this many, and more rows than a screen holds are always shown. */
@@ -28,24 +30,37 @@ function clientsShown(clients: ClientHit[], sessions: number, asked: number): nu
 
 type Line = ClientHit | SessionHit | { id: string; heading: string } | { id: 'more' };
 
-const heading = (title: string, count: number, hasMore: boolean): Line[] =>
-  count ? [{ id: title, heading: `${title} ${count}${hasMore ? '+' : ''}` }] : [];
+const heading = (title: string, rows: unknown[], count?: number): Line[] =>
+  rows.length > 0 ? [{ id: title, heading: count ? `${title} ${withCommas(count)}` : title }] : [];
 
 const kindOf = (line: Line) => ('snippet' in line ? 'session' : 'matched' in line ? 'client' : 'other');
 
-export function SearchResults({ query, chips }: { query: string; chips: Chips }) {
+interface Props {
+  query: string;
+  chips: Chips;
+  /** Puts another query in this one's place. */
+  onQuery: (query: string) => void;
+}
+
+export function SearchResults({ query, chips, onQuery }: Props) {
   const t = useWords();
-  const sessions = useSessionSearch(query, chips);
+  const terms = termsOf(query);
+  const sessions = useSessionSearch(query, chips, 'theirs');
+  // Mentions stand last, and are looked for once the rows above them are all there.
+  const reachesMentions = sessions.data !== undefined && !sessions.outdated && !sessions.hasMore;
+  const mentions = useSessionSearch(reachesMentions ? query : '', chips, 'mentions');
   const clients = useClientSearch(query, chips);
   const search = JSON.stringify([query, chips]);
   const [more, setMore] = useState({ search, asked: 0 });
   const asked = more.search === search ? more.asked : 0;
 
   const sessionHits = sessions.data ?? [];
+  const mentionHits = reachesMentions && !mentions.outdated ? (mentions.data ?? []) : [];
+  const sessionCount = sessionHits.length + mentionHits.length;
   // 이사 is a word if a note holds it, and only otherwise the start of 이상훈.
-  const isWord = sessionHits.length > 0 && !sessions.outdated;
+  const isWord = sessionCount > 0 && !sessions.outdated;
   const clientHits = clients.data?.filter(({ unfinished }) => !(unfinished && isWord)) ?? [];
-  const shown = clientsShown(clientHits, sessionHits.length, asked);
+  const shown = clientsShown(clientHits, sessionCount, asked);
   const hasMoreClients = clientHits.length > shown || (shown > 0 && clients.hasMore);
 
   const showMore = () => {
@@ -53,15 +68,17 @@ export function SearchResults({ query, chips }: { query: string; chips: Chips })
     if (shown + 2 * MORE_CLIENTS >= clientHits.length) clients.loadMore();
   };
   const lines: Line[] = [
-    ...heading(t.clients.title, clientHits.length, clients.hasMore),
+    ...heading(t.clients.title, clientHits, clients.count),
     ...clientHits.slice(0, shown),
-    ...(hasMoreClients && sessionHits.length > 0 ? [{ id: 'more' } as const] : []),
-    ...heading(t.sessions.title, sessionHits.length, sessions.hasMore),
+    ...(hasMoreClients && sessionCount > 0 ? [{ id: 'more' } as const] : []),
+    ...heading(t.sessions.title, sessionHits, sessions.count),
     ...sessionHits,
+    ...heading(t.search.mentions, mentionHits, mentions.count),
+    ...mentionHits,
   ];
   function row(line: Line) {
     if ('snippet' in line) return <SessionResult hit={line} />;
-    if ('matched' in line) return <ClientItem client={line} />;
+    if ('matched' in line) return <ClientResult hit={line} />;
     return 'heading' in line ? (
       <Text role="heading" aria-level={2} variant="label" tone="muted" style={styles.heading}>
         {line.heading}
@@ -71,11 +88,18 @@ export function SearchResults({ query, chips }: { query: string; chips: Chips })
     );
   }
 
-  const failed = [clients, sessions].find(({ error }) => error);
+  const failed = [clients, sessions, mentions].find(({ error }) => error);
   if (failed) return <Pending of={failed} />;
-  const searching = [clients, sessions].some(({ data, outdated }) => !data || outdated);
-  const status = searching ? t.search.searching : [...query].length < 2 ? t.search.tooShort : undefined;
+  const searching = [clients, sessions, mentions].some(({ data, outdated }) => !data || outdated);
+  const status = searching ? t.search.searching : [...query].length === 1 ? t.search.tooShort : undefined;
   const advice = chips.gender || chips.period ? t.search.nothingNarrowed : t.search.nothingDetail;
+  const nothing = (
+    <EmptyState icon="search-outline" title={t.search.nothing} detail={advice}>
+      {nearQueries(terms).map((near) => (
+        <Button key={near} kind="secondary" label={t.search.tryInstead(near)} onPress={() => onQuery(near)} />
+      ))}
+    </EmptyState>
+  );
   return (
     <>
       <Text role="status" variant="caption" tone="muted" style={styles.status}>
@@ -85,9 +109,14 @@ export function SearchResults({ query, chips }: { query: string; chips: Chips })
         items={lines}
         row={row}
         kindOf={kindOf}
+        header={
+          <Text testID="reading" variant="detail" tone="secondary" style={styles.heading}>
+            {dotted(...terms.map((term) => `${term.text} → ${readingOf(t, term)}`))}
+          </Text>
+        }
         restartOn={search}
-        onEnd={sessionHits.length > 0 ? sessions.loadMore : clients.loadMore}
-        empty={searching ? undefined : <EmptyState icon="search-outline" title={t.search.nothing} detail={advice} />}
+        onEnd={(mentionHits.length > 0 ? mentions : sessionCount > 0 ? sessions : clients).loadMore}
+        empty={searching ? undefined : nothing}
       />
     </>
   );

@@ -6,31 +6,31 @@ import { SectionTitle } from '@/components/ui/Header';
 import { Loaded } from '@/components/ui/Loaded';
 import { Scroll } from '@/components/ui/Scroll';
 import { Drawer } from '@/components/ui/Drawer';
-import { Text } from '@/components/ui/Text';
+import { Prose } from '@/components/ui/Prose';
 import { localDate } from '@/lib/format';
-import type { SessionFormValues } from '@/lib/forms/session-form';
+import type { NoteField, SessionFormValues } from '@/lib/forms/session-form';
 import { useWords } from '@/store/preferences';
+import type { SessionHit } from '@/store/search/search';
 import { useSession, useSessionBefore } from '@/store/sessions/sessions';
 import { PillarsAsRead, SessionCard } from './SessionCard';
 import { SessionHistory } from './SessionHistory';
 
-function Reader({ id, client }: { id: string; client: Client }) {
+type Reading = { id: string; match?: SessionHit['match'] };
+
+function Reader({ id, match, client }: Reading & { client: Client }) {
   const t = useWords();
+  const matchIn = (field: NoteField) => (match?.field === field ? match : undefined);
   return (
     <Loaded from={useSession(id)}>
       {({ topic, at, note, clientText, pillarsAsRead }) => (
         <Scroll textOnly>
           <SectionTitle title={topic || t.sessions.untitled} detail={localDate(at)} />
           <PillarsAsRead asRead={pillarsAsRead} now={client.pillars} />
-          <Text variant="prose" selectable>
-            {note}
-          </Text>
+          <Prose text={note} match={matchIn('note')} />
           {clientText ? (
             <>
               <SectionTitle title={t.sessions.clientText} />
-              <Text variant="prose" selectable>
-                {clientText}
-              </Text>
+              <Prose text={clientText} match={matchIn('clientText')} />
             </>
           ) : null}
         </Scroll>
@@ -53,16 +53,16 @@ export function EarlierSessionsDrawer({
   onClose,
 }: Props & { first?: string; onClose: () => void }) {
   const t = useWords();
-  const [reading, setReading] = useState(first);
+  const [reading, setReading] = useState<Reading | undefined>(first ? { id: first } : undefined);
   return (
     <Drawer tall title={t.sessions.earlier} onClose={onClose}>
       {reading ? (
         <>
-          <Reader id={reading} client={client} />
+          <Reader {...reading} client={client} />
           <Button kind="quiet" icon="list-outline" label={t.sessions.all} onPress={() => setReading(undefined)} />
         </>
       ) : (
-        <SessionHistory client={client} except={except} onPick={setReading} />
+        <SessionHistory client={client} except={except} onPick={(id, match) => setReading({ id, match })} />
       )}
     </Drawer>
   );

@@ -19,7 +19,7 @@ interface Props {
   /** Leaves out the session that is open. */
   except?: string;
   /** In place of opening the editor. */
-  onPick?: (id: string) => void;
+  onPick?: (id: string, match?: SessionHit['match']) => void;
 }
 
 /** A client's sessions, newest first: all, or those with the words that are typed. */
@@ -55,7 +55,7 @@ export function SessionHistory({ client, header, onOffset, except, onPick }: Pro
       onOffset={onOffset}
       empty={sessions.data ? sessions.outdated ? undefined : nothing : <Pending of={sessions} />}
       row={(session) => {
-        const onPress = onPick && (() => onPick(session.id));
+        const onPress = onPick && (() => onPick(session.id, 'match' in session ? session.match : undefined));
         return 'snippet' in session ? (
           <HistoryResult hit={session} onPress={onPress} />
         ) : (

@@ -11,10 +11,12 @@ interface Props {
   query: string;
   onChange: (query: string) => void;
   autoFocus?: boolean;
+  /** Changes when `query` is not what was typed. */
+  revision?: number;
   ref?: Ref<{ focus: () => void }>;
 }
 
-export function SearchField({ label, placeholder, query, onChange, autoFocus, ref }: Props) {
+export function SearchField({ label, placeholder, query, onChange, autoFocus, revision, ref }: Props) {
   const t = useWords();
   const input = useRef<TextInput>(null);
   useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }));
@@ -30,6 +32,7 @@ export function SearchField({ label, placeholder, query, onChange, autoFocus, re
       hideLabel
       placeholder={placeholder}
       text={query}
+      revision={revision}
       onChangeText={onChange}
       autoFocus={autoFocus}
       autoCapitalize="none"

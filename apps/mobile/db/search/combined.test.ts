@@ -4,9 +4,9 @@ import { addClient, addSession, openTestDatabase, readAll } from '@/test/records
 import { eraseAllDatabases, newStorage } from '@/test/sqlite';
 import { moveToBin, restoreFromBin } from '../bin/bin';
 import { changeClient } from '../clients/clients';
-import { searchClients } from './clients';
+import { countFoundClients, searchClients } from './clients';
 import { updatePairIndex } from './pair-index';
-import { searchHistory, searchSessions } from './sessions';
+import { countFoundSessions, searchHistory, searchSessions } from './sessions';
 
 afterEach(eraseAllDatabases);
 
@@ -137,6 +137,59 @@ describe.each([true, false])('words combine, with the index: %s', (hasFts5) => {
     ]),
   );
 
+  test(
+    'a birthday, or a year and month, finds those born then',
+    table([
+      ['0314', 'minji', ''],
+      ['3월 14일', 'minji', ''],
+      ['3/14 분당', '', '봄 이사'],
+      ['1988년 3월', 'minji', ''],
+      ['88년 3월 이사', '', '봄 이사'],
+      ['1988.4', '', ''],
+      // 1983-01-20, which she gives as a lunar date.
+      ['12월 7일', 'namesake', ''],
+    ]),
+  );
+
+  test('an apostrophe finds its straight and its curly form', async () => {
+    await addSession(db, { id: ids.minji }, { topic: 'curly', note: 'Don’t sign', at: '2020-01-02T00:00:00.000Z' });
+    await addSession(db, { id: ids.minji }, { topic: 'straight', note: "don't move", at: '2020-01-01T00:00:00.000Z' });
+    await updatePairIndex(db);
+    for (const query of ['don’t', "don't"]) {
+      expect((await searchSessions(db, query)).items.map(({ snippet }) => marked(snippet))).toEqual([
+        ['Don’t'],
+        ["don't"],
+      ]);
+    }
+  });
+
+  test('a period alone finds its visits and their clients', async () => {
+    expect(await find('', { span: spanOf({ year: 2025 }, '2026-10-01') })).toEqual(['minjin', '가을 이사']);
+    expect(await find('')).toEqual(['', '']);
+  });
+
+  test('the sessions of those whom a name or a chart word means are apart from mentions of it', async () => {
+    const parts = async (query) => [
+      (await find(query, { part: 'theirs' }))[1],
+      (await find(query, { part: 'mentions' }))[1],
+    ];
+    expect(await parts('庚午 이혼')).toEqual(['부부', '궁합']);
+    expect(await parts('김수진 이사')).toEqual(['', '전학']);
+    expect(await parts('이사 분당')).toEqual(['봄 이사', '']);
+    expect(await parts('庚午')).toEqual(['궁합, 부부', '']);
+  });
+
+  test('counts go past a page, and past a slice of the scan', async () => {
+    await db.exclusively((sql) => sql.exec('PRAGMA synchronous = OFF'));
+    for (let count = 0; count < 1600; count++)
+      await addSession(db, { id: ids.sujin }, { note: count % 2 ? '창업' : '승진 창업' });
+    const counts = ['창업', '승진', '庚午 승진', '을목 승진'].map((query) =>
+      countFoundSessions(db, query, { part: 'theirs' }),
+    );
+    expect(await Promise.all(counts)).toEqual([1600, 800, 800, 0]);
+    expect(await countFoundClients(db, '김', false, { gender: 'F' })).toBe(5);
+  }, 60_000);
+
   test('a result says whose it is, and its snippet is of the word that was not about the client', async () => {
     const [hit] = (await searchSessions(db, '庚午 김수진 이혼')).items;
     expect(hit).toMatchObject({ gender: 'F', solarBirthDate: '1990-05-05', dayPillar: { stem: 6, branch: 6 } });
@@ -235,6 +288,14 @@ test('for any words and chips, the index, the scan and a plain reading of the ru
       const found = await find(true);
       expect(found).toEqual(await find(false));
       expect(found.map(({ id }) => id)).toEqual(expected.map(({ id }) => id));
+      const inParts = [];
+      for (const part of ['theirs', 'mentions']) {
+        const request = { ...narrowing, part };
+        const hits = await readAll((page) => searchSessions(db, words.join(' '), { ...page, ...request }));
+        expect(await countFoundSessions(db, words.join(' '), request)).toBe(hits.length);
+        inParts.push(...hits.map(({ id }) => id));
+      }
+      expect(inParts.sort()).toEqual(expected.map(({ id }) => id).sort());
       for (const { match } of found) expect(match.end).toBeGreaterThan(match.start);
       throughClient += expected.filter(({ note }) => !words.every((one) => holds(note, one))).length;
     }

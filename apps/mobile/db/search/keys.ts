@@ -1,8 +1,8 @@
 // The columns that sorting and search read, worked out whenever a record is written. They are never sent.
-import { pillarHanja } from '@saju/engine';
 import type { Client, Session } from '@saju/records';
 import { foldName, foldText, lowerAscii } from '@/lib/search/fold';
 import { numbersIn } from '@/lib/search/phone';
+import { signKey } from '@/lib/search/signs';
 
 type Keys<Item> = Record<string, (record: Item) => string | number | null>;
 
@@ -15,8 +15,6 @@ function foldedSession({ topic, note, clientText }: Session): string | null {
 
 export const phoneKey = ({ phone }: Pick<Client, 'phone'>) => ` ${numbersIn(phone).join(' ')} `;
 
-export const signKey = ({ pillars }: Pick<Client, 'pillars'>) => pillarHanja(pillars.day) + pillarHanja(pillars.year);
-
 export const CLIENT_KEYS: Keys<Client> = {
   nameKey: ({ name }) => foldName(name),
   memoKey: ({ memo, standingNote }) => foldText(standingNote ? `${memo}\n${standingNote}` : memo),
@@ -25,3 +23,4 @@ export const CLIENT_KEYS: Keys<Client> = {
 };
 
 export const SESSION_KEYS: Keys<Session> = { folded: foldedSession };
+export { signKey };

@@ -1,4 +1,4 @@
-import { ignoresSpaces } from '@/lib/search/fold';
+import { APOSTROPHES, ignoresSpaces } from '@/lib/search/fold';
 import type { Sql } from '../connection/connection';
 import type { Database } from '../connection/database';
 import { binder } from './conditions';
@@ -65,7 +65,7 @@ function pairsOf(text: string): number[] {
 /** In FTS5's syntax. Empty for a word of one character. */
 function queryOf(word: string): string {
   const either = (pair: number) => `(${tokenOf(pair)} OR ${tokenOf(pair + APART)})`;
-  return pairsOf(word)
+  return pairsOf(word.replace(APOSTROPHES, ' '))
     .map(ignoresSpaces(word) ? either : tokenOf)
     .join(' AND ');
 }
@@ -74,7 +74,7 @@ function queryOf(word: string): string {
 export type Sought = { word: string; clientIds: string | null };
 
 /** Past this many, matches are so dense that the scan fills a page sooner than the candidates can be sorted. */
-const MOST_CANDIDATES = 1500;
+export const MOST_CANDIDATES = 1500;
 
 /** A JSON array of the `seq` of every session that may match, or null if the index is of no help. */
 export async function findCandidates(sql: Sql, sought: Sought[]): Promise<string | null> {
@@ -90,7 +90,8 @@ export async function findCandidates(sql: Sql, sought: Sought[]): Promise<string
       : [],
   );
   if (inText.length > 0) sets.unshift(holding(inText.join(' AND ')));
-  else if (indexed.length === sought.length) sets.unshift(holding(indexed.map(({ query }) => query).join(' OR ')));
+  else if (indexed.length > 0 && indexed.length === sought.length)
+    sets.unshift(holding(indexed.map(({ query }) => query).join(' OR ')));
   const [first, ...others] = sets;
   if (!first) return null;
 

@@ -1,17 +1,17 @@
-import { countCodePoints, type Session } from '@saju/records';
+import type { Session } from '@saju/records';
 import { highlight, snippetOf, type Highlighted } from '@/lib/search/highlight';
-import { termsOf, type Term } from '@/lib/search/terms';
+import { termsOf } from '@/lib/search/terms';
 import { CLIENT_FACTS, type ClientFacts } from '../clients/client-list';
 import type { Sql } from '../connection/connection';
 import type { Database } from '../connection/database';
-import { PAGE_SIZE, pageOf, paging, type Cursor, type Page } from '../reading/page';
-import { NEWEST_FIRST, SHOWN_SESSIONS } from '../sessions/session-lists';
 import { decode } from '../reading/decode';
-import { anyOf, binder, holding, ofClient, type Bind } from './conditions';
-import { findCandidates, type Sought } from './pair-index';
-import { searchTurn, type SearchRequest } from './request';
+import { PAGE_SIZE, pageOf, paging, type Page } from '../reading/page';
+import { NEWEST_FIRST, SHOWN_SESSIONS } from '../sessions/session-lists';
+import { binder } from './conditions';
+import type { Sought } from './pair-index';
+import { type SearchRequest, unlessAborted } from './request';
+import { type Condition, FIELDS, inTextAlone, matching, planOf, type SessionSearch, walk } from './session-scan';
 
-const FIELDS = ['topic', 'note', 'clientText'] as const;
 type Field = (typeof FIELDS)[number];
 
 type Heading = Pick<Session, 'id' | 'clientId' | 'at' | 'conflictCopy'> & ClientFacts;
@@ -26,96 +26,16 @@ export type SessionHit = Heading & {
 
 type Found = Heading & Record<Field, string> & { cursor?: string };
 
-const SHORTEST_QUERY = 2;
-
-/** Sessions scanned in one turn: a few milliseconds on a phone, which is all that a save or a newer query waits. */
-const SLICE = 1000;
-
-const inTextAlone = ({ text }: Term): Sought => ({ word: text, clientIds: null });
-
-/** Each word with the clients whom it matches. A word that stands alone must be in the text whoever those are. */
-async function withClients(db: Database, terms: Term[], request: SearchRequest): Promise<Sought[]> {
-  if (terms.length === 1) return terms.map(inTextAlone);
-  const { bind, bound } = binder();
-  const lists = terms.map(
-    (term, index) => `nullif(json_group_array(id) FILTER (WHERE ${ofClient(term, bind)}), '[]') AS ids${index}`,
-  );
-  const row = await searchTurn(db, request, (sql) =>
-    sql.first<Record<string, string | null>>(`SELECT ${lists.join(', ')} FROM clients`, bound),
-  );
-  return terms.map(({ text }, index) => ({ word: text, clientIds: row?.[`ids${index}`] ?? null }));
-}
-
-/** Lowering copies the text, so it is done only for a word that needs it. */
-function inText(word: string, bind: Bind): string {
-  const holds = holding(word, bind);
-  const inFields = FIELDS.map((field) => holds(/[a-z]/.test(word) ? `lower(${field})` : field));
-  return `iif(folded IS NULL, iif(${inFields.join(' OR ')}, true, false), ${holds('folded')})`;
-}
-
-function matching(sought: Sought[], bind: Bind): string[] {
-  // A longer word is likelier to be missing, which spares the look for the others.
-  const ordered = [...sought].sort((one, other) => other.word.length - one.word.length);
-  const each = ordered.map(({ word, clientIds }) =>
-    anyOf([
-      ...(clientIds ? [`clientId IN (SELECT value FROM json_each(${bind(clientIds)}))`] : []),
-      inText(word, bind),
-    ]),
-  );
-  const mayAllBeOfClient = sought.every(({ clientIds }) => clientIds);
-  return mayAllBeOfClient ? [...each, anyOf(sought.map(({ word }) => inText(word, bind)))] : each;
-}
-
-async function readMatches(sql: Sql, sought: Sought[], request: SearchRequest, among: (bind: Bind) => string) {
+async function readMatches(sql: Sql, where: Condition, request: SearchRequest) {
   const { cursorColumn, pastCursor, orderAndLimit, params } = paging(NEWEST_FIRST, request);
   const { bind, bound } = binder();
-  const conditions = [pastCursor, among(bind), ...matching(sought, bind)];
-  if (request.gender) conditions.push(`gender = ${bind(request.gender)}`);
   return decode<Found>(
     await sql.all(
       `SELECT sessions.id, clientId, at, conflictCopy, ${CLIENT_FACTS}, ${FIELDS.join(', ')}, ${cursorColumn}
-       FROM ${SHOWN_SESSIONS} AND ${conditions.join(' AND ')} ${orderAndLimit}`,
+       FROM ${SHOWN_SESSIONS} AND ${pastCursor} AND ${where(bind)} ${orderAndLimit}`,
       { ...params, ...bound },
     ),
   );
-}
-
-async function scanSlice(sql: Sql, sought: Sought[], request: SearchRequest) {
-  const from = request.span?.from ?? '';
-  const { pastCursor, orderAndLimit, params } = paging(NEWEST_FIRST, { after: request.after, limit: 0 });
-  const last = await sql.first<{ at: string; seq: number }>(
-    `SELECT at, seq FROM sessions WHERE shown AND at >= $from AND ${pastCursor} ${orderAndLimit} OFFSET ${SLICE - 1}`,
-    { ...params, from },
-  );
-  const { at, seq } = last ?? { at: from, seq: 0 };
-  const found = await readMatches(sql, sought, request, (bind) => `(at, seq) >= (${bind(at)}, ${bind(seq)})`);
-  return { found, next: last ? [at, seq] : null };
-}
-
-/** Up to one match more than a page holds. */
-async function findMatches(db: Database, sought: Sought[], request: SearchRequest): Promise<Found[]> {
-  const { limit = PAGE_SIZE, span } = request;
-  let after: Cursor | null | undefined = request.after ?? (span && [span.to, 0]);
-
-  if (db.hasPairIndex) {
-    const narrowed = await searchTurn(db, request, async (sql) => {
-      const candidates = await findCandidates(sql, sought);
-      if (!candidates) return null;
-      const among = (bind: Bind) =>
-        `seq IN (SELECT value FROM json_each(${bind(candidates)})) AND +at >= ${bind(span?.from ?? '')}`;
-      return readMatches(sql, sought, { ...request, after }, among);
-    });
-    if (narrowed) return narrowed;
-  }
-
-  const matches: Found[] = [];
-  do {
-    const rest: SearchRequest = { ...request, after, limit: limit - matches.length };
-    const slice = await searchTurn(db, request, (sql) => scanSlice(sql, sought, rest));
-    matches.push(...slice.found);
-    after = slice.next;
-  } while (after && matches.length <= limit);
-  return matches;
 }
 
 function hitOf({ topic, note, clientText, ...session }: Found, sought: Sought[]): SessionHit {
@@ -149,12 +69,33 @@ function hitsOf(found: Found[], sought: Sought[], request: SearchRequest): Page<
 export async function searchSessions(
   db: Database,
   query: string,
-  request: SearchRequest = {},
+  request: SessionSearch = {},
 ): Promise<Page<SessionHit>> {
-  const terms = termsOf(query);
-  if (countCodePoints(terms.map(({ text }) => text).join('')) < SHORTEST_QUERY) return { items: [], next: null };
-  const sought = await withClients(db, terms, request);
-  return hitsOf(await findMatches(db, sought, request), sought, request);
+  const plan = await planOf(db, query, request);
+  if (!plan) return { items: [], next: null };
+  const { limit = PAGE_SIZE } = request;
+  const found: Found[] = [];
+  await walk(db, plan, request, async (sql, where, after) => {
+    found.push(...(await readMatches(sql, where, { after, limit: limit - found.length })));
+    // One match more than a page holds tells that the list goes on.
+    return found.length <= limit;
+  });
+  return hitsOf(found, plan.sought, request);
+}
+
+/** How many `searchSessions` finds in all. */
+export async function countFoundSessions(db: Database, query: string, request: SessionSearch = {}): Promise<number> {
+  const plan = await planOf(db, query, request);
+  let count = 0;
+  if (!plan) return count;
+  await walk(db, plan, request, async (sql, where, after) => {
+    const { pastCursor, params } = paging(NEWEST_FIRST, { after });
+    const { bind, bound } = binder();
+    const source = `SELECT count(*) AS count FROM ${SHOWN_SESSIONS} AND ${pastCursor} AND ${where(bind)} LIMIT $limit`;
+    count += (await sql.first<{ count: number }>(source, { ...params, ...bound }))?.count ?? 0;
+    return true;
+  });
+  return count;
 }
 
 /** One client's sessions whose text holds every word, from one character. */
@@ -166,6 +107,6 @@ export async function searchHistory(
 ): Promise<Page<SessionHit>> {
   const sought = termsOf(query).map(inTextAlone);
   if (sought.length === 0) return { items: [], next: null };
-  const among = (bind: Bind) => `clientId = ${bind(clientId)}`;
-  return hitsOf(await searchTurn(db, request, (sql) => readMatches(sql, sought, request, among)), sought, request);
+  const where: Condition = (bind) => `clientId = ${bind(clientId)} AND ${matching(sought, bind)}`;
+  return hitsOf(await unlessAborted(db, request, (sql) => readMatches(sql, where, request)), sought, request);
 }

@@ -33,6 +33,9 @@ export const wordsOf = (query: string) => foldText(toStoredText(query)).split(/\
 /** 재물운 is also "재물 운". A shorter word would be found across any two: 이사 in "같이 사는". */
 export const ignoresSpaces = (word: string) => /^[가-힣]{3,}$/.test(word);
 
+/** A phone's keyboard curls the apostrophe that a computer's leaves straight. */
+export const APOSTROPHES = /['‘’]/g;
+
 /** Finds the text itself. */
 export const regExpLiteral = (text: string) => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 

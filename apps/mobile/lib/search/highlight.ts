@@ -1,4 +1,4 @@
-import { foldText, ignoresSpaces, placesInOriginal, regExpLiteral } from './fold';
+import { APOSTROPHES, foldText, ignoresSpaces, placesInOriginal, regExpLiteral } from './fold';
 
 /** UTF-16 offsets, as `slice` and a text input's selection take them. `end` is past the last character. */
 export type Range = { start: number; end: number };
@@ -17,7 +17,10 @@ export function highlight(text: string, words: string[]): Highlighted {
   const places = placesInOriginal(text);
   const found: Range[] = [];
   for (const word of words) {
-    const pattern = new RegExp(ignoresSpaces(word) ? [...word].join(' *') : regExpLiteral(word), 'g');
+    const pattern = new RegExp(
+      ignoresSpaces(word) ? [...word].join(' *') : regExpLiteral(word).replace(APOSTROPHES, APOSTROPHES.source),
+      'g',
+    );
     for (const { index: at, 0: match } of folded.matchAll(pattern)) {
       const end = at + match.length;
       found.push({ start: places?.starts[at] ?? at, end: places?.ends[end - 1] ?? end });

@@ -1,56 +1,34 @@
 // What the words of a query can say about a client. Each of them also stands for itself, in any text.
-import { BRANCH_HANJA, STEM_HANJA } from '@saju/engine';
-import { dateCandidates, parseCalendar } from '@saju/intake/typed';
-import { vocabulary } from '../i18n/vocabulary';
+import { dateCandidates, parseCalendar, twoDigits } from '@saju/intake/typed';
+import type { Words } from '../i18n';
 import { wordsOf } from './fold';
 import { dialled } from './phone';
+import { nearSigns, type Sign, signOf } from './signs';
 
 export interface Term {
   /** Folded. It has spaces where several words make one date, number or pillar. */
   text: string;
   dates: string[];
-  years: string[];
+  /** Parts of a birth date, as GLOBs: `1988-*`, `1988-03-*`, `*-03-14`. */
+  born: string[];
   /** A GLOB for a client's numbers, each of which has a space at both ends. */
   phone: string | null;
-  /** A GLOB for the four Hanja of the day and year pillars. */
-  signs: string | null;
+  sign?: Sign;
 }
 
 /** In UTF-16 units. A longer query finds nothing. */
 const LONGEST_QUERY = 200;
 
-const STEMS = STEM_HANJA + vocabulary.stems.ko.join('');
-const BRANCHES = BRANCH_HANJA + vocabulary.branches.ko.join('');
-const ELEMENTS = ['목木', '화火', '토土', '금金', '수水'];
-const ANIMALS =
-  '쥐/rat 소/ox 호랑이/범/tiger 토끼/rabbit 용/dragon 뱀/snake 말/horse 양/goat/sheep 원숭이/잔나비/monkey 닭/rooster 개/dog 돼지/pig'
-    .split(' ')
-    .map((names) => names.split('/').map((name) => (/[a-z]/.test(name) ? name : `${name}띠`)));
+const YEAR = /^(?:((?:19|20)\d\d)(?:년?생|년)?|['’]?(\d\d)년생?)$/;
+const YEAR_AND_MONTH = /^(?:((?:19|20)\d\d)[-./년]|['’]?(\d\d)년)(0?[1-9]|1[0-2])(?:월생?|\.)?$/;
+const MONTH_AND_DAY = /^(?:(0[1-9]|1[0-2])(?=\d\d$)|(0?[1-9]|1[0-2])[-./월])(0?[1-9]|[12]\d|3[01])(?:일생?|\.)?$/;
 
-// Without 일주 or 년생 a pillar must be in Hanja: 임신, 기사 and 정미 are everyday words and names.
-const PILLAR = new RegExp(`^([${STEMS}])([${BRANCHES}])(?:([일日][주柱생生]?)|([년연年][주柱생生]?))?$`);
-const DAY_STEM = new RegExp(`^([${STEMS}])([${ELEMENTS.join('')}])?(일간|日干|일주)?$`);
-
-function signsOf(word: string): string | null {
-  const animal = ANIMALS.findIndex((names) => names.includes(word));
-  if (animal >= 0) return `???${BRANCH_HANJA[animal]}`;
-
-  const [, first = '', second = '', ofDay, ofYear] = PILLAR.exec(word) ?? [];
-  if (first && (ofDay || ofYear || STEM_HANJA.includes(first))) {
-    const pillar = STEM_HANJA.charAt(STEMS.indexOf(first) % 10) + BRANCH_HANJA.charAt(BRANCHES.indexOf(second) % 12);
-    return ofYear ? `??${pillar}` : `${pillar}??`;
-  }
-
-  const [, name, element, said] = DAY_STEM.exec(word) ?? [];
-  if (!name) return null;
-  const stem = STEMS.indexOf(name) % 10;
-  const isStem = element ? ELEMENTS[stem >> 1]?.includes(element) : said || STEM_HANJA.includes(name);
-  return isStem ? `${STEM_HANJA[stem]}???` : null;
-}
-
-function yearsOf(word: string): string[] {
-  const [, full, short] = /^(?:((?:19|20)\d\d)(?:년?생|년)?|['’]?(\d\d)년생?)$/.exec(word) ?? [];
-  return full ? [full] : short ? [`19${short}`, `20${short}`] : [];
+function bornOf(word: string): string[] {
+  const [, padded, bare = padded, day] = MONTH_AND_DAY.exec(word) ?? [];
+  if (bare && day) return [`*-${twoDigits(+bare)}-${twoDigits(+day)}`];
+  const [, full, short, month] = YEAR.exec(word) ?? YEAR_AND_MONTH.exec(word) ?? [];
+  const years = full ? [full] : short ? [`19${short}`, `20${short}`] : [];
+  return years.map((year) => (month ? `${year}-${twoDigits(+month)}-*` : `${year}-*`));
 }
 
 /** Fewer digits would match too many numbers, and every date while it is being typed. */
@@ -65,7 +43,7 @@ function phoneOf(word: string): string | null {
 
 function termOf(text: string): Term {
   const word = text.replaceAll(' ', '');
-  return { text, dates: dateCandidates(text), years: yearsOf(word), phone: phoneOf(word), signs: signsOf(word) };
+  return { text, dates: dateCandidates(text), born: bornOf(word), phone: phoneOf(word), sign: signOf(word) };
 }
 
 const isDatePart = (word: string) => /\d|^[a-z]+,?$/.test(word) || parseCalendar(word) !== undefined;
@@ -73,9 +51,13 @@ const isDatePart = (word: string) => /\d|^[a-z]+,?$/.test(word) || parseCalendar
 /** "1988년 3월 14일", "010 0000 1234", "경오 일주" and "83 년생" are one term each, and "1983 1111" is two. */
 function isOneTerm(words: string[]): boolean {
   const text = words.join(' ');
-  const { dates, years, phone, signs } = termOf(text);
+  const { dates, born, phone, sign } = termOf(text);
   const isDate = dates.length > 0 && words.every(isDatePart) && !/^\d+ \d+$|띠/.test(text);
-  return isDate || (phone !== null && /^[0+(]/.test(text)) || (words.length === 2 && (!!signs || years.length > 0));
+  return (
+    isDate ||
+    (phone !== null && /^[0+(]/.test(text)) ||
+    (words.length === 2 && (!!sign || (born.length > 0 && /[^\d ]/.test(text))))
+  );
 }
 
 const MOST_WORDS_IN_A_TERM = 5;
@@ -90,4 +72,18 @@ export function termsOf(query: string): Term[] {
     texts.add(words.splice(0, count).join(' '));
   }
   return [...texts].map(termOf);
+}
+
+/** What a term was taken for. */
+export function readingOf(t: Words, { dates, born, phone, sign }: Term): string {
+  const kinds = [sign?.name(t), dates.length + born.length > 0 && t.search.asBirth, phone && t.search.asPhone];
+  return kinds.filter(Boolean).join(', ') || t.search.asText;
+}
+
+/** The query again for each word that is nearly one for a chart, with that word completed. */
+export function nearQueries(terms: Term[]): string[] {
+  const texts = terms.map(({ text }) => text);
+  return texts.flatMap((text) =>
+    nearSigns(text).map((near) => texts.map((one) => (one === text ? near : one)).join(' ')),
+  );
 }

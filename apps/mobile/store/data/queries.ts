@@ -49,11 +49,13 @@ interface Options {
 
 export type Key = [kinds: DataKind[], name: string, ...values: unknown[]];
 
-export function useRead<Result>(queryKey: Key, read: (db: Database) => Promise<Result>, { keepLast }: Options = {}) {
+export type Reader<Result> = (db: Database, signal: AbortSignal) => Promise<Result>;
+
+export function useRead<Result>(queryKey: Key, read: Reader<Result>, { keepLast }: Options = {}) {
   const db = useDb();
   return useQuery({
     queryKey,
-    queryFn: () => read(db),
+    queryFn: ({ signal }) => read(db, signal),
     enabled: use(InFrontContext),
     placeholderData: keepLast ? keepPreviousData : undefined,
   });

@@ -1,9 +1,10 @@
-import { searchClients } from '@/db/search/clients';
+import { countFoundClients, searchClients } from '@/db/search/clients';
 import type { Narrowing } from '@/db/search/request';
-import { searchHistory, searchSessions } from '@/db/search/sessions';
+import type { SessionSearch } from '@/db/search/session-scan';
+import { countFoundSessions, searchHistory, searchSessions } from '@/db/search/sessions';
 import { type Period, spanOf } from '@/lib/search/period';
+import { type Key, type Reader, usePages, useRead } from '../data/queries';
 import { useToday } from '../shell/clock';
-import { usePages } from '../data/queries';
 
 export type { ClientHit } from '@/db/search/clients';
 export type { SessionHit } from '@/db/search/sessions';
@@ -17,22 +18,28 @@ function useNarrowing({ gender, period }: Chips = {}): Narrowing {
   return { gender, span: period && spanOf(period, today) };
 }
 
-export function useClientSearch(query: string, chips?: Chips) {
-  const narrowing = useNarrowing(chips);
-  return usePages(
-    [['client', 'session'], 'client search', query, narrowing],
-    (db, page) => searchClients(db, query, { ...page, ...narrowing }),
-    RETYPED,
-  );
+type Listed = { data?: unknown[]; hasMore: boolean; outdated: boolean };
+
+/** A list with its whole length. Where that takes counting, it follows the first rows. */
+function useCounted<List extends Listed>(list: List, key: Key, count: Reader<number>) {
+  const counts = list.hasMore && !list.outdated;
+  const counted = useRead([...key, counts], (db, signal) => (counts ? count(db, signal) : Promise.resolve(null)));
+  return { ...list, count: list.hasMore ? (counted.data ?? undefined) : list.data?.length };
 }
 
-export function useSessionSearch(query: string, chips: Chips) {
+export function useClientSearch(query: string, chips?: Chips) {
   const narrowing = useNarrowing(chips);
-  return usePages(
-    [['client', 'session'], 'session search', query, narrowing],
-    (db, page) => searchSessions(db, query, { ...page, ...narrowing }),
-    RETYPED,
-  );
+  const key: Key = [['client', 'session'], 'client search', query, narrowing];
+  const list = usePages(key, (db, page) => searchClients(db, query, { ...page, ...narrowing }), RETYPED);
+  const unfinished = list.data?.[0]?.unfinished ?? false;
+  return useCounted(list, key, (db, signal) => countFoundClients(db, query, unfinished, { ...narrowing, signal }));
+}
+
+export function useSessionSearch(query: string, chips: Chips, part: SessionSearch['part']) {
+  const narrowing = { ...useNarrowing(chips), part };
+  const key: Key = [['client', 'session'], 'session search', query, narrowing];
+  const list = usePages(key, (db, page) => searchSessions(db, query, { ...page, ...narrowing }), RETYPED);
+  return useCounted(list, key, (db, signal) => countFoundSessions(db, query, { ...narrowing, signal }));
 }
 
 export const useHistorySearch = (clientId: string, query: string) =>

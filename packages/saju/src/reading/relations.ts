@@ -44,7 +44,7 @@ export interface RelationsBetween {
   branches: Relation[];
 }
 
-const MEMBERS: Record<RelationKind, string> = {
+export const RELATION_MEMBERS: Record<RelationKind, string> = {
   stemCombine: '甲己 乙庚 丙辛 丁壬 戊癸',
   stemClash: '甲庚 乙辛 丙壬 丁癸',
   threeHarmony: '申子辰 亥卯未 寅午戌 巳酉丑',
@@ -82,7 +82,7 @@ const keyOf = (characters: number[], offset = 0) => characters.reduce((key, inde
 const rulesByKey = once(() => {
   const rules = new Map<number, Rule[]>();
   for (const kind of RELATION_KINDS) {
-    for (const hanja of MEMBERS[kind].split(' ')) {
+    for (const hanja of RELATION_MEMBERS[kind].split(' ')) {
       const key = keyOf(hanja.split('').map((character) => CHARACTERS.indexOf(character)));
       rules.set(key, [...(rules.get(key) ?? []), { kind, hanja }]);
     }

@@ -16,7 +16,12 @@ function Search() {
   const t = useWords();
   const [typed, setTyped] = useState('');
   const [chips, setChips] = useState<Chips>({});
+  const [revision, setRevision] = useState(0);
   const query = typed.trim();
+  const replace = (other: string) => {
+    setTyped(other);
+    setRevision(revision + 1);
+  };
 
   // On coming to this tab, but not on coming back from a result, which the keyboard would hide.
   const field = useRef<{ focus: () => void }>(null);
@@ -38,12 +43,13 @@ function Search() {
           label={t.search.title}
           placeholder={t.search.placeholder}
           query={typed}
+          revision={revision}
           onChange={setTyped}
         />
       </Gutter>
       <SearchChips chips={chips} onChange={setChips} />
-      {query ? (
-        <SearchResults query={query} chips={chips} />
+      {query || chips.gender || chips.period ? (
+        <SearchResults query={query} chips={chips} onQuery={replace} />
       ) : (
         <Scroll>
           {/* With large text it scrolls, which a keyboard can do only from inside. */}
