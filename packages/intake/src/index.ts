@@ -15,10 +15,20 @@ export { checkDayPillars, type DayPillarCheck } from './preview/day-pillars';
 export { FILE_LIMITS, FileRefusal, holdTo, MEGABYTE, type RefusalCause } from './files/limits';
 export type { Row } from './files/worksheet';
 export { type Columns, holdsVisitsAlone, lackingMeanings, withMeaning } from './tables/find-tables';
-export { BIRTH_MEANINGS, isOfVisit, type Meaning, MEANINGS } from './tables/meanings';
+export { isOfVisit, type Meaning, MEANINGS } from './tables/meanings';
 export { parseGender, pillarsText } from './tables/cell-values';
 export { eachPaced, type Pace, stretch } from './pace';
-export { dayKey, exactness, nameKey, peopleIndex, timesFit } from './people/same-person';
+export { exactness, nameKey, peopleIndex, timesFit } from './people/same-person';
+export {
+  type Correction,
+  correctionsSaid,
+  type LayoutSaid,
+  layoutSaid,
+  peopleDigests,
+  recallCorrections,
+  withLayout,
+} from './preview/remembered';
+export { withLines } from './tables/read-rows';
 export {
   commonCause,
   correctableFields,

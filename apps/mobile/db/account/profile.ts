@@ -6,7 +6,8 @@ import {
   type AccountPatch,
   type Practitioner,
 } from '@saju/records';
-import type { Database } from '../connection/database';
+import type { Sql } from '../connection/connection';
+import type { Database, Transaction } from '../connection/database';
 import { checked } from '../connection/failure';
 import { readState, writeState } from '../connection/state';
 
@@ -21,27 +22,27 @@ const differences = (patch: AccountPatch, from: AccountPatch = {}): AccountPatch
 const oneLine = (text?: string) => text && toStoredText(text).replace(/\s+/g, ' ').trim();
 
 /** The practitioner as the server last gave it, under the changes that are still unsent. */
-export async function getProfile(db: Database): Promise<Practitioner> {
+export async function getProfile(db: Pick<Sql, 'all'>): Promise<Practitioner> {
   const { profile, profilePatch } = await readState(db);
   return patchProfile(checked(receivedProfileSchema, profile), profilePatch ?? {});
 }
 
 /** Saves the given fields here, and queues those that changed for the server. */
-export function saveProfile(db: Database, fields: AccountPatch): Promise<void> {
-  return db.write('save', async (tx) => {
-    const { profile, profilePatch } = await readState(tx);
-    const typed = { displayName: oneLine(fields.displayName), contactLine: oneLine(fields.contactLine) };
-    const changes = differences(checked(accountPatchSchema, { ...fields, ...typed }), { ...profile, ...profilePatch });
-    if (Object.keys(changes).length === 0) return;
-    // A plan travels with its end, by which the server tells one that is out of date.
-    const term =
-      changes.plan || changes.planExpiresAt
-        ? differences({ plan: fields.plan, planExpiresAt: fields.planExpiresAt })
-        : {};
-    await writeState(tx, { profilePatch: { ...profilePatch, ...changes, ...term } });
-    tx.changed('profile');
-  });
+export async function editProfile(tx: Transaction, fields: AccountPatch): Promise<void> {
+  const { profile, profilePatch } = await readState(tx);
+  const typed = { displayName: oneLine(fields.displayName), contactLine: oneLine(fields.contactLine) };
+  const changes = differences(checked(accountPatchSchema, { ...fields, ...typed }), { ...profile, ...profilePatch });
+  if (Object.keys(changes).length === 0) return;
+  // A plan travels with its end, by which the server tells one that is out of date.
+  const term =
+    changes.plan || changes.planExpiresAt
+      ? differences({ plan: fields.plan, planExpiresAt: fields.planExpiresAt })
+      : {};
+  await writeState(tx, { profilePatch: { ...profilePatch, ...changes, ...term } });
+  tx.changed('profile');
 }
+
+export const saveProfile = (db: Database, fields: AccountPatch) => db.write('save', (tx) => editProfile(tx, fields));
 
 /** Takes the server's answer to `sent`. A field saved again in the meantime stays queued. */
 export function acceptProfile(db: Database, profile: Practitioner, sent: AccountPatch): Promise<void> {

@@ -7,6 +7,7 @@ import { addRecordFields } from './second-records';
 import { addStamps } from './second-stamps';
 import { addDraftVersions } from './third-drafts';
 import { addLunarCheck } from './third-lunar-check';
+import { addImportMemory } from './third-imports';
 import { addReadingFields } from './third-records';
 import { addSessionIndexes } from './third-session-indexes';
 
@@ -14,5 +15,5 @@ import { addSessionIndexes } from './third-session-indexes';
 export const MIGRATIONS: ((sql: Sql) => Promise<void>)[][] = [
   [(sql) => sql.exec(FIRST)],
   [addRecordFields, addStamps, addListKeys, addEarlierTexts, addImports],
-  [addLunarCheck, addReadingFields, addDraftVersions, addSessionIndexes],
+  [addLunarCheck, addReadingFields, addDraftVersions, addSessionIndexes, addImportMemory],
 ];

@@ -9,6 +9,7 @@ export { common, storage } from './common';
 export { groups, compare } from './compare';
 export { events } from './events';
 export { entry, form, unsaved } from './form';
+export { importAgain } from './import-again';
 export { lock } from './lock';
 export { paste, lunarCheck } from './paste';
 export { luck, stars, school, shown } from './reading';
