@@ -33,7 +33,7 @@ async function expectWhole(settings, api, phone, held) {
   expect(await account.execute()).toEqual([{ storedBytes }]);
 
   const session = changes.find(({ record }) => record.note === '포장이사는 3월에');
-  await phone.push([edited(session, 9, { note: '포장이사는 4월에', binnedAt: minute(9) })], lastPulledAt);
+  await phone.push([edited(session, 9, { note: '포장이사는 4월에', binnedAt: minute(9) })]);
   expect((await phone.notes()).slice(1)).toEqual(['포장이사는 2월에*', '포장이사는 4월에']);
 }
 

@@ -4,17 +4,17 @@ import { emptyBin, moveToBin, restoreFromBin } from '@/db/bin/bin';
 import { changeClient, countClients, deleteClient } from '@/db/clients/clients';
 import { putDraft } from '@/db/sessions/drafts';
 import { deleteGroup, listGroups, saveGroup } from '@/db/groups/groups';
-import { setMember } from '@/db/groups/members';
+import { removeMember, setMember } from '@/db/groups/members';
 import { mergeClients } from '@/db/bin/merge-clients';
-import { dismissReturns, listReturns } from '@/db/sync/returns';
-import { confirmBirth, isBirthInDoubt } from '@/db/sync/rivals';
+import { listReturns } from '@/db/writing/returns';
+import { listRivals } from '@/db/sync/rivals';
+import { listDraftOffers } from '@/db/sessions/session-lists';
 import { changeSession, deleteSession, openSession } from '@/db/sessions/sessions';
-import { readState } from '@/db/connection/state';
 import { deleteOrphan, listOrphans, rehomeOrphan } from '@/db/sync/orphans';
 import { hasUnsent } from '@/db/sync/progress';
 import { newDevice, twoDevices } from '@/test/device';
 import { deliverAll, networkError } from '@/test/network';
-import { addClient, addSession, clientInput, editSession } from '@/test/records';
+import { addClient, addSession, editSession } from '@/test/records';
 import { eraseAllDatabases } from '@/test/sqlite';
 
 const DAY_MS = 86_400_000;
@@ -35,79 +35,114 @@ const ORDERS = [
   ['the edit', () => two.sync()],
 ];
 
+const orphans = async ({ db }) => (await listOrphans(db)).map(({ name, text }) => `${name}: ${text}`);
+const onServer = () => JSON.stringify(fake.storedChanges(one.db.accountId));
+const EDITS = {
+  phone: ({ db }) => changeClient(db, client.id, { phone: '1' }),
+  note: ({ db }) => editSession(db, session, { note: '고침' }),
+  session: ({ db }) => addSession(db, client, { note: '새 상담' }),
+  standingNote: ({ db }) => changeClient(db, client.id, { standingNote: '용신 수' }),
+  followUp: ({ db }) => editSession(db, session, { followUp: '2027-01-01' }),
+};
+
 describe.each(ORDERS)('when %s reaches the server first', (_, syncFirst) => {
-  test.each([
-    ['a phone number', ({ db }) => changeClient(db, client.id, { phone: '1' }), ['처음']],
-    ['a rewritten note', ({ db }) => editSession(db, session, { note: '고침' }), ['고침']],
-    ['a new session', ({ db }) => addSession(db, client, { note: '새 상담' }), ['새 상담', '처음']],
-  ])('%s brings a deleted client back whole, with a notice', async (_, edit, expected) => {
-    await deleteClient(one.db, client.id);
+  async function cross(remove, edit) {
+    await remove(one.db);
     await edit(two);
     await syncFirst();
     await syncAll();
+  }
+
+  test.each([
+    ['phone', []],
+    ['followUp', []],
+    ['note', ['홍길동: 고침']],
+    ['session', ['홍길동: 새 상담']],
+    ['standingNote', ['홍길동: 용신 수']],
+  ])('a deleted client stays deleted, and a change of %s leaves %j', async (edit, expected) => {
+    await changeClient(one.db, client.id, { name: '고친 이름' });
+    await cross((db) => deleteClient(db, client.id), EDITS[edit]);
     for (const device of [one, two]) {
-      expect([await notes(device), await members(device)]).toEqual([expected, [1]]);
-      expect(await listReturns(device.db, 5)).toEqual([{ kind: 'client', id: client.id, name: '홍길동' }]);
+      expect([await countClients(device.db), await members(device), await orphans(device)]).toEqual([0, [0], expected]);
     }
-    await dismissReturns(one.db);
-    await deleteClient(one.db, client.id);
-    await syncAll();
-    expect([await countClients(two.db), await listReturns(one.db, 5)]).toEqual([0, []]);
+    expect(onServer()).not.toMatch(/처음|4242|1987/);
   });
 
-  test('a new name brings a deleted group back with its members', async () => {
-    await deleteGroup(one.db, group.id);
-    await saveGroup(two.db, { id: group.id, name: '홍씨네' });
-    await syncFirst();
+  test('the text of a deleted session is a note without a client, which can go back to the same one', async () => {
+    await cross((db) => deleteSession(db, session.id), EDITS.note);
+    expect([await notes(one), await listOrphans(one.db)]).toMatchObject([[], [{ name: '홍길동', at: session.at }]]);
+    await rehomeOrphan(one.db, (await listOrphans(one.db))[0], client.id);
     await syncAll();
-    expect(await listGroups(one.db)).toMatchObject([{ name: '홍씨네', memberCount: 1 }]);
-    expect(await listReturns(one.db, 5)).toMatchObject([{ kind: 'group' }]);
+    expect([await notes(two), await orphans(two)]).toEqual([['고침'], []]);
   });
 
-  test('a new session brings its client out of the bin, where it would have been lost unread', async () => {
-    await moveToBin(one.db, 'client', [client.id]);
-    await addSession(two.db, client, { note: '새 상담' });
-    await syncFirst();
-    await syncAll();
-    expect([await notes(one), await listReturns(one.db, 5)]).toMatchObject([['새 상담', '처음'], [{ id: client.id }]]);
+  test('a deleted group stays deleted', async () => {
+    await cross(
+      (db) => deleteGroup(db, group.id),
+      ({ db }) => saveGroup(db, { id: group.id, name: '홍씨네' }),
+    );
+    expect([await listGroups(one.db), await listGroups(two.db)]).toEqual([[], []]);
+  });
+
+  test.each(['note', 'session', 'standingNote'])('an unseen %s brings a client out of the bin, whole', async (edit) => {
+    await cross((db) => moveToBin(db, 'client', [client.id]), EDITS[edit]);
+    for (const device of [one, two]) {
+      expect([await members(device), await listReturns(device.db, 5)]).toMatchObject([[1], [{ id: client.id }]]);
+    }
+  });
+
+  test.each(['phone', 'followUp'])('a change of %s leaves a client in the bin', async (edit) => {
+    await cross((db) => moveToBin(db, 'client', [client.id]), EDITS[edit]);
+    expect([await countClients(one.db), await countClients(two.db)]).toEqual([0, 0]);
+  });
+
+  test('what is written for a merged client goes to the one she became', async () => {
+    const keep = await addClient(one.db);
+    await cross(
+      (db) => mergeClients(db, { keepId: keep.id, otherId: client.id, birthOfId: keep.id }),
+      async (device) => Promise.all([EDITS.session(device), EDITS.standingNote(device)]),
+    );
+    for (const device of [one, two]) {
+      expect([await countClients(device.db), await notes(device, keep)]).toEqual([1, ['새 상담', '처음']]);
+      expect(await listRivals(device.db, keep.id)).toMatchObject([{ lost: { standingNote: '용신 수' } }]);
+    }
   });
 });
 
-test('a client deleted elsewhere waits for a draft, whose saving brings it back whole', async () => {
+test('a form that is open on a deleted client saves its text apart, and refuses anything else', async () => {
+  two.db.inUse.add({ clientId: client.id });
+  await deleteClient(one.db, client.id);
+  await syncAll();
+  await expect(EDITS.phone(two)).rejects.toMatchObject({ code: 'gone' });
+  await EDITS.note(two);
+  two.db.inUse.clear();
+  await syncAll();
+  expect([await countClients(one.db), await orphans(one)]).toEqual([0, ['홍길동: 고침']]);
+});
+
+test('a draft for a deleted client is still offered, and is a note without a client', async () => {
   const id = randomUUID();
   await putDraft(two.db, { id, clientId: client.id, fields: { note: '쓰던 글' }, seen: {} });
   await deleteClient(one.db, client.id);
   await syncAll();
-  expect([await countClients(two.db), (await openSession(two.db, id)).client.name]).toEqual([0, '홍길동']);
-  await addSession(two.db, client, { id, note: '쓰던 글' });
+  expect([await listDraftOffers(two.db, undefined, 5), await orphans(two)]).toMatchObject([
+    [{ id }],
+    ['홍길동: 쓰던 글'],
+  ]);
+  const home = await addClient(two.db);
+  await rehomeOrphan(two.db, (await listOrphans(two.db))[0], home.id);
   await syncAll();
-  expect([await notes(one), await members(one)]).toEqual([['쓰던 글', '처음'], [1]]);
+  expect([await notes(one, home), await listDraftOffers(two.db, undefined, 5)]).toEqual([['쓰던 글'], []]);
+  expect(await two.db.all('SELECT id FROM clients')).toEqual([{ id: home.id }]);
 });
 
-test('a client that comes back from before a correction says so, until the birth is confirmed', async () => {
-  await changeClient(one.db, client.id, clientInput({ id: client.id, birthTime: '14:30' }));
-  await deleteClient(one.db, client.id);
-  await one.sync();
-  await changeClient(two.db, client.id, { phone: '1' });
+test('a member who is added again returns', async () => {
+  const member = { groupId: group.id, clientId: client.id, relation: 'child' };
+  await removeMember(one.db, member);
   await syncAll();
-  expect([await isBirthInDoubt(one.db, client.id), await isBirthInDoubt(two.db, client.id)]).toEqual([true, true]);
-  await confirmBirth(two.db, client.id);
+  await setMember(two.db, member);
   await syncAll();
-  expect(await isBirthInDoubt(one.db, client.id)).toBe(false);
-});
-
-test('a deletion by bare rows that meets an edit also ends whole', async () => {
-  const times = (ms) => ({
-    updatedAt: new Date(clock.ms + ms).toISOString(),
-    deletedAt: new Date(clock.ms + ms).toISOString(),
-  });
-  const marker = (kind, record, ms) => ({ kind, record: { ...record, ...times(ms) } });
-  const { lastPulledAt } = await readState(one.db);
-  await one.api.push({ lastPulledAt, changes: [marker('session', session, 10), marker('client', client, 11)] });
-  clock.ms += 60_000;
-  await changeClient(two.db, client.id, { phone: '1' });
-  await syncAll();
-  expect([await notes(one), await isBirthInDoubt(one.db, client.id)]).toEqual([['처음'], false]);
+  expect(await members(one)).toEqual([1]);
 });
 
 test('a draft follows its session to another client, and outlasts the deletion of the first', async () => {
@@ -123,13 +158,13 @@ test('a draft follows its session to another client, and outlasts the deletion o
   });
 });
 
-test('two devices that merge a pair in opposite ways do not bin both', async () => {
+test('two devices that merge a pair in opposite ways leave one', async () => {
   const [first, second] = [(await addClient(one.db)).id, (await addClient(one.db)).id];
   await syncAll();
   await mergeClients(one.db, { keepId: first, otherId: second, birthOfId: first });
   await mergeClients(two.db, { keepId: second, otherId: first, birthOfId: second });
   await syncAll();
-  expect(await countClients(one.db)).toBeGreaterThan(1);
+  expect(await countClients(one.db)).toBe(2);
 });
 
 test('a device whose sync broke off after its push is not erased by signing out', async () => {
@@ -155,11 +190,10 @@ test('a note that a restored server holds for a deleted client is shown, and can
   fake.restore(withNotes);
   await syncAll();
 
-  const orphans = await listOrphans(two.db);
-  expect(orphans.map(({ text }) => text).sort()).toEqual(['백업에만 있는 글', '지울 글']);
+  const found = await listOrphans(two.db);
+  expect(found.map(({ text }) => text).sort()).toEqual(['백업에만 있는 글', '지울 글']);
   const home = await addClient(two.db);
-  for (const orphan of orphans)
-    await (orphan.text === '지울 글' ? deleteOrphan : rehomeOrphan)(two.db, orphan, home.id);
+  for (const orphan of found) await (orphan.text === '지울 글' ? deleteOrphan : rehomeOrphan)(two.db, orphan, home.id);
   await syncAll();
   expect([await notes(one, home), await listOrphans(one.db)]).toEqual([['백업에만 있는 글'], []]);
 });

@@ -1,7 +1,9 @@
 // What a newer release wrote passes through this one whole.
 import { randomUUID } from 'node:crypto';
 import { pillarHanja } from '@saju/engine';
-import { changeClient, countClients, getClient } from '@/db/clients/clients';
+import { emptyBin, moveToBin } from '@/db/bin/bin';
+import { mergeClients } from '@/db/bin/merge-clients';
+import { changeClient, countClients, deleteClient, getClient } from '@/db/clients/clients';
 import { hasUnread, rereadUnknown } from '@/db/sync/inbox';
 import { readProgress } from '@/db/sync/progress';
 import { newDevice, twoDevices } from '@/test/device';
@@ -40,6 +42,36 @@ test('an unknown kind is kept and counted, blocks nothing, and goes back to a re
   expect(served('reminder')).toMatchObject({ text: '전화하기' });
 });
 
+describe('a client with a record of an unknown kind', () => {
+  beforeEach(async () => {
+    await push('reminder', {
+      id: randomUUID(),
+      clientId: client.id,
+      text: '전화하기',
+      createdAt: LATER,
+      deletedAt: null,
+    });
+    await syncAll();
+  });
+
+  test.each([
+    ['deleted', (db) => deleteClient(db, client.id)],
+    ['binned and emptied', (db) => moveToBin(db, 'client', [client.id]).then(() => emptyBin(db))],
+  ])('is %s with it', async (_, remove) => {
+    await remove(two.db);
+    await syncAll();
+    expect([served('reminder').text, (await readProgress(one.db)).unread]).toEqual([undefined, 0]);
+  });
+
+  test('hands it over in a merge', async () => {
+    const { id } = await addClient(two.db);
+    await mergeClients(two.db, { keepId: id, otherId: client.id, birthOfId: id });
+    await emptyBin(two.db);
+    await syncAll();
+    expect(served('reminder')).toMatchObject({ clientId: id, text: '전화하기', deletedAt: null });
+  });
+});
+
 test('a place that this release lacks still has its chart, by the zone that came with it', async () => {
   await push('client', { ...client, placeId: 'atlantis', timeZone: 'Asia/Seoul' });
   await two.sync();
@@ -65,7 +97,7 @@ test.each([
   // An update is stood in for by making the record one that this release can read.
   const patch = JSON.stringify({ record: Object.fromEntries(Object.keys(fields).map((name) => [name, client[name]])) });
   await third.db.exclusively((sql) =>
-    sql.run(`UPDATE versions SET history = json_patch(history, $patch) WHERE kind = 'unread'`, { patch }),
+    sql.run(`UPDATE versions SET envelope = json_patch(envelope, $patch) WHERE kind = 'unread'`, { patch }),
   );
   await rereadUnknown(third.db, 'next');
   expect([await notes(third), (await readProgress(third.db)).unread]).toEqual([['처음'], 0]);

@@ -13,21 +13,17 @@ const stampSchema = z.object({
   /** Milliseconds since 1970: the author's clock, or just past the record's last change if that is later. */
   at: timeSchema,
   by: authorSchema,
-  /** For a text or birth: up to when its author knew each other author's values of the field. */
+  /** For a field that is kept when it loses: up to when its author knew each other author's values of the field. */
   seen: z.record(authorSchema, timeSchema).optional(),
 });
 
 /** By field. `*` stands for every field of the record that has none of its own. */
 const stampsSchema = z.object({ '*': stampSchema }).catchall(stampSchema);
 
-/** The last deletion or return of a record. One that was never deleted has none. */
+/** The last deletion, or deliberate return, of a record. One that was never deleted has none. */
 const lifeSchema = stampSchema.extend({
   /** On a deletion: the stamps of the record as the deleter had it. */
   saw: stampsSchema.optional(),
-  /** On a deletion: the key of the parent with which it went. */
-  with: z.string().max(200).optional(),
-  /** On a client's return: the stamp of a later birth, which was purged with the deletion. */
-  missedBirth: stampSchema.optional(),
 });
 
 const rowSchema = z.looseObject({
@@ -42,12 +38,8 @@ export const changeSchema = z.object({
   record: rowSchema,
   stamps: stampsSchema.optional(),
   life: lifeSchema.optional(),
-  /** On a row without stamps, optionally: the ids of the saves that led to it, oldest first, ending with its own. */
-  editIds: z
-    .array(z.string().regex(/^[\w-]{1,64}$/))
-    .min(1)
-    .max(20)
-    .optional(),
+  /** Only on a row that format 1 stored: the ids of the saves that led to it, ending with its own. */
+  editIds: z.array(z.string()).optional(),
 });
 
 export type Stamp = z.infer<typeof stampSchema>;

@@ -1,23 +1,40 @@
 // By name, not with `*`: the app then loads each file when it is first used, and builds no schema at launch.
 export { type BirthFields, birthOf, lunarFields, chartFieldsOf, withFreshChart } from './birth';
-export { type Stamp, type Life, type Row, type Change, toWire } from './changes';
+export { type Stamp, type Row, type Change, toWire } from './changes';
 export { type ErrorCode, STORAGE_FULL } from './errors';
 export { derivedId, digestOf } from './ids';
 export {
   type RecordKind,
+  type ChildKind,
   type Records,
   RECORD_KINDS,
   isKnownKind,
   describe,
+  keptFields,
+  textsIn,
   schemaOf,
   childrenOf,
   idColumns,
   idOf,
   keyOf,
 } from './kinds';
-export { valueOf, returnAfter, hasOutdatedBirth, merge, isSameVersion } from './merge/merge';
-export { isBare, stamped } from './merge/rows';
-export { CAME_BACK, fieldsOf, stampsByField, packStamps, seenOf, lastChangeMs, withTimes } from './merge/stamps';
+export { keep } from './merge/keep';
+export { valueOf, merge, isSameVersion } from './merge/merge';
+export { stamped } from './merge/rows';
+export {
+  AUTHORS,
+  COPIED,
+  isBare,
+  fieldsOf,
+  stampsByField,
+  packStamps,
+  knowledgeOf,
+  writtenOver,
+  lastChangeMs,
+  withTimes,
+  withValues,
+  amended,
+} from './merge/stamps';
 export { practitionerSchema, receivedProfileSchema, type Practitioner, type SortPref } from './practitioner';
 export { SORT_PREFS, NEW_PROFILE, patchProfile } from './profile';
 export {
@@ -25,6 +42,7 @@ export {
   sessionSchema,
   MEMBER_RELATIONS,
   BIRTH_COLUMNS,
+  NO_CLIENT,
   type Rival,
   type Client,
   type Session,

@@ -10,15 +10,19 @@ import {
   sessionSchema,
 } from './records';
 
+/** A column with one of these names makes a record a child, also in a release that does not know its kind. */
+const PARENT_COLUMNS = { clientId: 'client', groupId: 'group', sessionId: 'session' } as const;
+
 interface Description {
   schema: z.ZodObject;
   /** The columns that name the records it belongs to. It is hidden and deleted with them. */
-  parents: Record<string, 'client' | 'group'>;
+  parents: Partial<typeof PARENT_COLUMNS>;
   /** Columns that only make sense together, and so merge as one field. Any other column is a field by itself. */
   joined: Record<string, readonly string[]>;
-  /** The fields whose losing value is kept, and what it is kept as. */
-  kept: readonly string[];
-  keptAs?: 'copy' | 'rival';
+  /** What the practitioner wrote. A text is kept when it loses, and when a deletion or the bin has not seen it. */
+  texts: readonly string[];
+  /** The other fields that are kept when they lose. */
+  alsoKept: readonly string[];
 }
 
 /** Worked out from the birth, the school and the settled side of a term: never compared, and never merged. */
@@ -28,34 +32,58 @@ const KINDS = {
   client: {
     schema: clientSchema,
     parents: {},
-    joined: { birth: [...BIRTH_COLUMNS, 'timeZone', ...CHART_COLUMNS] },
-    kept: ['birth', 'standingNote', 'memo'],
-    keptAs: 'rival',
+    joined: { birth: [...BIRTH_COLUMNS, 'timeZone', ...CHART_COLUMNS], binnedAt: ['binnedAt', 'mergedInto'] },
+    texts: ['standingNote', 'memo'],
+    alsoKept: ['birth', 'phone'],
   },
-  group: { schema: groupSchema, parents: {}, joined: {}, kept: [] },
+  group: { schema: groupSchema, parents: {}, joined: {}, texts: [], alsoKept: [] },
   session: {
     schema: sessionSchema,
     parents: { clientId: 'client' },
     joined: { followUp: ['followUp', 'followUpDone'] },
-    kept: ['topic', 'note', 'clientText', 'clientTitle'],
-    keptAs: 'copy',
+    texts: ['topic', 'note', 'clientText', 'clientTitle'],
+    alsoKept: [],
   },
-  member: { schema: groupMemberSchema, parents: { groupId: 'group', clientId: 'client' }, joined: {}, kept: [] },
-  rival: { schema: rivalSchema, parents: { clientId: 'client' }, joined: {}, kept: [] },
-  phrase: { schema: phraseSchema, parents: {}, joined: {}, kept: ['text'], keptAs: 'copy' },
+  member: {
+    schema: groupMemberSchema,
+    parents: { groupId: 'group', clientId: 'client' },
+    joined: {},
+    texts: [],
+    alsoKept: [],
+  },
+  rival: { schema: rivalSchema, parents: { clientId: 'client' }, joined: {}, texts: [], alsoKept: [] },
+  phrase: { schema: phraseSchema, parents: {}, joined: {}, texts: ['text'], alsoKept: [] },
 } satisfies Record<string, Description>;
 
 export type RecordKind = keyof typeof KINDS;
 export type Records = { [Kind in RecordKind]: z.output<(typeof KINDS)[Kind]['schema']> };
 
+/** The kinds that belong to `Parent`. Code that treats each in its own way is typed by this, so none is forgotten. */
+export type ChildKind<Parent extends RecordKind> = {
+  [Kind in RecordKind]: `${Parent}Id` extends keyof (typeof KINDS)[Kind]['parents'] ? Kind : never;
+}[RecordKind];
+
+/** The kinds that have a field to keep. */
+export type KeptKind = {
+  [Kind in RecordKind]: [(typeof KINDS)[Kind]['texts' | 'alsoKept'][number]] extends [never] ? never : Kind;
+}[RecordKind];
+
 export const RECORD_KINDS = Object.keys(KINDS) as RecordKind[];
 
 export const isKnownKind = (kind: string): kind is RecordKind => RECORD_KINDS.includes(kind as RecordKind);
 
-const UNKNOWN_KIND: Omit<Description, 'schema'> = { parents: {}, joined: {}, kept: [] };
+const UNKNOWN_KIND: Omit<Description, 'schema'> = { parents: PARENT_COLUMNS, joined: {}, texts: [], alsoKept: [] };
 
 /** A kind from a newer release merges column by column. */
 export const describe = (kind: string): Omit<Description, 'schema'> => (isKnownKind(kind) ? KINDS[kind] : UNKNOWN_KIND);
+
+export const keptFields = (kind: string): string[] => [...describe(kind).alsoKept, ...describe(kind).texts];
+
+/** The fields in which a record has a text. A rival's is the client's that it keeps. */
+export function textsIn({ kind, record }: { kind: string; record: Record<string, unknown> }): string[] {
+  if (kind !== 'rival') return describe(kind).texts.filter((field) => record[field]);
+  return textsIn({ kind: 'client', record: { ...(record.lost as object) } }).map(() => 'lost');
+}
 
 export const schemaOf = (kind: RecordKind): z.ZodObject => KINDS[kind].schema;
 

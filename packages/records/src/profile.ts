@@ -1,9 +1,8 @@
 // A practitioner's settings, apart from their schemas: a launch needs these, and not zod.
-import type { Practitioner } from './practitioner';
 
 export const SORT_PREFS = ['name', 'recent', 'birth', 'created'] as const;
 
-export const NEW_PROFILE: Omit<Practitioner, 'id' | 'email'> = {
+export const NEW_PROFILE = {
   displayName: '',
   contactLine: '',
   defaultPlaceId: 'seoul',
@@ -11,10 +10,12 @@ export const NEW_PROFILE: Omit<Practitioner, 'id' | 'email'> = {
   sortPref: 'name',
   plan: 'free',
   planExpiresAt: null,
-};
+} as const;
+
+type Plan = { plan: string; planExpiresAt: string | null };
 
 /** A subscription's end never moves back: a patch with an earlier one comes from a device that missed a purchase. */
-export function patchProfile(profile: Practitioner, patch: Partial<Practitioner>): Practitioner {
+export function patchProfile<Profile extends Plan>(profile: Profile, patch: Partial<NoInfer<Profile>>): Profile {
   const patched = { ...profile, ...patch };
   const { plan, planExpiresAt } = profile;
   return (patched.planExpiresAt ?? '') < (planExpiresAt ?? '') ? { ...patched, plan, planExpiresAt } : patched;

@@ -27,6 +27,12 @@ const lifetime = { createdAt: instantSchema, updatedAt: instantSchema, deletedAt
 /** When the record was moved to the bin. A client's sessions and memberships are hidden with it. */
 const binnedAt = instantSchema.nullable().default(null);
 
+/** On a note whose client was deleted: the name that its author knew. */
+const formerName = limitedText(TEXT_LIMITS.clientName).nullable().default(null);
+
+/** The `clientId` of a session that keeps the unseen text of a deleted one. */
+export const NO_CLIENT = '00000000-0000-0000-0000-000000000000';
+
 export const clientSchema = z.object({
   id: z.uuid(),
   ownerId: z.uuid(),
@@ -87,6 +93,9 @@ export const sessionSchema = z.object({
   pillarsAsRead: pillarsSchema.nullable().default(null),
   /** Set on the copy that keeps the losing text when two devices edited one session. */
   conflictCopy: z.boolean().default(false),
+  /** Where `clientId` is `NO_CLIENT`: whom it was written for. */
+  formerClientId: z.uuid().nullable().default(null),
+  formerName,
   binnedAt,
   ...lifetime,
 });
@@ -131,7 +140,7 @@ export const BIRTH_COLUMNS = [
 
 const birthMask = Object.fromEntries(BIRTH_COLUMNS.map((column) => [column, true]));
 
-/** A client's birth, standing note or tags as one device saved them, which lost to those of another. */
+/** A client's birth, standing note, tags or phone as one device saved them, which lost to those of another. */
 export const rivalSchema = z.object({
   id: z.uuid(),
   clientId: z.uuid(),
@@ -140,7 +149,9 @@ export const rivalSchema = z.object({
     clientSchema.pick({ ...(birthMask as Record<(typeof BIRTH_COLUMNS)[number], true>), timeZone: true }),
     z.object({ standingNote: limitedText(TEXT_LIMITS.note) }),
     clientSchema.pick({ memo: true }),
+    z.object({ phone: limitedText(TEXT_LIMITS.phone) }),
   ]),
+  formerName,
   ...lifetime,
 });
 

@@ -67,8 +67,6 @@ const epochSchema = z.string().min(1).max(64);
 export const pushRequestSchema = z.object({
   /** From the last push or pull answered; null before the first. */
   epoch: epochSchema.nullish(),
-  /** The sender's cursor. It tells what a row without stamps was written over. */
-  lastPulledAt: instantSchema.nullish(),
   changes: z.array(z.unknown()).max(SYNC_LIMITS.batchRecords),
 });
 export type UncheckedPush = z.infer<typeof pushRequestSchema>;

@@ -59,8 +59,7 @@ export function phoneOf(api: Pick<Api, 'handle'>, session: VerifyResponse) {
     send,
     pull,
     pullPage,
-    push: (changes: unknown[], lastPulledAt: string | null = null) =>
-      bodyOf(send('POST', '/sync/push', { body: { changes, lastPulledAt } })),
+    push: (changes: unknown[]) => bodyOf(send('POST', '/sync/push', { body: { changes } })),
     /** The notes of the live sessions, sorted, with `*` after that of a conflict copy. */
     notes: async () =>
       (await pull()).changes

@@ -1,4 +1,4 @@
-// Bare rows: whole records with no stamps, each naming the saves that led to it.
+// Bare rows: whole records with no stamps.
 
 export const START_MS = Date.UTC(2026, 0, 1);
 export const minute = (count: number) => new Date(START_MS + count * 60_000).toISOString();
@@ -34,7 +34,7 @@ export function newClient(fields = {}) {
     phone: '',
     ...fields,
   };
-  return { kind: 'client', record, editIds: [newId()] };
+  return { kind: 'client', record };
 }
 
 export function newSession(client: ReturnType<typeof newClient>, note: string) {
@@ -50,24 +50,22 @@ export function newSession(client: ReturnType<typeof newClient>, note: string) {
     pillarsAsRead: pillars,
     conflictCopy: false,
   };
-  return { kind: 'session', record, editIds: [newId()] };
+  return { kind: 'session', record };
 }
 
-export const newGroup = (name: string) => ({ kind: 'group', record: { ...owned(), name }, editIds: [newId()] });
+export const newGroup = (name: string) => ({ kind: 'group', record: { ...owned(), name } });
 
 export const newMember = (groupId: string, clientId: string) => ({
   kind: 'member',
   record: { groupId, clientId, relation: 'spouse', ...times },
-  editIds: [newId()],
 });
 
-type Version = { record: object; editIds?: string[] };
+type Version = { record: object };
 
 /** The next save of a record, made at the given minute. */
 export const edited = <Change extends Version>(change: Change, at: number, fields: object): Change => ({
   ...change,
   record: { ...change.record, ...fields, updatedAt: minute(at) },
-  editIds: [...(change.editIds ?? []), newId()].slice(-20),
 });
 
 export const deleted = <Change extends Version>(change: Change, at: number) =>

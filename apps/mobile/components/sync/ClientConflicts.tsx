@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { birthBeside } from '@/lib/chart/birth-beside';
 import { space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
-import { useConfirmBirth, useConflicts, useSettleRival } from '@/store/sync/sync';
+import { useConflicts, useSettleRival } from '@/store/sync/sync';
 
 interface Props<Lost> {
   client: Client;
@@ -87,21 +87,32 @@ function TwoTexts({ client, rival, lost, field }: Props<string> & { field: keyof
   );
 }
 
+function TwoPhones({ client, rival, lost }: Props<string>) {
+  const t = useWords();
+  const settle = useSettleRival(rival);
+  const both = `${client.phone}, ${lost}`;
+  return (
+    <Notice kind="caution" text={t.sync.rivals.phone}>
+      <Version label={t.sync.inUse} text={client.phone || '—'}>
+        <Button kind="secondary" label={t.sync.keepInUse} onPress={settle.run} />
+      </Version>
+      <Version label={t.sync.rival} text={lost}>
+        <Button kind="secondary" label={t.sync.takeRival} onPress={() => settle.run({ phone: lost })} />
+      </Version>
+      {client.phone !== '' && countCodePoints(both) <= TEXT_LIMITS.phone && (
+        <Button kind="quiet" label={t.sync.keepBoth} onPress={() => settle.run({ phone: both })} />
+      )}
+      {settle.problem && <Notice kind="error" text={settle.problem} />}
+    </Notice>
+  );
+}
+
 function Conflict({ client, rival }: { client: Client; rival: Rival }) {
   const { lost } = rival;
   if ('placeId' in lost) return <TwoBirths {...{ client, rival, lost }} />;
+  if ('phone' in lost) return <TwoPhones {...{ client, rival }} lost={lost.phone} />;
   if ('memo' in lost) return <TwoTexts {...{ client, rival }} field="memo" lost={lost.memo} />;
   return <TwoTexts {...{ client, rival }} field="standingNote" lost={lost.standingNote} />;
-}
-
-function BirthInDoubt({ client }: { client: Client }) {
-  const t = useWords();
-  const confirm = useConfirmBirth(client.id);
-  return (
-    <Notice kind="caution" text={confirm.problem ?? t.sync.birthInDoubt}>
-      <Button kind="quiet" label={t.sync.birthIsRight} onPress={confirm.run} />
-    </Notice>
-  );
 }
 
 /** What lost when two devices changed the same thing of a client. Usually nothing. */
@@ -111,7 +122,6 @@ export function ClientConflicts({ client }: { client: Client }) {
   return (
     <>
       {conflicts?.isOutdated && <Notice kind="caution" text={t.sync.clientUnread} />}
-      {conflicts?.isBirthInDoubt && <BirthInDoubt client={client} />}
       {conflicts?.rivals.map((rival) => (
         <Conflict key={rival.id} client={client} rival={rival} />
       ))}

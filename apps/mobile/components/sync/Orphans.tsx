@@ -3,12 +3,18 @@ import { ClientPicker } from '@/components/clients/ClientPicker';
 import { Button } from '@/components/ui/Button';
 import { Confirm } from '@/components/ui/Confirm';
 import { Drawer } from '@/components/ui/Drawer';
+import { MenuRow } from '@/components/ui/MenuRow';
 import { Notice } from '@/components/ui/Notice';
 import { Scroll } from '@/components/ui/Scroll';
 import { Text } from '@/components/ui/Text';
-import { localDate } from '@/lib/format';
+import { dotted, localDate } from '@/lib/format';
 import { useWords } from '@/store/preferences';
 import { type Orphan, useOrphanActions, useOrphans } from '@/store/sync/sync';
+
+/** Once those that a notice names are seen to, it names the next. */
+const NAMED = 5;
+
+const titleOf = ({ name, at }: Orphan) => dotted(name, localDate(at));
 
 function OrphanDrawer({ orphan, onClose }: { orphan: Orphan; onClose: () => void }) {
   const t = useWords();
@@ -25,7 +31,7 @@ function OrphanDrawer({ orphan, onClose }: { orphan: Orphan; onClose: () => void
       {step === 'read' && (
         <Scroll>
           <Text variant="caption" tone="muted">
-            {localDate(orphan.at)}
+            {titleOf(orphan)}
           </Text>
           <Text selectable>{orphan.text}</Text>
           <Button label={t.sync.rehome} onPress={() => setStep('pick')} />
@@ -36,16 +42,29 @@ function OrphanDrawer({ orphan, onClose }: { orphan: Orphan; onClose: () => void
   );
 }
 
-/** Texts whose client is gone for good, one at a time. */
+/** The texts that a deletion never saw. They are private, so each stays behind a tap. */
 export function OrphanNotice() {
   const t = useWords();
-  const first = useOrphans()?.[0];
-  const [open, setOpen] = useState(false);
-  if (!first) return null;
+  const orphans = useOrphans() ?? [];
+  const [openId, setOpenId] = useState<string>();
+  const open = orphans.find(({ id }) => id === openId);
+  if (orphans.length === 0) return null;
   return (
     <Notice kind="caution" text={t.sync.orphans}>
-      <Button kind="quiet" label={t.sync.orphansTitle} onPress={() => setOpen(true)} />
-      {open && <OrphanDrawer key={first.id} orphan={first} onClose={() => setOpen(false)} />}
+      {orphans.slice(0, NAMED).map((orphan) => (
+        <MenuRow
+          key={orphan.id}
+          title={titleOf(orphan)}
+          detail={t.sync.orphansTitle}
+          onPress={() => setOpenId(orphan.id)}
+        />
+      ))}
+      {orphans.length > NAMED && (
+        <Text variant="caption" tone="caution">
+          {t.sync.moreOrphans(orphans.length - NAMED)}
+        </Text>
+      )}
+      {open && <OrphanDrawer key={open.id} orphan={open} onClose={() => setOpenId(undefined)} />}
     </Notice>
   );
 }

@@ -1,5 +1,5 @@
 // What becomes of all that belongs to a client who is merged into another.
-import { idOf, type RecordKind } from '@saju/records';
+import { idOf, type ChildKind } from '@saju/records';
 import type { Transaction } from '../connection/database';
 import { getDraft, removeDraft, writeDraft } from '../sessions/drafts';
 import { deleteRecords } from '../writing/deletions';
@@ -29,10 +29,7 @@ const rejoin: Move = async (tx, ids, clientId) => {
   await deleteRecords(tx, 'member', ids);
 };
 
-/** A new kind of record is named either here, as one that belongs to no client, or in `MOVES`. */
-type ClientsKind = Exclude<RecordKind, 'client' | 'group' | 'phrase'>;
-
-const MOVES: Record<ClientsKind, Move> = {
+const MOVES: Record<ChildKind<'client'>, Move> = {
   session: reassign('session'),
   rival: reassign('rival'),
   member: rejoin,
@@ -69,7 +66,7 @@ async function moveStandingDraft(tx: Transaction, from: string, to: string) {
 
 /** Gives the client `to` the records, drafts and earlier texts of the client `from`. What is in the bin stays there. */
 export async function handOver(tx: Transaction, from: string, to: string): Promise<void> {
-  for (const kind of Object.keys(MOVES) as ClientsKind[]) {
+  for (const kind of Object.keys(MOVES) as ChildKind<'client'>[]) {
     await MOVES[kind](tx, await childIds(tx, { kind, column: 'clientId' }, [from]), to);
   }
   await renameInSessions(tx, from, to);

@@ -4,7 +4,7 @@ import { phoneParts } from '@/lib/chart/phone-numbers';
 import { dotted } from '@/lib/format';
 import { wordsIn, type Words } from '@/lib/i18n';
 import { dialled, numbersIn } from '@/lib/search/phone';
-import { binRecords } from './bin';
+import { binRecords } from '../writing/binning';
 import { editClient, type ClientFields } from '../clients/clients';
 import type { Database } from '../connection/database';
 import { DbFailure } from '../connection/failure';
@@ -73,13 +73,10 @@ export function mergeClients(
     const chart: ClientFields = Object.fromEntries(CHART.map((column) => [column, other[column]]));
     const { fields, overflow } = mergedTexts(t, keep, other, birthLine(t, unchosen, chosen));
     await editClient(tx, keep.id, { ...(chosen === other && chart), ...fields });
-    // Were another device to merge the two the other way round, this keeps both from staying in the bin.
-    await saveRecord(tx, 'client', { id: keep.id, fields: {}, reaffirms: 'name' });
     for (const standingNote of overflow) {
       await saveRecord(tx, 'rival', { id: tx.newId(), fields: { clientId: keep.id, lost: { standingNote } } });
     }
     await handOver(tx, other.id, keep.id);
-    await saveRecord(tx, 'client', { id: other.id, fields: { mergedInto: keep.id } });
-    await binRecords(tx, 'client', [other.id]);
+    await binRecords(tx, 'client', [other.id], keep.id);
   });
 }

@@ -2,7 +2,8 @@ import { placeById } from '@saju/engine';
 import { chartFieldsOf, toStoredText, type BirthFields, type Client } from '@saju/records';
 import type { Sql } from '../connection/connection';
 import type { Database, Transaction } from '../connection/database';
-import { deleteWithDrafts, makeWhole } from '../writing/deletions';
+import { settleBin } from '../writing/binning';
+import { deleteWithDrafts } from '../writing/deletions';
 import { getDraft, removeDraft, seenWithDraft, type Draft } from '../sessions/drafts';
 import { DbFailure } from '../connection/failure';
 import { saveFields, saveRecord, seenIn, type Seen } from '../writing/saves';
@@ -48,12 +49,12 @@ export async function writeClient(tx: Transaction, { id, ...fields }: ClientInpu
 export const saveClient = (db: Database, client: ClientInput, { cap }: { cap?: number } = {}) =>
   db.write('save', (tx) => writeClient(tx, client, cap));
 
-/** Saves over a client that another device may have binned or deleted meanwhile: what was typed brings it back, whole. */
+/** Saves over a client that another device may have binned or deleted meanwhile: a text then brings it back, or is kept apart. */
 export async function editClient(tx: Transaction, id: string, fields: ClientFields, seen?: Seen) {
   const [stored] = await readRecords(tx, 'client', [id]);
   if (!stored) throw new DbFailure('gone');
-  const saved = await saveRecord(tx, 'client', { id, fields: { ...toStored(fields, stored), binnedAt: null }, seen });
-  if (stored.deletedAt) await makeWhole(tx);
+  const saved = await saveRecord(tx, 'client', { id, fields: toStored(fields, stored), seen });
+  if (stored.binnedAt) await settleBin(tx, 'client', [id]);
   return { client: saved.record, seen: saved.seen };
 }
 

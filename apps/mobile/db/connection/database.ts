@@ -27,7 +27,7 @@ export type Transaction = Sql & Identity & { changed(...kinds: DataKind[]): void
 /** One account's open database. Screens use `subscribe` and `close`; the rest is for the functions of this folder. */
 export type Database = Identity & {
   hasPairIndex: boolean;
-  /** The clients that an open form shows. Were one deleted elsewhere, its purge waits, so that a save can bring it back. */
+  /** The clients that an open form shows. Were one deleted elsewhere, its purge waits, so that a save can name it. */
   inUse: Set<{ clientId: string }>;
   /** Tells of each commit that changed something. Returns the function that stops it. */
   subscribe(listener: (change: DbChange) => void): () => void;

@@ -4,6 +4,7 @@ import { createDatabase, type Database, type Identity } from './database';
 import { DbFailure, failureOf } from './failure';
 import { MIGRATIONS } from '../migrations';
 import { createPairIndex } from '../search/pair-index';
+import { renewClientKeys } from '../search/renew-keys';
 import { writeState } from './state';
 
 type OpenOptions = Omit<Identity, 'accountId'> & {
@@ -42,7 +43,7 @@ async function prepare(sql: Sql, { storage, practitioner }: OpenOptions) {
     await inTransaction(sql, async () => {
       for (const step of MIGRATIONS.slice(version).flat()) await step(sql);
       await sql.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
-      if (version === 0) await writeState(sql, { profile: practitioner });
+      await (version === 0 ? writeState(sql, { profile: practitioner }) : renewClientKeys(sql));
     });
   }
   if (lacksIndex) await inTransaction(sql, () => createPairIndex(sql));

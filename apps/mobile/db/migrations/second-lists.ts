@@ -1,6 +1,4 @@
 import type { Sql } from '../connection/connection';
-import { phoneKey, signKey } from '../search/keys';
-import { resetPairIndex } from '../search/pair-index';
 
 const refreshLastConsulted = (clientId: string) => `
   UPDATE clients SET lastConsultedAt = coalesce(
@@ -33,19 +31,11 @@ const TRIGGERS = `
     WHEN (old.clientId, old.at, old.shown) IS NOT (new.clientId, new.at, new.shown)
     BEGIN ${refreshLastConsulted('old.clientId')} ${refreshLastConsulted('new.clientId')} END;`;
 
-async function fillClientKeys(sql: Sql) {
-  const clients = await sql.all<Record<'id' | 'phone' | 'pillars', string>>('SELECT id, phone, pillars FROM clients');
-  const rows = clients.map(({ id, phone, pillars }) => [
-    id,
-    phoneKey({ phone }),
-    signKey({ pillars: JSON.parse(pillars) }),
-  ]);
-  await sql.run(
-    `UPDATE clients SET phoneKey = value ->> 1, signKey = value ->> 2
-     FROM json_each($rows) WHERE clients.id = value ->> 0`,
-    { rows: JSON.stringify(rows) },
-  );
-}
+/** Empties the search index, where there is one, and leaves every session to be indexed again. */
+const RESET_PAIRS = `
+  INSERT INTO pairs (pairs) VALUES ('delete-all');
+  DELETE FROM stalePairs;
+  INSERT INTO stalePairs SELECT seq, NULL FROM sessions;`;
 
 /** What lists and search read: the bin left out, each phone number apart, the chart's signs, and pairs across spaces. */
 export async function addListKeys(sql: Sql): Promise<void> {
@@ -53,6 +43,5 @@ export async function addListKeys(sql: Sql): Promise<void> {
     ALTER TABLE clients ADD signKey TEXT NOT NULL DEFAULT '';
     ${Object.entries(INDEXES).map(remade).join('\n')}
     ${TRIGGERS}`);
-  await fillClientKeys(sql);
-  await resetPairIndex(sql);
+  if (await sql.first(`SELECT 1 FROM sqlite_schema WHERE name = 'pairs'`)) await sql.exec(RESET_PAIRS);
 }

@@ -1,4 +1,3 @@
-import { stamped } from '@saju/records';
 import type { Sql } from '../connection/connection';
 
 // A record of format 1 is a bare row, named by its edit ids, that carries none of the new columns. Format 1 dropped
@@ -44,8 +43,9 @@ async function convertDrafts(sql: Sql) {
   for (const { id, updatedAt, ...json } of drafts) {
     const stored: Record<string, string> = JSON.parse(json.stored);
     const changed = Object.entries(JSON.parse(json.fields)).filter(([field, typed]) => typed !== stored[field]);
-    const record = { createdAt: updatedAt, updatedAt, deletedAt: null };
-    const stamp = stamped({ kind: 'session', record, editIds: JSON.parse(json.editIds) }).stamps?.['*'];
+    const at = Math.max(Date.parse(updatedAt), 0);
+    const authors = (JSON.parse(json.editIds) as string[]).map((editId) => `~${editId}`);
+    const stamp = { at, by: authors.pop(), seen: Object.fromEntries(authors.map((author) => [author, at])) };
     await sql.run('UPDATE drafts SET fields = $fields, seen = $seen WHERE id = $id', {
       id,
       fields: JSON.stringify(Object.fromEntries(changed)),

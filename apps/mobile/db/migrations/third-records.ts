@@ -2,18 +2,25 @@ import type { Sql } from '../connection/connection';
 
 /** The records that are here did not carry these columns, so the defaults must outrank nobody's edit. */
 const markAbsent = (kind: string, columns: string[]) => `
-  UPDATE versions SET history = json_insert(history, '$.absent', json('[]'),
+  UPDATE versions SET envelope = json_insert(envelope, '$.absent', json('[]'),
     ${columns.map((column) => `'$.absent[#]', '${column}'`).join(', ')})
   WHERE kind = '${kind}' AND id IN (SELECT id FROM ${kind}s);`;
 
 export const addReadingFields = (sql: Sql) =>
   sql.exec(`
+    ALTER TABLE versions RENAME history TO envelope;
+    ALTER TABLE versions RENAME turn TO sendingRank;
+
     ALTER TABLE clients ADD mergedInto TEXT;
     ALTER TABLE sessions ADD clientTitle TEXT NOT NULL DEFAULT '';
     ALTER TABLE sessions ADD readForYear INTEGER;
     ALTER TABLE sessions ADD aboutClientIds TEXT NOT NULL DEFAULT '[]';
+    ALTER TABLE sessions ADD formerClientId TEXT;
+    ALTER TABLE sessions ADD formerName TEXT;
+    ALTER TABLE rivals ADD formerName TEXT;
+    ${markAbsent('rival', ['formerName'])}
     ${markAbsent('client', ['mergedInto'])}
-    ${markAbsent('session', ['clientTitle', 'readForYear', 'aboutClientIds'])}
+    ${markAbsent('session', ['clientTitle', 'readForYear', 'aboutClientIds', 'formerClientId', 'formerName'])}
 
     CREATE TABLE phrases (
       id TEXT PRIMARY KEY,

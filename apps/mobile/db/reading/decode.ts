@@ -2,7 +2,7 @@
 const FLAG_COLUMNS = ['lunarLeap', 'timeUnknown', 'followUpDone', 'conflictCopy', 'hasNamesake'];
 const JSON_COLUMNS = [
   ...['school', 'termChoice', 'pillars', 'pillarsAsRead', 'aboutClientIds', 'lost'],
-  ...['dayPillar', 'fields', 'seen', 'names', 'history', 'marker'],
+  ...['dayPillar', 'fields', 'seen', 'names', 'envelope', 'marker'],
 ];
 
 /** Turns the columns that SQLite holds as 0 and 1, or as JSON text, back into values. */

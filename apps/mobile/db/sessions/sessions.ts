@@ -1,6 +1,6 @@
 import { toStoredText, type Client, type Session } from '@saju/records';
-import { editClient } from '../clients/clients';
 import type { Database } from '../connection/database';
+import { settleBin } from '../writing/binning';
 import { deleteWithDrafts } from '../writing/deletions';
 import { getDraft, removeDraft, seenWithDraft, type Draft } from './drafts';
 import { DbFailure } from '../connection/failure';
@@ -16,26 +16,25 @@ const TEXTS = ['topic', 'note', 'clientText'] as const;
 
 /**
  * Adds or edits a session, and removes its draft in the same transaction. The first save stamps the client's pillars.
- * Text outranks a deletion: a session or client that was binned or deleted in the meantime comes back.
+ * A text brings what was binned in the meantime back, and outlasts a deletion as a note without a client.
  */
 export function saveSession(db: Database, { id, clientId, ...entered }: SessionInput, seen?: Seen) {
   return db.write('save', async (tx): Promise<{ session: Session; seen: Seen }> => {
-    const [[stored], [named]] = await Promise.all([
-      readRecords(tx, 'session', [id]),
-      readRecords(tx, 'client', [clientId]),
-    ]);
+    const [stored] = await readRecords(tx, 'session', [id]);
     // Another device may have moved the session since the editor opened.
     const ownerId = stored?.clientId ?? clientId;
-    const [owner] = ownerId === clientId ? [named] : await readRecords(tx, 'client', [ownerId]);
-    const client = isShown(owner) ? owner : (await editClient(tx, ownerId, {})).client;
-    const blank = stored ? {} : { topic: '', note: '', followUp: null, pillarsAsRead: client.pillars };
-    const fields: Partial<Session> = { ...blank, ...entered, clientId: client.id, binnedAt: null };
+    const [client] = await readRecords(tx, 'client', [ownerId]);
+    if (!stored && !client) throw new DbFailure('gone');
+    const blank = stored ? {} : { clientId, topic: '', note: '', followUp: null, pillarsAsRead: client?.pillars };
+    const fields: Partial<Session> = { ...blank, ...entered };
     for (const name of TEXTS) if (entered[name] !== undefined) fields[name] = toStoredText(entered[name]);
     // A new date is a new follow-up.
     if (entered.followUp !== undefined && entered.followUp !== stored?.followUp) fields.followUpDone ??= false;
     const saved = await saveRecord(tx, 'session', { id, fields, seen });
     // Only now: the earlier texts of a session that is not stored go with its draft.
     await removeDraft(tx, id);
+    if (stored?.binnedAt) await settleBin(tx, 'session', [id]);
+    if (client?.binnedAt) await settleBin(tx, 'client', [ownerId]);
     return { session: saved.record, seen: saved.seen };
   });
 }

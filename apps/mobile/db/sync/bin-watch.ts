@@ -1,11 +1,13 @@
 // What sync does to the bin. `binWatch` has a row for each record in it.
-import { CAME_BACK, describe, isBare, packStamps, stampsByField, withTimes, type Change } from '@saju/records';
-import { BIN_DAYS, BIN_KINDS, editsWithin, IN_BIN } from '../bin/bin';
+import { describe, isKnownKind, schemaOf, type Change } from '@saju/records';
+import { BIN_DAYS, IN_BIN } from '../bin/bin';
 import type { Transaction } from '../connection/database';
+import { inSlices } from '../transfer/slices';
+import { readUnseen, settleBin, type Unseen } from '../writing/binning';
 import { deleteRecords } from '../writing/deletions';
-import { noteReturns } from './returns';
-import { AMONG_IDS, selectIds, tableOf } from '../writing/tables';
-import { readChanges, writeChanges } from '../writing/versions';
+import { AMONG_IDS, BIN_KINDS, selectIds, tableOf } from '../writing/tables';
+
+const unpaced = () => {};
 
 const watched = (kind: string, condition: string) => `SELECT id FROM binWatch WHERE kind = '${kind}' AND ${condition}`;
 
@@ -31,26 +33,16 @@ export async function recheckBin(tx: Transaction, pulled: Change[]): Promise<voi
   await tx.run(`UPDATE binWatch SET checked = 0 WHERE id ${AMONG_IDS}`, { ids: JSON.stringify(ids) });
 }
 
-/** What went to the bin without sight of another device's edit comes out again: thirty days on it would be lost unread. */
-export async function restoreUnseen(tx: Transaction): Promise<void> {
+export async function settleUnchecked(tx: Transaction): Promise<void> {
   for (const kind of BIN_KINDS) {
-    const binned = await readChanges(tx, kind, await selectIds(tx, watched(kind, 'NOT checked')));
-    if (binned.size === 0) continue;
-    const edits = await editsWithin(tx, kind, binned);
-    const back = new Map<string, Change>();
-    for (const [id, change] of binned) {
-      const stamps = stampsByField(change);
-      const bin = stamps.get('binnedAt');
-      if (!bin || isBare(bin) || edits.get(id)?.every((digest) => bin.seen?.[digest] === 0)) continue;
-      stamps.set('binnedAt', { at: bin.at + 1, by: CAME_BACK });
-      back.set(id, withTimes({ ...change, record: { ...change.record, binnedAt: null }, stamps: packStamps(stamps) }));
-    }
-    await writeChanges(tx, kind, [...back.values()], { queue: true });
-    await noteReturns(tx, kind, [...back.keys()]);
-    await tx.run(`DELETE FROM binWatch WHERE id ${AMONG_IDS}`, { ids: JSON.stringify([...back.keys()]) });
-    await tx.run(`UPDATE binWatch SET checked = 1 WHERE kind = '${kind}' AND NOT checked`);
+    await inSlices(await selectIds(tx, watched(kind, 'NOT checked')), unpaced, (ids) => settleBin(tx, kind, ids));
   }
+  await tx.run('UPDATE binWatch SET checked = 1 WHERE NOT checked');
 }
+
+/** Only a newer release can tell whether such an edit is a text, so the record waits in the bin for one. */
+const isUnreadable = ({ change: { kind }, fields }: Unseen) =>
+  !isKnownKind(kind) || fields.some((field) => !(field in schemaOf(kind).shape || field in describe(kind).joined));
 
 /**
  * Deletes what has lain in the bin for `BIN_DAYS`. They are counted from when this device first saw it there, on the
@@ -64,11 +56,17 @@ export async function deleteExpired(tx: Transaction, serverMs: number): Promise<
       serverMs,
       deviceMs: tx.now(),
     });
-    if (due.length === 0) continue;
-    await deleteRecords(
-      tx,
-      kind,
+    await inSlices(
       due.map(({ id }) => id),
+      unpaced,
+      async (ids) => {
+        const read = (await readUnseen(tx, kind, ids)).filter(({ unseen }) => !unseen.some(isUnreadable));
+        await deleteRecords(
+          tx,
+          kind,
+          read.map(({ id }) => id),
+        );
+      },
     );
   }
 }

@@ -1,6 +1,6 @@
 // Takes in what the server sends. Nothing holds a page back: what is unsent here is merged with it.
 import {
-  CAME_BACK,
+  AUTHORS,
   idOf,
   isKnownKind,
   isSameVersion,
@@ -9,7 +9,6 @@ import {
   RECORD_KINDS,
   schemaOf,
   stamped,
-  stampsByField,
   withTimes,
   type Change,
   type Client,
@@ -19,16 +18,12 @@ import {
   withFreshChart,
 } from '@saju/records';
 import type { Database, Transaction } from '../connection/database';
-import { noteReturns } from './returns';
+import { noteReturns } from '../writing/returns';
 import { storeKept } from '../writing/saves';
 import { readState, writeState } from '../connection/state';
-import { decode } from '../reading/decode';
 import { AMONG_IDS, selectIds, writeRecords } from '../writing/tables';
-import { readChanges, writeChanges, writeVersions } from '../writing/versions';
+import { readChanges, readUnread, UNREAD, writeChanges, writeUnread } from '../writing/versions';
 import { recheckBin } from './bin-watch';
-
-/** The kind under which `versions` holds a change that this release cannot read, whole, by its key. */
-export const UNREAD = 'unread';
 
 /** The record as its table holds it, or null if it has a value or a zone that only a newer release knows. */
 function readable(kind: RecordKind, { record }: Change): object | null {
@@ -36,11 +31,8 @@ function readable(kind: RecordKind, { record }: Change): object | null {
   return data && kind === 'client' ? withFreshChart(data as Client) : (data ?? null);
 }
 
-/** The stamps of a return that nobody asked for. */
-function returnsOf(change: Change): string {
-  const stamps = [change.life, stampsByField(change).get('binnedAt')];
-  return stamps.flatMap((stamp) => (stamp?.by === CAME_BACK ? stamp.at : [])).join();
-}
+/** When sync took the record out of the bin, if that was the last move. */
+const unbinnedAt = ({ stamps }: Change) => stamps?.binnedAt?.by === AUTHORS.unbinning && stamps.binnedAt.at;
 
 async function receiveKind(tx: Transaction, kind: RecordKind, contents: Map<Change, object>, pulled: Change[]) {
   const byId = new Map(pulled.map((change) => [idOf(kind, change.record), change]));
@@ -49,8 +41,8 @@ async function receiveKind(tx: Transaction, kind: RecordKind, contents: Map<Chan
       ...byId.keys(),
     ]),
   );
-  // What the server has acknowledged it has merged, so its word replaces that. But a deletion makes it forget.
-  const needsStored = ([id, { life, stamps }]: [string, Change]) => unsent.has(id) || life || stamps?.binnedAt;
+  // What the server has acknowledged it has merged, so its word replaces that.
+  const needsStored = ([id, change]: [string, Change]) => unsent.has(id) || !change.stamps || unbinnedAt(change);
   const found = await readChanges(
     tx,
     kind,
@@ -63,14 +55,12 @@ async function receiveKind(tx: Transaction, kind: RecordKind, contents: Map<Chan
   const returned: string[] = [];
   for (const [id, change] of byId) {
     const stored = found.get(id);
-    let result = change;
-    if (stored && (unsent.has(id) || (change.life && change.stamps))) {
-      const [merged, ...losers] = merge(stored, change);
-      result = merged;
-      kept.push(...losers);
-    } else if (stored?.stamps && !change.stamps) result = withTimes({ ...stored, life: change.life });
-    (result === change || isSameVersion(result, change) ? settled : queued).push(result);
-    if (stored && returnsOf(result) && returnsOf(result) !== returnsOf(stored)) returned.push(id);
+    const [merged, ...losers] = stored && unsent.has(id) ? merge(stored, change) : [change];
+    kept.push(...losers);
+    // What is deleted keeps its content until the purge.
+    const result = !merged.stamps && stored?.stamps ? withTimes({ ...stored, life: merged.life }) : merged;
+    (merged === change || isSameVersion(merged, change) ? settled : queued).push(result);
+    if (stored && unbinnedAt(result) && unbinnedAt(result) !== unbinnedAt(stored)) returned.push(id);
   }
   await writeChanges(tx, kind, settled, { contents });
   await writeChanges(tx, kind, queued, { queue: true });
@@ -78,39 +68,49 @@ async function receiveKind(tx: Transaction, kind: RecordKind, contents: Map<Chan
   return kept;
 }
 
+const contentIn = (change: Change) => isKnownKind(change.kind) && (change.stamps ? readable(change.kind, change) : {});
+
+/** Keeps what cannot be read. Gives the unsent changes that were made to a record of `read` while it could not be. */
+async function receiveUnread(tx: Transaction, read: Change[], unread: Change[]): Promise<Change[]> {
+  if (unread.length === 0 && !(await tx.first(`SELECT 1 FROM versions WHERE kind = '${UNREAD}'`))) return [];
+  const keys = [...read, ...unread].map(keyOf);
+  const waiting = await readUnread(tx, `unsent IS NOT NULL AND id ${AMONG_IDS}`, keys);
+  const unsent = new Map(waiting.filter(({ kind }) => !isKnownKind(kind)).map((change) => [keyOf(change), change]));
+  if (
+    await tx.run(`DELETE FROM versions WHERE kind = '${UNREAD}' AND id ${AMONG_IDS}`, { ids: JSON.stringify(keys) })
+  ) {
+    tx.changed('notice', 'purge');
+  }
+  await writeUnread(
+    tx,
+    unread.filter((change) => !unsent.has(keyOf(change))),
+    false,
+  );
+  const merged = unread.flatMap((change) => {
+    const own = unsent.get(keyOf(change));
+    return own ? merge(own, change)[0] : [];
+  });
+  await writeUnread(tx, merged, true);
+  return waiting.filter(contentIn);
+}
+
 async function receive(tx: Transaction, sent: Change[]) {
   const contents = new Map<Change, object>();
   const read: Change[] = [];
   const unread: Change[] = [];
   for (const change of sent.map((each) => stamped(each))) {
-    const content = isKnownKind(change.kind) && (change.stamps ? readable(change.kind, change) : {});
+    const content = contentIn(change);
     (content ? read : unread).push(change);
     if (content) contents.set(change, content);
   }
-
-  const waiting = new Set(await selectIds(tx, `SELECT id FROM versions WHERE kind = '${UNREAD}'`));
-  const replaced = waiting.size > 0 ? read.map(keyOf).filter((key) => waiting.has(key)) : [];
-  if (replaced.length + unread.length > 0) {
-    await tx.run(`DELETE FROM versions WHERE kind = '${UNREAD}' AND id ${AMONG_IDS}`, {
-      ids: JSON.stringify(replaced),
-    });
-    await writeVersions(
-      tx,
-      UNREAD,
-      unread.map((change) => [keyOf(change), change, null, 1]),
-      false,
-    );
-    // What it replaces may be the text of a record that is now deleted.
-    await writeState(tx, { scrubDue: true });
-    tx.changed('notice');
-  }
+  const unsent = await receiveUnread(tx, read, unread);
   const kept: Change[] = [];
   for (const kind of RECORD_KINDS) {
     const pulled = read.filter((change) => change.kind === kind);
     if (pulled.length > 0) kept.push(...(await receiveKind(tx, kind, contents, pulled)));
   }
-  await storeKept(tx, kept);
-  await recheckBin(tx, [...read, ...kept]);
+  await storeKept(tx, [...kept, ...unsent]);
+  await recheckBin(tx, [...read, ...unread, ...kept]);
 }
 
 /** Applies pages and stores the last one's cursor, in one transaction. */
@@ -138,7 +138,7 @@ export async function rereadUnknown(db: Database, release: string): Promise<void
   if ((await readState(db)).rereadBy === release) return;
   await db.write('pull', async (tx) => {
     for (const kind of RECORD_KINDS) {
-      const withExtra = `SELECT id FROM versions WHERE kind = '${kind}' AND history ->> 'extra' IS NOT NULL`;
+      const withExtra = `SELECT id FROM versions WHERE kind = '${kind}' AND envelope ->> 'extra' IS NOT NULL`;
       const changes = [...(await readChanges(tx, kind, await selectIds(tx, withExtra))).values()];
       await writeRecords(
         tx,
@@ -146,12 +146,9 @@ export async function rereadUnknown(db: Database, release: string): Promise<void
         changes.flatMap((change) => (readable(kind, change) as Records[typeof kind] | null) ?? []),
       );
     }
-    const unread = decode<{ history: Change }>(await tx.all(`SELECT history FROM versions WHERE kind = '${UNREAD}'`));
-    if (unread.length > 0)
-      await receive(
-        tx,
-        unread.map(({ history }) => history),
-      );
+    const unread = await readUnread(tx, 'true');
+    if (unread.length > 0) await receive(tx, unread);
+    await tx.run('UPDATE binWatch SET checked = 0');
     await writeState(tx, { rereadBy: release, ...(unread.length > 0 && { reconcileDue: true }) });
   });
 }

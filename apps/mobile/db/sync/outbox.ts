@@ -9,8 +9,7 @@ import {
 } from '@saju/records';
 import type { Database } from '../connection/database';
 import { readState, writeState } from '../connection/state';
-import { readChanges } from '../writing/versions';
-import { UNREAD } from './inbox';
+import { readChanges, UNREAD } from '../writing/versions';
 
 type Queued = { kind: string; id: string; unsent: number; bytes: number; unread: string | null };
 
@@ -18,8 +17,8 @@ type Queued = { kind: string; id: string; unsent: number; bytes: number; unread:
 const RECORD_BYTES = 800;
 
 const OLDEST_UNSENT = `
-  SELECT kind, versions.id, unsent, iif(kind = '${UNREAD}', history, NULL) AS unread,
-    ${RECORD_BYTES} + octet_length(history) + coalesce(
+  SELECT kind, versions.id, unsent, iif(kind = '${UNREAD}', envelope, NULL) AS unread,
+    ${RECORD_BYTES} + octet_length(envelope) + coalesce(
       octet_length(note) + octet_length(clientText), octet_length(standingNote), octet_length(lost),
       octet_length(phrases.text), 0) AS bytes
   FROM versions
@@ -27,7 +26,7 @@ const OLDEST_UNSENT = `
   LEFT JOIN clients ON kind = 'client' AND marker IS NULL AND clients.id = versions.id
   LEFT JOIN rivals ON kind = 'rival' AND marker IS NULL AND rivals.id = versions.id
   LEFT JOIN phrases ON kind = 'phrase' AND marker IS NULL AND phrases.id = versions.id
-  WHERE unsent IS NOT NULL AND refusal IS NULL ORDER BY turn, unsent LIMIT $limit`;
+  WHERE unsent IS NOT NULL AND refusal IS NULL ORDER BY sendingRank, unsent LIMIT $limit`;
 
 function firstThatFit(queued: Queued[], maxBytes: number): Queued[] {
   let total = 0;

@@ -1,7 +1,7 @@
 import { STORAGE_FULL } from '@saju/records';
 import type { Database } from '../connection/database';
 import { readState } from '../connection/state';
-import { UNREAD } from './inbox';
+import { UNREAD } from '../writing/versions';
 
 export type SyncProgress = {
   /** Saved records that wait for the server, and one more for changes to the profile. */
@@ -13,7 +13,7 @@ export type SyncProgress = {
   /** Records that only a newer release can read. */
   unread: number;
   drafts: number;
-  /** The last sync did not reach its end, where a deletion that met an edit is mended. */
+  /** The last sync did not reach its end, where a note that met a deletion gets its client's name. */
   unfinished: boolean;
   accountGone: boolean;
   /** When this device last had all that the server has. */
@@ -30,7 +30,7 @@ export function readProgress(db: Database): Promise<SyncProgress> {
     const counts = await sql.first<Record<string, number>>(
       `SELECT count(*) AS unsent, count(refusal) AS refused, count(*) FILTER (WHERE refusal = '${STORAGE_FULL}') AS overLimit,
          (SELECT count(*) FROM drafts) AS drafts,
-         (SELECT count(*) FROM versions WHERE kind = '${UNREAD}' AND history ->> '$.record.deletedAt' IS NULL) AS unread
+         (SELECT count(*) FROM versions WHERE kind = '${UNREAD}' AND envelope ->> '$.record.deletedAt' IS NULL) AS unread
        FROM versions WHERE unsent IS NOT NULL`,
     );
     const { unsent = 0, refused = 0, overLimit = 0, drafts = 0, unread = 0 } = counts ?? {};

@@ -1,11 +1,9 @@
-// A birth, standing note or set of tags that lost to another device's, kept until the practitioner settles it.
-import { hasOutdatedBirth, type Rival } from '@saju/records';
+// A birth, standing note, phone number or set of tags that lost to another device's, kept until the practitioner settles it.
+import { type Rival } from '@saju/records';
 import { editClient, type ClientFields } from '../clients/clients';
 import type { Database } from '../connection/database';
 import { deleteRecords } from '../writing/deletions';
-import { saveRecord } from '../writing/saves';
 import { childIds, readRecords } from '../writing/tables';
-import { readChanges } from '../writing/versions';
 
 export async function listRivals(db: Database, clientId: string): Promise<Rival[]> {
   const rivals = await readRecords(db, 'rival', await childIds(db, { kind: 'rival', column: 'clientId' }, [clientId]));
@@ -26,16 +24,4 @@ export function settleRival(db: Database, { id, clientId }: Rival, fields?: Clie
     if (fields) await editClient(tx, clientId, fields);
     await deleteRecords(tx, 'rival', [id]);
   });
-}
-
-/** A client can come back from a deletion as a stale device had it, after the corrected birth was purged. */
-export async function isBirthInDoubt(db: Database, id: string): Promise<boolean> {
-  const missed = `SELECT 1 FROM versions WHERE kind = 'client' AND id = $id AND history ->> '$.life.missedBirth' IS NOT NULL`;
-  if ((await db.all(missed, { id })).length === 0) return false;
-  const change = (await readChanges(db, 'client', [id])).get(id);
-  return change !== undefined && hasOutdatedBirth(change);
-}
-
-export function confirmBirth(db: Database, id: string): Promise<void> {
-  return db.write('save', async (tx) => void (await saveRecord(tx, 'client', { id, fields: {}, reaffirms: 'birth' })));
 }

@@ -8,7 +8,7 @@ import {
   stretch,
 } from '@saju/intake';
 import { idOf, type RecordKind } from '@saju/records';
-import { binRecords } from '../bin/bin';
+import { binRecords } from '../writing/binning';
 import { countClients } from '../clients/clients';
 import type { Database, Transaction } from '../connection/database';
 import { DbFailure } from '../connection/failure';

@@ -1,9 +1,9 @@
 import { type Pace, stretch } from '@saju/intake';
 import type { RecordKind } from '@saju/records';
-import { type BinKind, binRecords } from '../bin/bin';
+import { binRecords } from '../writing/binning';
 import type { Database, Transaction } from '../connection/database';
 import { deleteRecords } from '../writing/deletions';
-import { selectIds, tableOf } from '../writing/tables';
+import { type BinKind, selectIds, tableOf } from '../writing/tables';
 import { inSlices } from './slices';
 
 export type LastImport = { fileName: string; at: string; clients: number; sessions: number };

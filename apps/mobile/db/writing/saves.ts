@@ -1,16 +1,19 @@
 // A save stamps the fields that it changes, and merges them into the stored record as another device's would be.
 import {
-  describe,
+  AUTHORS,
   digestOf,
   fieldsOf,
+  idColumns,
   idOf,
+  keep,
+  keptFields,
   lastChangeMs,
   merge,
   packStamps,
-  seenOf,
   stampsByField,
   valueOf,
   withTimes,
+  writtenOver,
   type Change,
   type RecordKind,
   type Records,
@@ -21,12 +24,12 @@ import { DbFailure } from '../connection/failure';
 import { readState, writeState } from '../connection/state';
 import { contentOf, readChanges, writeChanges } from './versions';
 
-/** The stamps of the texts and birth that a form opened with. What has replaced them since is kept, not overwritten. */
+/** The stamps of the kept fields that a form opened with. What has replaced them since is kept, not overwritten. */
 export type Seen = Record<string, Stamp>;
 
 export function seenIn(change: Change | undefined): Seen {
   if (!change) return {};
-  const { kept } = describe(change.kind);
+  const kept = keptFields(change.kind);
   return Object.fromEntries([...stampsByField(change)].filter(([field]) => kept.includes(field)));
 }
 
@@ -50,8 +53,6 @@ export type Edit<Kind extends RecordKind> = {
   fields: Partial<Content<Kind>>;
   /** Without it, the edit is made on what is stored. */
   seen?: Seen;
-  /** A field that counts as saved even though its value stays. */
-  reaffirms?: string;
 };
 
 function created(tx: Transaction, kind: RecordKind, fields: object, stamp: Stamp): Change {
@@ -61,18 +62,18 @@ function created(tx: Transaction, kind: RecordKind, fields: object, stamp: Stamp
 }
 
 /** The edit over `stored`, and the stamps of the fields that it changes. */
-function edited(stored: Change, { fields, seen, reaffirms }: Edit<RecordKind>, stamp: Stamp) {
+function edited(stored: Change, { fields, seen }: Edit<RecordKind>, stamp: Stamp) {
   const { kind, record } = stored;
   const before = contentOf(kind as RecordKind, stored);
   const after = { ...before, ...fields };
   const [columns, stamps, known] = [fieldsOf(kind, after), stampsByField(stored), seen ?? seenIn(stored)];
   const changed = new Map<string, Stamp>();
   const entered = { ...record };
-  for (const field of [...fieldsOf(kind, fields).keys(), ...(reaffirms ? [reaffirms] : [])]) {
+  for (const field of fieldsOf(kind, fields).keys()) {
     const joined = columns.get(field) ?? [];
-    if (field !== reaffirms && valueOf(before, joined) === valueOf(after, joined)) continue;
+    if (valueOf(before, joined) === valueOf(after, joined)) continue;
     const base = known[field];
-    changed.set(field, base ? { ...stamp, seen: seenOf([base]) } : stamp);
+    changed.set(field, base ? writtenOver(stamp, [base]) : stamp);
     for (const column of joined) entered[column] = after[column as keyof typeof after];
   }
   return { changed, change: { ...stored, record: entered, stamps: packStamps(new Map([...stamps, ...changed])) } };
@@ -93,8 +94,9 @@ export async function storeKept(tx: Transaction, kept: Change[]): Promise<void> 
 export type Saved<Kind extends RecordKind> = { record: Records[Kind]; seen: Seen };
 
 /**
- * Adds or edits records, bringing a deleted one back. What is stored already is not saved again: merely opening and
- * closing a form must not outdate an edit made on another device. Gives each record, and the `seen` for its next save.
+ * Adds or edits records. What is stored already is not saved again: merely opening and closing a form must not outdate
+ * an edit made on another device. A deleted record stays deleted, and the edit's texts are kept apart; with none it
+ * fails as `gone`. A membership is added again. Gives each record, and the `seen` for its next save.
  */
 export async function saveFields<Kind extends RecordKind>(
   tx: Transaction,
@@ -108,17 +110,19 @@ export async function saveFields<Kind extends RecordKind>(
   const saved = edits.map((edit) => {
     const stored = found.get(edit.id);
     const stamp = stampAfter(stored);
-    const life = stored?.record.deletedAt ? stamp : stored?.life;
-    if (!stored?.stamps) {
-      const change = withTimes({ ...created(tx, kind, { id: edit.id, ...edit.fields }, stamp), life });
+    const isDeleted = Boolean(stored?.record.deletedAt);
+    if (!stored || (isDeleted && idColumns(kind).length > 1)) {
+      const change = withTimes({ ...created(tx, kind, { id: edit.id, ...edit.fields }, stamp), life: stored && stamp });
       writes.push(change);
       return { change, seen: seenIn(change) };
     }
+    if (!stored.stamps) throw new DbFailure('gone');
     const { change: entered, changed } = edited(stored, edit as Edit<RecordKind>, stamp);
     // Checked before the merge, which would calculate the chart of a birth that is none.
     contentOf(kind, entered);
-    const [change, ...losers] = merge(stored, { ...entered, life });
-    const isChange = changed.size > 0 || life !== stored.life;
+    const [change, ...losers] = isDeleted ? [stored, ...keep(entered, [...changed.keys()])] : merge(stored, entered);
+    if (isDeleted && losers.length === 0) throw new DbFailure('gone');
+    const isChange = changed.size > 0 && !isDeleted;
     if (isChange) writes.push(change);
     kept.push(...losers);
     const own = fieldsOf(kind, edit.fields);
@@ -136,10 +140,10 @@ export const saveRecord = async <Kind extends RecordKind>(tx: Transaction, kind:
 /** Earlier than any edit, and the same wherever the same texts are imported. */
 function importStamp({ kind, record }: Change): Stamp {
   const fields = fieldsOf(kind, record);
-  const text = describe(kind)
-    .kept.map((field) => valueOf(record, fields.get(field) ?? []))
+  const text = keptFields(kind)
+    .map((field) => valueOf(record, fields.get(field) ?? []))
     .join();
-  return { at: 0, by: `file-${digestOf(text)}` };
+  return { at: 0, by: AUTHORS.file + digestOf(text) };
 }
 
 /**
@@ -159,7 +163,8 @@ export async function importRecords<Kind extends RecordKind>(
   for (const [id, content] of byId) {
     const stored = found.get(id);
     if (stored?.record.deletedAt === null) {
-      if (stored.record.binnedAt) binned.push({ id, fields: { binnedAt: null } });
+      if (stored.record.binnedAt)
+        binned.push({ id, fields: { binnedAt: null, ...(kind === 'client' && { mergedInto: null }) } });
       continue;
     }
     const made = created(tx, kind, content, { at: 0, by: '' });

@@ -7,6 +7,9 @@ import { CLIENT_KEYS, SESSION_KEYS } from '../search/keys';
 
 export type Reader = Pick<Sql, 'all'> & { accountId: string };
 
+export const BIN_KINDS = ['client', 'session', 'group'] as const;
+export type BinKind = (typeof BIN_KINDS)[number];
+
 export const tableOf = (kind: RecordKind) => `${kind}s`;
 
 /** The owner is the database's account, and is not stored. */

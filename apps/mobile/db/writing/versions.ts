@@ -1,7 +1,9 @@
 // A record with what sync knows of it, read and written as the `Change` that merging takes.
 import {
   childrenOf,
+  COPIED,
   idOf,
+  keyOf,
   schemaOf,
   stamped,
   toWire,
@@ -15,32 +17,33 @@ import { checked } from '../connection/failure';
 import { decode } from '../reading/decode';
 import { AMONG_IDS, readRecords, writeRecords, type Reader } from './tables';
 
+/** The kind under which `versions` holds a change that this release cannot read: by its key, whole, as its envelope. */
+export const UNREAD = 'unread';
+
 /** With these, a record leaves the device exactly as it came, whichever release wrote it. */
-type History = Pick<Change, 'stamps' | 'life' | 'editIds'> & {
+type Envelope = Pick<Change, 'stamps' | 'life' | 'editIds'> & {
   /** Columns that it did not carry. The table holds their defaults. */
   absent?: string[];
   /** Columns that this release does not know. */
   extra?: Record<string, unknown>;
 };
 
-type Version = { id: string; history: History; marker: Row | null };
+type Version = { id: string; envelope: Envelope; marker: Row | null };
 
-function changeOf(kind: RecordKind, { history, marker }: Version, row: Row | undefined): Change {
-  const { absent = [], extra, ...stamps } = history;
+function changeOf(kind: RecordKind, { envelope, marker }: Version, row: Row | undefined): Change {
+  const { absent = [], extra, ...stamps } = envelope;
   for (const column of absent) delete row?.[column];
   const content = row && { ...row, ...extra };
   const change = stamped({ kind, record: marker ?? (content as Row), ...stamps });
   // Format 1 kept no stamps for the content of a deleted record.
-  return marker && content
-    ? { ...change, record: content, stamps: stamps.stamps ?? { '*': { at: 0, by: '~' } } }
-    : change;
+  return marker && content ? { ...change, record: content, stamps: stamps.stamps ?? { '*': COPIED } } : change;
 }
 
 /** By id. A deleted record comes with its content and stamps until it is purged, and then as its marker. */
 export async function readChanges(sql: Reader, kind: RecordKind, ids: string[]): Promise<Map<string, Change>> {
   if (ids.length === 0) return new Map();
   const versions = decode<Version>(
-    await sql.all(`SELECT id, history, marker FROM versions WHERE kind = $kind AND id ${AMONG_IDS}`, {
+    await sql.all(`SELECT id, envelope, marker FROM versions WHERE kind = $kind AND id ${AMONG_IDS}`, {
       kind,
       ids: JSON.stringify(ids),
     }),
@@ -58,7 +61,7 @@ export async function readChanges(sql: Reader, kind: RecordKind, ids: string[]):
 export const contentOf = <Kind extends RecordKind>(kind: Kind, { record }: Change) =>
   checked(schemaOf(kind), record) as Records[Kind];
 
-function historyOf({ record, stamps, life }: Change, content: object | undefined): History {
+function envelopeOf({ record, stamps, life }: Change, content: object | undefined): Envelope {
   if (!content) return { life };
   const absent = Object.keys(content).filter((column) => !Object.hasOwn(record, column));
   const extra = Object.entries(record).filter(([column]) => !Object.hasOwn(content, column));
@@ -71,7 +74,7 @@ function historyOf({ record, stamps, life }: Change, content: object | undefined
 }
 
 /** Parents reach the server before their children; their deletion, or move to the bin, after. */
-const turnOf = ({ kind, record }: Change) =>
+const sendingRankOf = ({ kind, record }: Change) =>
   childrenOf(kind).length === 0 ? 1 : record.deletedAt || record.binnedAt ? 2 : 0;
 
 type Write = {
@@ -81,37 +84,55 @@ type Write = {
   contents?: Map<Change, object>;
 };
 
-/** Writes changes of one kind, and gives the content of those that have any. */
+/** Writes changes of one kind. */
 export async function writeChanges<Kind extends RecordKind>(
   tx: Transaction,
   kind: Kind,
   changes: Change[],
   { queue = false, contents }: Write = {},
-): Promise<Records[Kind][]> {
-  if (changes.length === 0) return [];
+): Promise<void> {
+  if (changes.length === 0) return;
   const records = changes.map(
     (change) => change.stamps && ((contents?.get(change) as Records[Kind] | undefined) ?? contentOf(kind, change)),
   );
-  const written = records.filter((record) => record !== undefined);
-  await writeRecords(tx, kind, written);
+  await writeRecords(
+    tx,
+    kind,
+    records.filter((record) => record !== undefined),
+  );
   const rows = changes.map((change, index) => [
     idOf(kind, change.record),
-    historyOf(change, records[index]),
+    envelopeOf(change, records[index]),
     change.record.deletedAt === null ? null : toWire(change).record,
-    turnOf(change),
+    sendingRankOf(change),
   ]);
   await writeVersions(tx, kind, rows, queue);
-  return written;
 }
 
-/** Each row is an id, a history, a marker and a turn. */
-export async function writeVersions(tx: Transaction, kind: string, rows: unknown[][], queue: boolean) {
+export async function readUnread(sql: Reader, condition: string, ids?: string[]): Promise<Change[]> {
+  const rows = await sql.all<Record<string, unknown>>(
+    `SELECT envelope FROM versions WHERE kind = '${UNREAD}' AND ${condition}`,
+    ids ? { ids: JSON.stringify(ids) } : {},
+  );
+  return decode<{ envelope: Change }>(rows).map(({ envelope }) => envelope);
+}
+
+export async function writeUnread(tx: Transaction, changes: Change[], queue: boolean): Promise<void> {
+  if (changes.length === 0) return;
+  const rows = changes.map((change) => [keyOf(change), toWire(change), null, sendingRankOf(change)]);
+  await writeVersions(tx, UNREAD, rows, queue);
+  // What one replaces may be the text of a record that is now deleted.
+  tx.changed('notice', 'purge');
+}
+
+/** Each row is an id, an envelope, a marker and a sending rank. */
+async function writeVersions(tx: Transaction, kind: string, rows: unknown[][], queue: boolean) {
   const place = 'key + 1 + coalesce((SELECT max(unsent) FROM versions WHERE unsent IS NOT NULL), 0)';
   await tx.run(
-    `INSERT INTO versions (kind, id, history, marker, turn, unsent)
+    `INSERT INTO versions (kind, id, envelope, marker, sendingRank, unsent)
      SELECT $kind, value ->> 0, value ->> 1, value ->> 2, value ->> 3, ${queue ? place : 'NULL'}
      FROM json_each($rows) WHERE true
-     ON CONFLICT DO UPDATE SET history = excluded.history, marker = excluded.marker, turn = excluded.turn,
+     ON CONFLICT DO UPDATE SET envelope = excluded.envelope, marker = excluded.marker, sendingRank = excluded.sendingRank,
        unsent = excluded.unsent, refusal = NULL`,
     { kind, rows: JSON.stringify(rows) },
   );

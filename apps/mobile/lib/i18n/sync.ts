@@ -41,12 +41,19 @@ export const sync = {
       `The server has no room for ${plural(count, 'change')}. Nothing is lost on this device. Delete what you don't need, or ask whoever runs the server.`,
   ),
   cameBack: both(
-    '삭제하거나 휴지통에 넣는 사이 다른 기기에서 수정되어, 그 기기에 있던 대로 되살렸습니다.',
-    'Changed on another device while being deleted or binned, and so brought back as that device had it.',
+    '휴지통에 넣을 때 보지 못한 글이 있어, 휴지통에서 다시 꺼냈습니다.',
+    'Brought back from the bin, because of a text that was not seen when it went in.',
   ),
   understood: both('확인', 'OK'),
-  orphans: both('삭제된 고객 앞으로 쓰인 글이 있습니다.', 'Some text was written for a client who has been deleted.'),
-  orphansTitle: both('고객 없는 기록', 'Notes without a client'),
+  orphans: both(
+    '삭제된 고객이나 상담에 쓰인 글을 따로 보관했습니다.',
+    'Some text was written for a client or session that has been deleted. It was kept.',
+  ),
+  moreOrphans: both(
+    (count: number) => `외 ${withCommas(count)}건`,
+    (count) => `and ${withCommas(count)} more`,
+  ),
+  orphansTitle: both('고객 없는 기록', 'Note without a client'),
   rehome: both('다른 고객에게 옮기기', 'Move to a client'),
   orphanDeletion: both('이 글을 삭제합니다. 되돌릴 수 없습니다.', 'This deletes the text. It cannot be undone.'),
   copiesToSettle: both(
@@ -61,19 +68,16 @@ export const sync = {
     {
       birth: '두 기기에서 생년월일시를 다르게 저장했습니다.',
       standingNote: '간명 메모가 두 가지로 저장되어 있습니다.',
+      phone: '두 기기에서 전화번호를 다르게 저장했습니다.',
       memo: '두 기기에서 태그를 다르게 저장했습니다.',
     },
     {
       birth: 'Two devices saved different births.',
       standingNote: 'There are two versions of the standing note.',
+      phone: 'Two devices saved different phone numbers.',
       memo: 'Two devices saved different tags.',
     },
   ),
-  birthInDoubt: both(
-    '삭제되기 전에 생년월일시가 수정되었으나, 수정 전의 것으로 되살아났습니다. 생년월일시를 확인해 주세요.',
-    'This client came back with the birth as it was before a correction. Check the birth.',
-  ),
-  birthIsRight: both('이대로 맞습니다', 'It is right as it is'),
   inUse: both('지금 쓰는 것', 'In use'),
   rival: both('다른 것', 'The other'),
   keepInUse: both('지금 것 유지', 'Keep this one'),

@@ -20,7 +20,7 @@ export const rememberClient = (client: Client) => queryClient.setQueryData(clien
 export const useClients = (ids: string[]) =>
   useRead([['client'], 'chosen clients', ids], (db) => getClients(db, ids), { keepLast: true });
 
-/** For a form that is open on a client: were the client deleted elsewhere, saving could still bring it back whole. */
+/** For a form that is open on a client: were the client deleted elsewhere, its text could still be kept, under the client's name. */
 export function useKeptFromPurge(clientId: string | undefined) {
   const { inUse } = useDb();
   useEffect(() => {

@@ -2,8 +2,8 @@
 import type { Rival } from '@saju/records';
 import type { ClientFields } from '@/db/clients/clients';
 import { listConflictCopies } from '@/db/sessions/session-lists';
-import { dismissReturns, listReturns } from '@/db/sync/returns';
-import { confirmBirth, isBirthInDoubt, listClientsWithRivals, listRivals, settleRival } from '@/db/sync/rivals';
+import { dismissReturns, listReturns } from '@/db/writing/returns';
+import { listClientsWithRivals, listRivals, settleRival } from '@/db/sync/rivals';
 import { hasUnread } from '@/db/sync/inbox';
 import { deleteOrphan, listOrphans, type Orphan, rehomeOrphan } from '@/db/sync/orphans';
 import { listSetAside, retrySetAside } from '@/db/sync/set-aside';
@@ -47,21 +47,15 @@ export const useConflictCopies = () =>
 export const useConflicts = (clientId: string) =>
   useRead([['rival', 'notice'], 'conflicts', clientId], async (db) => ({
     rivals: await listRivals(db, clientId),
-    isBirthInDoubt: await isBirthInDoubt(db, clientId),
     isOutdated: await hasUnread(db, 'client', clientId),
   })).data;
-
-export function useConfirmBirth(clientId: string) {
-  const db = useDb();
-  return useAction(() => confirmBirth(db, clientId));
-}
 
 export function useSettleRival(rival: Rival) {
   const db = useDb();
   return useAction((fields?: ClientFields) => settleRival(db, rival, fields));
 }
 
-export const useOrphans = () => useRead([['notice'], 'orphans'], listOrphans).data;
+export const useOrphans = () => useRead([['notice', 'session', 'rival', 'draft'], 'orphans'], listOrphans).data;
 
 export function useOrphanActions(orphan: Orphan) {
   const db = useDb();

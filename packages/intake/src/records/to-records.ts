@@ -13,7 +13,7 @@ export interface Defaults {
 /** Every field of a kind, so that the compiler asks where a file keeps a new one. */
 export type WholeContent<Kind extends RecordKind> = Omit<
   Records[Kind],
-  'ownerId' | 'createdAt' | 'updatedAt' | 'deletedAt' | 'binnedAt'
+  'ownerId' | 'createdAt' | 'updatedAt' | 'deletedAt' | 'binnedAt' | 'formerClientId' | 'formerName'
 > & { createdAt?: string };
 
 export const clientIdOf = (accountId: string, client: ReadClient) =>

@@ -5,7 +5,7 @@ import { describeIssues } from '../refusal';
 import { STORAGE_FULL } from '../errors';
 import { SYNC_LIMITS, type PushResponse } from '../routes';
 import { isSameVersion, merge } from './merge';
-import { hasOwnStamps, stamped } from './rows';
+import { stamped } from './rows';
 
 /** A record as the server holds it. `stampMs` is unique within an account, and pulls follow its order. */
 export type Stored = { key: string; stampMs: number; change: Change };
@@ -23,7 +23,7 @@ type Checked = { index: number; change: Change };
 type Rejected = PushResponse['rejected'];
 
 // Checking is a quarter of a push's work unless it is compiled.
-const ENVELOPE = z.compile(changeSchema);
+const ENVELOPE = z.compile(changeSchema.omit({ editIds: true }));
 const inRecord = (schema: z.ZodType) => z.compile(z.object({ record: schema }));
 const UNKNOWN_KIND = inRecord(z.object({ id: z.string().regex(/^[\w:-]{1,120}$/) }));
 const KNOWN_KINDS = new Map(
@@ -69,11 +69,10 @@ function hasRoomFor({ sent, stored, merged, keepsLoser }: Step, usedShare: numbe
   return sent.record.deletedAt !== null || shrinks(contentLength);
 }
 
-type Push = { changes: Checked[]; lastPulledAt?: string | null; nowMs: number };
+type Push = { changes: Checked[]; nowMs: number };
 
 /** The rows to write for one push: each key once, stamped in order after the account's last stamp. */
-export async function mergePush(source: MergeSource, { changes, lastPulledAt, nowMs }: Push) {
-  const cursorMs = lastPulledAt ? Date.parse(lastPulledAt) : -Infinity;
+export async function mergePush(source: MergeSource, { changes, nowMs }: Push) {
   const before = new Map<string, Stored>();
   const writes = new Map<string, Change>();
   const rejected: Rejected = [];
@@ -86,8 +85,7 @@ export async function mergePush(source: MergeSource, { changes, lastPulledAt, no
     const key = keyOf(sent);
     const row = before.get(key);
     const stored = writes.get(key) ?? (row && stamped(row.change));
-    const pulled = row && row.stampMs <= cursorMs ? stamped(row.change) : undefined;
-    const incoming = stamped(sent, pulled);
+    const incoming = stamped(sent, stored);
     const [merged, ...kept] = stored ? merge(stored, incoming) : [incoming];
     const change = toWire(merged);
     if (JSON.stringify(change).length > SYNC_LIMITS.changeLength) return 'record: is too large';
@@ -96,9 +94,7 @@ export async function mergePush(source: MergeSource, { changes, lastPulledAt, no
     // What keeps a loser is stamped first: whoever pulls the winner then holds it too.
     if (kept.length > 0) await load(kept);
     for (const keeper of kept) await take(keeper);
-    // The sender of a bare row merges nothing itself, so a winner that its cursor has passed must reach it again.
-    const isOwed = pulled && !hasOwnStamps(sent) && !isSameVersion(change, incoming);
-    if (!stored || isOwed || !isSameVersion(change, stored)) {
+    if (!stored || !isSameVersion(change, stored)) {
       writes.delete(key);
       writes.set(key, change);
     }

@@ -1,21 +1,20 @@
 // Two versions of a record become one. The server and every device merge by this one function, in any order.
 import { withFreshChart } from '../birth';
-import type { Change, Life, Row, Stamp } from '../changes';
-import { CHART_COLUMNS, describe } from '../kinds';
+import type { Change, Row, Stamp } from '../changes';
+import { CHART_COLUMNS, keptFields } from '../kinds';
 import type { Client } from '../records';
 import { keep } from './keep';
-import { isBare } from './rows';
 import {
-  CAME_BACK,
+  AUTHORS,
   canonical,
   compareStamps,
   covers,
   fieldsOf,
   packStamps,
-  seenOf,
   stampIn,
   stampsByField,
   withTimes,
+  writtenOver,
 } from './stamps';
 
 /** The merged record, then the new records that keep what lost. */
@@ -51,6 +50,9 @@ const winnerFirst = (one: Candidate, other: Candidate) =>
 /** The cache follows the merged birth and school. A birth that this release cannot calculate keeps its own. */
 const withChart = (record: Row): Row => withFreshChart(record as Client) ?? record;
 
+/** Format 2 did not note which phone number an edit replaced, so such an edit counts as made on top. */
+const isBlind = (field: string, { at, seen }: Stamp) => field === 'phone' && at > 0 && !seen;
+
 function mergeFields(one: Change, other: Change): Merged {
   const { kind } = one;
   const sides = [sideOf(one), sideOf(other)];
@@ -61,16 +63,16 @@ function mergeFields(one: Change, other: Change): Merged {
   for (const field of new Set(sides.flatMap((side) => [...side.keys()]))) {
     const [winner, loser] = sides.flatMap((side) => side.get(field) ?? []).sort(winnerFirst) as [Candidate, Candidate?];
     let { stamp } = winner;
-    if (loser && describe(kind).kept.includes(field) && !covers(stamp, loser.stamp)) {
+    if (loser && keptFields(kind).includes(field) && !covers(stamp, loser.stamp) && !isBlind(field, stamp)) {
       // Whoever replaces a value that two authors agreed on has seen both.
-      if (loser.value === winner.value) stamp = { ...stamp, seen: seenOf([stamp, loser.stamp]) };
+      if (loser.value === winner.value) stamp = writtenOver(stamp, [stamp, loser.stamp]);
       else lost.push({ field, change: loser.change });
     } else if (
       loser?.stamp.seen &&
       compareStamps(stamp, loser.stamp) === 0 &&
       canonical(stamp) !== canonical(loser.stamp)
     ) {
-      stamp = { ...stamp, seen: seenOf([stamp, loser.stamp]) };
+      stamp = writtenOver(stamp, [stamp, loser.stamp]);
     }
     stamps.set(field, stamp);
     for (const column of winner.columns) columns.push([column, winner.change.record[column]]);
@@ -85,47 +87,23 @@ function mergeFields(one: Change, other: Change): Merged {
   return [merged, ...[one, other].flatMap((side) => keep(side, lostBy(side), merged))];
 }
 
-/** The life of a record that returns, as `content` has it, because its deletion did not know all. */
-export function returnAfter(deletion: Life, content: Change, by = CAME_BACK): Life {
-  const held = stampsByField(content).get('birth');
-  const deleted = deletion.saw && !isBare(deletion) && stampIn(deletion.saw, 'birth');
-  const isBehind = held && deleted && compareStamps(deleted, held) > 0;
-  return { at: deletion.at + 1, by, ...(isBehind && { missedBirth: deleted }) };
-}
-
-/** Whether a client came back with a birth that had been corrected, and nobody has looked at it since. */
-export function hasOutdatedBirth(change: Change): boolean {
-  const [held, missed] = [stampsByField(change).get('birth'), change.life?.missedBirth];
-  return Boolean(held && missed && compareStamps(missed, held) > 0);
-}
-
-/**
- * A deletion holds only over what it saw. That of a bare row cannot tell what it saw, so it also holds over older
- * edits, unless a text would be lost.
- */
-function meetDeletion(content: Change, life: Life): Merged {
-  const { saw } = life;
-  if (!saw) return [{ ...content, life }];
-  const { kept, keptAs } = describe(content.kind);
-  const unseen = [...stampsByField(content)].filter(([field, stamp]) =>
-    kept.includes(field) ? !covers(stampIn(saw, field), stamp) : compareStamps(stampIn(saw, field), stamp) < 0,
-  );
-  const isTextWithoutCopy = (field: string) => keptAs === 'rival' && kept.includes(field) && content.record[field];
-  if (unseen.some(([field, { at }]) => !isBare(life) || at > life.at || isTextWithoutCopy(field))) {
-    return [{ ...content, life: returnAfter(life, content) }];
-  }
-  const fields = keptAs === 'copy' ? unseen.map(([field]) => field) : [];
-  return [{ ...content, life }, ...keep(content, fields, content)];
-}
-
-/** Both must be `stamped`. A deleted record that still has `stamps` has its content too, as on a device before a purge. */
+/** Both must be `stamped`. The later deletion or deliberate return decides whether the record exists. */
 export function merge(one: Change, other: Change): Merged {
   const isOtherLater = other.life && (!one.life || compareStamps(other.life, one.life) > 0);
-  const later = isOtherLater ? other : one;
-  const [content, ...kept]: Merged =
-    one.stamps && other.stamps ? mergeFields(one, other) : [[one, other].find(({ stamps }) => stamps) ?? later];
-  const [merged, ...rescued]: Merged = later.life ? meetDeletion(content, later.life) : [content];
-  return [withTimes(merged), ...kept, ...rescued];
+  const [later, earlier] = isOtherLater ? [other, one] : [one, other];
+  const { life } = later;
+  if (earlier.life?.saw) return [later];
+  if (!life?.saw) {
+    const [merged, ...kept] = mergeFields(one, other);
+    return [withTimes({ ...merged, life }), ...kept];
+  }
+  const { saw } = life;
+  const stamps = [...stampsByField(earlier)];
+  // A bare row carries `deletedAt` as it does any other field.
+  const undeleting = stamps.find(([, { at, by }]) => by === AUTHORS.bareRow && at > life.at)?.[1];
+  if (undeleting) return [withTimes({ ...earlier, life: { at: undeleting.at, by: undeleting.by } })];
+  const unseen = stamps.flatMap(([field, stamp]) => (covers(stampIn(saw, field), stamp) ? [] : field));
+  return [withTimes(later), ...keep(earlier, unseen)];
 }
 
 /** Whether two versions say the same, the cached chart aside. */

@@ -2,11 +2,26 @@
 import type { Change, Row, Stamp, Stamps } from '../changes';
 import { describe } from '../kinds';
 
-/** The author of a return that nobody asked for, because a deletion or the bin met an edit that it had not seen. */
-export const CAME_BACK = 'back';
+/** What a stamp has as `by` where no device is its author. */
+export const AUTHORS = {
+  /** A row without stamps. One that format 1 stored adds the id of its save. */
+  bareRow: '~',
+  /** An import, followed by a digest of the record's texts. */
+  file: 'file-',
+  /** What a conflict copy merely repeats of its original. Any edit outranks it, and needs no sight of it. */
+  copy: 'copy',
+  /** Sync, taking a record out of the bin. */
+  unbinning: 'back',
+  /** Sync, handing a record to the client that its own became. */
+  forwarding: 'forward',
+  /** Sync, naming the deleted client of a note. The second, on its author's device, outranks the first. */
+  naming: 'name',
+  namingOwn: 'name-own',
+} as const;
 
-/** The stamp of what a conflict copy merely repeats of its original. Any edit outranks it, and needs no sight of it. */
-export const COPIED: Stamp = { at: 0, by: 'copy' };
+export const COPIED: Stamp = { at: 0, by: AUTHORS.copy };
+
+export const isBare = ({ by }: Stamp) => by.startsWith(AUTHORS.bareRow);
 
 const ENVELOPE = ['id', 'ownerId', 'createdAt', 'updatedAt', 'deletedAt'];
 
@@ -32,7 +47,7 @@ export function stampsByField({ kind, record, stamps }: Change): Map<string, Sta
 
 /** The reverse of `stampsByField`. */
 export function packStamps(byField: Map<string, Stamp>): Stamps {
-  const [oldest = { at: 0, by: CAME_BACK }] = [...byField.values()].sort(compareStamps);
+  const [oldest = COPIED] = [...byField.values()].sort(compareStamps);
   const shared = canonical(oldest);
   return { '*': oldest, ...Object.fromEntries([...byField].filter(([, stamp]) => canonical(stamp) !== shared)) };
 }
@@ -44,8 +59,8 @@ export const compareStamps = (one: Stamp, other: Stamp) =>
 export const covers = (stamp: Stamp, other: Stamp) =>
   compareStamps(stamp, other) === 0 || other.by === COPIED.by || (stamp.seen?.[other.by] ?? -1) >= other.at;
 
-/** The `seen` of a change that is made with knowledge of these. */
-export function seenOf(stamps: Iterable<Stamp>): Record<string, number> {
+/** Up to when whoever has these stamps knows each author's changes. */
+export function knowledgeOf(stamps: Iterable<Stamp>): Record<string, number> {
   const seen = new Map<string, number>();
   for (const stamp of stamps) {
     for (const [by, at] of [[stamp.by, stamp.at] as const, ...Object.entries(stamp.seen ?? {})]) {
@@ -54,6 +69,9 @@ export function seenOf(stamps: Iterable<Stamp>): Record<string, number> {
   }
   return Object.fromEntries(seen);
 }
+
+/** The stamp, covering these others. */
+export const writtenOver = (stamp: Stamp, others: Stamp[]): Stamp => ({ ...stamp, seen: knowledgeOf(others) });
 
 const LAST_WRITABLE_MS = Date.UTC(9999, 11, 31, 23, 59, 59, 999);
 
@@ -69,6 +87,17 @@ export function withTimes(change: Change): Change {
   const times: Partial<Row> = { updatedAt: deletedAt ?? iso(lastChangeMs(change)), deletedAt };
   return { ...change, record: { ...record, ...times } };
 }
+
+/** The record with these values, each field stamped by `stampOver` from the stamp that it had. */
+export function withValues(change: Change, values: object, stampOver: (before: Stamp) => Stamp): Change {
+  const { kind, record, stamps = { '*': COPIED } } = change;
+  const own = [...fieldsOf(kind, values).keys()].map((field) => [field, stampOver(stampIn(stamps, field))]);
+  return withTimes({ ...change, record: { ...record, ...values }, stamps: { ...stamps, ...Object.fromEntries(own) } });
+}
+
+/** A change that sync makes by itself. It is the same on every device, and loses to what anyone entered meanwhile. */
+export const amended = (change: Change, values: object, by: string): Change =>
+  withValues(change, values, ({ at }) => ({ at: at + 1, by }));
 
 /** JSON that is the same for equal values, whatever the order of their keys. */
 export const canonical = (value: unknown): string =>

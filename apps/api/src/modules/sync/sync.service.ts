@@ -11,12 +11,12 @@ const COMMA = Buffer.from(',');
 const LEAST_CHANGE_BYTES = 1000;
 
 export function createSyncService({ db, env, scrub, now }: Context) {
-  const mergeStep = (accountId: string, push: Omit<Parameters<typeof mergePush>[1], 'nowMs'>) =>
+  const mergeStep = (accountId: string, changes: Parameters<typeof mergePush>[1]['changes']) =>
     db.transaction().execute(async (tx) => {
       const account = await repo.lockAccount(tx, accountId);
       if (!account) throw await refusalFor(tx, accountId);
       const usedShare = account.storedBytes / (env.ACCOUNT_STORAGE_MB * 1e6);
-      const { rows, rejected } = await mergePush({ ...account, usedShare }, { ...push, nowMs: now() });
+      const { rows, rejected } = await mergePush({ ...account, usedShare }, { changes, nowMs: now() });
       await account.write(rows);
       return rejected;
     });
@@ -25,14 +25,14 @@ export function createSyncService({ db, env, scrub, now }: Context) {
     /** A large push is stored in steps, as if it had come as several. If one fails, the repeat changes nothing twice. */
     async push({ accountId, epoch, turn, body }: Caller, request: UncheckedPush): Promise<PushResponse> {
       checkEpoch(request.epoch, epoch);
-      const { changes: sent, lastPulledAt } = request;
+      const sent = request.changes;
       const changeBytes = Math.max(body.byteLength / sent.length, LEAST_CHANGE_BYTES);
       const rejected: PushResponse['rejected'] = [];
       let hasDeleted = false;
       for (let start = 0, end = 0; start < sent.length; start = end) {
         end += Math.ceil(turn.stepBytes() / changeBytes);
         const { changes, rejected: faulty } = checkChanges(sent.slice(start, end), accountId);
-        const refused = changes.length > 0 ? await mergeStep(accountId, { changes, lastPulledAt }) : [];
+        const refused = changes.length > 0 ? await mergeStep(accountId, changes) : [];
         rejected.push(...[...faulty, ...refused].map(({ index, reason }) => ({ index: start + index, reason })));
         hasDeleted ||= changes.some(({ change }) => change.record.deletedAt !== null);
         if (start > 0 || end < sent.length) await turn.giveWay();

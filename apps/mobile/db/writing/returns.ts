@@ -1,4 +1,4 @@
-// Records that came back by themselves, because a deletion or the bin met an edit. This device tells of each once.
+// Records that came out of the bin by themselves, for a text that the binner never saw. This device tells of each once.
 import type { RecordKind } from '@saju/records';
 import type { Database, Transaction } from '../connection/database';
 
