@@ -84,7 +84,7 @@ test('bin: a note that Back saved empty is brought back after a restart, on the 
 test('bin: a standing note has its earlier versions too', async ({ phone }) => {
   await phone.signIn(client('성춘향', '1987-07-15', '10:00', { standingNote: '정관격' }));
   await phone.openSessions('성춘향');
-  await phone.row(/Standing note/);
+  await phone.row(/Standing note.*정관격/);
   await phone.field('Standing note').fill('ㅁ');
   await phone.tap('Back');
   await phone.row(/Standing note.*ㅁ/);
@@ -253,7 +253,7 @@ test('bin: two clients merge with the chosen birth, and lose nothing', async ({ 
 
   await other.signIn();
   await expect(clients(other)).toHaveCount(2);
-  await other.openClient('성춘향');
+  await other.openSessions('성춘향');
   await expect(other.screen.getByRole('tab')).toContainText(['Sessions 2', 'Groups 1']);
   for (const kept of ['11:00', '단골', '약사', '010-0000-1111', '02-000-2222', '정관격'])
     await expect(other.screen).toContainText(kept);

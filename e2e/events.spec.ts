@@ -80,3 +80,17 @@ test('events: one is added to the chosen year, on the chart or in the editor, as
   await phone.openClient('성춘향');
   await expectNote(phone, `${NOTE}\n2025 3월 개업\n2021 퇴사`);
 });
+
+test('events: they stand beside both candidates when the hour is tried both ways', async ({ phone }) => {
+  await show(phone);
+  await phone.tap('Client actions');
+  await phone.tap('Edit');
+  await part(phone, 'preview').click();
+  await phone.tap('Hold');
+  await phone.tap('Hour after');
+  await phone.screen.getByRole('button', { name: '2 events' }).first().click();
+  // The 庚戌 cycle and the 辛丑 year against a 庚辰 hour, and against a 辛巳 one.
+  await expect(part(phone, 'candidate-event').last()).toHaveText(
+    /2021\.5 수술.*庚戌辰戌\sclash · 丑辰\sbreak.*庚戌巳戌\swonjin, gwimun$/,
+  );
+});

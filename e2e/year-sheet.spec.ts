@@ -70,7 +70,7 @@ test('year sheet: stars and relations start off, and layout choices outlive a re
   await expect(shown(phone)).toContainText('사주 명식');
   await expect(shown(phone)).not.toContainText(/월운|현침|삼재|丑未/);
   for (const name of ['Twelve months', 'Spirit stars', 'Relations']) await phone.toggle(name);
-  const everything = /현침.*날삼재.*2026년 월운.*丑未 충/s;
+  const everything = /현침.*날삼재.*2026년 월운.*丑未충/s;
   await expect(shown(phone)).toContainText(everything);
 
   await phone.killAndRelaunch();

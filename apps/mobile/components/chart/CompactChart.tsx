@@ -4,7 +4,7 @@ import { Text } from '@/components/ui/Text';
 import { denseFontOf, themedStyles } from '@/components/ui/theme';
 import { natalHeads, periodHeads } from '@/lib/chart/columns';
 import type { Periods } from '@/lib/chart/periods';
-import { radius, space } from '@/lib/tokens';
+import { radius, space, typeScale } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import { PillarTiles } from './PillarTiles';
 import { TILE_GAP } from './Tiles';
@@ -28,7 +28,13 @@ export function CompactChart({ pillars, periods, size }: Props) {
   const passing = periods ? periodHeads(t, periods) : [];
   const column = ({ key, position, short, pillar }: ReturnType<typeof natalHeads | typeof periodHeads>[number]) => (
     <View key={key} testID={`column-${key}`} style={styles.column}>
-      <Text variant="caption" tone="muted" dense numberOfLines={1} style={styles.title}>
+      <Text
+        variant="caption"
+        tone="muted"
+        dense
+        numberOfLines={1}
+        style={[styles.title, t.language === 'en' && styles.english]}
+      >
         {short}
       </Text>
       <PillarTiles {...{ position, pillar, size }} />
@@ -48,5 +54,7 @@ const useStyles = themedStyles(({ colors }) => ({
   luck: { borderRadius: radius.field, backgroundColor: colors.tint },
   // A title may reach a little into its neighbours' columns.
   title: { minWidth: 60, maxWidth: 60, flexShrink: 0, textAlign: 'center', fontWeight: '500' },
+  // Longer, and with no room to grow.
+  english: { fontSize: typeScale.caption.size, letterSpacing: -0.4 },
   column: { flex: 1, alignItems: 'center', gap: BETWEEN },
 }));

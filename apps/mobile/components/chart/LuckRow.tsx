@@ -27,7 +27,7 @@ interface Props {
 }
 
 /** What a column needs for its longest words at the usual text size, so that none needs measuring. */
-const WORDS_WIDTH = { ko: 38, en: 66 };
+const WORDS_WIDTH = { ko: 38, en: 68 };
 const DIGIT_WIDTH = { ko: 7.4, en: 9 };
 
 /**

@@ -18,8 +18,10 @@ import { RelationRows } from './Relations';
 import { TILE_GAP } from './Tiles';
 
 /** What the date, the gods and the relations each need at the usual text size. */
-const NEEDS = { ko: { date: 66, gods: 60, relations: 110 }, en: { date: 124, gods: 112, relations: 160 } };
+const NEEDS = { ko: { date: 74, gods: 60, relations: 110 }, en: { date: 124, gods: 112, relations: 160 } };
 const TILE = 34;
+/** Tiles stand side by side only while they are too small for a reading. */
+const MOST_GROWTH = 1.25;
 
 interface CellsProps {
   month: MonthRow;
@@ -36,7 +38,7 @@ export function MonthCells({ month, year, width }: CellsProps) {
   const { scale } = useTheme();
   const { label, calendarYear, term, date, pillar, current, stemGod, branchGod, stage, relations } = month;
   const needs = NEEDS[t.language];
-  const size = Math.round(TILE * Math.min(scale, 1.4));
+  const size = Math.round(TILE * Math.min(scale, MOST_GROWTH));
   const tiles = 2 * size + TILE_GAP;
   const afterTiles = width - needs.date * scale - tiles - 2 * space.sm;
   const godsBeside = afterTiles >= 0.75 * needs.gods * scale;

@@ -21,7 +21,7 @@ import { useLatestSession } from '@/store/sessions/sessions';
 export function ClientNotes({ client }: { client: Client }) {
   const t = useWords();
   const styles = useStyles();
-  const { narrow } = useTheme();
+  const { narrow, scale } = useTheme();
   const latest = useLatestSession(client.id);
   const [open, setOpen] = useState(false);
   const leaveFor = (navigate: () => void) => () => {
@@ -33,7 +33,7 @@ export function ClientNotes({ client }: { client: Client }) {
   return (
     <>
       <Touchable testID="client-notes" onPress={nothingToRead ? edit : () => setOpen(true)} style={styles.button}>
-        {!narrow && (t.language === 'ko' || !latest) && (
+        {!narrow && ((t.language === 'ko' && scale === 1) || !latest) && (
           <Icon name={client.standingNote ? 'bookmark' : 'bookmark-outline'} />
         )}
         <Column gap="none" style={styles.words}>

@@ -24,7 +24,7 @@ export function Folded({ count, aside, children }: { count: number; aside?: Reac
   const [open, setOpen] = useState(false);
   return (
     <Opened asked={open} style={styles.folded}>
-      <Row wrap style={styles.bar}>
+      <Row wrap gap="none" style={styles.bar}>
         {count > 0 && (
           <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.count}>
             <Icon name="bookmark" size={16} tone="accent" />
@@ -84,7 +84,7 @@ const useStyles = themedStyles(({ colors }) => ({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
+    gap: space.xs,
     paddingHorizontal: space.md,
     borderRadius: radius.field,
     backgroundColor: colors.tint,

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { ChartPair } from '@/components/chart/ChartPair';
 import { Reading } from '@/components/chart/Reading';
 import { GenderChoice } from '@/components/chart-form/GenderChoice';
+import { CandidateEvents } from '@/components/events/CandidateEvents';
 import { Button } from '@/components/ui/Button';
 import { goBack, Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
@@ -28,6 +29,7 @@ function SteppedChart({ form, typed }: { form: Form; typed: BirthPreview }) {
   const [shown, show] = useState(typed);
   const held = useStore(store, (state) => state.held);
   const hold = (birth?: BirthPreview) => store.setState({ held: birth });
+  const standingNote = form.edited?.client.standingNote ?? '';
   const refusedTime = shown.chart.precision === 'unknown' ? form.person.birth.refusedTime : undefined;
   const obstacle = isFuture(shown.chart, useNow()) ? t.form.future : refusedTime;
 
@@ -67,7 +69,7 @@ function SteppedChart({ form, typed }: { form: Form; typed: BirthPreview }) {
     >
       <Header title={t.unsaved.title} />
       <Reading
-        person={{ ...shown.fields, gender }}
+        person={{ ...shown.fields, gender, standingNote }}
         onSettle={choose}
         top={
           <>
@@ -84,6 +86,7 @@ function SteppedChart({ form, typed }: { form: Form; typed: BirthPreview }) {
             {held && (
               <>
                 <ChartPair charts={[titled('held', held), titled('shown', shown)]} />
+                {gender && <CandidateEvents {...{ standingNote, gender }} charts={[held.chart, shown.chart]} />}
                 <Row>
                   <Button fill kind="quiet" label={t.unsaved.letGo} onPress={() => hold(undefined)} />
                   <Button

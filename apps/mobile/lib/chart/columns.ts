@@ -44,7 +44,12 @@ export const natalHeads = (t: Words, pillars: Pillars) =>
 export function periodHeads(t: Words, { cycle, year, month }: Periods): Head[] {
   const { periods } = t.luck;
   const heads: (Head | undefined)[] = [
-    month && { key: 'monthly', title: periods.monthly, short: periods.monthly, pillar: month.pillar },
+    month && {
+      key: 'monthly',
+      title: periods.monthly,
+      short: t.luck.solarMonths[month.termIndex / 2] ?? '',
+      pillar: month.pillar,
+    },
     { key: 'annual', title: String(year.year), short: String(year.year), pillar: year.pillar },
     cycle && { key: 'cycle', title: `${periods.cycle} ${cycle.age}`, short: periods.cycle, pillar: cycle.pillar },
   ];

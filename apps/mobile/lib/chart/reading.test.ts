@@ -64,6 +64,14 @@ describe('relations', () => {
     ]);
   });
 
+  test('leave out the half harmony of a cycle and a month that the chart completes', () => {
+    const periods = periodsOf(chunhyang, 'F', NOW, { year: 2026, month: 1 });
+    const harmonies = rows(luckRelations(chunhyang.pillars, periodPillars(periods))).filter((row) =>
+      row.includes('亥卯'),
+    );
+    expect(harmonies).toEqual(['亥卯未 삼합: 대운 · 월운, 연지 · 월지']);
+  });
+
   test('join kinds whose tables write the pair differently, and name a branch with itself 자형', () => {
     const [stem, 辰, 未, 戌] = [0, 4, 7, 10];
     const pillars = (...branches) =>

@@ -45,10 +45,16 @@ function lineOf(t: Words, relations: Found[]): RelationLine {
   return { hanja, name, written: t.luck.relation(hanja, name), places: dotted(...[...new Set(hanja)].map(placesOf)) };
 }
 
+/** Two periods of luck make a half harmony whatever the chart, but it is not written beside the whole. */
+const isCompleted = ({ kind, positions }: Found, among: Found[]) =>
+  kind === 'halfHarmony' &&
+  among.some((whole) => whole.kind === 'threeHarmony' && positions.every((at) => whole.positions.includes(at)));
+
 /** A line for each set of characters, with all its kinds and all the places where it stands. */
 export function relationLines(t: Words, relations: Found[]): RelationLine[] {
   const sets = new Map<string, Found[]>();
   for (const relation of RELATION_KINDS.flatMap((kind) => relations.filter((each) => each.kind === kind))) {
+    if (isCompleted(relation, relations)) continue;
     const key = [...relation.hanja].sort().join('');
     sets.set(key, [...(sets.get(key) ?? []), relation]);
   }
