@@ -45,7 +45,12 @@ const hermesRules = {
     ],
     'no-restricted-properties': [
       'error',
-      ...[{ property: 'toSorted' }, ...INTL.map((property) => ({ object: 'Intl', property }))].map((use) => ({
+      ...[
+        { property: 'toSorted' },
+        { property: 'groupBy' },
+        { object: 'Array', property: 'fromAsync' },
+        ...INTL.map((property) => ({ object: 'Intl', property })),
+      ].map((use) => ({
         ...use,
         message: NOT_ON_HERMES,
       })),

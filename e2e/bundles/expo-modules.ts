@@ -68,8 +68,8 @@ function fileSystem(files: Map<string, unknown>) {
     create() {
       this.write('');
     }
-    write(content) {
-      files.set(this.uri, content);
+    write(content, { encoding } = {}) {
+      files.set(this.uri, Buffer.from(content, encoding));
     }
     delete() {
       files.delete(this.uri);

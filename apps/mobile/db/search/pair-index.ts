@@ -43,7 +43,19 @@ const isSyllable = (unit: number) => unit >= 0xac00 && unit <= 0xd7a3;
 
 /** A pair with spaces between has a token of its own, so that it is no candidate for a two-syllable word. */
 const APART = 2 ** 32;
-const tokenOf = (pair: number) => pair.toString(36);
+
+/** Writing out a number this large is slow, and notes use the same few thousand pairs over and over. */
+const tokens = new Map<number, string>();
+const MOST_TOKENS_KEPT = 50_000;
+
+function tokenOf(pair: number): string {
+  let token = tokens.get(pair);
+  if (token === undefined) {
+    if (tokens.size === MOST_TOKENS_KEPT) tokens.clear();
+    tokens.set(pair, (token = pair.toString(36)));
+  }
+  return token;
+}
 
 /** Each distinct pair within a word, or of syllables across spaces. Changing this takes `resetPairIndex`. */
 function pairsOf(text: string): number[] {
@@ -107,7 +119,7 @@ export async function findCandidates(sql: Sql, sought: Sought[]): Promise<string
 }
 
 /** Characters handled in one transaction. Erasing an entry costs many times what adding it does. */
-const SLICE = { characters: 40_000, sessions: 100, erasingWeight: 10 };
+const SLICE = { characters: 120_000, sessions: 300, erasingWeight: 30 };
 
 async function indexSlice(sql: Sql, among: string): Promise<boolean> {
   const stale = await sql.all<{ seq: number; indexedText: string | null; text: string | null }>(
