@@ -33,17 +33,21 @@ export function restoreFromBin(db: Database, kind: BinKind, id: string, { cap }:
   });
 }
 
+/** Few, since each client's sessions are read with her. */
+const ERASED_AT_ONCE = 25;
+
 /** All or nothing: a `pace` that throws leaves the bin as it was. */
 export function emptyBin(db: Database, pace: Pace = () => {}): Promise<void> {
   return db.write('save', async (tx) => {
     const binned = [];
     for (const kind of BIN_KINDS) binned.push((await idsInBin(tx, kind)).map((id) => ({ kind, id })));
-    await inSlices(binned.flat(), pace, async (slice) => {
+    async function erase(slice: { kind: BinKind; id: string }[]) {
       for (const kind of BIN_KINDS) {
         const ids = slice.filter((record) => record.kind === kind).map(({ id }) => id);
         await deleteWithDrafts(tx, kind, ids);
       }
-    });
+    }
+    await inSlices(binned.flat(), pace, erase, ERASED_AT_ONCE);
     await pace(1);
   });
 }

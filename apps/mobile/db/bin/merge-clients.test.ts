@@ -1,15 +1,18 @@
+import { randomUUID } from 'node:crypto';
 import { wordsIn } from '@/lib/i18n';
 import { twoDevices } from '@/test/device';
 import { addClient, addSession } from '@/test/records';
 import { eraseAllDatabases } from '@/test/sqlite';
 import { changeClient, countClients, getClient, openClient } from '../clients/clients';
+import { listMembers, setMember } from '../groups/members';
 import { getDraft, putDraft } from '../sessions/drafts';
 import { listEarlierTexts } from '../sessions/earlier-texts';
 import { getSession } from '../sessions/sessions';
 import { listRivals } from '../sync/rivals';
 import { saveRecord } from '../writing/saves';
 import { readRecords } from '../writing/tables';
-import { restoreFromBin } from './bin';
+import { moveToBin, restoreFromBin } from './bin';
+import { listBin } from './bin-lists';
 import { mergeClients } from './merge-clients';
 
 let db, two, client, session, syncAll, notes;
@@ -112,4 +115,19 @@ test('sessions that were about her are about the one who stays, whom she names u
   expect(await readRecords(two.db, 'client', [client.id])).toMatchObject([{ mergedInto: keep.id }]);
   await restoreFromBin(db, 'client', client.id);
   expect(await getClient(db, client.id)).toMatchObject({ mergedInto: null });
+});
+
+test('her binned sessions and groups stay in the bin, and are the other’s when restored', async () => {
+  const [keep, groupId] = [await addClient(db), randomUUID()];
+  await setMember(db, { groupId, clientId: client.id, relation: 'spouse' }, '가족');
+  await moveToBin(db, 'session', [session.id]);
+  await moveToBin(db, 'group', [groupId]);
+  await syncAll();
+  await mergeInto(keep);
+  await syncAll();
+  expect((await listBin(two.db, '')).items.map(({ kind }) => kind).sort()).toEqual(['client', 'group', 'session']);
+  await restoreFromBin(two.db, 'session', session.id);
+  await restoreFromBin(two.db, 'group', groupId);
+  expect(await notes(two, keep)).toEqual(['처음']);
+  expect(await listMembers(two.db, groupId)).toMatchObject([{ client: { id: keep.id }, relation: 'spouse' }]);
 });
