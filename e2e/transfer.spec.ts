@@ -75,6 +75,7 @@ test('import: columns can be changed, and the calendar is asked for', async ({ p
   await phone.tap('Go to Clients');
   await phone.openClient('향이');
   await phone.expectPillars('chart', '丁卯 丁未 乙丑 庚辰');
+  await phone.tab('Sessions');
   await expect(phone.screen).toContainText('이름: 성춘향');
 });
 

@@ -3,7 +3,7 @@ import { TEXT_LIMITS } from '@saju/records';
 import { oneLine } from '../tables/cell-values';
 import { dateHabits, timeHabits } from '../tables/habits';
 import { fits, linesOf, type RowInHand, unlessFaulty, within, withLines } from '../tables/read-rows';
-import { parseNearDate, parseTime } from '../typed';
+import { type BirthDate, parseNearDate, parseTime } from '../typed';
 import { followUpReader, readDay } from './read-visit';
 import type { Field, ReadSession, Table } from './types';
 
@@ -18,14 +18,14 @@ export interface Visits {
 const MONTH_AND_DAY = /^\d\d? ?[-./월] ?\d\d?[일.]?$/;
 
 /** The days in a cell, each with what follows it. In "2020.3.14, 5.20" the second takes its year from the first. */
-function daysIn(text: string, respell: (text: string) => string, today: string, year?: string) {
+function daysIn(text: string, dayOf: (text: string) => BirthDate | undefined, year?: string) {
   const pieces = text.split(/ ?(?:[,;、&\n]|및| \/ ) ?/).filter(Boolean);
   function read(texts: string[]) {
     const days: { date: string; after: string }[] = [];
     for (const piece of texts) {
       const from = days[days.length - 1]?.date ?? (year && `${year}-01-01`);
       const near = from && MONTH_AND_DAY.test(piece) && parseNearDate(piece, from, 'forward').value;
-      const day = near ? { solarBirthDate: near, time: '' } : readDay(respell(piece), today).value;
+      const day = near ? { solarBirthDate: near, time: '' } : dayOf(piece);
       if (!day) return undefined;
       days.push({ date: day.solarBirthDate, after: day.time });
     }
@@ -35,7 +35,7 @@ function daysIn(text: string, respell: (text: string) => string, today: string, 
 }
 
 /** A booking gives a span, of which this is the start. */
-const clockIn = (text: string) => parseTime(text.replace(/ ?[~〜].*/, '')).value ?? null;
+const clockIn = (text: string) => (text && parseTime(text.replace(/ ?[~〜].*/, '')).value) || null;
 
 const BLANK = { topic: '', note: '', followUp: null, followUpDone: false };
 
@@ -44,12 +44,18 @@ export function visitsReader(table: Table): (row: RowInHand) => Visits {
   const [date, time] = [dateHabits(table, 'visitDate'), timeHabits(table, 'visitTime')];
   const readFollowUp = followUpReader(table);
   const year = /^\D*((?:19|20)\d\d)\D*$/.exec(table.worksheet.name)?.[1];
+  // Many visits share a day.
+  const known = new Map<string, BirthDate | undefined>();
 
   return (row) => {
     const { fields, today } = row;
     const written = /^-*$/.test(fields.visitDate ?? '') ? '' : (fields.visitDate ?? '');
-    const respell = (visitDate: string) => date({ ...row, fields: { visitDate } });
-    const days = written && unlessFaulty(() => daysIn(written, respell, today, year));
+    function dayOf(visitDate: string) {
+      const text = date({ ...row, fields: { visitDate } });
+      if (!known.has(text)) known.set(text, readDay(text, today).value);
+      return known.get(text);
+    }
+    const days = written && unlessFaulty(() => daysIn(written, dayOf, year));
     const last = days && days.pop();
     if (!days || !last) {
       const texts: Field[] = ['topic', 'note', 'followUp', 'visitTime'];
