@@ -28,7 +28,12 @@ function Undoable({ last, onUndo }: { last: LastImport; onUndo: () => void }) {
           <Text variant="detail" tone="muted">
             {dotted(t.transfer.lastImport, `${localDate(last.at)} ${localTime(last.at)}`)}
           </Text>
-          <Text variant="heading">{t.transfer.counts(last.clients, last.sessions)}</Text>
+          <Text variant="heading">
+            {dotted(
+              t.transfer.counts(last.clients, last.sessions),
+              last.changes > 0 && t.importAgain.changes(last.changes),
+            )}
+          </Text>
           <Text variant="detail" tone="secondary">
             {firstWords(last.fileName, 60)}
           </Text>

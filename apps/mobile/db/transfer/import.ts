@@ -14,7 +14,9 @@ import type { Database, Transaction } from '../connection/database';
 import { DbFailure } from '../connection/failure';
 import { type Edit, importRecords, saveFields } from '../writing/saves';
 import { AMONG_IDS, selectIds, tableOf } from '../writing/tables';
-import { countPlan, planGroups, type PlannedClient, planImport } from './plan';
+import { amend } from './amend';
+import { type PlannedClient, planImport } from './plan';
+import { type Choices, rememberChoices } from './remembered';
 import { inSlices } from './slices';
 
 type Contents<Kind extends RecordKind> = Parameters<typeof importRecords<Kind>>[2];
@@ -64,24 +66,26 @@ async function leaveUndoneSessions(tx: Transaction, plan: PlannedClient[]): Prom
 }
 
 export interface ImportRequest {
-  fileName: string;
+  choices: Choices;
   reading: Reading;
+  /** The keys of the differences in which the file's value is taken. */
+  taken: ReadonlySet<string>;
   defaults: Defaults;
   /** Passing this many clients fails as `clientCap`. */
   cap?: number;
 }
 
 /** One transaction: a failure, a `pace` that throws or the end of the app leaves nothing of it. */
-export function runImport(db: Database, { fileName, reading, defaults, cap }: ImportRequest, pace: Pace) {
+export function runImport(db: Database, { choices, reading, taken, defaults, cap }: ImportRequest, pace: Pace) {
   return db.write('save', async (tx) => {
-    const plan = await planImport(tx, reading, stretch(pace, 0, 0.05));
-    const { clients, sessions } = countPlan(plan);
+    const plan = await planImport(tx, reading, choices.samePerson, stretch(pace, 0, 0.05));
+    const { clients, sessions } = plan.counts;
     if (clients > 0 && cap !== undefined && (await countClients(tx)) + clients > cap) throw new DbFailure('clientCap');
     // Set aside, in case this import turns out to add nothing.
     await tx.run('UPDATE imported SET undone = 2 WHERE undone = 0');
 
     const split = 0.05 + (0.95 * clients) / (clients + sessions || 1);
-    const fresh = plan.filter(({ isNew }) => isNew);
+    const fresh = plan.clients.filter(({ isNew }) => isNew);
     await inSlices(fresh, stretch(pace, 0.05, split), (slice) =>
       add(
         tx,
@@ -89,28 +93,31 @@ export function runImport(db: Database, { fileName, reading, defaults, cap }: Im
         slice.map(({ client, id }) => clientContent(client, id, defaults)),
       ),
     );
-    const visits = plan.flatMap((planned) => planned.sessions.map((session) => ({ planned, session })));
-    await inSlices(visits, stretch(pace, split, 1), (slice) =>
-      add(
-        tx,
-        'session',
-        slice.map(({ planned, session }) => sessionContent(session, sessionIdOf(planned.ownId, session), planned.id)),
-      ),
-    );
+    const visits = plan.clients.flatMap((planned) => planned.sessions.map((session) => ({ planned, session })));
+    const idsHere = new Map(plan.clients.map(({ ownId, id }) => [ownId, id]));
+    function contentOf({ planned, session }: (typeof visits)[number]) {
+      const content = sessionContent(session, sessionIdOf(planned.ownId, session), planned.id);
+      return { ...content, aboutClientIds: content.aboutClientIds.map((id) => idsHere.get(id) ?? id) };
+    }
+    await inSlices(visits, stretch(pace, split, 1), (slice) => add(tx, 'session', slice.map(contentOf)));
     await leaveUndoneSessions(tx, fresh);
-    const { groups, members } = await planGroups(tx, reading, plan);
-    await inSlices(groups, stretch(pace, 1, 1), (slice) => add(tx, 'group', slice));
-    await inSlices(members, stretch(pace, 1, 1), (slice) => add(tx, 'member', slice));
+    const last = stretch(pace, 1, 1);
+    await inSlices(plan.groups, last, (slice) => add(tx, 'group', slice));
+    await inSlices(plan.members, last, (slice) => add(tx, 'member', slice));
+    await inSlices(plan.phrases, last, (slice) => add(tx, 'phrase', slice));
+    await rememberChoices(tx, choices, plan.clients);
+    const amendments = plan.differences.filter(({ key, fills }) => fills || taken.has(key));
     await pace(1);
 
-    if (!(await tx.first('SELECT 1 FROM imported WHERE undone = 0 LIMIT 1'))) {
+    if (amendments.length === 0 && !(await tx.first('SELECT 1 FROM imported WHERE undone = 0 LIMIT 1'))) {
       await tx.run('UPDATE imported SET undone = 0 WHERE undone = 2');
       return;
     }
+    await amend(tx, amendments, last);
     await tx.exec('DELETE FROM imported WHERE undone = 2; DELETE FROM lastImport');
     const at = new Date(tx.now()).toISOString();
     await tx.run('INSERT INTO lastImport VALUES ($fileName, $at, $clients, $sessions)', {
-      fileName,
+      fileName: choices.fileName,
       at,
       clients,
       sessions,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { placeById } from '@saju/engine';
-import { readSpreadsheet, writeBackup } from '@saju/intake';
+import { writeBackup } from '@saju/intake';
 import { twoDevices } from '@/test/device';
+import { all, importFile as importLines, logOf, named, unpaced } from '@/test/importing';
 import { addClient, addSession, editSession, openTestDatabase, PRACTITIONER } from '@/test/records';
 import { moveToBin, restoreFromBin } from '../bin/bin';
 import { countBin } from '../bin/bin-lists';
@@ -9,11 +9,8 @@ import { changeClient, deleteClient } from '../clients/clients';
 import { saveGroup } from '../groups/groups';
 import { setMember } from '../groups/members';
 import { changeSession } from '../sessions/sessions';
-import { readPractice } from './export';
-import { runImport } from './import';
 import { getLastImport, undoImport } from './undo';
 
-const unpaced = () => {};
 const FLAT_30 = { correction: 'flat30', ratHour: 'nextDay', startingAge: 'exact' };
 const HEADER = '이름,성별,양력생일,시간,연락처,상담일,상담내용';
 const CHUNHYANG = '성춘향,여,1987-07-15,10:00';
@@ -24,23 +21,8 @@ const FILE = [
 ];
 const BIRTH = { name: '성춘향', gender: 'F', solarBirthDate: '1987-07-15', birthTime: '10:00' };
 
-async function importFile(db, file, { school = null, pace = unpaced, cap } = {}) {
-  const bytes = Array.isArray(file) ? Buffer.from([HEADER, ...file].join('\n')) : file;
-  const reading = await readSpreadsheet(new Uint8Array(bytes), { today: '2027-01-06' });
-  expect(reading.problems).toEqual([]);
-  await runImport(db, { fileName: '명부.csv', reading, defaults: { place: placeById('seoul'), school }, cap }, pace);
-}
-
-const all = (db) => readPractice(db, unpaced);
+const importFile = (db, file, options) => importLines(db, Array.isArray(file) ? [HEADER, ...file] : file, options);
 const recordsOf = ({ settings, ...records }) => Object.values(records);
-const named = async (db, name) => (await all(db)).clients.find((client) => client.name === name);
-
-async function logOf(db) {
-  const { clients, sessions } = await all(db);
-  return clients.map(({ id, name }) =>
-    [name, ...sessions.filter(({ clientId }) => clientId === id).map(({ note }) => note)].join(' '),
-  );
-}
 
 let db;
 beforeEach(async () => void (db = await openTestDatabase()));

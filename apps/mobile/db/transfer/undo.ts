@@ -4,15 +4,22 @@ import { binRecords } from '../writing/binning';
 import type { Database, Transaction } from '../connection/database';
 import { deleteRecords } from '../writing/deletions';
 import { type BinKind, selectIds, tableOf } from '../writing/tables';
+import { takeBackAmendments } from './amend';
 import { inSlices } from './slices';
 
-export type LastImport = { fileName: string; at: string; clients: number; sessions: number };
+export type LastImport = { fileName: string; at: string; clients: number; sessions: number; changes: number };
 
 export async function getLastImport(db: Database): Promise<LastImport | null> {
-  return (await db.all<LastImport>('SELECT fileName, at, clients, sessions FROM lastImport'))[0] ?? null;
+  return (
+    (
+      await db.all<LastImport>(
+        'SELECT fileName, at, clients, sessions, (SELECT count(*) FROM importChanges) AS changes FROM lastImport',
+      )
+    )[0] ?? null
+  );
 }
 
-const KINDS: RecordKind[] = ['client', 'session', 'group', 'member'];
+const KINDS: RecordKind[] = ['client', 'session', 'group', 'member', 'phrase'];
 
 const addedIds = (kind: RecordKind) => `SELECT id FROM imported WHERE kind = '${kind}' AND undone = 0`;
 
@@ -26,9 +33,20 @@ async function track(tx: Transaction, value: string): Promise<void> {
   }
 }
 
-/** Moves what the last import added to the bin. What belongs to an added client or group goes with it, and returns with it. */
+/** An added client or group stays once it holds a session or member that the import did not bring. */
+const spareThoseInUse = (tx: Transaction) =>
+  tx.exec(`
+    DELETE FROM imported WHERE kind = 'client' AND undone = 0 AND EXISTS (
+      SELECT 1 FROM sessions WHERE clientId = imported.id AND shown AND sessions.id NOT IN (${addedIds('session')}));
+    DELETE FROM imported WHERE kind = 'group' AND undone = 0 AND id IN (
+      SELECT groupId FROM members WHERE deletedAt IS NULL AND members.id NOT IN (${addedIds('member')})
+        AND clientId NOT IN (${addedIds('client')}))`);
+
+/** Moves what the last import added to the bin, and takes back what it changed. An added client's sessions go and return with it. */
 export function undoImport(db: Database, pace: Pace): Promise<void> {
   return db.write('save', async (tx) => {
+    await takeBackAmendments(tx, stretch(pace, 0, 0));
+    await spareThoseInUse(tx);
     await track(tx, 'iif(record.updatedAt = imported.updatedAt, record.updatedAt, NULL)');
     const added = (kind: RecordKind, condition = 'true') =>
       selectIds(tx, `SELECT id FROM ${tableOf(kind)} WHERE id IN (${addedIds(kind)}) AND ${condition}`);
@@ -45,6 +63,8 @@ export function undoImport(db: Database, pace: Pace): Promise<void> {
       'member',
       await added('member', `${ofKnownClient} AND groupId NOT IN (${addedIds('group')})`),
     );
+    // Nor has a phrase, so one that was edited stays.
+    await deleteRecords(tx, 'phrase', await selectIds(tx, `${addedIds('phrase')} AND updatedAt IS NOT NULL`));
 
     await track(tx, 'record.updatedAt');
     await tx.exec('UPDATE OR REPLACE imported SET undone = 1 WHERE undone = 0; DELETE FROM lastImport');

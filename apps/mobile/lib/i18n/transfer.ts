@@ -67,10 +67,6 @@ export const transfer = {
     (count) => counted(count, 'group'),
   ),
   isExport: both('이 앱에서 내보낸 파일입니다.', 'This file was exported from this app.'),
-  known: both(
-    (count: number) => `${number(count)}명은 이미 있는 고객이라 새 상담만 더합니다.`,
-    (count) => `${counted(count, 'client')} here already will gain only new visits.`,
-  ),
   atDefaultPlace: both(
     (count: number, place: string) => `출생지가 없는 ${number(count)}명은 기본 출생지(${place})로 계산합니다.`,
     (count, place) => `${counted(count, 'client')} without a birthplace will take your default, ${place}.`,
@@ -308,15 +304,15 @@ export const transfer = {
   lastImport: both('마지막 가져오기', 'Last import'),
   undo: both('가져오기 되돌리기', 'Undo import'),
   undoDetail: both(
-    '이 파일로 더해진 고객과 상담을 휴지통으로 옮깁니다. 그 고객에게 그 뒤에 쓴 상담도 함께 가며, 30일 안에 되살릴 수 있습니다.',
-    'The clients and sessions that it added go to the bin, with anything written for those clients since. They can be restored for 30 days.',
+    '이 파일로 더해진 고객과 상담은 휴지통으로 옮기고, 바뀐 내용은 되돌립니다. 그 뒤에 상담을 쓴 고객은 남습니다. 30일 안에 되살릴 수 있습니다.',
+    'What it added goes to the bin for 30 days, and what it changed is changed back. A client with a session written since stays.',
   ),
-  undone: both('가져온 기록을 휴지통으로 옮겼습니다.', 'What was imported is now in the bin.'),
+  undone: both('되돌렸습니다. 가져온 기록은 휴지통에 있습니다.', 'Undone. What was imported is now in the bin.'),
 
   exportRow: both('엑셀로 내보내기', 'Export to a spreadsheet'),
   exportDetail: both(
-    '고객, 상담, 그룹을 엑셀 파일 하나에 담습니다. 이 파일을 가져오면 모든 기록이 그대로 돌아옵니다. 휴지통은 담지 않습니다.',
-    'Clients, sessions and groups go into one Excel file, and importing it brings them all back. The bin is left out.',
+    '고객, 상담, 그룹, 문구, 설정을 엑셀 파일 하나에 담습니다. 이 파일을 가져오면 모든 기록이 그대로 돌아옵니다. 휴지통은 담지 않습니다.',
+    'Clients, sessions, groups, phrases and settings go into one Excel file, and importing it brings them all back. The bin is left out.',
   ),
   exportWarning: both(
     '나만 보는 상담 메모와 전화번호가 암호 없이 담깁니다. 안전한 곳에만 보관해 주세요.',

@@ -1,25 +1,23 @@
 import { DEFAULT_PLACE_ID, DEFAULT_SCHOOL, isSameSchool, placeById } from '@saju/engine';
 import {
-  type Answers,
   checkDayPillars,
   type Defaults,
-  type Fields,
   holdTo,
   MEGABYTE,
   openSpreadsheet,
   type Pace,
   type Problem,
   readOpened,
-  type Row,
-  type Spreadsheet,
   stretch,
   writeProblems,
 } from '@saju/intake';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { getClients } from '@/db/clients/clients';
 import type { Database } from '@/db/connection/database';
 import { runImport } from '@/db/transfer/import';
-import { countPlan, planGroups, planImport } from '@/db/transfer/plan';
+import { planImport } from '@/db/transfer/plan';
+import { type Choices, recallChoices } from '@/db/transfer/remembered';
 import { getLastImport, undoImport } from '@/db/transfer/undo';
 import { today } from '@/lib/format';
 import { FREE_CLIENTS } from '@/lib/platform/billing';
@@ -34,24 +32,34 @@ import { useRead } from '../data/queries';
 import { useFirstSync } from '../sync/sync';
 
 export type { LastImport } from '@/db/transfer/undo';
-
-/** The picked file, and all that the practitioner has said about it. Nothing of it is stored. */
-export interface Choices {
-  fileName: string;
-  spreadsheet: Spreadsheet;
-  answers: Answers;
-  corrections: ReadonlyMap<Row, Fields>;
-}
+export type { Difference } from '@/db/transfer/differences';
+export { type Choices, nothingSaid } from '@/db/transfer/remembered';
 
 async function makePreview(db: Database, choices: Choices, defaults: Defaults, pace: Pace) {
-  const { spreadsheet, answers, corrections } = choices;
+  const { spreadsheet, answers, corrections, samePerson } = choices;
   const reading = await readOpened(spreadsheet, { today: today(), answers, corrections }, stretch(pace, 0, 0.7));
-  const plan = await planImport(db, reading, stretch(pace, 0.7, 0.9));
-  const fresh = plan.filter(({ isNew }) => isNew).map(({ client }) => client);
+  const { clients, differences, counts } = await planImport(db, reading, samePerson, stretch(pace, 0.7, 0.9));
+  const asked = clients.filter(({ candidates }) => candidates);
+  const known = new Map(
+    (
+      await getClients(
+        db,
+        asked.flatMap(({ candidates = [] }) => candidates),
+      )
+    ).map((each) => [each.id, each]),
+  );
+  const unsure = asked.map(({ ownId, id, isNew, client, candidates = [] }) => ({
+    ownId,
+    client,
+    candidates: candidates.flatMap((each) => known.get(each) ?? []),
+    answer: !isNew ? id : samePerson[ownId] === null ? null : undefined,
+  }));
   return {
     reading,
-    fresh,
-    counts: { ...countPlan(plan), groups: (await planGroups(db, reading, plan)).groups.length },
+    fresh: clients.filter(({ isNew }) => isNew).map(({ client }) => client),
+    unsure,
+    differences: differences.filter(({ fills }) => !fills),
+    counts: { ...counts, fills: differences.filter(({ fills }) => fills).length },
     dayPillars: await checkDayPillars(reading.clients, defaults, stretch(pace, 0.9, 1)),
   };
 }
@@ -73,6 +81,7 @@ export function usePreview(picked: Choices) {
   const own = useDefaults();
   const [{ choices, revision }, setState] = useState(() => ({ choices: picked, revision: nextRevision() }));
   const [adoptsSchool, adoptSchool] = useState(false);
+  const [taken, take] = useState<ReadonlySet<string>>(new Set());
   const [done, setDone] = useState(0);
   // Until an account's clients have arrived, there is no telling who is here already.
   const isFetchingAccount = useFirstSync();
@@ -91,11 +100,13 @@ export function usePreview(picked: Choices) {
     change: (more: Partial<Choices>) => setState({ choices: { ...choices, ...more }, revision: nextRevision() }),
     adoptsSchool,
     adoptSchool,
+    taken,
+    take,
     defaults: offered ? { ...own, school: isSameSchool(offered, DEFAULT_SCHOOL) ? null : offered } : own,
   };
 }
 
-export const useLastImport = () => useRead([['client', 'group'], 'last import'], getLastImport);
+export const useLastImport = () => useRead([['client', 'group', 'phrase', 'profile'], 'last import'], getLastImport);
 
 /** From picking a file to undoing its import. */
 export function useImport() {
@@ -119,11 +130,11 @@ export function useImport() {
         if (!file) return;
         setOutcome(undefined);
         const spreadsheet = await openSpreadsheet(file.bytes, begin(t.transfer.reading));
-        setPicked({ fileName: file.name, spreadsheet, answers: {}, corrections: new Map() });
+        setPicked(await recallChoices(db, file.name, spreadsheet));
       }),
-    start: (fileName: string, { reading }: Preview, defaults: Defaults) =>
+    start: (choices: Choices, { reading }: Preview, defaults: Defaults, taken: ReadonlySet<string>) =>
       job.run(async (begin) => {
-        await runImport(db, { fileName, reading, defaults, cap }, begin(t.transfer.importing));
+        await runImport(db, { choices, reading, defaults, taken, cap }, begin(t.transfer.importing));
         setOutcome({ did: 'import', leftOut: reading.problems });
         setPicked(undefined);
       }),
