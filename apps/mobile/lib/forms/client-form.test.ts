@@ -29,12 +29,12 @@ function open(start, stored?) {
   form.formControl.subscribe({ formState: { values: true }, callback() {} });
   const setting = { t, now: Date.parse(TODAY), defaultSchool: null, stored };
   const read = (more?) => readEntry(form.formControl.getValues().people[0], { ...setting, ...more });
-  const set = (name, text) => form.type(t, name, text);
+  const set = (name, text) => form.type(name, text);
   return {
     read,
     set,
     type: (name, text) => ['', ...keyed('', text)].forEach((state) => set(name, state)),
-    tap: (changes) => form.change(t, changes),
+    tap: (changes) => form.change(changes),
     paste: (text) => form.paste(t, text, TODAY, () => blankEntry('new', 'seoul')),
     values: form.formControl.getValues,
     problems: () => Object.keys(read().problems).filter((name) => read().problems[name]),
@@ -161,6 +161,19 @@ test('a tapped switch or a typed time overrules the date’s words, and removes 
   form.type('date', '양력 870715');
   form.tap({ calendar: 'lunar' });
   expect(form.read().values).toMatchObject({ date: '870715', calendar: 'lunar' });
+});
+
+test.each([
+  ['음 1987.6.10 (양 8.4) 9시', '음 1987.6.10 (양 8.4)'],
+  ['1987.6.10 9시 (윤달)', '음력 윤달 1987.6.10'],
+])('%s shows its leap month, and keeps it when the time is retyped', (text, date) => {
+  const form = adding();
+  form.type('date', text);
+  form.set('time', '10:00');
+  expect(form.read().values).toMatchObject({ date, leap: true });
+  expect(fieldsOf(form.read())).toMatchObject({ solarBirthDate: '1987-08-04', birthTime: '10:00' });
+  form.tap({ calendar: 'lunar', leap: false });
+  expect(fieldsOf(form.read())).toMatchObject({ solarBirthDate: '1987-07-05' });
 });
 
 test('a new client follows the default school until one is chosen', () => {

@@ -1,6 +1,6 @@
 import { DEFAULT_PLACE_ID, placeById } from '@saju/engine';
 import { splitTags } from '@saju/intake/typed';
-import { type Client, TEXT_LIMITS } from '@saju/records';
+import { type Client, lunarFields, TEXT_LIMITS } from '@saju/records';
 import { degrees } from '../chart/ledger';
 import { lengthProblem } from '../format';
 import type { Words } from '../i18n';
@@ -98,8 +98,11 @@ const birthText = (entry: ClientEntry) =>
 
 /** All that the form shows and saves follows from here, so the keys that led to an entry cannot matter. */
 export function readEntry(entry: ClientEntry, { t, now, defaultSchool, stored }: Setting): ReadEntry {
-  const values = shownEntry(entry);
-  const read = readBirth(t, values, defaultSchool, now);
+  const shown = shownEntry(entry);
+  const read = readBirth(t, shown, defaultSchool, now);
+  // A date given in both calendars can be in a leap month without saying so.
+  const lunarDay = shown.calendar === 'lunar' && read.preview?.fields.solarBirthDate;
+  const values = lunarDay ? { ...shown, leap: lunarFields(lunarDay).lunarLeap } : shown;
   // A stored birth that is left alone is not saved, so it need not be one that this device would accept.
   const leftAlone = stored && birthText(entry) === birthText(stored);
   const birth = leftAlone ? { ...read, problems: {}, farLongitude: undefined } : read;

@@ -5,7 +5,6 @@ import { findSameClients } from '@/db/clients/client-list';
 import { localDate } from '@/lib/format';
 import {
   blankEntry,
-  type ClientEntry,
   type ReadEntry,
   readEntry,
   type Setting,
@@ -61,8 +60,7 @@ export function useReadForm(open: OpenForm) {
   const setting: Setting = { t, defaultSchool, now: useNow(), stored: open.edited && open.start };
   const values = useWatch({ control: open.formControl.control }) as FormValues;
   const people = readPeople(values, setting);
-  const change = (changes: Partial<ClientEntry>) => open.change(t, changes);
-  return { ...open, setting, values, people, person: people[values.at]!, change };
+  return { ...open, setting, values, people, person: people[values.at]! };
 }
 
 export function useClientForm(open: OpenForm) {
@@ -99,7 +97,6 @@ export function useClientForm(open: OpenForm) {
     person: people[values.at]!,
     dirty: isDirty(open, values.people),
     submitted: useFormState({ control }).isSubmitted,
-    type: (name: TextName, text: string) => open.type(setting.t, name, text),
     paste: (text: string) =>
       open.paste(setting.t, text, localDate(Date.now()), () => blankEntry(db.newId(), defaultPlaceId)),
     focus: (name: TextName) => setFocus(`people.${values.at}.${name}`),

@@ -25,17 +25,17 @@ export function createChartForm(start: ClientEntry) {
   const { getValues, setValues } = formControl;
 
   /** Changes the person on the screen. */
-  function change(t: Words, changes: Partial<ClientEntry>) {
+  function change(changes: Partial<ClientEntry>) {
     const { people, at } = getValues();
-    setValues({ people: people.map((entry, index) => (index === at ? changedEntry(t, entry, changes) : entry)) });
+    setValues({ people: people.map((entry, index) => (index === at ? changedEntry(entry, changes) : entry)) });
   }
 
   return {
     formControl,
     start,
     change,
-    type: (t: Words, name: TextName, text: string) =>
-      change(t, { [name]: text, ...(name === 'time' && { timeUnknown: false }) }),
+    type: (name: TextName, text: string) =>
+      change({ [name]: text, ...(name === 'time' && { timeUnknown: false }) }),
 
     /** Fills the form from a message. If it cannot, it changes nothing and says why. */
     paste(t: Words, text: string, today: string, blank: () => ClientEntry): 'tooLong' | 'noBirth' | undefined {

@@ -1,0 +1,31 @@
+import { addClient, clientInput, openTestDatabase } from '@/test/records';
+import { eraseAllDatabases } from '@/test/sqlite';
+import { listGroups } from '../groups/groups';
+import { countClients, getClient } from './clients';
+import { saveRequest } from './request';
+
+afterEach(eraseAllDatabases);
+
+const couple = () => ({
+  clients: [clientInput({ name: '성춘향', birthTime: '14:30' }), clientInput({ name: '이몽룡' })],
+  note: '궁합 부탁드려요',
+  groupName: '성춘향 외 1명',
+});
+
+test('a message saved twice doubles no client, note or group, and changes nobody who is here', async () => {
+  const db = await openTestDatabase();
+  const known = await addClient(db, { name: '성춘향' });
+  const saved = await saveRequest(db, couple());
+  expect(await saveRequest(db, couple())).toEqual(saved);
+  expect([await countClients(db), await getClient(db, saved.clientIds[0])]).toEqual([2, known]);
+  expect(await listGroups(db)).toEqual([{ id: saved.groupId, name: '성춘향 외 1명', memberCount: 2 }]);
+  expect(await db.all('SELECT clientId, note, clientText FROM sessions')).toEqual([
+    { clientId: known.id, note: '궁합 부탁드려요', clientText: '' },
+  ]);
+});
+
+test('with room for only one of two, nothing is saved', async () => {
+  const db = await openTestDatabase();
+  await expect(saveRequest(db, couple(), 1)).rejects.toMatchObject({ code: 'clientCap' });
+  expect([await countClients(db), await listGroups(db)]).toEqual([0, []]);
+});
