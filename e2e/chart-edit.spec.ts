@@ -94,3 +94,22 @@ test('school: a form that was kept takes the default school of the time when it 
   await phone.tap('Save');
   await phone.expectPillars('chart', /己卯 乙亥$/);
 });
+
+test('dates: a visit and its follow-up are those of the final text, whatever keys led there', async ({ phone }) => {
+  await phone.signIn(client('성춘향'));
+  await phone.openClient('성춘향');
+  await phone.tap('New session');
+  await phone.row(/^Date and time/);
+  await phone.type('Date', '2020-11-\b\b\b03-02');
+  await phone.type('Time', '오후 9\b2시 반');
+  await phone.tap('Done');
+  await phone.row(/^Follow-up/);
+  await phone.type('Date', '2099-1\b05-06');
+  await phone.tap('Done');
+  await phone.type('Note', 'a');
+  await phone.tap('Save');
+  await phone.tab('Sessions');
+  await expect(phone.screen).toContainText(/2020-03-02.*2099-05-06/s);
+  await phone.row(/2020-03-02/);
+  await expect(phone.button("Date and time: 2020-03-02 14:30")).toBeVisible();
+});

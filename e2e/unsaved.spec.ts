@@ -126,3 +126,16 @@ test('unsaved: Save waits for a time that the form refuses, and the next hour ke
   await expect(part(phone, 'hero')).toContainText('Solar 1987-08-04');
   await phone.expectPillars('chart', '丁卯 丁未 乙酉 丙子');
 });
+
+test('unsaved: a school that is chosen there outlasts Back', async ({ phone }) => {
+  await phone.signIn();
+  await phone.tap('Add chart');
+  await phone.fillChart({ date: '681105', time: '2320' });
+  await part(phone, 'preview').click();
+  await phone.row('Another school gives another day or hour pillar');
+  await phone.drawer.getByTestId('school-chart').filter({ hasText: '乙亥' }).getByRole('button').click();
+  await phone.tap('Close');
+  await phone.tap('Back');
+  await phone.tap('Save');
+  await phone.expectPillars('chart', /己卯 乙亥$/);
+});

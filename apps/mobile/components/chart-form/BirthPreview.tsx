@@ -68,9 +68,9 @@ export function BirthPreview({ form: { id, person } }: { form: ClientForm }) {
           <Text tone="secondary" center dense>
             {person.problems.calendar ? t.paste.chooseCalendar : (person.problems.place ?? t.form.previewEmpty)}
           </Text>
-          <Text variant="caption" tone="secondary" center dense>
+          {!person.said && (<Text variant="caption" tone="secondary" center dense>
             {t.form.previewAnyDate}
-          </Text>
+          </Text>)}
         </Column>
       )}
     </Panel>
