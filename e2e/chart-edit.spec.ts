@@ -110,6 +110,6 @@ test('dates: a visit and its follow-up are those of the final text, whatever key
   await phone.tap('Save');
   await phone.tab('Sessions');
   await expect(phone.screen).toContainText(/2020-03-02.*2099-05-06/s);
-  await phone.row(/2020-03-02/);
-  await expect(phone.button("Date and time: 2020-03-02 14:30")).toBeVisible();
+  await phone.row(/No topic/);
+  await expect(phone.button('Date and time: 2020-03-02 14:30')).toBeVisible();
 });

@@ -68,9 +68,11 @@ export function BirthPreview({ form: { id, person } }: { form: ClientForm }) {
           <Text tone="secondary" center dense>
             {person.problems.calendar ? t.paste.chooseCalendar : (person.problems.place ?? t.form.previewEmpty)}
           </Text>
-          {!person.said && (<Text variant="caption" tone="secondary" center dense>
-            {t.form.previewAnyDate}
-          </Text>)}
+          {!person.said && (
+            <Text variant="caption" tone="secondary" center dense>
+              {t.form.previewAnyDate}
+            </Text>
+          )}
         </Column>
       )}
     </Panel>

@@ -1,3 +1,4 @@
+import { isSameSchool } from '@saju/engine';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { ChartPair } from '@/components/chart/ChartPair';
@@ -41,7 +42,8 @@ function SteppedChart({ form, typed }: { form: Form; typed: BirthPreview }) {
     const { school, termChoice } = shown.fields;
     // A longitude that the form refuses stays there to be corrected.
     const moved = JSON.stringify(placeOf(shown)) !== JSON.stringify(placeOf(typed));
-    change({ ...momentEntry(t, shown.fields, calendar), ...(moved && placeOf(shown)), school, termChoice });
+    change({ ...momentEntry(t, shown.fields, calendar), ...(moved && placeOf(shown)), termChoice });
+    if (!isSameSchool(school, typed.fields.school)) change({ school });
     store.setState({ saveAsked: !form.edited });
     goBack();
   };

@@ -44,7 +44,9 @@ test('"It was solar" takes the typed digits as the solar date, and can be put ba
   await readBirthAs(db, birth, 'solar');
   const { pillars, ...client } = await getClient(db, birth.id);
   expect(client).toMatchObject({ calendarInput: 'solar', solarBirthDate: '1987-07-15', birthTime: '10:00' });
-  expect([pillars.year, pillars.month, pillars.day, pillars.hour].map(pillarHanja).join(' ')).toBe('丁卯 丁未 乙丑 庚辰');
+  expect([pillars.year, pillars.month, pillars.day, pillars.hour].map(pillarHanja).join(' ')).toBe(
+    '丁卯 丁未 乙丑 庚辰',
+  );
   await readBirthAs(db, (await listDoubtfulBirths(db))[2], 'lunar');
   expect(await getClient(db, birth.id)).toEqual({ ...before, updatedAt: expect.any(String) });
 });

@@ -34,8 +34,7 @@ export function createChartForm(start: ClientEntry) {
     formControl,
     start,
     change,
-    type: (name: TextName, text: string) =>
-      change({ [name]: text, ...(name === 'time' && { timeUnknown: false }) }),
+    type: (name: TextName, text: string) => change({ [name]: text, ...(name === 'time' && { timeUnknown: false }) }),
 
     /** Fills the form from a message. If it cannot, it changes nothing and says why. */
     paste(t: Words, text: string, today: string, blank: () => ClientEntry): 'tooLong' | 'noBirth' | undefined {
