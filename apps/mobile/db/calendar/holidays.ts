@@ -23,5 +23,6 @@ export function replaceHolidays(db: Database, year: number, holidays: Holiday[])
 export async function listHolidays(db: Database, from: string, to: string): Promise<Holiday[]> {
   return decode(
     await db.all('SELECT date, names FROM holidays WHERE date BETWEEN $from AND $to ORDER BY date', { from, to }),
+    { names: 'json' },
   );
 }

@@ -82,7 +82,7 @@ export async function listClients(
     `SELECT ${CLIENT_ROW}, ${cursorColumn} FROM clients WHERE ${among} AND ${pastCursor} ${orderAndLimit}`,
     { ...params, ...clientRowParams(db), ...(to && { to }) },
   );
-  return pageOf<ClientRow>(decode(rows), page);
+  return pageOf<ClientRow>(decode(rows, { dayPillar: 'json', hasNamesake: 'flag' }), page);
 }
 
 /** The letters of the index under which there is a client. */

@@ -45,6 +45,7 @@ async function readMatches(db: Database, terms: Term[], unfinished: boolean, req
     ) ${orderAndLimit}`;
   return decode<Found>(
     await unlessAborted(db, request, (sql) => sql.all(source, { ...params, ...bound, ...clientRowParams(db) })),
+    { dayPillar: 'json', hasNamesake: 'flag' },
   );
 }
 

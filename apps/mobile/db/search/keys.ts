@@ -23,4 +23,3 @@ export const CLIENT_KEYS: Keys<Client> = {
 };
 
 export const SESSION_KEYS: Keys<Session> = { folded: foldedSession };
-export { signKey };

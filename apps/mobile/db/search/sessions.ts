@@ -35,6 +35,7 @@ async function readMatches(sql: Sql, where: Condition, request: SearchRequest) {
        FROM ${SHOWN_SESSIONS} AND ${pastCursor} AND ${where(bind)} ${orderAndLimit}`,
       { ...params, ...bound },
     ),
+    { dayPillar: 'json' },
   );
 }
 

@@ -42,7 +42,10 @@ export function putDraft(db: Database, draft: DraftInput): Promise<boolean> {
 }
 
 export async function getDraft(sql: Pick<Sql, 'all'>, id: string): Promise<Draft | null> {
-  return decode<Draft>(await sql.all('SELECT * FROM drafts WHERE id = $id', { id }))[0] ?? null;
+  return (
+    decode<Draft>(await sql.all('SELECT * FROM drafts WHERE id = $id', { id }), { fields: 'json', seen: 'json' })[0] ??
+    null
+  );
 }
 
 /** What an editor has seen: the stored stamps, but for the draft's texts those that they were written over. */

@@ -42,7 +42,7 @@ export async function readRecords<Kind extends RecordKind>(
     { ids: JSON.stringify(ids) },
   );
   if ('ownerId' in schemaOf(kind).shape) for (const row of rows) row.ownerId = sql.accountId;
-  return decode(rows);
+  return decode<Records[RecordKind]>(rows) as Records[Kind][];
 }
 
 /** Inserts or replaces any number of records in one statement. */

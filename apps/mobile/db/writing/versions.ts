@@ -47,6 +47,7 @@ export async function readChanges(sql: Reader, kind: RecordKind, ids: string[]):
       kind,
       ids: JSON.stringify(ids),
     }),
+    { envelope: 'json', marker: 'json' },
   );
   const records = await readRecords(
     sql,
@@ -114,7 +115,7 @@ export async function readUnread(sql: Reader, condition: string, ids?: string[])
     `SELECT envelope FROM versions WHERE kind = '${UNREAD}' AND ${condition}`,
     ids ? { ids: JSON.stringify(ids) } : {},
   );
-  return decode<{ envelope: Change }>(rows).map(({ envelope }) => envelope);
+  return decode<{ envelope: Change }>(rows, { envelope: 'json' }).map(({ envelope }) => envelope);
 }
 
 export async function writeUnread(tx: Transaction, changes: Change[], queue: boolean): Promise<void> {

@@ -1,5 +1,4 @@
-import { withCommas as number } from '../format';
-import { both, plural } from './table';
+import { both, plural, withCommas as number } from './table';
 
 /** A file that meets clients who are here already. */
 export const importAgain = {

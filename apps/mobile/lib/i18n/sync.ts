@@ -1,5 +1,4 @@
-import { withCommas } from '../format';
-import { both, plural } from './table';
+import { both, plural, withCommas } from './table';
 
 export const sync = {
   stopped: both('동기화를 마치지 못함', 'Sync did not finish'),
