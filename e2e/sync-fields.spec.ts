@@ -157,7 +157,7 @@ test('sync: a note whose client is gone for good is shown, and moves to another 
   await phone.tap('Move to a client');
   await phone.drawer.getByTestId('client').click();
   await expect(phone.screen).not.toContainText('Notes without a client');
-  await phone.openClient('성춘향');
+  await phone.openSessions('성춘향');
   await expect(phone.screen.getByTestId('session')).toContainText('주인 없는 글');
 });
 
