@@ -1,4 +1,4 @@
-// The fixtures were written by release 1.0.0 itself, one set on each store. Every later release must open them.
+// The fixtures were written by the releases themselves, 1.0.0's on each store. Every later release must open them.
 import { afterEach, describe, expect, test } from 'bun:test';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -10,8 +10,10 @@ import { administer, cleanUp, databaseOf, newFolder, newStore, STORES } from './
 
 afterEach(cleanUp);
 
-const fixture = (store, kind) =>
-  Buffer.from(Bun.gunzipSync(readFileSync(join(import.meta.dir, `fixtures/1.0.0/${store.toLowerCase()}.${kind}.gz`))));
+const fixture = (store, kind, release = '1.0.0') =>
+  Buffer.from(
+    Bun.gunzipSync(readFileSync(join(import.meta.dir, `fixtures/${release}/${store.toLowerCase()}.${kind}.gz`))),
+  );
 const nextDay = () => START_MS + 86_400_000;
 
 /** `held` is what 1.0.0 answered for the account. */
@@ -37,7 +39,29 @@ async function expectWhole(settings, api, phone, held) {
   expect((await phone.notes()).slice(1)).toEqual(['포장이사는 2월에*', '포장이사는 4월에']);
 }
 
+/** The account has a full bin, a rival and a conflict. */
+async function expectSecondWhole(settings) {
+  const phone = await signIn(await serve(settings, () => Date.UTC(2026, 6, 1)), 'hana@example.com');
+  const { changes, lastPulledAt } = JSON.parse(fixture('SQLite', 'json', '2.0.0'));
+  expect(changes.filter(({ record }) => record.binnedAt)).toHaveLength(4);
+  expect((await phone.push(changes)).rejected).toEqual([]);
+  expect(await phone.pull()).toMatchObject({ changes, lastPulledAt });
+}
+
+test('a database of 2.0.0 opens whole, and is not changed by its own records', async () => {
+  const settings = await newStore();
+  writeFileSync(join(settings.DATA_DIR, 'server.db'), fixture('SQLite', 'db', '2.0.0'));
+  await expectSecondWhole(settings);
+});
+
 describe.each(STORES)('on %s', (store) => {
+  test('a backup of 2.0.0 is restored whole', async () => {
+    const [settings, file] = [await newStore(store), join(newFolder(), 'saju.backup')];
+    writeFileSync(file, fixture('SQLite', 'backup', '2.0.0'));
+    expect(await launch(settings, ['restore', file]).ended).toEqual({ status: 0, output: 'Accounts restored: 1\n' });
+    await expectSecondWhole(settings);
+  });
+
   test('a database of 1.0.0 opens whole, with its epoch and its sign-ins', async () => {
     const settings = await newStore(store);
     if (store === 'SQLite') writeFileSync(join(settings.DATA_DIR, 'server.db'), fixture(store, 'db'));

@@ -4,13 +4,19 @@ export function createLedger() {
   const ledger = {
     /** By `id field`: each value, with the one that was on the screen and the save's time. */
     writes: new Map(),
-    /** Texts and births that were on the screen when they were replaced, dismissed or deleted. */
+    /** Values that were on the screen when they were replaced, dismissed or deleted. */
     dropped: new Set(),
-    /** Those that were on the screen when they went to the bin. */
-    binned: new Set(),
-    /** Records that were deleted, by themselves or with their client. They may come back as a stale phone had them. */
-    deleted: new Set(),
-    deletedAlone: new Set(),
+    /** Every client, session, group and phrase that was made. */
+    made: new Set(),
+    /** Each deletion and each move to the bin: the record's `id`, its family's `ids`, and the `tokens` on the screen. */
+    deletions: [],
+    binnings: [],
+    /** By each text, the ids of its record and of that one's client. */
+    homes: new Map(),
+    /** Records that were taken out of the bin, that took in another's session, and that were merged away. */
+    restored: new Set(),
+    grown: new Set(),
+    merged: new Set(),
     followUps: new Set(['null false']),
     next: () => ++count,
     newText: () => `<${ledger.next()}>`,

@@ -1,12 +1,7 @@
 import { rereadUnknown } from '@/db/sync/inbox';
 
-const KINDS = { group: 'laterGroup', member: 'laterMember' };
-
-function rename(change, kinds, from, to) {
-  change.kind = kinds[change.kind] ?? change.kind;
-  // Every kind that a later release adds has an id.
-  if (change.kind === KINDS.member) change.record.id = `${change.record.groupId}:${change.record.clientId}`;
-  if (change.kind === 'member') delete change.record.id;
+function rename(change, [fromKind, from], [toKind, to]) {
+  if (change.kind === fromKind) change.kind = toKind;
   for (const fields of [change.record, change.stamps, change.life?.saw]) {
     if (!fields) continue;
     delete fields[to];
@@ -15,25 +10,24 @@ function rename(change, kinds, from, to) {
   }
 }
 
-/** A release that has never heard of groups, memberships or the standing note: they reach it under other names. */
+const NAMES = ['phrase', 'standingNote'];
+const LATER = ['laterPhrase', 'laterNote'];
+
+/** A release that has never heard of phrases or the standing note: they reach it under other names. */
 export function olderRelease() {
-  const back = Object.fromEntries(Object.entries(KINDS).map(([kind, later]) => [later, kind]));
   let isUpdated = false;
   return {
-    pulls: ({ changes }) =>
-      isUpdated || changes.forEach((change) => rename(change, KINDS, 'standingNote', 'laterNote')),
-    pushes: ({ changes }) =>
-      isUpdated || changes.forEach((change) => rename(change, back, 'laterNote', 'standingNote')),
+    pulls: ({ changes }) => isUpdated || changes.forEach((change) => rename(change, NAMES, LATER)),
+    pushes: ({ changes }) => isUpdated || changes.forEach((change) => rename(change, LATER, NAMES)),
     /** Learns the names, with no network. */
     async update(db) {
       isUpdated = true;
       await db.exclusively(async (sql) => {
-        await sql.run(`UPDATE versions SET history = json_remove(history, '$.stamps.standingNote')`);
-        await sql.run(`UPDATE versions SET history = json_remove(history, '$.record.id') WHERE id LIKE 'laterMember%'`);
-        for (const [later, name] of Object.entries({ ...back, laterNote: 'standingNote' })) {
+        await sql.run(`UPDATE versions SET envelope = json_remove(envelope, '$.stamps.standingNote')`);
+        for (const [index, later] of LATER.entries()) {
           await sql.run(
-            'UPDATE versions SET id = replace(id, $later, $name), history = replace(history, $later, $name)',
-            { later, name },
+            'UPDATE versions SET id = replace(id, $later, $name), envelope = replace(envelope, $later, $name)',
+            { later, name: NAMES[index] },
           );
         }
       });

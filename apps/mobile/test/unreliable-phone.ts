@@ -12,8 +12,8 @@ import { newStorage } from './sqlite';
  * rewrite what it pushes and pulls.
  */
 export async function unreliablePhone({ fake, clock, newId, strays }, release = { pushes() {}, pulls() {} }) {
-  const storage = newStorage();
-  const phone = { db: null, editor: null, skewMs: 0, isOffline: false };
+  const storage = newStorage({ hasFts5: false });
+  const phone = { db: null, editor: null, drafts: new Map(), skewMs: 0, isOffline: false };
   let account, syncOnce, running, held, wake;
 
   async function launch() {
@@ -71,6 +71,11 @@ export async function unreliablePhone({ fake, clock, newId, strays }, release = 
       do await network.step();
       while (held);
     },
+    /** Every push is lost on its way, and all else arrives. */
+    async syncWithoutPush() {
+      do await (held?.request.path === '/sync/push' ? network.lose() : network.step());
+      while (held);
+    },
     /** Stops with a pulled page on its way back. */
     async syncUpToPage() {
       do await network.step();
@@ -82,6 +87,10 @@ export async function unreliablePhone({ fake, clock, newId, strays }, release = 
       if (!reply && request.path === '/sync/push') strays.push(deliver);
       await runOn(() => reject(networkError()));
     },
+    /** A sync goes on after a request that failed. */
+    async loseAll() {
+      while (held) await network.lose();
+    },
     /** The server will refuse one record of the next push. */
     async spoil(choice) {
       if (!held) await runOn(start);
@@ -92,12 +101,12 @@ export async function unreliablePhone({ fake, clock, newId, strays }, release = 
     goOnline: () => (phone.isOffline = false),
     setClock: (choice) => (phone.skewMs = [0, 1, -1, 5000, -5000, 86_400_000, -86_400_000, 3e10][choice % 8]),
     async restart() {
-      await network.lose();
+      await network.loseAll();
       await phone.db.close();
       await launch();
     },
     async signOutAndIn() {
-      await network.lose();
+      await network.loseAll();
       const isKept = await hasUnsent(phone.db);
       await phone.db.close();
       if (!isKept) await storage.remove(databaseName(phone.db.accountId));

@@ -6,6 +6,10 @@ import { newDevice } from '@/test/device';
 import { NO_CODE_LIMITS } from '@/test/network';
 import { openTestDatabase, PRACTITIONER } from '@/test/records';
 import { eraseAllDatabases, newStorage } from '@/test/sqlite';
+import { listBin } from '../bin/bin-lists';
+import { restoreFromBin } from '../bin/bin';
+import { listOrphans } from '../sync/orphans';
+import { listRivals } from '../sync/rivals';
 import { listClients } from '../clients/client-list';
 import { changeClient, getClient } from '../clients/clients';
 import { listGroups } from '../groups/groups';
@@ -24,7 +28,7 @@ afterEach(eraseAllDatabases);
 
 const ACCOUNT = { ...PRACTITIONER, id: 'fa4e0000-0000-4000-8000-000000000002' };
 
-// The fixtures were written by release 1.0.0's own code. They are never made again: every later version must open them.
+// The fixtures were written by the code of releases 1.0.0 and 2.0.0. They are never made again: every later version must open them.
 const fixture = (name) => gunzipSync(readFileSync(require.resolve(`../../test/fixtures/${name}.gz`)));
 
 function storageWith(name) {
@@ -110,7 +114,44 @@ test('upgraded in the middle of its work, it sends its saves, refusals and draft
   }
 });
 
-test('once migrated it has the schema of a new database', async () => {
+test('a database of the second format keeps its unsent work, drafts and bin, and settles them by today’s rules', async () => {
+  const now = () => Date.UTC(2026, 5, 2);
+  const fake = createFakeApi({ now, codeLimits: NO_CODE_LIMITS });
+  const upgraded = await newDevice(fake, { now, storage: storageWith('device-2.db') });
+  fake.restore(new Map(JSON.parse(fixture('device-2-server.json').toString())));
+  const { db, api, sync } = upgraded;
+  await db.write('device', async (tx) => writeState(tx, { epoch: (await api.pull({})).epoch }));
+  const inBin = async (device) => (await listBin(device.db, '')).items.map(({ name, about }) => about ?? name).sort();
+  expect(await inBin(upgraded)).toEqual(['방자', '옛 모임', '월매', '향단', '휴지통의 상담']);
+  expect(await readProgress(db)).toMatchObject({ pending: 6, drafts: 2 });
+
+  await sync();
+  const other = await newDevice(fake);
+  await other.sync();
+  for (const device of [upgraded, other]) {
+    expect(await inBin(device)).toEqual(['옛 모임', '월매', '향단', '휴지통의 상담']);
+    expect(await listOrphans(device.db)).toMatchObject([{ name: '변학도', text: '못 본 상담' }]);
+    const [, { id }] = (await listClients(device.db, 'name')).items;
+    expect(await getClient(device.db, id)).toMatchObject({ phone: '010-0000-2222', standingNote: '이쪽 메모' });
+    expect(await listRivals(device.db, id)).toMatchObject([{ lost: { standingNote: '저쪽 메모' } }]);
+  }
+
+  for (const { id, client, draft, seen } of await openDrafts(db)) {
+    await saveSession(db, { id, clientId: client.id, ...draft.fields }, seen);
+  }
+  for (const { kind, id } of (await listBin(db, '')).items) await restoreFromBin(db, kind, id);
+  await sync();
+  await other.sync();
+  const sessions = await other.db.all('SELECT note, conflictCopy FROM sessions WHERE shown ORDER BY note');
+  expect(sessions.map(({ note, conflictCopy }) => note + (conflictCopy ? '*' : ''))).toEqual([
+    ...['못 본 상담', '방자의 새 상담', '안 보냄 고침', '월매의 상담 고침', '초안 쓰는 중', '충돌 이쪽', '충돌 저쪽*'],
+    ...['향단의 상담', '휴지통 고객의 초안', '휴지통의 상담'],
+  ]);
+  expect(await listGroups(other.db)).toMatchObject([{ memberCount: 2 }, { memberCount: 2 }]);
+});
+
+test.each(['device-1.db', 'device-2.db'])('once migrated, %s has the schema of a new database', async (name) => {
   const schemaOf = (db) => db.all('SELECT name, sql FROM sqlite_schema ORDER BY name');
-  expect(await schemaOf(await openFirstFormat())).toEqual(await schemaOf(await openTestDatabase()));
+  const db = await openTestDatabase({ storage: storageWith(name), practitioner: ACCOUNT });
+  expect(await schemaOf(db)).toEqual(await schemaOf(await openTestDatabase()));
 });

@@ -29,15 +29,6 @@ export function createPairIndex(sql: Sql): Promise<void> {
     CREATE TRIGGER pairsRemoved AFTER DELETE ON sessions BEGIN ${markStale('old', searchText('old'))} END;`);
 }
 
-/** Empties the index, where there is one, and leaves every session to be indexed again. */
-export async function resetPairIndex(sql: Sql): Promise<void> {
-  if (!(await sql.first(`SELECT 1 FROM sqlite_schema WHERE name = 'pairs'`))) return;
-  await sql.exec(`
-    INSERT INTO pairs (pairs) VALUES ('delete-all');
-    DELETE FROM stalePairs;
-    INSERT INTO stalePairs SELECT seq, NULL FROM sessions;`);
-}
-
 const SPACE = 32;
 const isSyllable = (unit: number) => unit >= 0xac00 && unit <= 0xd7a3;
 
@@ -57,7 +48,7 @@ function tokenOf(pair: number): string {
   return token;
 }
 
-/** Each distinct pair within a word, or of syllables across spaces. Changing this takes `resetPairIndex`. */
+/** Each distinct pair within a word, or of syllables across spaces. Changing this takes a migration that empties the index. */
 function pairsOf(text: string): number[] {
   const pairs = new Set<number>();
   let first = 0;
