@@ -2,6 +2,7 @@ import { type ErrorBoundaryProps, SplashScreen, Stack } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { AppLock } from '@/components/lock/AppLock';
 import { Frame } from '@/components/shell/Frame';
+import { Place } from '@/components/shell/Place';
 import { Scene } from '@/components/shell/Scene';
 import { CannotOpen, Crashed } from '@/components/shell/Trouble';
 import { useStackOptions } from '@/components/shell/use-stack-options';
@@ -17,9 +18,21 @@ function Routes() {
   const { practice, practitioner, expired, failure } = useAccount();
   const options = useStackOptions();
   const isOpen = practice !== null && practitioner !== null;
-  if (failure) return <CannotOpen failure={failure} />;
+  if (failure)
+    return (
+      <Place>
+        <CannotOpen failure={failure} />
+      </Place>
+    );
   return (
-    <Stack screenLayout={(screen) => <Scene {...screen} />} screenOptions={options}>
+    <Stack
+      screenLayout={(screen) => (
+        <Place wide={screen.route.name === '(practice)'}>
+          <Scene {...screen} />
+        </Place>
+      )}
+      screenOptions={options}
+    >
       <Stack.Protected guard={isOpen}>
         <Stack.Screen name="(practice)" />
       </Stack.Protected>
@@ -52,7 +65,9 @@ export default function RootLayout() {
 export function ErrorBoundary(props: ErrorBoundaryProps) {
   return (
     <Frame>
-      <Crashed {...props} />
+      <Place>
+        <Crashed {...props} />
+      </Place>
     </Frame>
   );
 }

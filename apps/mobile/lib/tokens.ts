@@ -3,8 +3,11 @@ export const radius = { xs: 8, sm: 12, field: 16, panel: 20, card: 24, drawer: 2
 
 /** The smallest thing a thumb is asked to hit. */
 export const TOUCH_TARGET = 44;
-/** On a tablet or in a desktop browser the app is a centred column of this width. */
+/** In a wide window a plain screen is a centred column of this width. */
 export const COLUMN_WIDTH = 600;
+/** The tab bar stands at the side as a rail in a window this wide, and the list stands beside a client. */
+export const RAIL = { from: 720, width: 80 } as const;
+export const SIDE_LIST = { from: 1100, width: 310 } as const;
 /** The choices of Text size. Each multiplies the system's, as far as the most. */
 export const TEXT_SIZES = { usual: 1, large: 1.12, larger: 1.25, largest: 1.5 } as const;
 export type TextSize = keyof typeof TEXT_SIZES;

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { useMemo } from 'react';
+import { Desk, OnDesk } from '@/components/shell/Desk';
 import { Scene } from '@/components/shell/Scene';
 import { useStackOptions } from '@/components/shell/use-stack-options';
 import { Later } from '@/components/ui/Later';
@@ -25,7 +26,15 @@ export default function PracticeLayout() {
       <Later>
         <PlannedVisits />
       </Later>
-      <Stack screenLayout={(screen) => <Scene {...screen} />} screenOptions={options}>
+      <Stack
+        layout={(stack) => <Desk {...stack} />}
+        screenLayout={(screen) => (
+          <OnDesk name={screen.route.name}>
+            <Scene {...screen} />
+          </OnDesk>
+        )}
+        screenOptions={options}
+      >
         <Stack.Screen name="(tabs)" />
         {/* One editor a text: a second, opened on the same text, would overwrite what the first saved. */}
         <Stack.Screen name="session/[id]" dangerouslySingular />

@@ -1,24 +1,10 @@
-import { router } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
-import { Gradient } from '@/components/ui/Card';
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { themedStyles, useTheme } from '@/components/ui/theme';
-import { Touchable } from '@/components/ui/Touchable';
-import type { Words } from '@/lib/i18n';
+import { useTheme } from '@/components/ui/theme';
 import { radius, space } from '@/lib/tokens';
-import { tappedDay } from '@/store/calendar/calendar';
-import { useWords } from '@/store/preferences';
-
-const TABS: { name: string; title: (t: Words) => string; icons: [idle: IconName, chosen: IconName] }[] = [
-  { name: '(clients)/index', title: (t) => t.clients.title, icons: ['people-outline', 'people'] },
-  { name: 'calendar', title: (t) => t.calendar.title, icons: ['calendar-outline', 'calendar'] },
-  { name: 'search', title: (t) => t.search.title, icons: ['search-outline', 'search'] },
-  { name: 'more', title: (t) => t.account.more, icons: ['ellipsis-horizontal-outline', 'ellipsis-horizontal'] },
-];
+import { AddChart, Tab, TABS } from './Tabs';
 
 const BAR = 62;
 /** How far the swell around the centre button rises above the bar, and half its width. */
@@ -35,38 +21,22 @@ function outline(width: number, height: number): string {
   return `M-1 ${height + 1} V${top + CORNER} Q-1 ${top} ${CORNER} ${top} ${swell} H${width - CORNER} Q${width + 1} ${top} ${width + 1} ${top + CORNER} V${height + 1} Z`;
 }
 
-function addChart() {
-  const date = tappedDay();
-  router.push(date ? `/client/new?date=${date}` : '/client/new');
-}
-
-/** Four tabs on a curved bar. "Add chart" rises from its middle, with the day that is tapped in Calendar. */
+/** Four tabs on a curved bar. "Add chart" rises from its middle. */
 export function TabBar({ state, navigation }: BottomTabBarProps) {
-  const t = useWords();
   const insets = useSafeAreaInsets();
-  const styles = useStyles();
   const { colors, width } = useTheme();
   const current = state.routes[state.index]?.name;
   const height = RISE + BAR + insets.bottom;
 
-  const tabs = TABS.map(({ name, title, icons }) => {
-    const chosen = name === current;
-    return (
-      <Touchable
-        key={name}
-        role="tab"
-        aria-selected={chosen}
-        onPress={() => navigation.navigate(name)}
-        style={styles.tab}
-      >
-        <Icon name={icons[chosen ? 1 : 0]} size={23} tone={chosen ? 'accent' : 'muted'} />
-        <Text variant="micro" tone={chosen ? 'accent' : 'muted'} dense numberOfLines={1}>
-          {title(t)}
-        </Text>
-        <View style={[styles.dot, chosen && { backgroundColor: colors.accent }]} />
-      </Touchable>
-    );
-  });
+  const tabs = TABS.map((tab) => (
+    <Tab
+      key={tab.name}
+      tab={tab}
+      chosen={tab.name === current}
+      onPress={() => navigation.navigate(tab.name)}
+      style={styles.tab}
+    />
+  ));
 
   return (
     <View role="navigation" style={[styles.bar, { height, paddingBottom: insets.bottom }]}>
@@ -80,25 +50,16 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
         <View style={styles.tab} />
         {tabs.slice(2)}
       </View>
-      <Touchable onPress={addChart} style={styles.add}>
-        <Gradient kind="strong" style={styles.plus}>
-          <Icon name="add" size={30} tone="onPrimary" />
-        </Gradient>
-        <Text variant="micro" tone="muted" dense numberOfLines={1}>
-          {t.form.add}
-        </Text>
-      </Touchable>
+      <AddChart style={styles.add} />
     </View>
   );
 }
 
-const useStyles = themedStyles(() => ({
+const styles = StyleSheet.create({
   // Only the rim overlaps the screen above, so that the button never lies over another.
   bar: { marginTop: -RIM, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   ground: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   tabs: { height: BAR, flexDirection: 'row' },
-  tab: { flex: 1, alignItems: 'center', paddingTop: 10, gap: 2 },
-  dot: { width: 4, height: 4, borderRadius: radius.pill },
-  add: { position: 'absolute', top: RIM, alignSelf: 'center', alignItems: 'center', gap: 1 },
-  plus: { width: 52, height: 52, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
-}));
+  tab: { flex: 1 },
+  add: { position: 'absolute', top: RIM, alignSelf: 'center' },
+});

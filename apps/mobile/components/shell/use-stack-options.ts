@@ -4,12 +4,13 @@ import { useTheme } from '@/components/ui/theme';
 import { TRANSITION_MS } from '@/lib/tokens';
 
 export function useStackOptions(): ComponentProps<typeof Stack>['screenOptions'] {
+  const { colors, desk } = useTheme();
   return {
     headerShown: false,
-    animation: 'slide_from_right',
+    animation: desk ? 'none' : 'slide_from_right',
     animationDuration: TRANSITION_MS,
     // From iOS 26 a swipe anywhere would go back, also across an editor's text. The edge still does.
     fullScreenGestureEnabled: false,
-    contentStyle: { backgroundColor: useTheme().colors.page },
+    contentStyle: { backgroundColor: colors.page },
   };
 }

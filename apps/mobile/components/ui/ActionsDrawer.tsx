@@ -49,7 +49,7 @@ export function ActionsDrawer({ title, onClose, actions, deletion, startAt }: Pr
     action.onPress();
   };
   return (
-    <Drawer title={step?.heading ?? step?.title ?? title} tall={step?.tall} onClose={onClose}>
+    <Drawer title={step?.heading ?? step?.title ?? title} tall={step?.tall} menu={!step} onClose={onClose}>
       {step?.form ?? (
         <Scroll style={{ gap: 0 }}>
           {rows.map((row) => (

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Cover } from '@/components/lock/Cover';
 import { isSecondTap } from '@/lib/platform/second-tap';
@@ -11,7 +11,7 @@ import { Rise } from './Rise';
 import { NOT_SCROLLING, RevealContext } from './Scroll';
 import { Row } from './Flex';
 import { Text } from './Text';
-import { themedStyles } from './theme';
+import { Pane, themedStyles, useTheme } from './theme';
 
 interface Props {
   title: string;
@@ -19,16 +19,22 @@ interface Props {
   children: ReactNode;
   /** Takes the whole height, for a list that is searched. */
   tall?: boolean;
+  /** It holds only rows to choose from, so as a dialog it is narrow. */
+  menu?: boolean;
 }
 
+const MENU_WIDTH = 400;
+
 /**
- * A panel that rises from the bottom, shown for as long as it is rendered. iOS cannot present one while another is leaving,
- * so a drawer that leads to a question changes its own content.
+ * A panel that rises from the bottom, or a dialog in a wide window, shown for as long as it is rendered. iOS cannot present
+ * one while another is leaving, so a drawer that leads to a question changes its own content.
  */
-export function Drawer({ title, onClose, children, tall }: Props) {
+export function Drawer({ title, onClose, children, tall, menu }: Props) {
   const t = useWords();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { desk } = useTheme();
+  const width = Math.min(useWindowDimensions().width, desk && menu ? MENU_WIDTH : COLUMN_WIDTH);
   const covered = useCovered();
   return (
     <Modal
@@ -49,16 +55,19 @@ export function Drawer({ title, onClose, children, tall }: Props) {
           onPress={(event) => isSecondTap(event) || onClose()}
           style={StyleSheet.absoluteFill}
         />
-        <Rise style={[styles.drawer, tall && styles.tall, { paddingBottom: insets.bottom }]}>
+        <Rise
+          still={desk}
+          style={[styles.drawer, tall && styles.tall, { width, paddingBottom: desk ? 0 : insets.bottom }]}
+        >
           <Row spread style={styles.header}>
             <Text role="heading" variant="title" numberOfLines={3}>
               {title}
             </Text>
             <IconButton icon="close" label={t.common.close} onPress={onClose} />
           </Row>
-          <View style={tall ? styles.tall : styles.body}>
+          <Pane width={width} style={[styles.body, tall && styles.tall]}>
             <RevealContext value={NOT_SCROLLING}>{children}</RevealContext>
-          </View>
+          </Pane>
         </Rise>
       </KeyboardAvoidingView>
       {covered && <Cover />}
@@ -66,20 +75,18 @@ export function Drawer({ title, onClose, children, tall }: Props) {
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
-  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.scrim },
+const useStyles = themedStyles(({ colors, desk }) => ({
+  scrim: { flex: 1, justifyContent: desk ? 'center' : 'flex-end', alignItems: 'center', backgroundColor: colors.scrim },
   drawer: {
-    width: '100%',
-    maxWidth: COLUMN_WIDTH,
     flexShrink: 1,
     borderTopLeftRadius: radius.drawer,
     borderTopRightRadius: radius.drawer,
     borderWidth: 1,
-    borderBottomWidth: 0,
+    ...(desk ? { borderRadius: radius.drawer, marginBottom: space.xl, overflow: 'hidden' } : { borderBottomWidth: 0 }),
     borderColor: colors.line,
     backgroundColor: colors.page,
   },
   tall: { flex: 1 },
-  body: { flexShrink: 1 },
+  body: { flexShrink: 1, maxWidth: '100%' },
   header: { paddingHorizontal: space.gutter, paddingTop: space.lg, paddingBottom: space.xs },
 }));

@@ -1,11 +1,11 @@
 import { createContext, type ReactNode, use, useMemo } from 'react';
-import { StyleSheet, type TextStyle, useColorScheme, useWindowDimensions } from 'react-native';
+import { StyleSheet, type TextStyle, useColorScheme, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useTextScale } from '@/lib/platform/text-scale';
 import {
-  COLUMN_WIDTH,
   MAX_TEXT_SCALE,
   type Palette,
   palettes,
+  RAIL,
   type Scheme,
   space,
   TEXT_SIZES,
@@ -21,10 +21,12 @@ export interface Theme {
   scale: number;
   /** Text is large enough that things which share a line should take one each. */
   large: boolean;
-  /** A phone as narrow as 320 points. */
+  /** A phone, or a pane, as narrow as 320 points. */
   narrow: boolean;
-  /** The width between a screen's side margins. */
+  /** The width between the side margins of the screen, or of the nearest `Pane`. */
   width: number;
+  /** The window is a tablet's or a computer's: it has a rail, and drawers are dialogs. */
+  desk: boolean;
 }
 
 const ThemeContext = createContext<Theme>({
@@ -34,7 +36,10 @@ const ThemeContext = createContext<Theme>({
   large: false,
   narrow: false,
   width: 0,
+  desk: false,
 });
+
+const measures = (outer: number) => ({ width: outer - 2 * space.gutter, narrow: outer < 360 });
 
 export function ThemeProvider({ children }: { children: ReactNode }) {
   const chosen = usePreferences((preferences) => preferences.scheme);
@@ -42,15 +47,44 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   const scheme = chosen === 'system' ? system : chosen;
   const textSize = usePreferences((preferences) => preferences.textSize);
   const scale = Math.min(Math.max(useTextScale(), 1) * TEXT_SIZES[textSize], MAX_TEXT_SCALE);
-  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * space.gutter;
+  const { width } = useWindowDimensions();
   const theme = useMemo(
-    () => ({ scheme, colors: palettes[scheme], scale, large: scale > 1.25, narrow: width < 320, width }),
+    () => ({
+      scheme,
+      colors: palettes[scheme],
+      scale,
+      large: scale > 1.25,
+      desk: width >= RAIL.from,
+      ...measures(width),
+    }),
     [scheme, scale, width],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 
 export const useTheme = () => use(ThemeContext);
+
+interface PaneProps extends ViewProps {
+  /** With its side margins. */
+  width: number;
+}
+
+/** A part of the window. What stands in it lays itself out as on a screen of that width, from the first frame. */
+export function Pane({ width, style, ...props }: PaneProps) {
+  const around = useTheme();
+  const theme = useMemo(() => {
+    const own = measures(width);
+    return own.width === around.width ? around : { ...around, ...own };
+  }, [around, width]);
+  return (
+    <ThemeContext value={theme}>
+      <View style={[{ width }, style]} {...props} />
+    </ThemeContext>
+  );
+}
+
+/** The whole width of the screen, or of the nearest `Pane`, to be shared among panes. */
+export const useRoom = () => useTheme().width + 2 * space.gutter;
 
 /** A hook for a style sheet that depends on the theme; each sheet is built once per theme. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build: (theme: Theme) => Styles) {

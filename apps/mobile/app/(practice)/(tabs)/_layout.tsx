@@ -1,11 +1,13 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { Scene } from '@/components/shell/Scene';
 import { TabBar } from '@/components/shell/TabBar';
+import { useTheme } from '@/components/ui/theme';
 
 export default function TabsLayout() {
+  const { desk } = useTheme();
   return (
     <Tabs
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => !desk && <TabBar {...props} />}
       screenLayout={(screen) => <Scene {...screen} />}
       screenOptions={{ headerShown: false }}
     >
