@@ -73,24 +73,101 @@ test('sync: a device that stays open gets a new client within 30 s, even with a 
   await expect(other.screen).toContainText('You have an unfinished note');
 });
 
-test('sync: a client deleted on one device and edited on the other comes back whole, with a notice', async ({
+test('deleting: a client stays deleted, and the note that the deleter never saw moves to another', async ({
   phone,
   other,
 }) => {
-  const account = await apart(phone, other, group('춘향이네', [chunhyang]));
+  const account = await apart(phone, other, client('이몽룡'), group('춘향이네', [chunhyang]));
   await phone.openClient('성춘향');
   await phone.deleteFrom('Client actions');
   await editChart(other, 'Phone (optional)', '010-0000-1234');
+  await other.openClient('성춘향');
+  await other.writeSession('취업', '못 본 글');
+  await other.tap('Back');
   await meet(phone, other);
-  await expect.poll(() => account.records('session')).toMatchObject([{ note: '처음 쓴 글' }]);
+  for (const device of [phone, other]) await expect(device.screen.getByTestId('client')).toHaveText([/이몽룡/]);
+
+  await phone.row(/성춘향.*Note without a client/);
+  await expect(phone.drawer).toContainText('못 본 글');
+  await phone.tap('Move to a client');
+  await phone.drawer.getByTestId('client').click();
+  await expect(phone.screen).not.toContainText('without a client');
+  await phone.openSessions('이몽룡');
+  await expect(phone.screen.getByTestId('session')).toContainText('못 본 글');
+  expect(await account.records('client')).toMatchObject([{ name: '이몽룡' }, { deletedAt: expect.any(String) }]);
+});
+
+test('deleting: an editor that is open on a deleted client saves a note without a client', async ({ phone, other }) => {
+  const account = await apart(phone, other, client('이몽룡'));
+  await other.openClient('성춘향');
+  await other.tap('New session');
+  await other.type('Note', '쓰던 글');
+  await phone.openClient('성춘향');
+  await phone.deleteFrom('Client actions');
   await phone.syncNow();
-  for (const device of [phone, other]) {
-    await expect(device.screen).toContainText('brought back');
-    await device.tap('OK');
-    await expect(device.screen).not.toContainText('brought back');
-    await device.openClient('성춘향');
-    for (const name of ['Sessions 1', 'Groups 1']) await expect(device.page.getByRole('tab', { name })).toBeVisible();
-  }
+  const pulled = other.page.waitForResponse(/\/account/);
+  await other.reconnect();
+  await pulled;
+  await other.tap('Save');
+  await expect
+    .poll(() => account.records('session'))
+    .toContainEqual(expect.objectContaining({ note: '쓰던 글', formerName: '성춘향' }));
+  await other.killAndRelaunch();
+  await expect(other.screen.getByTestId('client')).toHaveText([/이몽룡/]);
+  await other.row(/성춘향.*Note without a client/);
+  await expect(other.drawer).toContainText('쓰던 글');
+});
+
+test('kept: two phone numbers for one client are both shown, and both can be kept', async ({ phone, other }) => {
+  const account = await apart(phone, other);
+  await editChart(phone, 'Phone (optional)', '010-0000-1111');
+  await editChart(other, 'Phone (optional)', '010-0000-2222');
+  await meet(phone, other);
+  await phone.openClient('성춘향');
+  await expect(phone.screen).toContainText(/different phone numbers.*010-0000-2222.*010-0000-1111/);
+  await phone.tap('Keep both');
+  await expect.poll(() => account.records('client')).toMatchObject([{ phone: '010-0000-2222, 010-0000-1111' }]);
+  await expect(phone.screen).not.toContainText('different phone numbers');
+});
+
+test('kept: a draft for a client who was binned elsewhere is offered, and saving it brings her back', async ({
+  phone,
+  other,
+}) => {
+  const account = await apart(phone, other, client('이몽룡'));
+  await other.openClient('성춘향');
+  await other.tap('New session');
+  await other.field('Note').fill('쓰다 만 글');
+  await expect(other.screen).toContainText('Draft kept');
+  await other.killAndRelaunch();
+  await phone.openClient('성춘향');
+  await phone.tap('Client actions');
+  await phone.tap('Delete');
+  await phone.row(/bin/i);
+  await meet(phone, other);
+  await expect(other.screen.getByTestId('client')).toHaveText([/이몽룡/]);
+  await other.tap('Continue');
+  await other.tap('Save');
+  await expect
+    .poll(() => account.records('client'))
+    .not.toContainEqual(expect.objectContaining({ binnedAt: expect.any(String) }));
+  await phone.syncNow();
+  await expect(phone.screen).toContainText('Brought back from the bin');
+});
+
+test('deleting: a note written for a merged duplicate goes to the client she became', async ({ phone, other }) => {
+  const kept = client('이몽룡');
+  const account = await apart(phone, other, kept);
+  const now = new Date().toISOString();
+  const record = { ...chunhyang.record, binnedAt: now, mergedInto: kept.record.id, updatedAt: now };
+  await account.call('POST', '/sync/push', { changes: [{ kind: 'client', record }] });
+  await other.openClient('성춘향');
+  await other.writeSession('취업', '늦게 쓴 글');
+  await other.tap('Back');
+  await meet(phone, other);
+  await expect(phone.screen.getByTestId('client')).toHaveText([/이몽룡/]);
+  await phone.openSessions('이몽룡');
+  await expect(phone.screen.getByTestId('session')).toContainText('늦게 쓴 글');
 });
 
 test('sync: beside a clock that says 2037, both births are shown with their pillars, and either is kept with a tap', async ({
@@ -146,19 +223,6 @@ test('sync: an unknown field survives an edit, an unknown place shows, and an un
   await expect
     .poll(() => account.records('client'))
     .toMatchObject([{ nickname: '춘향', placeId: 'atlantis', phone: '010-0000-1234' }]);
-});
-
-test('sync: a note whose client is gone for good is shown, and moves to another client', async ({ phone }) => {
-  const gone = client('지운 고객');
-  gone.record.deletedAt = gone.record.updatedAt;
-  await phone.signIn(chunhyang, gone, session(gone, '이사', '주인 없는 글'));
-  await phone.tap('Notes without a client');
-  await expect(phone.drawer).toContainText('주인 없는 글');
-  await phone.tap('Move to a client');
-  await phone.drawer.getByTestId('client').click();
-  await expect(phone.screen).not.toContainText('Notes without a client');
-  await phone.openSessions('성춘향');
-  await expect(phone.screen.getByTestId('session')).toContainText('주인 없는 글');
 });
 
 test('sync: a new device whose first fetch fails says that it is fetching, and Retry ends it', async ({

@@ -135,7 +135,8 @@ async function play({ restores, without, refuses, pageRecords, moves }) {
       phone.network.goOnline();
       await phone.network.loseAll();
       await phone.network.sync();
-      await users[phones.indexOf(phone)].changeGroups(0);
+      await this.addReminder();
+      await this.changeGroups(0);
       await phone.network.syncWithoutPush();
       const { lastPulledAt } = await readState(phone.db);
       expect((await api.pull({ since: lastPulledAt ?? undefined })).changes).toEqual([]);
