@@ -47,7 +47,7 @@ test('import again: nobody is doubled, and an unsure person is asked about first
     list('성춘향,여,1987-07-15,미시,,', '심청,여,1990-05-05,,010-0000-2222,'),
     'Choose another file',
   );
-  await expect(phone.button('Say who 1 person is first')).toBeDisabled();
+  await expect(phone.button('Check 1 person first')).toBeDisabled();
   await phone.row(/^심청/);
   await phone.drawer.getByRole('radio', { name: /^The same person/ }).click();
   await expect(part(phone, 'differences')).toContainText(/Here: 010-0000-1111\sIn the file: 010-0000-2222/);

@@ -223,7 +223,7 @@ test('import: Undo is on offer after a restart, and moves only what was added to
   await expect(phone.screen.getByRole('button', { name: /Restore/ })).toHaveCount(2);
   await phone.open();
   await expect(rows(phone)).toHaveCount(1);
-  await phone.openClient('성춘향');
+  await phone.openSessions('성춘향');
   await expect(phone.screen).toContainText('이사');
 });
 

@@ -1,5 +1,6 @@
 import { type ComponentProps, useState } from 'react';
-import { Column } from '@/components/ui/Flex';
+import { Column, Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/lib/tokens';
@@ -18,9 +19,12 @@ export function ChoiceRow<Value>({ detail, question, ...choice }: Props<Value>) 
     <Column gap="none">
       <MenuRow title={choice.title} detail={detail} onPress={() => setOpen(true)} />
       {chosen && (
-        <Text variant="label" tone="accent" style={{ marginBottom: space.sm }}>
-          {chosen.title}
-        </Text>
+        <Row gap="xs" style={{ marginBottom: space.sm }}>
+          <Icon name="checkmark-circle" tone="accent" size={16} />
+          <Text variant="label" style={{ flex: 1 }}>
+            {chosen.title}
+          </Text>
+        </Row>
       )}
       {open && <ChoiceDrawer {...choice} detail={question} onClose={() => setOpen(false)} />}
     </Column>

@@ -30,11 +30,11 @@ export const importAgain = {
 
   unsure: both(
     (count: number) => `같은 사람인가요? ${number(count)}명`,
-    (count) => `The same person? ${number(count)}`,
+    (count) => `The same person? (${number(count)})`,
   ),
   answerFirst: both(
     (count: number) => `같은 사람인지 ${number(count)}명 확인 필요`,
-    (count) => `Say who ${count === 1 ? '1 person is' : `${number(count)} people are`} first`,
+    (count) => `Check ${count === 1 ? '1 person' : `${number(count)} people`} first`,
   ),
   same: both('같은 사람', 'The same person'),
   other: both('다른 사람', 'Somebody else'),

@@ -30,16 +30,7 @@ export function peopleIndex<Known extends Person>(people: Iterable<Known> = []) 
   for (const person of people) add(person);
   /** Those of this name, gender and day whose time fits. */
   const fitting = (person: Person) => (byDay.get(dayKey(person)) ?? []).filter((known) => timesFit(known, person));
-  return {
-    add,
-    fitting,
-    /** A person given without a time is the one of that name, gender and day, if there is only one. */
-    find(person: Person): Known | undefined {
-      const found = fitting(person);
-      const same = found.find((known) => exactness(known) === exactness(person));
-      return same ?? (found.length === 1 && exactness(person) === 0 ? found[0] : undefined);
-    },
-  };
+  return { add, fitting };
 }
 
 /**
