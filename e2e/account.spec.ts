@@ -174,7 +174,7 @@ test('bad days: a second tab is told why it cannot open, and opens once the firs
   await phone.open();
   await expect(phone.screen).toContainText('The app is open in another tab');
   await first.close();
-  await phone.tap('Try again');
+  await phone.tap('Use here');
   await expect(phone.screen.getByTestId('client')).toContainText('성춘향');
 });
 

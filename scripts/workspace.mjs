@@ -62,6 +62,7 @@ const HAS_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
 export function exportApp(platform, folder, apiUrl = '', { bytecode = HAS_COMPILER, app = APP } = {}) {
   const options = ['--platform', platform, '--output-dir', folder, ...(bytecode ? [] : ['--no-bytecode'])];
   run('node', [join(app, EXPO_CLI), 'export', ...options], { cwd: app, env: { EXPO_PUBLIC_API_URL: apiUrl } });
+  if (platform === 'web') run('node', [join(APP, 'scripts/write-worker.mjs'), folder]);
 }
 
 /** A phone's bundle as JavaScript, for the stand-in in e2e/bundles, which answers at this address. Gives its file. */

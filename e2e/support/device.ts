@@ -3,4 +3,10 @@ export const BROWSER = {
   args: ['--disable-quic', '--disable-background-networking', '--disable-component-update'],
 };
 
-export const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-US', timezoneId: 'Asia/Seoul' };
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  locale: 'en-US',
+  timezoneId: 'Asia/Seoul',
+  // A test cannot intercept what a service worker answers.
+  serviceWorkers: 'block',
+} as const;

@@ -53,7 +53,7 @@ export class Phone {
     return account;
   }
 
-  /** A page cannot load offline, so airplane mode blocks the API alone. */
+  /** Without its service worker a page cannot load offline, so airplane mode blocks the API alone. */
   async goOffline() {
     await this.page.context().route(API, (route) => route.abort('internetdisconnected'));
   }

@@ -105,7 +105,7 @@ describe('WEB_DIR', () => {
   let get;
   beforeAll(async () => {
     const folder = newFolder();
-    for (const name of ['index.html', SCRIPT, WASM, '../private.txt']) {
+    for (const name of ['index.html', SCRIPT, WASM, 'sw.js', 'manifest.webmanifest', '../private.txt']) {
       mkdirSync(dirname(join(folder, 'web', name)), { recursive: true });
       writeFileSync(join(folder, 'web', name), name);
     }
@@ -136,6 +136,16 @@ describe('WEB_DIR', () => {
     expect(await response.text()).toBe(name);
     expect(response.headers.get('content-type')).toBe(type);
     expect(response.headers.get('cache-control')).toBe('public, max-age=31536000, immutable');
+  });
+
+  test.each([
+    ['sw.js', 'text/javascript;charset=utf-8', "default-src 'none'; connect-src 'self'"],
+    ['manifest.webmanifest', 'application/manifest+json', null],
+  ])('%s is served as %s, and asked for afresh each time', async (name, type, policy) => {
+    const { headers } = await get(`/${name}`);
+    expect(headers.get('content-type')).toBe(type);
+    expect(headers.get('cache-control')).toBe('no-cache');
+    expect(headers.get('content-security-policy')).toBe(policy);
   });
 
   test.each([

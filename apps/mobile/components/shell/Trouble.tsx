@@ -1,10 +1,12 @@
 import type { ErrorBoundaryProps } from 'expo-router';
+import { OtherTab } from '@/components/browser/OtherTab';
+import { ReleaseNotice } from '@/components/browser/ReleaseNotice';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
 import { restart } from '@/lib/platform/host';
-import { problemText } from '@/store/data/action';
+import { isInOtherTab, problemText } from '@/store/data/action';
 import { closePractice } from '@/store/shell/open-practice';
 import { useWords } from '@/store/preferences';
 
@@ -29,10 +31,15 @@ export function CannotOpen({ failure }: { failure: unknown }) {
   return (
     <Screen>
       <Scroll>
-        <EmptyState icon="lock-closed-outline" title={t.storage.cannotOpen} detail={problemText(t, failure)}>
-          <Button label={t.common.retry} onPress={restart} />
-          <Button kind="quiet" label={t.signIn.otherEmail} onPress={closePractice} />
-        </EmptyState>
+        {isInOtherTab(failure) ? (
+          <OtherTab />
+        ) : (
+          <EmptyState icon="lock-closed-outline" title={t.storage.cannotOpen} detail={problemText(t, failure)}>
+            <ReleaseNotice />
+            <Button label={t.common.retry} onPress={restart} />
+            <Button kind="quiet" label={t.signIn.otherEmail} onPress={closePractice} />
+          </EmptyState>
+        )}
       </Scroll>
     </Screen>
   );

@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { FirstSyncNotice } from './FirstSync';
 import { OrphanNotice } from './Orphans';
 import { CopiesNotice, ReturnsNotice, RivalsNotice, SetAsideNotice } from './RecordNotices';
+import { ReleaseNotice } from '@/components/browser/ReleaseNotice';
 import { Button } from '@/components/ui/Button';
 import { Confirm } from '@/components/ui/Confirm';
 import { Notice } from '@/components/ui/Notice';
@@ -58,6 +59,7 @@ export function SyncNotices() {
           <Button label={t.signIn.title} onPress={() => router.push('/sign-in')} />
         </Notice>
       )}
+      <ReleaseNotice />
       {isDiskFull && <Notice kind="error" text={t.storage.problems.diskFull} />}
       {isFetching && <FirstSyncNotice />}
       {overLimit > 0 && <Notice kind="caution" text={t.sync.overLimit(overLimit)} />}

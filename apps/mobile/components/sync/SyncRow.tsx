@@ -2,6 +2,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { localDate, localTime, shortDate } from '@/lib/format';
 import type { Words } from '@/lib/i18n';
+import { useMayBeEvicted } from '@/lib/platform/eviction';
 import { useSyncStatus } from '@/store/account/account';
 import { useWords } from '@/store/preferences';
 import { type SyncStatus, useSyncNow } from '@/store/sync/sync';
@@ -26,11 +27,12 @@ export function SyncRow() {
   const at = status?.lastSyncedAt;
   const last = at ? t.sync.last(`${shortDate(t, localDate(at))} ${localTime(at)}`) : t.sync.never;
   const [title, icon] = standing(t, status);
+  const isAtRisk = useMayBeEvicted() && Boolean(status?.pending);
   return (
     <MenuRow
       icon={icon}
       title={title}
-      detail={`${last}\n${t.sync.now}`}
+      detail={[last, isAtRisk && t.storage.mayBeCleared, t.sync.now].filter(Boolean).join('\n')}
       onPress={() => now.run()}
       trailing={<Icon name="refresh" tone="accent" />}
     />

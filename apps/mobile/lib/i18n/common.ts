@@ -1,3 +1,4 @@
+import { browser } from './browser';
 import { both } from './table';
 
 const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
@@ -47,6 +48,7 @@ export const common = {
 };
 
 export const storage = {
+  ...browser,
   cannotOpen: both('기록을 열 수 없습니다', 'Your records could not be opened'),
   cannotRead: both('기록을 읽지 못했습니다', 'Your records could not be read'),
   problems: both(

@@ -36,6 +36,8 @@ export function problemText(t: Words, error: unknown): string {
   return t.storage.problems[code === 'newerVersion' || code === 'otherTab' || code === 'diskFull' ? code : 'other'];
 }
 
+export const isInOtherTab = (error: unknown) => error instanceof DbFailure && error.code === 'otherTab';
+
 /** Something that a tap sets off, and that shows its own failures. A second tap while it runs does nothing. */
 export function useOneAtATime<Values extends unknown[]>(action: (...values: Values) => Promise<unknown>) {
   const running = useRef(false);

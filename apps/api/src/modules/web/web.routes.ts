@@ -39,6 +39,8 @@ export function webRoutes(root: string) {
     set.headers['cross-origin-opener-policy'] = 'same-origin';
     set.headers['cross-origin-embedder-policy'] = 'require-corp';
     set.headers['x-frame-options'] = 'SAMEORIGIN';
+    // The service worker runs under the policy that it is sent with. It has only this origin's files to fetch.
+    if (path === '/sw.js') set.headers['content-security-policy'] = "default-src 'none'; connect-src 'self'";
     const file = found ? asked : Bun.file(join(root, 'index.html'));
     return compressed(request, await file.bytes(), file.type, encodings.get(path));
   });
