@@ -84,6 +84,8 @@ function checkDeletions(outcome) {
   if (!isPlain) return;
   expect(orphans.filter(({ name }) => !name)).toEqual([]);
   if (ledger.deletions.length !== 1 || monthPassed) return;
+  // A text that the deleter saw only in a conflict copy may be kept again, from the session that it was written in.
+  if (ledger.deletions[0].ids.some((id) => !ledger.made.has(id))) return;
   const keptApart = contents.session.filter(({ clientId }) => clientId === NO_CLIENT);
   const seen = ledger.deletions[0].tokens;
   expect(tokensIn(keptApart.map(({ topic, note }) => [topic, note])).filter((token) => seen.includes(token))).toEqual(
