@@ -354,7 +354,7 @@ test('log: "Earlier" is the visit before the date that is typed, however far bac
   await expect(sessions(phone)).toHaveCount(0);
 });
 
-test('log: a new session with only its date changed leaves nothing on Back', async ({ phone }) => {
+test('log: a new session with only a past date leaves nothing on Back', async ({ phone }) => {
   await startSession(phone);
   await setDate(phone, '2026-03-01');
   await phone.tap('Back');

@@ -50,6 +50,8 @@ export const session = ({ record }, topic, note, fields = {}) =>
     ...fields,
   });
 
+export const phrase = (name, text) => change('phrase', { name, text });
+
 /** A group and its memberships. */
 export function group(name, clients, relation = 'friend') {
   const made = change('group', { name });

@@ -19,8 +19,7 @@ interface Props {
   periods: Periods;
   /** Their years and cycles are marked. */
   events?: LifeEvent[];
-  /** Without a choice, back to today. */
-  onChoose: (choice?: PeriodChoice) => void;
+  onChoose: (choice: PeriodChoice) => void;
   size?: number;
 }
 
@@ -45,7 +44,7 @@ export function Cycles({ chart, periods, events, onChoose, size }: Props) {
         </Row>
         <Chip
           label={atToday ? t.luck.nextYear : t.luck.today}
-          onPress={() => onChoose(atToday ? { year: thisYear + 1 } : undefined)}
+          onPress={() => onChoose({ year: atToday ? thisYear + 1 : thisYear })}
         />
       </Row>
       <LuckRow

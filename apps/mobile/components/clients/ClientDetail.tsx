@@ -16,7 +16,7 @@ import { space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import { useGroupsOf } from '@/store/groups/groups';
 import { choosePeriods } from '@/store/chart/reading';
-import { useSessionCount } from '@/store/sessions/sessions';
+import { useHistoryCount } from '@/store/sessions/sessions';
 import { ClientChart } from './ClientChart';
 import { ClientHeader } from './ClientHeader';
 import { ClientHero } from './ClientHero';
@@ -38,7 +38,7 @@ function SectionTabs({
   onChange: (section: Section) => void;
 }) {
   const t = useWords();
-  const sessions = useSessionCount(clientId).data;
+  const sessions = useHistoryCount(clientId).data;
   const groups = useGroupsOf(clientId).data?.length;
   return (
     <Segmented

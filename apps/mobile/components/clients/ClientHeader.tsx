@@ -11,7 +11,7 @@ import { useTheme } from '@/components/ui/theme';
 import { toast } from '@/components/ui/Toasts';
 import { useClientMending, useDraftWarning } from '@/store/bin/bin';
 import { useWords } from '@/store/preferences';
-import { useSessionCount } from '@/store/sessions/sessions';
+import { useHistoriesWarning, useSessionCount } from '@/store/sessions/sessions';
 
 function ClientMenu({ client, onClose }: { client: Client; onClose: () => void }) {
   const t = useWords();
@@ -19,6 +19,7 @@ function ClientMenu({ client, onClose }: { client: Client; onClose: () => void }
   const { remove, toBin } = useClientMending(id);
   const sessions = useSessionCount(id).data ?? 0;
   const drafts = useDraftWarning(id);
+  const histories = useHistoriesWarning(id);
   async function leaveAfter(work: () => Promise<unknown>, done: string) {
     await work();
     goBack();
@@ -50,7 +51,7 @@ function ClientMenu({ client, onClose }: { client: Client; onClose: () => void }
       ]}
       deletion={{
         title: t.clients.deleteTitle(name),
-        detail: t.clients.deleteDetail(sessions) + drafts,
+        detail: t.clients.deleteDetail(sessions) + histories + drafts,
         run: () => leaveAfter(remove, t.clients.deleted),
         toBin: () => leaveAfter(toBin, t.bin.moved),
       }}

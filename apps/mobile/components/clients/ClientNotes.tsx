@@ -52,7 +52,7 @@ export function ClientNotes({ client }: { client: Client }) {
               <SessionCard
                 session={latest}
                 lead={t.sessions.latest}
-                pillars={client.pillars}
+                client={client}
                 onPress={leaveFor(() => router.push(`/session/${latest.id}`))}
               />
             )}

@@ -6,7 +6,7 @@ import type { SessionHit } from '@/store/search/search';
 import { useFoundSession } from './use-found-session';
 
 /** A session found in one client's history. `onPress` is in place of opening it at its match. */
-export function HistoryResult({ hit, onPress }: { hit: SessionHit; onPress?: () => void }) {
+export function HistoryResult({ hit, clientId, onPress }: { hit: SessionHit; clientId: string; onPress?: () => void }) {
   const t = useWords();
   const { when, open } = useFoundSession(hit);
   return (
@@ -14,6 +14,7 @@ export function HistoryResult({ hit, onPress }: { hit: SessionHit; onPress?: () 
       title={hit.topic.text ? <Marked {...hit.topic} /> : t.sessions.untitled}
       when={when}
       conflictCopy={hit.conflictCopy}
+      visitOf={hit.clientId === clientId ? undefined : hit.name}
       onPress={onPress ?? open}
     >
       <Text variant="detail" tone="secondary">

@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { themedStyles } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { chartOf } from '@/lib/chart/chart-of';
+import { monthRows } from '@/lib/chart/months';
 import { schoolName } from '@/lib/chart/school';
 import { dotted } from '@/lib/format';
 import { radius, space } from '@/lib/tokens';
@@ -25,16 +26,26 @@ export function ChartStrip({ client }: { client: Client }) {
   const [open, setOpen] = useState(false);
   const chart = chartOf(client);
   const periods = usePeriods(client.id, chart, client.gender);
+  const pillars = chart?.pillars ?? client.pillars;
+  const month = periods?.month && monthRows(t, pillars, periods.year.year, 0)[periods.month.monthIndex];
   const remark = dotted(chart?.monthUncertain && t.chart.monthUncertain, schoolName(t, client.school));
   return (
     <>
       <Touchable testID="chart-strip" onPress={() => setOpen(true)} style={styles.strip}>
         <Row gap="none" style={styles.chart}>
           <Later>
-            <CompactChart pillars={chart?.pillars ?? client.pillars} periods={periods} size={TILE} />
+            <CompactChart {...{ pillars, periods }} size={TILE} />
             <Icon name="chevron-down" label={t.sessions.wholeChart} />
           </Later>
         </Row>
+        {month && (
+          <Text testID="strip-month" variant="caption" tone="secondary" center dense>
+            <Text variant="caption" tone="accent" dense>
+              {`${month.label} ${t.luck.gods(month.stemGod, month.branchGod, false)}`}
+            </Text>
+            {` · ${dotted(month.stage, ...month.relations)}`}
+          </Text>
+        )}
         {remark !== '' && (
           <Text variant="caption" tone={chart?.monthUncertain ? 'caution' : 'muted'} center dense>
             {remark}

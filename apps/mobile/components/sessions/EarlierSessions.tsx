@@ -22,10 +22,10 @@ function Reader({ id, match, client }: Reading & { client: Client }) {
   const matchIn = (field: NoteField) => (match?.field === field ? match : undefined);
   return (
     <Loaded from={useSession(id)}>
-      {({ topic, at, note, clientText, pillarsAsRead }) => (
+      {({ topic, note, clientText, ...session }) => (
         <Scroll textOnly>
-          <SectionTitle title={topic || t.sessions.untitled} detail={localDate(at)} />
-          <PillarsAsRead asRead={pillarsAsRead} now={client.pillars} />
+          <SectionTitle title={topic || t.sessions.untitled} detail={localDate(session.at)} />
+          <PillarsAsRead {...{ session, client }} />
           <Prose text={note} match={matchIn('note')} />
           {clientText ? (
             <>

@@ -12,7 +12,7 @@ interface Props<Values extends FieldValues> extends Omit<TextFieldProps, 'label'
 }
 
 /** One text of an editor, with a counter if it is a text area. A keystroke redraws this field and nothing else. */
-export function NoteInput<Values extends FieldValues>({ control, name, ...field }: Props<Values>) {
+export function NoteInput<Values extends FieldValues>({ control, name, match, autoFocus, ...field }: Props<Values>) {
   const t = useWords();
   const { value, onChange, ref: register } = useController({ control, name }).field;
   const limit = NOTE_LIMITS[name];
@@ -23,8 +23,10 @@ export function NoteInput<Values extends FieldValues>({ control, name, ...field 
       error={lengthProblem(t, value, limit)}
       text={value}
       onChangeText={onChange}
+      // Both belong to the text as it was opened.
+      {...(!field.revision && { match, autoFocus })}
       {...field}
     />
   );
-  return <AtFault register={register}>{field.match ? <Opened asked>{input}</Opened> : input}</AtFault>;
+  return <AtFault register={register}>{match ? <Opened asked>{input}</Opened> : input}</AtFault>;
 }

@@ -57,9 +57,9 @@ export function SessionHistory({ client, header, onOffset, except, onPick }: Pro
       row={(session) => {
         const onPress = onPick && (() => onPick(session.id, 'match' in session ? session.match : undefined));
         return 'snippet' in session ? (
-          <HistoryResult hit={session} onPress={onPress} />
+          <HistoryResult hit={session} clientId={client.id} onPress={onPress} />
         ) : (
-          <SessionCard session={session} pillars={client.pillars} onPress={onPress} />
+          <SessionCard session={session} client={client} onPress={onPress} />
         );
       }}
     />

@@ -31,7 +31,7 @@ export function StandingNoteEditor({ opened, reopen, match }: Props) {
   const [menu, setMenu] = useState<{ startAt?: string }>();
   const onClose = () => setMenu(undefined);
   return (
-    <Screen footer={saving.footer}>
+    <Screen footer={saving.footer()}>
       <Header title={client.name} status={editor.draft ? t.sessions.draftKept : t.standingNote.title}>
         <IconButton icon="ellipsis-horizontal" label={t.standingNote.actions} onPress={() => setMenu({})} />
       </Header>

@@ -1,8 +1,11 @@
-import { useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Flex';
 import { goBack } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
+import { useTheme } from '@/components/ui/theme';
 import { toast } from '@/components/ui/Toasts';
 import { useLeaveGuard } from '@/components/ui/use-leave-guard';
 import { problemText, useOneAtATime } from '@/store/data/action';
@@ -12,6 +15,7 @@ import { useWords } from '@/store/preferences';
 /** How an editor's screen is saved and left. Save stays on it until the text is saved; Back is content with a draft. */
 export function useSaving<Values extends FieldValues>(editor: DraftedForm<Values>, savedText: string) {
   const t = useWords();
+  const { large } = useTheme();
   const [trapped, setTrapped] = useState(false);
   const left = useRef(false);
 
@@ -46,14 +50,20 @@ export function useSaving<Values extends FieldValues>(editor: DraftedForm<Values
     settle: async (asked: boolean) => ['saved', 'unchanged'].includes(await save(asked)),
     saveAnd,
     leave,
-    footer: (
+    /** Save, after any `tools`. */
+    footer: (tools?: ReactNode) => (
       <>
         {editor.failure !== undefined && (
           <Notice kind="error" text={`${t.sessions.notSaved} ${problemText(t, editor.failure)}`}>
             {trapped && <Button kind="quiet" label={t.sessions.leaveUnsaved} onPress={leave} />}
           </Notice>
         )}
-        <Button label={t.common.save} onPress={() => saveAnd(leave)} />
+        <Row wrap gap="xs">
+          {tools}
+          <View style={{ flexGrow: 1, flexBasis: large ? '100%' : 56 }}>
+            <Button label={t.common.save} onPress={() => saveAnd(leave)} />
+          </View>
+        </Row>
       </>
     ),
   };

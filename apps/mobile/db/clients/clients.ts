@@ -1,9 +1,10 @@
-import { placeById } from '@saju/engine';
+import { differingPositions, placeById } from '@saju/engine';
 import { chartFieldsOf, toStoredText, type BirthFields, type Client } from '@saju/records';
 import type { Sql } from '../connection/connection';
 import type { Database, Transaction } from '../connection/database';
 import { settleBin } from '../writing/binning';
 import { deleteWithDrafts } from '../writing/deletions';
+import { updatePlannedPillars } from '../sessions/as-read';
 import { getDraft, removeDraft, seenWithDraft, type Draft } from '../sessions/drafts';
 import { DbFailure } from '../connection/failure';
 import { saveFields, saveRecord, seenIn, type Seen } from '../writing/saves';
@@ -55,6 +56,8 @@ export async function editClient(tx: Transaction, id: string, fields: ClientFiel
   if (!stored) throw new DbFailure('gone');
   const saved = await saveRecord(tx, 'client', { id, fields: toStored(fields, stored), seen });
   if (stored.binnedAt) await settleBin(tx, 'client', [id]);
+  if (differingPositions(stored.pillars, saved.record.pillars).length > 0)
+    await updatePlannedPillars(tx, [saved.record]);
   return { client: saved.record, seen: saved.seen };
 }
 
@@ -70,11 +73,9 @@ export function changeClient(db: Database, id: string, fields: ClientFields, see
 export function changeClients(db: Database, ids: string[], fields: Pick<ClientFields, 'school'>): Promise<void> {
   return db.write('save', async (tx) => {
     const shown = (await readRecords(tx, 'client', ids)).filter(isShown);
-    await saveFields(
-      tx,
-      'client',
-      shown.map(({ id }) => ({ id, fields })),
-    );
+    const edits = shown.map(({ id }) => ({ id, fields }));
+    const saved = (await saveFields(tx, 'client', edits)).map(({ record }) => record);
+    await updatePlannedPillars(tx, saved);
   });
 }
 

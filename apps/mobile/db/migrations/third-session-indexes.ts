@@ -1,7 +1,7 @@
 import type { Sql } from '../connection/connection';
 
-/** For the notice of conflict copies, and for the sessions that name a client who is merged. */
+/** For the notice of conflict copies, and for the sessions that name other clients. */
 export const addSessionIndexes = (sql: Sql) =>
   sql.exec(`
     CREATE INDEX conflictCopies ON sessions (at) WHERE shown AND conflictCopy = 1;
-    CREATE INDEX sessionsNamingOthers ON sessions (aboutClientIds) WHERE aboutClientIds <> '[]';`);
+    CREATE INDEX sessionsNamingOthers ON sessions (at, seq, aboutClientIds) WHERE aboutClientIds <> '[]';`);

@@ -6,7 +6,7 @@ import type { Sql } from '../connection/connection';
 import type { Database } from '../connection/database';
 import { decode } from '../reading/decode';
 import { PAGE_SIZE, pageOf, paging, type Page } from '../reading/page';
-import { NEWEST_FIRST, SHOWN_SESSIONS } from '../sessions/session-lists';
+import { inHistoryOf, NEWEST_FIRST, SHOWN_SESSIONS } from '../sessions/session-lists';
 import { binder } from './conditions';
 import type { Sought } from './pair-index';
 import { type SearchRequest, unlessAborted } from './request';
@@ -99,7 +99,7 @@ export async function countFoundSessions(db: Database, query: string, request: S
   return count;
 }
 
-/** One client's sessions whose text holds every word, from one character. */
+/** The sessions of one client's history whose text holds every word, from one character. */
 export async function searchHistory(
   db: Database,
   clientId: string,
@@ -108,6 +108,6 @@ export async function searchHistory(
 ): Promise<Page<SessionHit>> {
   const sought = termsOf(query).map(inTextAlone);
   if (sought.length === 0) return { items: [], next: null };
-  const where: Condition = (bind) => `clientId = ${bind(clientId)} AND ${matching(sought, bind)}`;
+  const where: Condition = (bind) => `${inHistoryOf(bind(clientId))} AND ${matching(sought, bind)}`;
   return hitsOf(await unlessAborted(db, request, (sql) => readMatches(sql, where, request)), sought, request);
 }

@@ -6,7 +6,7 @@ import { decode } from '../reading/decode';
 /** A session in a list: never its whole note. */
 export type SessionSummary = Pick<
   Session,
-  'id' | 'clientId' | 'at' | 'topic' | 'followUp' | 'followUpDone' | 'conflictCopy' | 'pillarsAsRead'
+  'id' | 'clientId' | 'at' | 'topic' | 'followUp' | 'followUpDone' | 'conflictCopy' | 'pillarsAsRead' | 'readForYear'
 > & {
   clientName: string;
   /** The first 200 characters of the note or, if that is empty, of the text for the client. */
@@ -21,12 +21,19 @@ export const SHOWN_SESSIONS = `
   WHERE sessions.shown AND clients.shown`;
 
 const SUMMARY = `
-  sessions.id, clientId, name AS clientName, at, topic, followUp, followUpDone, conflictCopy, pillarsAsRead,
+  sessions.id, clientId, name AS clientName, at, topic, followUp, followUpDone, conflictCopy, pillarsAsRead, readForYear,
   substr(ltrim(iif(note = '', clientText, note), char(9, 10, 13, 32)), 1, 200) AS firstLines`;
 
 const DUE = 'followUp <= $until AND followUpDone = 0';
 
-/** A client's history, newest first. */
+const NAMING_OTHERS = 'sessions INDEXED BY sessionsNamingOthers';
+const naming = (id: string) => `aboutClientIds <> '[]' AND instr(aboutClientIds, ${id}) AND clientId <> ${id}`;
+
+/** The condition that a session is in the history of the client whose id this placeholder stands for. */
+export const inHistoryOf = (id: string) => `seq IN (
+  SELECT seq FROM sessions WHERE shown AND clientId = ${id} UNION ALL SELECT seq FROM ${NAMING_OTHERS} WHERE ${naming(id)})`;
+
+/** A client's history, newest first: her own visits, and those of others that were about her too. */
 export async function listSessions(
   db: Database,
   clientId: string,
@@ -34,8 +41,10 @@ export async function listSessions(
 ): Promise<Page<SessionSummary>> {
   const { cursorColumn, pastCursor, orderAndLimit, params } = paging(NEWEST_FIRST, page);
   const rows = await db.all<Record<string, unknown>>(
-    `SELECT ${SUMMARY}, ${cursorColumn} FROM ${SHOWN_SESSIONS}
-     AND clientId = $clientId AND ${pastCursor} ${orderAndLimit}`,
+    `SELECT ${SUMMARY}, seq, ${cursorColumn} FROM ${SHOWN_SESSIONS} AND clientId = $clientId AND ${pastCursor}
+     UNION ALL
+     SELECT ${SUMMARY}, seq, ${cursorColumn} FROM ${SHOWN_SESSIONS.replace('sessions', NAMING_OTHERS)}
+     AND ${naming('$clientId')} AND ${pastCursor} ${orderAndLimit}`,
     { ...params, clientId },
   );
   return pageOf<SessionSummary>(decode(rows), page);
@@ -61,6 +70,23 @@ export async function listFrequentTopics(db: Database, limit: number): Promise<s
   return rows.map(({ topic }) => topic);
 }
 
+export async function countHistory(db: Database, clientId: string): Promise<number> {
+  const source = `SELECT count(*) AS count FROM ${SHOWN_SESSIONS} AND ${inHistoryOf('$clientId')}`;
+  return (await db.all<{ count: number }>(source, { clientId }))[0]?.count ?? 0;
+}
+
+/** The names of the other clients whom one session, or any session of one client, is about. */
+export async function listAlsoAbout(db: Database, id: string): Promise<string[]> {
+  const rows = await db.all<{ name: string }>(
+    `SELECT name FROM clients WHERE shown AND id <> $id AND id IN (
+       SELECT value FROM sessions, json_each(aboutClientIds) WHERE sessions.id = $id OR (shown AND clientId = $id)
+     ) ORDER BY name`,
+    { id },
+  );
+  return rows.map(({ name }) => name);
+}
+
+/** Her own visits alone. */
 export async function countSessions(db: Database, clientId: string): Promise<number> {
   const [row] = await db.all<{ count: number }>(
     `SELECT count(*) AS count FROM ${SHOWN_SESSIONS} AND clientId = $clientId`,

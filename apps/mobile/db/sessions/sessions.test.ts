@@ -8,9 +8,17 @@ import {
   sessionInput,
 } from '@/test/records';
 import { eraseAllDatabases } from '@/test/sqlite';
-import { changeClient, getClient } from '../clients/clients';
+import { changeClient, deleteClient, getClient } from '../clients/clients';
 import { discardDraft, getDraft, putDraft } from './drafts';
-import { countFollowUps, countSessions, listFollowUps, listSessions } from './session-lists';
+import { searchHistory } from '../search/sessions';
+import {
+  countFollowUps,
+  countHistory,
+  countSessions,
+  listAlsoAbout,
+  listFollowUps,
+  listSessions,
+} from './session-lists';
 import { changeSession, deleteSession, getSession, saveSession } from './sessions';
 
 let db, client;
@@ -79,4 +87,54 @@ test('follow-ups stay due until done, and a new date opens one again', async () 
   expect(await countFollowUps(db, '2026-03-08')).toBe(2);
   await deleteSession(db, soon.id);
   await expect(changeSession(db, soon.id, { followUpDone: true })).rejects.toMatchObject({ code: 'gone' });
+});
+
+test('pillars follow the client while a visit is planned and at each save on its day, and then hold', async () => {
+  const HOUR = 3_600_000;
+  let now = new Date(2027, 0, 5, 9).getTime();
+  db = await openTestDatabase({ now: () => now });
+  client = await addClient(db);
+  const booked = await addSession(db, client, { at: new Date(2027, 0, 6, 14).toISOString() });
+  const correct = (birthTime) => changeClient(db, client.id, { ...clientInput({ id: client.id }), birthTime });
+  const hourAsRead = async () =>
+    '子丑寅卯辰巳午未申酉戌亥'[(await getSession(db, booked.id)).pillarsAsRead.hour.branch];
+
+  await correct('11:30');
+  expect(await hourAsRead()).toBe('巳');
+  now += 30 * HOUR;
+  await correct('13:30');
+  expect(await hourAsRead()).toBe('午');
+  await editSession(db, booked, { note: '봄' });
+  await correct('15:30');
+  expect(await hourAsRead()).toBe('午');
+  await editSession(db, booked, { note: '다시 봄' });
+  expect(await hourAsRead()).toBe('未');
+  now += 12 * HOUR;
+  const corrected = (await correct('17:30')).client;
+  await editSession(db, booked, { note: '다음 날' });
+  expect(await hourAsRead()).toBe('未');
+  await changeSession(db, booked.id, { pillarsAsRead: corrected.pillars });
+  expect(await hourAsRead()).toBe('申');
+});
+
+test('a session that names others is listed, counted and found in their histories, once', async () => {
+  const son = await addClient(db, { name: '김아들' });
+  const on = (day) => `2026-01-0${day}T00:00:00.000Z`;
+  for (const day of [1, 3, 5]) await addSession(db, son, { at: on(day), note: `${day} 본인` });
+  const shared = [];
+  for (const day of [2, 4]) {
+    shared.push(await addSession(db, client, { at: on(day), note: `${day} 진학`, aboutClientIds: [son.id] }));
+  }
+  await addSession(db, client, { note: '진학, 어머니만' });
+  const history = async () => (await readAll((page) => listSessions(db, son.id, page), 2)).map((s) => s.firstLines);
+
+  expect(await history()).toEqual(['5 본인', '4 진학', '3 본인', '2 진학', '1 본인']);
+  expect([await countHistory(db, son.id), await countSessions(db, son.id)]).toEqual([5, 3]);
+  expect((await searchHistory(db, son.id, '진학')).items.map(({ name }) => name)).toEqual(['김민준', '김민준']);
+  expect([await listAlsoAbout(db, client.id), await listAlsoAbout(db, son.id)]).toEqual([['김아들'], []]);
+
+  await changeSession(db, shared[0].id, { clientId: son.id });
+  expect((await getSession(db, shared[0].id)).aboutClientIds).toEqual([]);
+  await deleteClient(db, client.id);
+  expect(await history()).toEqual(['5 본인', '3 본인', '2 진학', '1 본인']);
 });

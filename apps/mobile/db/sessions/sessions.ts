@@ -1,4 +1,5 @@
 import { toStoredText, type Client, type Session } from '@saju/records';
+import { isTodayOrLater } from '@/lib/forms/session-form';
 import type { Database } from '../connection/database';
 import { settleBin } from '../writing/binning';
 import { deleteWithDrafts } from '../writing/deletions';
@@ -10,13 +11,18 @@ import { contentOf, readChanges } from '../writing/versions';
 
 /** The fields that the editor changed. `id` is made when it opens, and is its draft's key too. A new session needs `at`. */
 export type SessionInput = Pick<Session, 'id' | 'clientId'> &
-  Partial<Pick<Session, 'at' | 'topic' | 'note' | 'clientText' | 'followUp' | 'followUpDone'>>;
+  Partial<
+    Pick<
+      Session,
+      'at' | 'topic' | 'note' | 'clientText' | 'followUp' | 'followUpDone' | 'readForYear' | 'aboutClientIds'
+    >
+  >;
 
 const TEXTS = ['topic', 'note', 'clientText'] as const;
 
 /**
- * Adds or edits a session, and removes its draft in the same transaction. The first save stamps the client's pillars.
- * A text brings what was binned in the meantime back, and outlasts a deletion as a note without a client.
+ * Adds or edits a session, and removes its draft in the same transaction. The first save stamps the client's pillars,
+ * as does any up to the visit's own day. A text brings what was binned in the meantime back, and outlasts a deletion as a note without a client.
  */
 export function saveSession(db: Database, { id, clientId, ...entered }: SessionInput, seen?: Seen) {
   return db.write('save', async (tx): Promise<{ session: Session; seen: Seen }> => {
@@ -25,8 +31,10 @@ export function saveSession(db: Database, { id, clientId, ...entered }: SessionI
     const ownerId = stored?.clientId ?? clientId;
     const [client] = await readRecords(tx, 'client', [ownerId]);
     if (!stored && !client) throw new DbFailure('gone');
-    const blank = stored ? {} : { clientId, topic: '', note: '', followUp: null, pillarsAsRead: client?.pillars };
+    const blank = stored ? {} : { clientId, topic: '', note: '', followUp: null };
     const fields: Partial<Session> = { ...blank, ...entered };
+    const isUnderWay = !stored || [stored.at, entered.at].some((at) => at && isTodayOrLater(at, tx.now()));
+    if (client && isUnderWay) fields.pillarsAsRead = client.pillars;
     for (const name of TEXTS) if (entered[name] !== undefined) fields[name] = toStoredText(entered[name]);
     // A new date is a new follow-up.
     if (entered.followUp !== undefined && entered.followUp !== stored?.followUp) fields.followUpDone ??= false;
@@ -81,11 +89,11 @@ export function deleteSession(db: Database, id: string): Promise<void> {
   });
 }
 
-/** Ticks a follow-up, keeps a conflict copy as an ordinary session, or moves a session to another client. Fails as `gone`. */
+/** Ticks a follow-up, keeps a conflict copy, renews the pillars or moves a session to another client. Fails as `gone`. */
 export function changeSession(
   db: Database,
   id: string,
-  fields: Partial<Pick<Session, 'clientId' | 'followUpDone' | 'conflictCopy'>>,
+  fields: Partial<Pick<Session, 'clientId' | 'followUpDone' | 'conflictCopy' | 'pillarsAsRead' | 'clientTitle'>>,
 ): Promise<void> {
   return db.write('save', async (tx) => {
     const { clientId } = fields;
@@ -93,7 +101,11 @@ export function changeSession(
     const [client] = await readRecords(tx, 'client', [clientId ?? stored?.clientId ?? '']);
     if (stored?.deletedAt !== null || !isShown(client)) throw new DbFailure('gone');
     // A session under the wrong client was not read with that client's pillars.
-    const moved = clientId !== undefined && clientId !== stored.clientId && { pillarsAsRead: client.pillars };
+    const moved = clientId !== undefined &&
+      clientId !== stored.clientId && {
+        pillarsAsRead: client.pillars,
+        aboutClientIds: stored.aboutClientIds.filter((other) => other !== clientId),
+      };
     await saveRecord(tx, 'session', { id, fields: { ...fields, ...moved } });
     if (moved) tx.changed('draft');
   });

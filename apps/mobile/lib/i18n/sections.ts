@@ -20,3 +20,4 @@ export { sync } from './sync';
 export { transfer } from './transfer';
 export { verify } from './verify';
 export { vocabulary } from './vocabulary';
+export { phrases, readFor, together, writing } from './writing';

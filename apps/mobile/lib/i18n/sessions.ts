@@ -3,7 +3,6 @@ import { both, plural, withCommas } from './table';
 export const sessions = {
   title: both('상담', 'Sessions'),
   add: both('새 상담', 'New session'),
-  one: both('상담', 'Session'),
   untitled: both('주제 없음', 'No topic'),
   empty: both('아직 상담 기록이 없습니다', 'No sessions yet'),
   emptyDetail: both('‘새 상담’을 눌러 첫 기록을 남겨 보세요.', 'Tap New session to write the first.'),
@@ -56,6 +55,7 @@ export const sessions = {
     '이 상담 뒤에 명식이 바뀌었습니다. 당시의 명식:',
     'The chart has changed since this session. It was read with:',
   ),
+  applyChart: both('지금 명식으로 본 상담입니다', 'Today’s chart applies'),
   draftTitle: both('쓰던 상담 기록이 있습니다', 'You have an unfinished note'),
   moreDrafts: both(
     (count: number) => `쓰던 기록이 ${count}건 더 있습니다`,

@@ -1,18 +1,41 @@
 // How a chart is being read: the periods set beside it, and the stars that show.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { Chart, Gender } from '@saju/engine';
+import { type Chart, type Gender, sajuMonthAt } from '@saju/engine';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { type PeriodChoice, periodsOf } from '@/lib/chart/periods';
 import { type ShownStars, USUAL_STARS } from '@/lib/chart/stars';
 import { useNow } from '../shell/clock';
 
-/** By client. It is not kept: a chart opens at today. */
+const useYearAhead = create<{ year: number | null }>()(
+  persist((): { year: number | null } => ({ year: null }), {
+    name: 'coming year',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+
+/** The year that begins at the next 입춘, and the switch that opens every chart on it. That lapses once it has begun. */
+export function useComingYear() {
+  const year = sajuMonthAt(useNow()).sajuYear + 1;
+  const isOn = useYearAhead((ahead) => ahead.year === year);
+  return { year, isOn, turn: (on: boolean) => useYearAhead.setState({ year: on ? year : null }) };
+}
+
+/** By client. It is not kept: a chart opens at today, or on the coming year. */
 const useChoices = create<Record<string, PeriodChoice | undefined>>(() => ({}));
 
-export const usePeriodChoice = (clientId: string) => useChoices((choices) => choices[clientId]);
+export function usePeriodChoice(clientId: string): PeriodChoice | undefined {
+  const { year, isOn } = useComingYear();
+  return useChoices((choices) => choices[clientId]) ?? (isOn ? { year } : undefined);
+}
 
-/** Without a choice, back to today. */
+/** Gives the function that undoes every choice made from now on. */
+export function borrowPeriods() {
+  const before = useChoices.getState();
+  return () => useChoices.setState(before, true);
+}
+
+/** Without a choice, back to how a chart opens. */
 export const choosePeriods = (clientId: string, choice?: PeriodChoice) => useChoices.setState({ [clientId]: choice });
 
 /** There is no luck without a chart and a gender. */

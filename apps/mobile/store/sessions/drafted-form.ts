@@ -23,8 +23,10 @@ interface Subject<Values> {
   stored: Values;
   draft: Draft | null;
   seen: Seen;
-  /** For a record that is not stored yet: the field that its first save needs, and that alone is not worth keeping. */
-  startsWith?: keyof Values & string;
+  /** For a record that is not stored yet: the fields that its first save needs. */
+  startsWith?: (keyof Values & string)[];
+  /** Whether a change of this field is, by itself, no reason to keep anything. */
+  isIncidental?(name: string, now: { values: Values; asked: boolean; isStored: boolean }): boolean;
   /** Fields that are one value: when either has changed, both are kept. */
   joined?: (keyof Values & string)[];
   write(changes: Partial<Values>, seen: Seen): Promise<{ seen: Seen }>;
@@ -71,8 +73,9 @@ function createKeeper<Values extends FieldValues>(
     const changed = changedFrom(stored, values);
     // A new record whose text was all erased still has a draft, for its earlier versions, and saving it keeps those.
     const isWanted = asked && startsWith && hasDraft;
-    if (!isWanted && !changed.some((name) => asked || name !== startsWith)) return null;
-    if (startsWith) changed.push(startsWith);
+    const now = { values, asked, isStored: !startsWith };
+    if (!isWanted && changed.every((name) => subject.isIncidental?.(name, now))) return null;
+    if (startsWith) changed.push(...startsWith);
     if (joined.some((name) => changed.includes(name))) changed.push(...joined);
     return Object.fromEntries(changed.map((name) => [name, values[name]])) as Partial<Values>;
   }
@@ -134,6 +137,15 @@ function createKeeper<Values extends FieldValues>(
     }
   }
 
+  let isTakingBack = false;
+
+  /** Undoes an insertion, which is no slip to keep an earlier version for. */
+  function takeBack(undo: () => void) {
+    isTakingBack = true;
+    undo();
+    isTakingBack = false;
+  }
+
   function watch() {
     const flush = () => void (timer && writeDraft());
     const texts = Object.entries(form.getValues())
@@ -144,7 +156,8 @@ function createKeeper<Values extends FieldValues>(
       timer ??= setTimeout(writeDraft, DRAFT_DELAY_MS);
       for (const { name, cutFrom } of texts) {
         const lost = cutFrom(values[name]);
-        if (lost && !closed) keepEarlierText(db, id, name, lost).catch((failure) => report({ failure }));
+        if (lost && !closed && !isTakingBack)
+          keepEarlierText(db, id, name, lost).catch((failure) => report({ failure }));
       }
     }
     const stopWatching = form.subscribe({ formState: { values: true }, callback: onChange });
@@ -164,6 +177,7 @@ function createKeeper<Values extends FieldValues>(
     watch,
     save,
     closeWith,
+    takeBack,
     /** These two end the form, which `next` must replace or leave. */
     discard: (next: () => unknown) => closeWith(() => discardDraft(db, id).then(next)),
     replace: (field: string, text: string, next: () => unknown) =>

@@ -5,8 +5,10 @@ import { listEarlierTexts } from '@/db/sessions/earlier-texts';
 import { listGroupmates } from '@/db/groups/groupmates';
 import {
   countFollowUps,
+  countHistory,
   countSessions,
   findSessionBefore,
+  listAlsoAbout,
   listDraftOffers,
   listFollowUps,
   listFrequentTopics,
@@ -16,11 +18,13 @@ import {
 import { changeSession, getSession } from '@/db/sessions/sessions';
 import { localDate } from '@/lib/format';
 import { plannedFrom } from '@/lib/forms/session-form';
+import { useWords } from '../preferences';
 import { useNow, useToday } from '../shell/clock';
 import { useDb } from '../shell/practice';
 import { usePages, useRead } from '../data/queries';
 
 export type { EarlierText } from '@/db/sessions/earlier-texts';
+export type { Groupmate } from '@/db/groups/groupmates';
 export type { SessionSummary };
 
 const DRAFTS_OFFERED = 3;
@@ -32,6 +36,16 @@ export const useSessionList = (clientId: string) =>
 
 export const useSessionCount = (clientId: string) =>
   useRead([['session'], 'session count', clientId], (db) => countSessions(db, clientId));
+
+export const useHistoryCount = (clientId: string) =>
+  useRead([['session'], 'history count', clientId], (db) => countHistory(db, clientId));
+
+/** The sentence to add to a question before deleting a client or a session, if others' histories would lose by it. */
+export function useHistoriesWarning(id: string): string {
+  const t = useWords();
+  const names = useRead([['session'], 'also about', id], (db) => listAlsoAbout(db, id)).data;
+  return names?.length ? ` ${t.together.historiesLose(names.join(', '))}` : '';
+}
 
 export const useSessionBefore = (clientId: string, before: string, except?: string) =>
   useRead(

@@ -6,6 +6,7 @@ import { ProfileTextRow } from '@/components/account/ProfileTextRow';
 import { SyncNotices } from '@/components/sync/SyncNotices';
 import { SyncRow } from '@/components/sync/SyncRow';
 import { usePlanText } from '@/components/account/use-plan-text';
+import { ComingYearSwitch } from '@/components/chart/ComingYearSwitch';
 import { LockSettings } from '@/components/lock/LockSettings';
 import { SchoolSettings } from '@/components/school/SchoolSettings';
 import { ExportRow } from '@/components/transfer/ExportRow';
@@ -40,11 +41,13 @@ export default function MoreScreen() {
         </ListCard>
         <SectionTitle title={sections.charts} />
         <ListCard>
+          <ComingYearSwitch />
           <DefaultPlaceRow />
           <SchoolSettings />
         </ListCard>
         <SectionTitle title={sections.sheet} />
         <ListCard>
+          <MenuRow icon="text" title={t.phrases.title} onPress={() => router.push('/phrases')} />
           <ProfileTextRow field="displayName" />
           <ProfileTextRow field="contactLine" />
         </ListCard>

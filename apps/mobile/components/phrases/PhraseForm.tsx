@@ -1,0 +1,86 @@
+import { TEXT_LIMITS } from '@saju/records';
+import { useState } from 'react';
+import { useNoteHeight } from '@/components/sessions/use-note-height';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Flex';
+import { Notice } from '@/components/ui/Notice';
+import { Gutter } from '@/components/ui/Screen';
+import { Scroll } from '@/components/ui/Scroll';
+import { TextField } from '@/components/ui/TextField';
+import { useCaret } from '@/components/ui/use-caret';
+import { lengthProblem } from '@/lib/format';
+import { BLANKS } from '@/lib/phrases/blanks';
+import { insertionAt, withInsertion } from '@/lib/phrases/insertion';
+import { namesIn } from '@/lib/phrases/names';
+import { useAction } from '@/store/data/action';
+import { useWords } from '@/store/preferences';
+
+export type Typed = { name: string; text: string };
+
+interface Props {
+  typed: Typed;
+  onChange: (typed: Typed) => void;
+  /** People who must not go with it to other clients. */
+  names?: string[];
+  onSave: () => Promise<unknown>;
+  onDelete?: () => void;
+}
+
+/** The body of a tall drawer. */
+export function PhraseForm({ typed, onChange, names = [], onSave, onDelete }: Props) {
+  const t = useWords();
+  const { name, text } = typed;
+  const caret = useCaret();
+  const [height, setViewport] = useNoteHeight(280);
+  const [tried, setTried] = useState(false);
+  const save = useAction(onSave);
+  const named = namesIn(`${name}\n${text}`, names);
+  const nameTooLong = lengthProblem(t, name.trim(), TEXT_LIMITS.phraseName);
+  const textTooLong = lengthProblem(t, text, TEXT_LIMITS.note);
+  function submit() {
+    setTried(true);
+    if (name.trim() && text.trim() && !nameTooLong && !textTooLong) save.run();
+  }
+  function addBlank(blank: string) {
+    const insertion = insertionAt(text, caret.selectionIn(text).end, blank);
+    onChange({ name, text: withInsertion(text, insertion) });
+    caret.restartAt(insertion.caret);
+  }
+  return (
+    <>
+      <Scroll onHeight={setViewport}>
+        <TextField
+          autoFocus={!name}
+          label={t.phrases.name}
+          text={name}
+          onChangeText={(changed) => onChange({ name: changed, text })}
+          error={nameTooLong ?? (tried && !name.trim() ? t.form.nameMissing : undefined)}
+        />
+        <TextField
+          {...{ ...caret.field, height, text }}
+          label={t.phrases.text}
+          hint={t.phrases.hint}
+          onChangeText={(changed) => onChange({ name, text: changed })}
+          error={textTooLong ?? (tried && !text.trim() ? t.phrases.textMissing : undefined)}
+        />
+        <Row wrap style={{ rowGap: 0 }}>
+          {BLANKS.map((blank) => (
+            <Chip
+              key={blank}
+              icon="add"
+              label={t.phrases.blanks[blank]}
+              onPress={() => addBlank(t.phrases.blanks[blank])}
+            />
+          ))}
+        </Row>
+        {onDelete && <Button kind="danger" label={t.common.delete} onPress={onDelete} />}
+      </Scroll>
+      <Gutter>
+        {named.length > 0 && <Notice kind="caution" text={t.phrases.namesLeft(named.join(', '))} />}
+        {save.problem && <Notice kind="error" text={save.problem} />}
+        <Button label={t.common.save} busy={save.busy} onPress={submit} />
+      </Gutter>
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import type { Client } from '@saju/records';
+import { EventsChip } from '@/components/events/EventsChip';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { Later } from '@/components/ui/Later';
+import { Row } from '@/components/ui/Flex';
+import { useWords } from '@/store/preferences';
+import type { SessionYear } from '@/store/sessions/session-year';
+import type { Groupmate } from '@/store/sessions/sessions';
+import { nameAmong } from './AlsoAbout';
+
+interface Props {
+  /** Whose session it is, and then those whose charts can take the place of hers. */
+  everyone: Groupmate[];
+  pinned: Client;
+  onPin: (clientId: string) => void;
+  onStandingNote: () => void;
+  year: SessionYear;
+}
+
+/** What goes with the chart beside a session: its standing note and events, and whose it is. */
+export function ChartChips({ everyone, pinned, onPin, onStandingNote, year: { other, adopt } }: Props) {
+  const t = useWords();
+  return (
+    <ChipRow inGutter>
+      {other !== undefined && (
+        <Chip icon="calendar-outline" label={t.readFor.adopt(other)} onPress={() => adopt(other)} />
+      )}
+      <Chip
+        icon={pinned.standingNote ? 'bookmark' : 'bookmark-outline'}
+        label={t.standingNote.title}
+        onPress={onStandingNote}
+      />
+      <Later>
+        <EventsChip client={pinned} />
+        {everyone.length > 1 && (
+          <Row role="radiogroup" aria-label={t.sessions.whoseChart}>
+            {everyone.map((one) => (
+              <Chip
+                key={one.id}
+                label={nameAmong(everyone, one)}
+                selected={one.id === pinned.id}
+                onPress={() => onPin(one.id)}
+              />
+            ))}
+          </Row>
+        )}
+      </Later>
+    </ChipRow>
+  );
+}

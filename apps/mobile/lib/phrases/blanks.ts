@@ -1,0 +1,34 @@
+// A phrase holds the client's name, the year and the twelve months as blanks, in either language.
+import { LINE_BREAK, monthLines, monthOfLine, headingOfLine } from '../chart/reading-text';
+import { LANGUAGES, type Words, wordsIn } from '../i18n';
+import { namePattern } from './names';
+
+export const BLANKS = ['name', 'year', 'months'] as const;
+
+const blankOf = (typed: string) =>
+  BLANKS.find((blank) => LANGUAGES.some((language) => wordsIn(language).phrases.blanks[blank] === typed));
+
+/** Months are known by how their lines begin, so they stand on lines of their own. */
+export function fillBlanks(t: Words, phrase: string, { name, year }: { name: string; year: number }): string {
+  return phrase.replace(/\{[^{}\n]+\}/g, (typed, at: number) => {
+    const blank = blankOf(typed);
+    if (blank !== 'months') return blank ? { name, year: String(year) }[blank] : typed;
+    const breakBy = (neighbour = '\n') => (neighbour === '\n' ? '' : '\n');
+    return breakBy(phrase[at - 1]) + monthLines(t, year).join('\n') + breakBy(phrase[at + typed.length]);
+  });
+}
+
+/** A text that was written for one client, made fit for others: her name and her months become blanks. */
+export function toPhrase(t: Words, text: string, clientName: string): string {
+  const { name, months } = t.phrases.blanks;
+  const kept: string[] = [];
+  let inMonth = false;
+  for (const line of text.normalize('NFC').replace(namePattern(clientName), name).split(LINE_BREAK)) {
+    const beginsMonth = monthOfLine(line) !== undefined;
+    inMonth = beginsMonth || (inMonth && line.trim() !== '' && !headingOfLine(line));
+    if (!inMonth) kept.push(line);
+    else if (!kept.includes(months)) kept.push(months);
+    else while (kept.at(-1)?.trim() === '') kept.pop();
+  }
+  return kept.join('\n');
+}
