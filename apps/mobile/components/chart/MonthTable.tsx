@@ -125,14 +125,14 @@ export function MonthTable({ pillars, periods, onChoose }: Props) {
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, desk }) => ({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: space.sm,
     rowGap: 2,
-    paddingVertical: space.sm,
+    paddingVertical: desk ? space.xs : space.sm,
     borderBottomWidth: 1,
     borderColor: colors.line,
   },

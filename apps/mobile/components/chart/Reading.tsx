@@ -8,8 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Later } from '@/components/ui/Later';
 import { Scroll } from '@/components/ui/Scroll';
 import { Column } from '@/components/ui/Flex';
-import { themedStyles } from '@/components/ui/theme';
-import { useWidth } from '@/components/ui/use-width';
+import { Pane, themedStyles, useTheme } from '@/components/ui/theme';
 import { eventsIn } from '@/lib/chart/events';
 import type { PeriodChoice } from '@/lib/chart/periods';
 import { storedSchool } from '@/lib/chart/school';
@@ -32,18 +31,23 @@ interface Props {
   /** Scrolls with the reading, above it. */
   top?: ReactNode;
   onOffset?: (top: number) => void;
+  /** The months stand in a column of their own. */
+  monthsApart?: boolean;
 }
 
 const PINNED_TILE = 38;
 /** About the height of the pinned chart. */
 const PINNED_HEIGHT = 120;
 
+/** From this width the relations stand beside the card, which takes this share. */
+const RELATIONS_BESIDE = { from: 600, cardShare: 0.56 };
+
 const bottomOf = ({ nativeEvent: { layout } }: LayoutChangeEvent) => layout.y + layout.height;
 
 /** A whole chart with its luck, as the scrolling body of a screen. The chart stays pinned while the luck is in view. */
-export function Reading({ person, onSettle, top, onOffset }: Props) {
+export function Reading({ person, onSettle, top, onOffset, monthsApart }: Props) {
   const styles = useStyles();
-  const [width, onLayout] = useWidth();
+  const { width, scale } = useTheme();
   const now = useNow();
   const unsaved = useId();
   const subject = person.id ?? unsaved;
@@ -61,6 +65,15 @@ export function Reading({ person, onSettle, top, onOffset }: Props) {
   const onSchool = (school: School) => onSettle({ school: storedSchool(school) });
   const settings = { birth, placeId: person.placeId, onSchool };
 
+  const beside = width >= RELATIONS_BESIDE.from * scale;
+  const cardWidth = beside ? Math.round(width * RELATIONS_BESIDE.cardShare) : width;
+  const relations = (
+    <>
+      {periods && <LuckRelations {...{ pillars, periods }} />}
+      <ChartRelations {...{ pillars, stars }} />
+    </>
+  );
+
   function scrolled(offset: number) {
     // The pinned chart takes over as the card's own tiles leave, and gives way once the relations have.
     setPinned(offset > ends.current.card - 2 * PINNED_HEIGHT && offset < ends.current.luck - PINNED_HEIGHT);
@@ -75,15 +88,17 @@ export function Reading({ person, onSettle, top, onOffset }: Props) {
           {...{ birth, chart }}
           onSide={(side) => onSettle({ termChoice: { side, solarBirthDate: person.solarBirthDate } })}
         />
-        <View
-          onLayout={(event) => {
-            ends.current.card = bottomOf(event);
-            onLayout(event);
-          }}
-        >
-          <ChartCard {...{ pillars, periods, stars }}>
-            <SchoolMark {...settings} />
-          </ChartCard>
+        <View style={styles.across} onLayout={(event) => (ends.current.card = bottomOf(event))}>
+          <Pane width={cardWidth + 2 * space.gutter} style={styles.card}>
+            <ChartCard {...{ pillars, periods, stars }}>
+              <SchoolMark {...settings} />
+            </ChartCard>
+          </Pane>
+          {beside && (
+            <Column fill style={styles.relations}>
+              {relations}
+            </Column>
+          )}
         </View>
         {periods && <Cycles {...{ chart, periods, events, onChoose }} />}
         <Later>
@@ -92,11 +107,10 @@ export function Reading({ person, onSettle, top, onOffset }: Props) {
               <>
                 <Years {...{ chart, stars, periods, events, onChoose }} />
                 <Events key={subject} {...{ client, chart, periods, events, onChoose }} />
-                <MonthTable {...{ pillars, periods, onChoose }} />
-                <LuckRelations {...{ pillars, periods }} />
+                {!monthsApart && <MonthTable {...{ pillars, periods, onChoose }} />}
               </>
             )}
-            <ChartRelations {...{ pillars, stars }} />
+            {!beside && relations}
           </Column>
           <ReadingSettings {...settings} />
         </Later>
@@ -115,6 +129,9 @@ export function Reading({ person, onSettle, top, onOffset }: Props) {
 const useStyles = themedStyles(({ colors }) => ({
   fill: { flex: 1 },
   content: { paddingTop: 0, gap: space.sm },
+  across: { flexDirection: 'row', marginHorizontal: -space.gutter },
+  card: { paddingHorizontal: space.gutter },
+  relations: { paddingRight: space.gutter },
   pinned: {
     position: 'absolute',
     top: 0,

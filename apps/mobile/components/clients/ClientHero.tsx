@@ -18,7 +18,7 @@ import { animalName } from '@/lib/chart/stars';
 import { dotted, firstWords } from '@/lib/format';
 import { tagsOf } from '@/lib/forms/client-form';
 import { placeName } from '@/lib/places';
-import { radius, space } from '@/lib/tokens';
+import { radius, space, TOUCH_TARGET } from '@/lib/tokens';
 import { useToday } from '@/store/shell/clock';
 import { useWords } from '@/store/preferences';
 import { useShownStars } from '@/store/chart/reading';
@@ -57,8 +57,8 @@ function Phone({ text, dial }: PhonePart) {
   );
 }
 
-/** Who the client is and when they were born. It runs from edge to edge, under the screen's header. */
-export function ClientHero({ client }: { client: Client }) {
+/** Who the client is and when they were born. It runs from edge to edge under the screen's header, or stands `plain` in it. */
+export function ClientHero({ client, plain }: { client: Client; plain?: boolean }) {
   const t = useWords();
   const { colors, large, narrow } = useTheme();
   const today = useToday();
@@ -71,6 +71,36 @@ export function ClientHero({ client }: { client: Client }) {
     dotted(solarText(t, client), placeName(t, client.placeId), animalName(t, chart?.pillars ?? client.pillars, stars)),
     dotted(lunarText(t, client), chart && correctionText(t, chart, client.solarBirthDate), school),
   ];
+  const name = (
+    <>
+      <Text role="heading" variant="headline">
+        {client.name}
+      </Text>
+      <Text variant="detail" tone="secondary">
+        {dotted(t.chart.genders[client.gender], agesText(t, client.solarBirthDate, today))}
+      </Text>
+    </>
+  );
+  const contact = (tags.length > 0 || client.phone !== '') && (
+    <Row wrap gap="xs" style={styles.contact}>
+      <Tags tags={tags} />
+      {phoneParts(client.phone).map((part, index) => (
+        <Phone key={index} {...part} />
+      ))}
+    </Row>
+  );
+  if (plain)
+    return (
+      <Column fill gap="none" testID="hero">
+        <Row wrap style={styles.line}>
+          {name}
+          {contact}
+        </Row>
+        <Text variant="detail" tone="secondary">
+          {dotted(...lines)}
+        </Text>
+      </Column>
+    );
   return (
     <LinearGradient colors={colors.soft} style={styles.hero} testID="hero">
       <Row gap="md">
@@ -78,26 +108,14 @@ export function ClientHero({ client }: { client: Client }) {
         {!large && !narrow && t.language === 'ko' && <Avatar hero name={client.name} />}
         <Column fill gap="none">
           <Row wrap style={styles.who}>
-            <Text role="heading" variant="headline">
-              {client.name}
-            </Text>
-            <Text variant="detail" tone="secondary">
-              {dotted(t.chart.genders[client.gender], agesText(t, client.solarBirthDate, today))}
-            </Text>
+            {name}{' '}
           </Row>
           <Text variant="detail" tone="secondary">
             {lines.join('\n')}
           </Text>
         </Column>
       </Row>
-      {(tags.length > 0 || client.phone !== '') && (
-        <Row wrap gap="xs">
-          <Tags tags={tags} />
-          {phoneParts(client.phone).map((part, index) => (
-            <Phone key={index} {...part} />
-          ))}
-        </Row>
-      )}
+      {contact}
     </LinearGradient>
   );
 }
@@ -111,6 +129,8 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radius.drawer,
     borderBottomRightRadius: radius.drawer,
   },
+  line: { minHeight: TOUCH_TARGET, rowGap: 0 },
+  contact: { flexShrink: 1 },
   who: { alignItems: 'baseline', rowGap: 0 },
   call: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs },
 });

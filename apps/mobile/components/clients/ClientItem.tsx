@@ -1,5 +1,5 @@
 import { ages } from '@saju/engine';
-import { router } from 'expo-router';
+import { use } from 'react';
 import { PillarTiles } from '@/components/chart/PillarTiles';
 import { Avatar } from '@/components/ui/Avatar';
 import { Column } from '@/components/ui/Flex';
@@ -10,12 +10,13 @@ import { lunarText } from '@/lib/chart/birth-text';
 import { dotted, firstWords, localDate } from '@/lib/format';
 import type { Words } from '@/lib/i18n';
 import { numbersIn } from '@/lib/search/phone';
-import { space } from '@/lib/tokens';
+import { radius, space } from '@/lib/tokens';
 import type { ClientRow } from '@/store/clients/client-lists';
 import { useClientAhead } from '@/store/clients/clients';
 import { useToday } from '@/store/shell/clock';
 import { useWords } from '@/store/preferences';
 import type { ClientHit } from '@/store/search/search';
+import { OpeningContext } from './opening';
 
 interface Props {
   /** One that a search found also shows why. */
@@ -41,7 +42,9 @@ export function ClientItem({ client, showsVisit, onPress }: Props) {
   const { large, narrow } = useTheme();
   const { id, name, gender, solarBirthDate, calendarInput, dayPillar, memo, phone, matched } = client;
   const readAhead = useClientAhead();
-  const open = () => readAhead(id).then(() => router.push(`/client/${id}`));
+  const opening = use(OpeningContext);
+  const open = () => readAhead(id).then(() => opening.open(id));
+  const chosen = !onPress && opening.chosen === id;
   const age = ages(solarBirthDate, useToday());
   const inFull = client.hasNamesake || matched !== undefined;
   const phoneEnd = inFull && numbersIn(phone)[0]?.slice(-4);
@@ -52,7 +55,12 @@ export function ClientItem({ client, showsVisit, onPress }: Props) {
     (inFull || showsVisit) && visitsText(t, client),
   );
   return (
-    <Touchable testID="client" onPress={onPress ?? open} style={styles.row}>
+    <Touchable
+      testID="client"
+      aria-current={chosen || undefined}
+      onPress={onPress ?? open}
+      style={[styles.row, chosen && styles.chosen]}
+    >
       {!large && !narrow && <Avatar name={name} />}
       <Column fill gap="none">
         <Text variant="heading" numberOfLines={2}>
@@ -81,5 +89,12 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingVertical: space.md,
     borderBottomWidth: 1,
     borderColor: colors.line,
+  },
+  chosen: {
+    marginHorizontal: -space.sm,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.field,
+    borderColor: colors.tint,
+    backgroundColor: colors.tint,
   },
 }));

@@ -9,18 +9,19 @@ import { startNewSearch } from '@/store/search/search-start';
 
 function openSearch() {
   startNewSearch();
-  router.navigate('/search');
+  if (router.canDismiss()) router.dismissTo('/search');
+  else router.navigate('/search');
 }
 
 /** Looks like a search field, and opens Search with an empty one. */
 export function SearchEntry() {
   const t = useWords();
   const styles = useStyles();
-  const { narrow, large } = useTheme();
+  const { narrow, large, desk } = useTheme();
   return (
     <Touchable aria-label={t.search.entry} onPress={openSearch} style={styles.entry}>
       <Icon name="search-outline" size={18} tone="muted" />
-      {!narrow && !large && (
+      {(desk || (!narrow && !large)) && (
         <Text tone="muted" numberOfLines={1}>
           {t.search.entry}
         </Text>

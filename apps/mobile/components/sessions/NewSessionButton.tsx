@@ -5,13 +5,14 @@ import { useTheme } from '@/components/ui/theme';
 import { useSessionAhead } from '@/store/sessions/editing';
 import { useWords } from '@/store/preferences';
 
-export function NewSessionButton({ client }: { client: Client }) {
+export function NewSessionButton({ client, fill = true }: { client: Client; fill?: boolean }) {
   const t = useWords();
   const { narrow } = useTheme();
   const { start } = useSessionAhead();
   return (
     <Button
-      fill
+      fill={fill}
+      shortcut="main"
       icon={narrow || t.language === 'en' ? undefined : 'create-outline'}
       label={t.sessions.add}
       onPress={() => router.push(`/session/${start(client)}?client=${client.id}`)}

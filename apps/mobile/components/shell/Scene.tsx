@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, useEffect, useLayoutEffect } from 'react';
+import { type ReactNode, useEffect, useLayoutEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
+import { rememberFocus } from '@/lib/platform/keys';
 import { InFrontContext, refreshUncovered } from '@/store/data/queries';
 
 interface Props {
@@ -13,6 +14,14 @@ export function Scene({ navigation, children }: Props) {
   useEffect(() => navigation.addListener('focus', refreshUncovered), [navigation]);
   // The keyboard goes with its screen. A layout effect ends before the next screen can focus a field of its own.
   const inFront = useIsFocused();
-  useLayoutEffect(() => (inFront ? () => Keyboard.dismiss() : undefined), [inFront]);
+  const refocus = useRef(() => {});
+  useLayoutEffect(() => {
+    if (!inFront) return;
+    refocus.current();
+    return () => {
+      refocus.current = rememberFocus();
+      Keyboard.dismiss();
+    };
+  }, [inFront]);
   return <InFrontContext value={navigation.isFocused}>{children}</InFrontContext>;
 }

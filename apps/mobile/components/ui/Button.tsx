@@ -1,9 +1,11 @@
 import { ActivityIndicator } from 'react-native';
+import type { Shortcut } from '@/lib/platform/keys';
 import { radius, space } from '@/lib/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { themedStyles, useTheme } from './theme';
 import { Touchable } from './Touchable';
+import { useShortcut } from './use-shortcut';
 
 interface Props {
   label: string;
@@ -14,11 +16,14 @@ interface Props {
   disabled?: boolean;
   /** Shares a row equally with its siblings. */
   fill?: boolean;
+  /** The keys that press it. */
+  shortcut?: Shortcut;
 }
 
 const INK = { primary: 'onPrimary', secondary: 'text', quiet: 'accent', danger: 'danger' } as const;
 
-export function Button({ label, onPress, kind = 'primary', icon, busy, disabled, fill }: Props) {
+export function Button({ label, onPress, kind = 'primary', icon, busy, disabled, fill, shortcut }: Props) {
+  useShortcut(!disabled && !busy && shortcut, onPress);
   const styles = useStyles();
   const { colors } = useTheme();
   const tone = INK[kind];

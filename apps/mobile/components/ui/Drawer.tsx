@@ -49,12 +49,6 @@ export function Drawer({ title, onClose, children, tall, menu }: Props) {
         behavior="padding"
         style={[styles.scrim, { paddingTop: insets.top + space.xl }]}
       >
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={(event) => isSecondTap(event) || onClose()}
-          style={StyleSheet.absoluteFill}
-        />
         <Rise
           still={desk}
           style={[styles.drawer, tall && styles.tall, { width, paddingBottom: desk ? 0 : insets.bottom }]}
@@ -69,6 +63,13 @@ export function Drawer({ title, onClose, children, tall, menu }: Props) {
             <RevealContext value={NOT_SCROLLING}>{children}</RevealContext>
           </Pane>
         </Rise>
+        {/* Last, so that the focus begins inside the drawer. */}
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={(event) => isSecondTap(event) || onClose()}
+          style={StyleSheet.absoluteFill}
+        />
       </KeyboardAvoidingView>
       {covered && <Cover />}
     </Modal>
@@ -78,6 +79,7 @@ export function Drawer({ title, onClose, children, tall, menu }: Props) {
 const useStyles = themedStyles(({ colors, desk }) => ({
   scrim: { flex: 1, justifyContent: desk ? 'center' : 'flex-end', alignItems: 'center', backgroundColor: colors.scrim },
   drawer: {
+    zIndex: 1,
     flexShrink: 1,
     borderTopLeftRadius: radius.drawer,
     borderTopRightRadius: radius.drawer,

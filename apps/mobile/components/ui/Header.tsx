@@ -6,6 +6,7 @@ import { useWords } from '@/store/preferences';
 import { IconButton } from './IconButton';
 import { Row } from './Flex';
 import { Text } from './Text';
+import { useShortcut } from './use-shortcut';
 
 /** A screen opened by its address has nothing behind it, and goes back to Clients. */
 export function goBack() {
@@ -16,6 +17,7 @@ export function goBack() {
 /** The top of a pushed screen: Back, a title, and actions. */
 export function Header({ title, status, children }: { title?: string; status?: string; children?: ReactNode }) {
   const t = useWords();
+  useShortcut('close', goBack);
   return (
     <Row style={styles.bar}>
       <IconButton repeats icon="chevron-back" label={t.common.back} onPress={goBack} />

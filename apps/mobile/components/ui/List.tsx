@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { createContext, type ReactElement, type RefObject, use, useEffect, useLayoutEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
+import { STEPPED } from '@/lib/platform/keys';
 import { space } from '@/lib/tokens';
 
 interface Props<Item> {
@@ -32,7 +33,7 @@ const LengthContext = createContext<RefObject<number>>({ current: 0 });
 /** A row's layout can be reported after the list has shrunk, and FlashList then throws for an index that it no longer has. */
 function Cell({ index, onLayout, ...props }: ViewProps & { index: number }) {
   const length = use(LengthContext);
-  return <View {...props} onLayout={(event) => index < length.current && onLayout?.(event)} />;
+  return <View {...props} {...STEPPED} onLayout={(event) => index < length.current && onLayout?.(event)} />;
 }
 
 /** A list that draws only the rows in view. */

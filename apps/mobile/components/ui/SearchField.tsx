@@ -1,5 +1,6 @@
 import { type Ref, useImperativeHandle, useRef } from 'react';
 import type { TextInput } from 'react-native';
+import { STEPPED } from '@/lib/platform/keys';
 import { useWords } from '@/store/preferences';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -28,6 +29,7 @@ export function SearchField({ label, placeholder, query, onChange, autoFocus, re
   return (
     <TextField
       ref={input}
+      {...STEPPED}
       label={label}
       hideLabel
       placeholder={placeholder}

@@ -41,6 +41,7 @@ export const clients = {
       `The chart, ${plural(sessions, 'session')} and any group memberships are erased on all your devices. This cannot be undone.`,
   ),
   deleted: both('고객을 삭제했습니다', 'Client deleted'),
+  noneChosen: both('고객을 고르면 여기에 명식이 보입니다', 'Choose a client to see the chart here'),
   choose: both('고객 선택', 'Choose a client'),
   noneToChoose: both('고를 수 있는 고객이 없습니다', 'There is no client to choose'),
   find: both('이름, 초성, 생년월일', 'Name or birth date'),

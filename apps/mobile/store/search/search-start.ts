@@ -1,6 +1,8 @@
 import { create } from 'zustand';
+import type { Chips } from './search';
 
-/** Counts the searches begun from Clients, each of which starts the Search tab afresh. */
-export const useSearchStart = create(() => 0);
+/** What is asked in Search. It outlives the screen, which moves when the window gains or loses its rail. */
+export const useAsked = create(() => ({ typed: '', chips: {} as Chips, start: 0 }));
 
-export const startNewSearch = () => useSearchStart.setState((count) => count + 1);
+/** Starts the Search tab afresh. */
+export const startNewSearch = () => useAsked.setState(({ start }) => ({ typed: '', chips: {}, start: start + 1 }));

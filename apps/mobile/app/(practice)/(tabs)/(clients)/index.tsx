@@ -1,40 +1,13 @@
-import { SyncNotices } from '@/components/sync/SyncNotices';
-import { LunarCheck } from '@/components/chart-form/LunarCheck';
-import { ClientCounter } from '@/components/clients/ClientCounter';
-import { ClientList } from '@/components/clients/ClientList';
-import { SortChips } from '@/components/clients/SortChips';
-import { SearchEntry } from '@/components/search/SearchEntry';
-import { DraftOffers } from '@/components/sessions/DraftOffers';
-import { FollowUpBanner } from '@/components/sessions/FollowUps';
-import { TabHeader } from '@/components/ui/Header';
-import { Later } from '@/components/ui/Later';
+import { Clients } from '@/components/clients/Clients';
 import { Screen } from '@/components/ui/Screen';
-import { Column } from '@/components/ui/Flex';
-import { useWords } from '@/store/preferences';
+import { useTheme } from '@/components/ui/theme';
 
-const notices = (
-  <Column gap="sm" style={{ paddingTop: 4 }}>
-    <Later>
-      <SyncNotices />
-      <LunarCheck />
-      <DraftOffers />
-      <FollowUpBanner />
-    </Later>
-  </Column>
-);
-
+/** In a wide window it stands in the `SideList` instead. */
 export default function ClientsScreen() {
-  const t = useWords();
+  if (useTheme().desk) return null;
   return (
     <Screen tab>
-      <TabHeader title={t.clients.title}>
-        <SearchEntry />
-        <Later>
-          <ClientCounter />
-        </Later>
-      </TabHeader>
-      <SortChips />
-      <ClientList notices={notices} />
+      <Clients />
     </Screen>
   );
 }
