@@ -17,6 +17,8 @@ export function createLedger() {
     restored: new Set(),
     grown: new Set(),
     merged: new Set(),
+    /** Texts that were on the screen in another session than the one they were written in. */
+    seenInCopies: new Set(),
     followUps: new Set(['null false']),
     next: () => ++count,
     newText: () => `<${ledger.next()}>`,

@@ -34,7 +34,12 @@ export function practitionerActions(phone, ledger) {
   const idFrom = async (source, choice) => mostlyFirst(await selectIds(phone.db, source), choice);
   const recordsOf = async (kind, ids) =>
     [...(await readChanges(phone.db, kind, ids)).values()].map(({ record }) => record);
-  const sessionTokens = (session) => tokensIn(session.topic, session.note);
+
+  function sessionTokens({ id, topic, note }) {
+    const tokens = tokensIn(topic, note);
+    for (const token of tokens) if (ledger.homes.get(token)?.[0] !== id) ledger.seenInCopies.add(token);
+    return tokens;
+  }
 
   /** A client's sessions, and every text and birth that goes with it. */
   async function familyOf(id) {

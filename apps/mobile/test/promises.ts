@@ -85,9 +85,8 @@ function checkDeletions(outcome) {
   expect(orphans.filter(({ name }) => !name)).toEqual([]);
   if (ledger.deletions.length !== 1 || monthPassed) return;
   // A text that the deleter saw only in a conflict copy may be kept again, from the session that it was written in.
-  if (ledger.deletions[0].ids.some((id) => !ledger.made.has(id))) return;
   const keptApart = contents.session.filter(({ clientId }) => clientId === NO_CLIENT);
-  const seen = ledger.deletions[0].tokens;
+  const seen = ledger.deletions[0].tokens.filter((token) => !ledger.seenInCopies.has(token));
   expect(tokensIn(keptApart.map(({ topic, note }) => [topic, note])).filter((token) => seen.includes(token))).toEqual(
     [],
   );
