@@ -1,14 +1,16 @@
 import { type CalendarDay, pillarHanja } from '@saju/engine';
 import { lunarFields } from '@saju/records';
 import { PillarTiles } from '@/components/chart/PillarTiles';
+import { Column, Row } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { lunarText } from '@/lib/chart/birth-text';
 import { termName } from '@/lib/chart/cautions';
 import { dotted } from '@/lib/format';
 import { useWords } from '@/store/preferences';
 
-/** A day's lunar date, holidays, pillar and term. */
+/** A day's lunar date, holidays, pillars and term. */
 export function DayDetail({ day, holidays = [] }: { day: CalendarDay; holidays?: string[] }) {
   const t = useWords();
   const { date, pillars, term, beforeTerm } = day;
@@ -16,9 +18,18 @@ export function DayDetail({ day, holidays = [] }: { day: CalendarDay; holidays?:
   return (
     <>
       <ValueRow title={date} detail={dotted(lunarText(t, lunarFields(date)), ...holidays.map(t.calendar.holiday))}>
-        <PillarTiles across position="day" pillar={pillars.day} size={30} />
+        <Row>
+          {(['day', 'month', 'year'] as const).map((position) => (
+            <Column key={position} gap="none">
+              <Text variant="caption" tone="secondary" center dense>
+                {t.vocabulary.pillars[position]}
+              </Text>
+              <PillarTiles across position={position} pillar={pillars[position]} size={30} />
+            </Column>
+          ))}
+        </Row>
       </ValueRow>
-      {term && <Notice text={dotted(t.chart.termAt(termName(t, term), term.clock.time), until)} />}
+      {term && <Notice text={dotted(t.chart.termAt(termName(t, term), t.calendar.koreanTime(term.clock.time)), until)} />}
     </>
   );
 }

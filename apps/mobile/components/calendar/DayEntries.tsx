@@ -6,15 +6,13 @@ import { Loaded } from '@/components/ui/Loaded';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Text } from '@/components/ui/Text';
 import { localTime } from '@/lib/format';
-import { useDayEntries } from '@/store/calendar/calendar';
+import { openDaySession, useDayEntries } from '@/store/calendar/calendar';
 import { useWords } from '@/store/preferences';
 
 const PAGE = 20;
 
-const open = (id: string) => router.push(`/session/${id}`);
-
 /** A tapped day's sessions and follow-ups, as times and names alone. */
-export function DayEntries({ date }: { date: string }) {
+export function DayEntries({ date, isFetching }: { date: string; isFetching: boolean }) {
   const t = useWords();
   const [limit, setLimit] = useState(PAGE);
   // One more than is shown tells whether there are more.
@@ -24,7 +22,7 @@ export function DayEntries({ date }: { date: string }) {
       <Loaded from={entries}>
         {({ sessions, followUps }) =>
           sessions.length + followUps.length === 0 ? (
-            <Text tone="secondary">{t.calendar.noSessions}</Text>
+            !isFetching && <Text tone="secondary">{t.calendar.noSessions}</Text>
           ) : (
             <ListCard testID="day-entries">
               {sessions.slice(0, limit).map(({ id, at, clientName }) => (
@@ -33,7 +31,7 @@ export function DayEntries({ date }: { date: string }) {
                   icon="time-outline"
                   title={clientName}
                   detail={localTime(at)}
-                  onPress={() => open(id)}
+                  onPress={() => openDaySession(id)}
                 />
               ))}
               {followUps.slice(0, limit).map(({ id, clientName }) => (
@@ -42,7 +40,7 @@ export function DayEntries({ date }: { date: string }) {
                   icon="alarm-outline"
                   title={clientName}
                   detail={t.calendar.followUp}
-                  onPress={() => open(id)}
+                  onPress={() => openDaySession(id)}
                 />
               ))}
               {Math.max(sessions.length, followUps.length) > limit && (

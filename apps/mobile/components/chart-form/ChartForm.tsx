@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import { useJoining } from '@/components/groups/use-joining';
+import type { Joining } from '@/components/groups/use-joining';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
@@ -21,13 +21,12 @@ import { SaveButton } from './SaveButton';
 import { TagFields } from './TagFields';
 
 /** Add chart or Edit chart. */
-export function ChartForm({ subject }: { subject: FormSubject }) {
+export function ChartForm({ subject, joining }: { subject: FormSubject; joining?: Joining }) {
   const t = useWords();
   const { open, restored, startOver } = useOpenForm(subject);
-  const joining = useJoining();
   const form = useClientForm(open);
   return (
-    <Screen key={String(restored)} footer={<SaveButton form={form} onAdded={joining?.join} />}>
+    <Screen key={String(restored)} footer={<SaveButton form={form} joining={joining} />}>
       <Header title={form.edited ? t.form.edit : t.form.add} />
       <Pinned>
         <BirthPreview form={form} />
@@ -42,7 +41,7 @@ export function ChartForm({ subject }: { subject: FormSubject }) {
         <PastedPeople form={form} />
         <Fragment key={form.person.values.id}>
           <NameAndGender form={form} />
-          {joining?.field}
+          {joining?.fields}
           <CalendarChoice form={form} />
           <BirthDateField form={form} />
           <BirthTimeFields form={form} />

@@ -1,10 +1,13 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useState } from 'react';
+import type { Joining } from '@/components/groups/use-joining';
 import { Button } from '@/components/ui/Button';
 import { Confirm } from '@/components/ui/Confirm';
 import { Drawer } from '@/components/ui/Drawer';
+import { Column, Row } from '@/components/ui/Flex';
 import { goBack } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
+import { useTheme } from '@/components/ui/theme';
 import { useLeaveGuard } from '@/components/ui/use-leave-guard';
 import { degrees } from '@/lib/chart/ledger';
 import type { ReadEntry } from '@/lib/forms/client-form';
@@ -23,23 +26,18 @@ interface Question {
   onConfirm: () => void;
 }
 
-interface Props {
-  form: ClientForm;
-  /** What to do with the clients that were added, in place of opening them. It gives the way on. */
-  onAdded?: (ids: string[]) => Promise<() => void>;
-}
-
 const openSaved =
   ({ clientIds: [id], groupId }: Saved) =>
   () =>
     router.replace(groupId ? `/group/${groupId}` : `/client/${id}`);
 
 /** The form's two ways out: Save, and the question before anything typed is dropped. */
-export function SaveButton({ form, onAdded }: Props) {
+export function SaveButton({ form, joining }: { form: ClientForm; joining?: Joining }) {
   const t = useWords();
   const { dirty, store } = form;
   const write = useSaveForm(form);
   const [question, ask] = useState<Question>();
+  const [picking, setPicking] = useState(false);
   const closing = (navigate: () => void) => () => {
     store.setState({ closed: true });
     navigate();
@@ -56,10 +54,12 @@ export function SaveButton({ form, onAdded }: Props) {
 
   const save = useAction(async (people: ReadEntry[]) => {
     ask(undefined);
-    const saved = await write(people, { grouped: !onAdded });
+    const saved = await write(people, { grouped: !joining });
     if (!saved) return router.push('/paywall?for=client');
-    leave(closing(form.edited ? goBack : ((await onAdded?.(saved.clientIds)) ?? openSaved(saved))));
+    leave(closing(form.edited ? goBack : ((await joining?.join(saved.clientIds)) ?? openSaved(saved))));
   });
+
+  const takeKnown = useAction(async (id: string) => leave(closing(await joining!.join([id]))));
 
   const submit = () =>
     form.submit((people) => {
@@ -76,12 +76,34 @@ export function SaveButton({ form, onAdded }: Props) {
   });
 
   const ticked = form.people.filter(({ values }) => !form.values.leftOut.includes(values.id));
-  const opens = ticked.length === 1 && ticked[0]?.said && ticked[0].sameId;
-  const label = opens ? t.form.openDuplicate : ticked.length > 1 ? t.paste.saveAll(ticked.length) : t.common.save;
+  const knownId = ticked.length === 1 ? ticked[0]?.sameId : undefined;
+  const isPasted = Boolean(ticked[0]?.said);
+  const opening = joining ? t.groups.useClient : t.form.openDuplicate;
+  const label = knownId && isPasted ? opening : ticked.length > 1 ? t.paste.saveAll(ticked.length) : t.common.save;
+  const problem = save.problem ?? takeKnown.problem;
+  const fill = !useTheme().large;
+  const Buttons = fill ? Row : Column;
   return (
     <>
-      {save.problem && <Notice kind="error" text={save.problem} />}
-      <Button label={label} disabled={ticked.length === 0} onPress={submit} />
+      {problem && <Notice kind="error" text={problem} />}
+      {joining && knownId && !isPasted ? (
+        <Buttons gap="sm">
+          <Button fill={fill} kind="secondary" label={t.groups.saveAnother} onPress={submit} />
+          <Button fill={fill} label={t.groups.useClient} onPress={() => takeKnown.run(knownId)} />
+        </Buttons>
+      ) : (
+        <Buttons gap="sm">
+          {joining?.picker && (
+            <Button fill={fill} kind="secondary" label={t.clients.choose} onPress={() => setPicking(true)} />
+          )}
+          <Button fill={fill} label={label} disabled={ticked.length === 0} onPress={submit} />
+        </Buttons>
+      )}
+      {picking &&
+        joining?.picker?.(
+          () => setPicking(false),
+          (navigate) => leave(closing(navigate)),
+        )}
       {question && (
         <Drawer title={question.title} onClose={() => ask(undefined)}>
           <Confirm {...question} onCancel={() => ask(undefined)} />

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FirstSync } from '@/components/sync/FirstSync';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { Pending } from '@/components/ui/Loaded';
-import { useClientList, useInitials } from '@/store/clients/client-lists';
+import { useClientList, useIndexLetter, useInitials } from '@/store/clients/client-lists';
 import { useProfile } from '@/store/shell/practice';
 import { useWords } from '@/store/preferences';
 import { useFirstSync } from '@/store/sync/sync';
@@ -34,7 +34,7 @@ function NoClients() {
 export function ClientList({ notices }: { notices: ReactElement }) {
   const sort = useProfile().sortPref;
   const initials = useInitials().data ?? [];
-  const [tapped, setTapped] = useState<string>();
+  const [tapped, setTapped] = useIndexLetter();
   const initial = sort === 'name' ? initials.find((letter) => letter === tapped) : undefined;
   const clients = useClientList(sort, initial);
   return (

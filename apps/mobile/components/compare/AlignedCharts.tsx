@@ -37,7 +37,7 @@ export function AlignedCharts({ people, onRemove }: { people: Person[]; onRemove
           <Column key={client.id} gap="xs" testID="compared" style={styles.chart}>
             <Row>
               <Column fill gap="none">
-                <Text variant="heading">{client.name}</Text>
+                <Text variant="heading">{label}</Text>
                 <Text variant="detail" tone="secondary">
                   {dotted(t.chart.genders[client.gender], solarText(t, client))}
                 </Text>

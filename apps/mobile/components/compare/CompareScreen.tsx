@@ -1,14 +1,15 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { ClientPicker } from '@/components/clients/ClientPicker';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Loaded } from '@/components/ui/Loaded';
-import { Screen } from '@/components/ui/Screen';
+import { Gutter, Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
 import { Drawer } from '@/components/ui/Drawer';
 import { peopleOf, type Person } from '@/lib/compare/people';
+import { takeAdded } from '@/store/groups/added';
 import { useWords } from '@/store/preferences';
 import { useClients } from '@/store/clients/clients';
 import { AlignedCharts } from './AlignedCharts';
@@ -29,9 +30,17 @@ export function CompareScreen({ title, prompt, most, children }: Props) {
   const [ids, setIds] = useState([given.client, given.other].filter((id) => id !== undefined));
   const [choosing, setChoosing] = useState(false);
   const chosen = useClients(ids);
-  const people = peopleOf(chosen.data ?? []);
+  const people = peopleOf(t, chosen.data ?? []).slice(0, most);
   const [one, other] = people;
   const full = people.length >= most;
+  useFocusEffect(() => {
+    const added = takeAdded();
+    if (added.length > 0) setIds([...new Set([...ids, ...added])]);
+  });
+  function addChart() {
+    setChoosing(false);
+    router.push('/client/new?picking=1');
+  }
   return (
     <Screen
       footer={!full && <Button icon="person-add-outline" label={t.clients.choose} onPress={() => setChoosing(true)} />}
@@ -52,6 +61,9 @@ export function CompareScreen({ title, prompt, most, children }: Props) {
               setChoosing(false);
             }}
           />
+          <Gutter>
+            <Button kind="secondary" icon="add" label={t.groups.newChart} onPress={addChart} />
+          </Gutter>
         </Drawer>
       )}
     </Screen>

@@ -7,6 +7,8 @@ import { dotted } from '@/lib/format';
 import { useWords } from '@/store/preferences';
 import { ElementBalance } from './ElementBalance';
 
+const BETWEEN = ' ↔\ufe0e ';
+
 const stemOf = ({ pillars }: Person) => pillars.day.stem;
 
 /** How two charts meet, in names only. */
@@ -23,13 +25,14 @@ export function Compatibility({ one, other }: { one: Person; other: Person }) {
         (at, side) =>
           `${(side ? other : one).label} ${positions[at]}${parts.branch} ${BRANCH_HANJA[meeting.characters[side]!]}`,
       )
-      .join(' ↔\ufe0e ');
+      .join(BETWEEN);
   return (
     <>
       <SectionTitle title={t.compare.dayStems} />
       <ListCard testID="day-stems">
         <ValueRow
           title={dotted(STEM_HANJA[stemOf(one)], STEM_HANJA[stemOf(other)])}
+          detail={[one, other].map((person) => `${person.label} ${STEM_HANJA[stemOf(person)]}`).join(BETWEEN)}
           value={dayStems ? relations[dayStems.kind] : t.compare.neither}
         />
         {godTo(one, other)}

@@ -1,4 +1,4 @@
-import { BRANCH_HANJA } from '@saju/engine';
+import { BRANCH_HANJA, STEM_HANJA } from '@saju/engine';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { Divider } from '@/components/ui/Card';
@@ -29,8 +29,9 @@ function entryOf({ vocabulary }: Words, { positions, characters, kind, uncertain
 function cellsOf(t: Words, one: Person, other: Person): Cell[] {
   const { dayStems, branches } = meetingsOf(one, other);
   const shown = branches.filter(({ kind }) => kind === 'branchCombine' || kind === 'branchClash');
+  const stems = [one, other].map(({ pillars }) => STEM_HANJA[pillars.day.stem]).join('');
   return [
-    dayStems ? [{ text: t.groups.dayStems(dayStems.hanja, dayStems.kind === 'stemCombine') }] : [],
+    dayStems ? [{ text: t.groups.dayStems(stems, dayStems.kind === 'stemCombine') }] : [],
     ...LEFT_TO_RIGHT.map((at) => shown.filter(({ positions }) => positions[0] === at).map((each) => entryOf(t, each))),
   ];
 }

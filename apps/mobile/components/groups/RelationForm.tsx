@@ -3,8 +3,9 @@ import { Button } from '@/components/ui/Button';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Notice } from '@/components/ui/Notice';
 import { Scroll } from '@/components/ui/Scroll';
+import { Text } from '@/components/ui/Text';
 import { useAction } from '@/store/data/action';
-import { type GroupToJoin, useGroupWrites } from '@/store/groups/groups';
+import { type GroupToJoin, useGroupToJoin, useGroupWrites } from '@/store/groups/groups';
 import { useWords } from '@/store/preferences';
 
 interface Props {
@@ -19,12 +20,18 @@ interface Props {
 export function RelationForm({ group, clientId, relation, onDone }: Props) {
   const t = useWords();
   const { join, leave } = useGroupWrites();
+  const { self } = useGroupToJoin(group);
   const change = useAction(async (to?: MemberRelation) => {
     await (to ? join(group, { clientId, relation: to }) : leave(group.id, clientId));
     onDone();
   });
   return (
     <Scroll style={{ gap: 0 }}>
+      {self && self.id !== clientId && (
+        <Text variant="label" tone="muted">
+          {t.groups.relationTo(self.name)}
+        </Text>
+      )}
       {MEMBER_RELATIONS.map((value) => (
         <MenuRow
           key={value}

@@ -18,13 +18,13 @@ const reassign =
       ids.map((id) => ({ id, fields: { clientId } })),
     );
 
-/** A membership's id names its client, so it is made anew. Where both are in one group, the one who stays keeps her relation. */
+/** A membership's id names its client, so it is made anew. Where both are in one group, the one who stays keeps her relation, unless the other was `self`. */
 const rejoin: Move = async (tx, ids, clientId) => {
   const own = await childIds(tx, { kind: 'member', column: 'clientId' }, [clientId]);
   for (const { groupId, relation } of await readRecords(tx, 'member', ids)) {
     const fields = { groupId, clientId, relation };
     const id = idOf('member', fields);
-    if (!own.includes(id)) await saveRecord(tx, 'member', { id, fields });
+    if (relation === 'self' || !own.includes(id)) await saveRecord(tx, 'member', { id, fields });
   }
   await deleteRecords(tx, 'member', ids);
 };

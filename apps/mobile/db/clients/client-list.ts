@@ -17,7 +17,7 @@ export const CLIENT_FACTS = `
 
 /** What a row of a list shows of a client. */
 export type ClientRow = ClientFacts &
-  Pick<Client, 'id' | 'phone'> & {
+  Pick<Client, 'id' | 'phone' | 'birthTime' | 'namedHour'> & {
     /** The time of the latest session that has taken place. */
     lastConsultedAt: string | null;
     /** The time of the next one that is planned. */
@@ -35,7 +35,7 @@ const LAST_VISIT = `iif(
 
 /** Takes `clientRowParams`. */
 export const CLIENT_ROW = `
-  id, phone, ${CLIENT_FACTS}, nullif(${LAST_VISIT}, '') AS lastConsultedAt,
+  id, phone, birthTime, namedHour, ${CLIENT_FACTS}, nullif(${LAST_VISIT}, '') AS lastConsultedAt,
   iif(${HAS_PLANS}, (SELECT min(at) ${OWN_SESSIONS} AND at >= $plannedFrom), NULL) AS plannedAt,
   EXISTS (
     SELECT 1 FROM clients AS other

@@ -29,3 +29,9 @@ test('with room for only one of two, nothing is saved', async () => {
   await expect(saveRequest(db, couple(), 1)).rejects.toMatchObject({ code: 'clientCap' });
   expect([await countClients(db), await listGroups(db)]).toEqual([0, []]);
 });
+
+test('twins of one name in a message are two clients, and someone written twice is one', async () => {
+  const db = await openTestDatabase();
+  const clients = ['10:05', '10:12', '10:05'].map((birthTime) => clientInput({ name: '아기', birthTime }));
+  expect((await saveRequest(db, { clients })).clientIds).toEqual([clients[0].id, clients[1].id]);
+});

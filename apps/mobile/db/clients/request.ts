@@ -21,6 +21,9 @@ export interface Saved {
   groupId?: string;
 }
 
+/** Two people of one message may share a name and a birth date, as twins not yet named do. */
+const TWINS_DIFFER = ['birthTime', 'namedHour', 'gender'] as const;
+
 async function keepNote(tx: Transaction, { id: clientId, pillars }: Client, note: string) {
   const same = 'SELECT 1 FROM sessions WHERE clientId = $clientId AND shown AND note = $note';
   if (await tx.first(same, { clientId, note })) return;
@@ -50,7 +53,8 @@ export function saveRequest(db: Database, { clients, note, groupName }: Request,
   return db.write('save', async (tx) => {
     const ids = new Set<string>();
     for (const client of clients) {
-      const [same] = await findSameClients(tx, client);
+      const twins = clients.filter((other) => TWINS_DIFFER.some((column) => other[column] !== client[column]));
+      const same = (await findSameClients(tx, client)).find(({ id }) => !twins.some((twin) => twin.id === id));
       ids.add((same ?? (await writeClient(tx, client, cap))).id);
     }
     const clientIds = [...ids];

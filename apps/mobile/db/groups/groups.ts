@@ -13,6 +13,13 @@ const GROUP_ROW = `
   (SELECT count(*) FROM members AS member CROSS JOIN clients ON clients.id = member.clientId
    WHERE member.groupId = groups.id AND member.deletedAt IS NULL AND clients.shown) AS memberCount`;
 
+/** Of a row of `members`. Two devices may each mark a `self` in one group, and then the later counts. */
+export const RELATION = `iif(members.relation = 'self' AND EXISTS (
+  SELECT 1 FROM members AS later
+  WHERE later.groupId = members.groupId AND later.relation = 'self' AND later.deletedAt IS NULL
+    AND (later.updatedAt, later.clientId) > (members.updatedAt, members.clientId)
+), 'other', members.relation)`;
+
 const BY_NAME = 'ORDER BY groups.name COLLATE NOCASE, groups.id';
 
 /** Adds a group or, given the id of one, renames it. */
@@ -41,7 +48,7 @@ export function listGroupsOfClient(
   clientId: string,
 ): Promise<(GroupRow & { relation: MemberRelation })[]> {
   return db.all(
-    `SELECT ${GROUP_ROW}, relation FROM members CROSS JOIN groups ON groups.id = groupId
+    `SELECT ${GROUP_ROW}, ${RELATION} AS relation FROM members CROSS JOIN groups ON groups.id = groupId
      WHERE clientId = $clientId AND members.deletedAt IS NULL AND groups.shown ${BY_NAME}`,
     { clientId },
   );

@@ -3,15 +3,48 @@ import { getClients } from '../clients/clients';
 import type { Database, Transaction } from '../connection/database';
 import { DbFailure } from '../connection/failure';
 import { deleteRecords } from '../writing/deletions';
-import { writeGroup } from './groups';
+import { RELATION, writeGroup } from './groups';
 import { saveRecord } from '../writing/saves';
-import { readRecords } from '../writing/tables';
+import { AMONG_IDS } from '../writing/tables';
 
 type MemberKey = Pick<GroupMember, 'groupId' | 'clientId'>;
 
 export type Member = { client: Client; relation: MemberRelation };
 
 export type Relative = Pick<GroupMember, 'clientId' | 'relation'>;
+
+/** A group to join. One with a `newName` is stored with its first member, after the client whose family it is. */
+export type GroupToJoin = { id: string; newName?: string; selfId?: string };
+
+/** What `self` is to someone of each relation, where that is not the same. */
+const CONVERSE: Partial<Record<MemberRelation, MemberRelation>> = { parent: 'child', child: 'parent', self: 'other' };
+
+const saveMember = (tx: Transaction, member: MemberKey & Relative) =>
+  saveRecord(tx, 'member', { id: idOf('member', member), fields: member });
+
+/** A group has one `self`. The former becomes what they are to the new one: the parent of their child. */
+async function replaceSelf(tx: Transaction, { groupId, clientId }: MemberKey): Promise<void> {
+  const members = await tx.all<Relative>('SELECT clientId, relation FROM members WHERE groupId = $groupId AND deletedAt IS NULL', { groupId });
+  const was = members.find((member) => member.clientId === clientId)?.relation ?? 'other';
+  for (const former of members.filter((member) => member.relation === 'self' && member.clientId !== clientId)) {
+    await saveMember(tx, { groupId, clientId: former.clientId, relation: CONVERSE[was] ?? was });
+  }
+}
+
+/** Memberships about to be imported. A `self` becomes `other` where the group has one, here or earlier among them. */
+export async function withOneSelf<Joined extends MemberKey & Relative>(sql: Pick<Database, 'all'>, members: Joined[]) {
+  const here = await sql.all<{ groupId: string }>(
+    `SELECT groupId FROM members WHERE groupId ${AMONG_IDS} AND relation = 'self' AND deletedAt IS NULL`,
+    { ids: JSON.stringify(members.map(({ groupId }) => groupId)) },
+  );
+  const settled = new Set(here.map(({ groupId }) => groupId));
+  return members.map((member): Joined => {
+    if (member.relation !== 'self') return member;
+    if (settled.has(member.groupId)) return { ...member, relation: 'other' };
+    settled.add(member.groupId);
+    return member;
+  });
+}
 
 export async function writeMember(tx: Transaction, member: MemberKey & Relative): Promise<void> {
   const parents = await tx.first(
@@ -20,48 +53,35 @@ export async function writeMember(tx: Transaction, member: MemberKey & Relative)
     { groupId: member.groupId, clientId: member.clientId },
   );
   if (!parents) throw new DbFailure('gone');
-  await saveRecord(tx, 'member', { id: idOf('member', member), fields: member });
+  if (member.relation === 'self') await replaceSelf(tx, member);
+  await saveMember(tx, member);
 }
 
 /**
  * Adds a client to a group, or changes its relation. Fails as `gone` if the client or the group is.
  * With a `newName` the group is made too, so that none is ever stored without a member.
  */
-export function setMember(db: Database, member: MemberKey & Relative, newName?: string): Promise<void> {
+export function setMember(db: Database, member: MemberKey & Relative, newName?: string, selfId?: string) {
+  const { groupId } = member;
   return db.write('save', async (tx) => {
-    if (newName) await writeGroup(tx, { id: member.groupId, name: newName });
+    if (newName) await writeGroup(tx, { id: groupId, name: newName });
+    if (selfId) await writeMember(tx, { groupId, clientId: selfId, relation: 'self' });
     await writeMember(tx, member);
   });
 }
 
-/** A client's family: the group that has them as `self` and the most kin, unless it is a circle of friends alone. */
-const FAMILY_OF = `
-  SELECT self.groupId, sum(others.relation IN ('parent', 'child', 'spouse', 'sibling')) AS kin
-  FROM members AS self CROSS JOIN groups ON groups.id = self.groupId
-    CROSS JOIN members AS others ON others.groupId = self.groupId AND others.deletedAt IS NULL
-  WHERE self.clientId = $selfId AND self.relation = 'self' AND self.deletedAt IS NULL AND groups.shown
-  GROUP BY self.groupId HAVING kin > 0 OR NOT sum(others.relation = 'friend')
-  ORDER BY kin DESC, self.groupId`;
+const KIN = `('parent', 'child', 'spouse', 'sibling')`;
 
-/** Adds to a client's family, which is made if need be and named after them. Gives its id. */
-export function addToFamily(
-  db: Database,
-  selfId: string,
-  relative: Relative,
-  nameAfter: (name: string) => string,
-): Promise<string> {
-  return db.write('save', async (tx) => {
-    const family = await tx.first<{ groupId: string }>(FAMILY_OF, { selfId });
-    const groupId = family?.groupId ?? tx.newId();
-    if (!family) {
-      const [self] = await readRecords(tx, 'client', [selfId]);
-      if (!self) throw new DbFailure('gone');
-      await writeGroup(tx, { id: groupId, name: nameAfter(self.name) });
-      await writeMember(tx, { groupId, clientId: selfId, relation: 'self' });
-    }
-    await writeMember(tx, { groupId, ...relative });
-    return groupId;
-  });
+/** The group in which a client has kin. Of several, one counted from the client comes first, and then the largest. */
+export async function findFamily(db: Database, clientId: string): Promise<string | null> {
+  const [family] = await db.all<{ groupId: string }>(
+    `SELECT own.groupId FROM members AS own CROSS JOIN groups ON groups.id = own.groupId
+       CROSS JOIN members AS kin ON kin.groupId = own.groupId AND kin.deletedAt IS NULL AND kin.relation IN ${KIN}
+     WHERE own.clientId = $clientId AND own.relation NOT IN ('friend', 'other') AND own.deletedAt IS NULL AND groups.shown
+     GROUP BY own.groupId ORDER BY own.relation <> 'self', count(*) DESC, own.groupId`,
+    { clientId },
+  );
+  return family?.groupId ?? null;
 }
 
 export function removeMember(db: Database, member: MemberKey): Promise<void> {
@@ -71,9 +91,9 @@ export function removeMember(db: Database, member: MemberKey): Promise<void> {
 /** Whoever the relations are counted from, then the rest in the order in which they were added. */
 export async function listMembers(db: Database, groupId: string): Promise<Member[]> {
   const rows = await db.all<Relative>(
-    `SELECT clientId, relation FROM members CROSS JOIN groups ON groups.id = groupId
+    `SELECT clientId, ${RELATION} AS relation FROM members CROSS JOIN groups ON groups.id = groupId
      WHERE groupId = $groupId AND members.deletedAt IS NULL AND groups.shown
-     ORDER BY relation <> 'self', members.createdAt, clientId`,
+     ORDER BY ${RELATION} <> 'self', members.createdAt, clientId`,
     { groupId },
   );
   const ids = rows.map(({ clientId }) => clientId);

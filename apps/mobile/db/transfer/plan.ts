@@ -3,6 +3,7 @@ import { groupIdOf, type Pace, phraseIdOf, type Reading, type ReadSession, stret
 import { idOf, type Records } from '@saju/records';
 import { getProfile } from '../account/profile';
 import { countClients } from '../clients/clients';
+import { withOneSelf } from '../groups/members';
 import { type Reader, readRecords } from '../writing/tables';
 import { readChanges } from '../writing/versions';
 import {
@@ -80,7 +81,7 @@ async function planOthers(sql: Reader, reading: Reading, clients: PlannedClient[
       groups.map(({ id, name, createdAt }) => ({ id, name, whose: name, ...(createdAt && { createdAt }) })),
       ['name'],
     ),
-    members: await lacking('member', members, ['relation']),
+    members: await withOneSelf(sql, await lacking('member', members, ['relation'])),
     phrases: await lacking('phrase', phrases, ['name', 'text']),
   };
 }

@@ -8,9 +8,12 @@ type Lunar = Pick<Client, 'lunarBirthDate' | 'lunarLeap'>;
 export const lunarText = (t: Words, { lunarBirthDate, lunarLeap }: Lunar) =>
   `${t.chart.lunar} ${lunarBirthDate}${lunarLeap ? ` (${t.chart.leap})` : ''}`;
 
-export function solarText(t: Words, { solarBirthDate, birthTime, namedHour }: BirthFields): string {
-  const time = birthTime ?? (namedHour === null ? `· ${t.chart.timeUnknown}` : t.vocabulary.namedHours[namedHour]);
-  return `${t.chart.solar} ${solarBirthDate} ${time}`;
+export const timeText = (t: Words, { birthTime, namedHour }: Pick<Client, 'birthTime' | 'namedHour'>) =>
+  birthTime ?? (namedHour === null ? t.chart.timeUnknown : t.vocabulary.namedHours[namedHour]);
+
+export function solarText(t: Words, birth: BirthFields): string {
+  const isUnknown = birth.birthTime === null && birth.namedHour === null;
+  return `${t.chart.solar} ${birth.solarBirthDate} ${isUnknown ? '· ' : ''}${timeText(t, birth)}`;
 }
 
 export function agesText(t: Words, solarBirthDate: string, today: string): string | undefined {

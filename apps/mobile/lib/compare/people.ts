@@ -9,10 +9,12 @@ import {
 } from '@saju/engine';
 import { birthOf, type Client } from '@saju/records';
 import { chartOf } from '../chart/chart-of';
+import type { Words } from '../i18n';
+import { labelAmong } from './namesakes';
 
 export interface Person {
   client: Client;
-  /** The name, with the birth date if another of those shown bears it too. */
+  /** The name, with what tells it from a namesake among those shown. */
   label: string;
   pillars: Pillars;
   /** The pillars on the term's other side, unless the practitioner has settled on a side. */
@@ -20,11 +22,9 @@ export interface Person {
   settledSide?: 'before' | 'after';
 }
 
-export function peopleOf(clients: Client[]): Person[] {
+export function peopleOf(t: Words, clients: Client[]): Person[] {
   return clients.map((client) => {
-    const { name, solarBirthDate } = client;
-    const hasNamesake = clients.some((other) => other !== client && other.name === name);
-    const label = hasNamesake ? `${name} (${solarBirthDate})` : name;
+    const label = labelAmong(t, client, clients);
     const { pillars, uncertainty } = chartOf(client) ?? { pillars: client.pillars, uncertainty: null };
     if (!uncertainty) return { client, label, pillars };
     if (birthOf(client).termSide) return { client, label, pillars, settledSide: uncertainty.side };

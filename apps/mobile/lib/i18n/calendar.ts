@@ -34,6 +34,10 @@ export const calendar = {
   year: both('연도', 'Year'),
   badYear: both('1900부터 2100까지 입력해 주세요.', 'Enter a year from 1900 to 2100.'),
   leap: both('윤', 'leap'),
+  koreanTime: both(
+    (time: string) => `${time} (한국 시각)`,
+    (time) => `${time} (Korean time)`,
+  ),
   untilThen: both(
     (pillars: string) => `그 전까지는 ${pillars}`,
     (pillars) => `until then ${pillars}`,
@@ -48,13 +52,11 @@ export const calendar = {
   ),
   noHolidays: both(
     {
-      unannounced: '공휴일이 아직 발표되지 않은 해입니다.',
       unrecorded: '공휴일 자료가 없는 해입니다.',
       unfetched: '공휴일은 인터넷에 연결되면 표시됩니다.',
     },
     {
-      unannounced: 'Holidays not yet announced for this year.',
-      unrecorded: 'No holidays on record for this year.',
+      unrecorded: 'No holiday data for this year.',
       unfetched: 'Holidays will appear once you are connected.',
     },
   ),

@@ -1,4 +1,5 @@
 // The letters of the index beside the list of clients.
+import { foldName } from './fold';
 
 /** The first syllable under each. A doubled consonant follows its single one, so 까치 is under ㄱ. */
 const FIRST_SYLLABLES = '가나다라마바사아자차카타파하\uD7A4';
@@ -13,3 +14,8 @@ export const INITIALS: Record<string, [from: string, to: string]> = {
     ]),
   ),
 };
+
+export function initialOf(name: string): string | undefined {
+  const key = foldName(name);
+  return Object.entries(INITIALS).find(([, [from, to]]) => key >= from && key < to)?.[0];
+}

@@ -4,6 +4,7 @@ import { type Saved, saveRequest } from '@/db/clients/request';
 import { firstWords } from '@/lib/format';
 import { changedFields, fieldsOf, type ReadEntry, readEntry } from '@/lib/forms/client-form';
 import { saveWithinPlan, withinPlan } from '../account/plan';
+import { showInIndex } from '../clients/client-lists';
 import { rememberClient } from '../clients/clients';
 import { useDb } from '../shell/practice';
 import type { ClientForm } from './client-form';
@@ -18,6 +19,7 @@ export function useSaveForm({ id, edited, start, setting, values: { message, kee
   const db = useDb();
   return async (people: ReadEntry[], { grouped }: { grouped: boolean }): Promise<Saved | null> => {
     const first = people[0]!;
+    showInIndex(people.map(({ values }) => values.name));
     if (edited) {
       const fields = changedFields(readEntry(start, setting), first);
       if (Object.keys(fields).length > 0) rememberClient((await changeClient(db, id, fields, edited.seen)).client);

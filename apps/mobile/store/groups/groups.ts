@@ -1,24 +1,20 @@
 import { moveToBin } from '@/db/bin/bin';
 import { deleteGroup, getGroup, type GroupRow, listGroups, listGroupsOfClient, saveGroup } from '@/db/groups/groups';
-import { addToFamily, listMembers, type Relative, removeMember, setMember } from '@/db/groups/members';
-import { firstWords } from '@/lib/format';
+import { findFamily, type GroupToJoin, listMembers, type Relative, removeMember, setMember } from '@/db/groups/members';
+import { useClient } from '../clients/clients';
 import { useDb } from '../shell/practice';
-import { useWords } from '../preferences';
 import { useRead } from '../data/queries';
 
-export type { GroupRow };
+export type { GroupRow, GroupToJoin };
 export type { Member } from '@/db/groups/members';
-
-/** A group to join. One that has a `newName` is not stored until it has its first member. */
-export type GroupToJoin = { id: string; newName?: string };
-
-/** Of a client's name, what fits a group's name beside "’s family". */
-const FAMILY_NAME_LENGTH = 20;
 
 export const useGroups = () => useRead([['group', 'member', 'client'], 'groups'], listGroups);
 
 export const useGroupsOf = (clientId: string) =>
   useRead([['group', 'member', 'client'], 'groups of', clientId], (db) => listGroupsOfClient(db, clientId));
+
+export const useFamilyId = (clientId: string) =>
+  useRead([['group', 'member'], 'family of', clientId], (db) => findFamily(db, clientId));
 
 export const useGroup = (id: string) =>
   useRead([['group', 'member', 'client'], 'group', id], async (db) => {
@@ -26,14 +22,22 @@ export const useGroup = (id: string) =>
     return group && { ...group, members: await listMembers(db, id) };
   });
 
+/** Who is in it, or will be, and the client from whom its relations are counted. */
+export function useGroupToJoin({ id, selfId }: GroupToJoin) {
+  const members = useGroup(id).data?.members ?? [];
+  const founder = useClient(selfId ?? '').data;
+  return {
+    self: founder ?? members.find(({ relation }) => relation === 'self')?.client,
+    memberIds: selfId ? [selfId] : members.map(({ client }) => client.id),
+  };
+}
+
 export function useGroupWrites() {
-  const t = useWords();
   const db = useDb();
   return {
     newGroup: (newName: string): GroupToJoin => ({ id: db.newId(), newName }),
-    join: ({ id, newName }: GroupToJoin, member: Relative) => setMember(db, { groupId: id, ...member }, newName),
-    addToFamily: (selfId: string, member: Relative) =>
-      addToFamily(db, selfId, member, (name) => t.groups.familyOf(firstWords(name, FAMILY_NAME_LENGTH))),
+    join: ({ id, newName, selfId }: GroupToJoin, member: Relative) =>
+      setMember(db, { groupId: id, ...member }, newName, selfId),
     leave: (groupId: string, clientId: string) => removeMember(db, { groupId, clientId }),
     rename: (id: string, name: string) => saveGroup(db, { id, name }),
     moveToBin: (id: string) => moveToBin(db, 'group', [id]),
