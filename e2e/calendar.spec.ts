@@ -34,7 +34,9 @@ test('calendar: a day shows its term, its sessions, and Add chart with the date 
   await expect(header(phone, 'year')).toHaveText('癸卯');
   await day(phone, '2024-02-04').click();
   await expect(header(phone, 'year')).toHaveText('甲辰');
-  await expect(detail(phone)).toContainText(/Start of Spring begins 17:27:\d\d \(Korean time\) · until then 乙丑 癸卯.*성춘향00:30/);
+  await expect(detail(phone)).toContainText(
+    /Start of Spring begins 17:27:\d\d \(Korean time\) · until then 乙丑 癸卯.*성춘향00:30/,
+  );
   await phone.tap('Add chart');
   await expect(phone.field('Birth date')).toHaveValue('2024-02-04');
 });

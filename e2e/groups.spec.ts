@@ -399,7 +399,9 @@ test('groups: twins of one name are told apart in the grid and the picker', asyn
   }
 });
 
-test('compare: a partner who is no client yet is added from the picker, and Compatibility returns', async ({ phone }) => {
+test('compare: a partner who is no client yet is added from the picker, and Compatibility returns', async ({
+  phone,
+}) => {
   const account = await phone.signIn(rat);
   await phone.open(`/compatibility?client=${rat.record.id}`);
   await phone.tap('Choose a client');

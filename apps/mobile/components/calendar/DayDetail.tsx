@@ -29,7 +29,9 @@ export function DayDetail({ day, holidays = [] }: { day: CalendarDay; holidays?:
           ))}
         </Row>
       </ValueRow>
-      {term && <Notice text={dotted(t.chart.termAt(termName(t, term), t.calendar.koreanTime(term.clock.time)), until)} />}
+      {term && (
+        <Notice text={dotted(t.chart.termAt(termName(t, term), t.calendar.koreanTime(term.clock.time)), until)} />
+      )}
     </>
   );
 }

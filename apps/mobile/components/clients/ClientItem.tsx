@@ -6,7 +6,7 @@ import { Column } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { themedStyles, useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
-import { lunarText } from '@/lib/chart/birth-text';
+import { lunarText, timeText } from '@/lib/chart/birth-text';
 import { dotted, firstWords, localDate } from '@/lib/format';
 import type { Words } from '@/lib/i18n';
 import { numbersIn } from '@/lib/search/phone';
@@ -49,6 +49,7 @@ export function ClientItem({ client, showsVisit, onPress }: Props) {
   const inFull = client.hasNamesake || matched !== undefined;
   const phoneEnd = inFull && numbersIn(phone)[0]?.slice(-4);
   const details = dotted(
+    client.hasNamesake && timeText(t, client),
     (calendarInput === 'lunar' || matched?.lunarBirthDate) && lunarText(t, client),
     inFull && tagsText(memo),
     matched?.phone ? phone : phoneEnd && t.clients.phoneEnd(phoneEnd),

@@ -85,7 +85,10 @@ function GridHeading({ people }: { people: Person[] }) {
 /** A group's members and then every pair of them, as one list that is drawn as it scrolls. */
 export function GroupList({ members, onEdit }: { members: Member[]; onEdit: (member: Chosen) => void }) {
   const t = useWords();
-  const people = peopleOf(t, members.map(({ client }) => client));
+  const people = peopleOf(
+    t,
+    members.map(({ client }) => client),
+  );
   const row = (item: Item) => {
     if (item.kind === 'grid') return <GridHeading people={people} />;
     if (item.kind === 'pair') return <PairRow one={item.one} other={item.other} />;

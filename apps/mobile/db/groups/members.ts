@@ -24,7 +24,10 @@ const saveMember = (tx: Transaction, member: MemberKey & Relative) =>
 
 /** A group has one `self`. The former becomes what they are to the new one: the parent of their child. */
 async function replaceSelf(tx: Transaction, { groupId, clientId }: MemberKey): Promise<void> {
-  const members = await tx.all<Relative>('SELECT clientId, relation FROM members WHERE groupId = $groupId AND deletedAt IS NULL', { groupId });
+  const members = await tx.all<Relative>(
+    'SELECT clientId, relation FROM members WHERE groupId = $groupId AND deletedAt IS NULL',
+    { groupId },
+  );
   const was = members.find((member) => member.clientId === clientId)?.relation ?? 'other';
   for (const former of members.filter((member) => member.relation === 'self' && member.clientId !== clientId)) {
     await saveMember(tx, { groupId, clientId: former.clientId, relation: CONVERSE[was] ?? was });
