@@ -7,6 +7,7 @@ import { themedStyles, useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { useWidth } from '@/components/ui/use-width';
 import { godsAndStage, type LuckColumn } from '@/lib/chart/columns';
+import type { Language } from '@/lib/i18n';
 import { radius, space, TOUCH_TARGET } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import { God } from './God';
@@ -30,6 +31,12 @@ interface Props {
 const WORDS_WIDTH = { ko: 38, en: 68 };
 const DIGIT_WIDTH = { ko: 7.4, en: 9 };
 
+const wordsWidth = (language: Language, scale: number) =>
+  Math.max(TOUCH_TARGET, Math.ceil(WORDS_WIDTH[language] * scale) + 4);
+
+/** The width in which all ten columns are in view. */
+export const luckWidth = (language: Language, scale: number) => 10 * wordsWidth(language, scale);
+
 /**
  * Cycles or years, running from right to left. A ring is the chosen one, a dot today's, and a bookmark one with events.
  * It opens at the chosen one, or the first, and follows a choice that is made elsewhere.
@@ -43,7 +50,7 @@ export function LuckRow({ title, pillars, columns, selected, events, onSelect, s
   const tapped = useRef(false);
 
   const tile = Math.round(size * Math.min(scale, 1.6));
-  const narrowest = Math.max(TOUCH_TARGET, tile + 8, Math.ceil(WORDS_WIDTH[t.language] * scale) + 4);
+  const narrowest = Math.max(tile + 8, wordsWidth(t.language, scale));
   const cellWidth = Math.max(narrowest, Math.floor(width / Math.max(columns.length, 10)));
   const focus = columns.findIndex(({ key }) => key === selected);
   const x = Math.max(0, ((focus < 0 ? columns.length : focus) + 0.5) * cellWidth - width / 2);

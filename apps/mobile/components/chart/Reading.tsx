@@ -1,7 +1,7 @@
 import { calculateChart, type Gender, type School } from '@saju/engine';
 import { type BirthFields, birthOf, type Client } from '@saju/records';
 import { type ReactNode, useId, useRef, useState } from 'react';
-import { type LayoutChangeEvent, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { Events } from '@/components/events/Events';
 import { SchoolMark } from '@/components/school/SchoolMark';
 import { Card } from '@/components/ui/Card';
@@ -40,7 +40,7 @@ const PINNED_TILE = 38;
 const PINNED_HEIGHT = 120;
 
 /** From this width the relations stand beside the card, which takes this share. */
-const RELATIONS_BESIDE = { from: 600, cardShare: 0.56 };
+const RELATIONS_BESIDE = { from: 600, cardShare: 0.54 };
 
 const bottomOf = ({ nativeEvent: { layout } }: LayoutChangeEvent) => layout.y + layout.height;
 
@@ -94,10 +94,15 @@ export function Reading({ person, onSettle, top, onOffset, monthsApart }: Props)
               <SchoolMark {...settings} />
             </ChartCard>
           </Pane>
+          {/* No higher than the card, so that choosing a year does not move the years. */}
           {beside && (
-            <Column fill style={styles.relations}>
-              {relations}
-            </Column>
+            <View style={styles.fill}>
+              <Pane width={width - cardWidth} style={StyleSheet.absoluteFill}>
+                <Scroll textOnly style={styles.relations}>
+                  {relations}
+                </Scroll>
+              </Pane>
+            </View>
           )}
         </View>
         {periods && <Cycles {...{ chart, periods, events, onChoose }} />}
@@ -131,7 +136,7 @@ const useStyles = themedStyles(({ colors }) => ({
   content: { paddingTop: 0, gap: space.sm },
   across: { flexDirection: 'row', marginHorizontal: -space.gutter },
   card: { paddingHorizontal: space.gutter },
-  relations: { paddingRight: space.gutter },
+  relations: { paddingLeft: 0, paddingTop: 0, paddingBottom: 0, gap: space.sm },
   pinned: {
     position: 'absolute',
     top: 0,

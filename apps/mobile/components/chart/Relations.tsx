@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Column } from '@/components/ui/Flex';
 import { SectionTitle } from '@/components/ui/Header';
 import { Text } from '@/components/ui/Text';
-import { themedStyles } from '@/components/ui/theme';
+import { themedStyles, useTheme } from '@/components/ui/theme';
 import { periodsCaption } from '@/lib/chart/columns';
 import { periodPillars, type Periods } from '@/lib/chart/periods';
 import { type RelationLine, relationLines } from '@/lib/chart/relations';
@@ -12,11 +12,33 @@ import { dotted } from '@/lib/format';
 import { HANJA_FONT, space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 
+/** Beside the card there is no room for columns. */
+function RunningRows({ lines }: { lines: RelationLine[] }) {
+  const t = useWords();
+  const styles = useStyles();
+  const variant = t.language === 'en' ? 'caption' : 'label';
+  return (
+    <View>
+      {lines.map(({ name, hanja, places }) => (
+        <View key={hanja} accessible testID="relation" style={styles.running}>
+          <Text style={styles.hanja}>{hanja}</Text>
+          <Text variant={variant} tone="secondary" style={styles.words}>
+            <Text variant={variant} tone="accent">{`${name}  `}</Text>
+            {places}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 /** A row for each relation: its characters, its kinds, and where they stand. */
 export function RelationRows({ lines }: { lines: RelationLine[] }) {
   const t = useWords();
   const styles = useStyles();
+  const { desk, narrow } = useTheme();
   if (lines.length === 0) return <Text tone="secondary">{t.chart.noRelations}</Text>;
+  if (desk && narrow) return <RunningRows lines={lines} />;
   return lines.map(({ name, hanja, places }) => (
     <View key={hanja} accessible testID="relation" style={styles.line}>
       <Text variant="prose" style={styles.hanja}>
@@ -73,6 +95,14 @@ const useStyles = themedStyles(({ colors, scale, large }) => ({
     borderTopWidth: 1,
     borderColor: colors.line,
   },
+  running: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 1,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+  words: { flex: 1, fontWeight: '400' },
   hanja: { minWidth: 56 * scale, flexShrink: 0, fontFamily: HANJA_FONT, letterSpacing: 1 },
   name: large ? {} : { width: 72 * scale, flexShrink: 0 },
   longName: large ? {} : { width: 88 * scale, flexShrink: 0 },

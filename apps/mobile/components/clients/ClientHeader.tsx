@@ -4,14 +4,18 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MergeClients } from '@/components/bin/MergeClients';
+import { NewSessionButton } from '@/components/sessions/NewSessionButton';
+import { useListWidth } from '@/components/shell/use-list-width';
 import { ActionsDrawer } from '@/components/ui/ActionsDrawer';
 import { goBack, Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { useTheme } from '@/components/ui/theme';
 import { toast } from '@/components/ui/Toasts';
+import { space } from '@/lib/tokens';
 import { useClientMending, useDraftWarning } from '@/store/bin/bin';
 import { useWords } from '@/store/preferences';
 import { useHistoriesWarning, useSessionCount } from '@/store/sessions/sessions';
+import { ClientHero } from './ClientHero';
 
 function ClientMenu({ client, onClose }: { client: Client; onClose: () => void }) {
   const t = useWords();
@@ -59,19 +63,39 @@ function ClientMenu({ client, onClose }: { client: Client; onClose: () => void }
   );
 }
 
-/** Back, and all that can be done with a client. It is `named` once the hero has scrolled away. */
-export function ClientHeader({ client, named }: { client: Client; named: boolean }) {
+interface Props {
+  client: Client;
+  /** The hero has scrolled away. */
+  named: boolean;
+  /** It holds the hero and New session too. */
+  wide: boolean;
+}
+
+/** Back, and all that can be done with a client. */
+export function ClientHeader({ client, named, wide }: Props) {
   const t = useWords();
   const { id, name } = client;
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const [open, setOpen] = useState(false);
+  const hasList = useListWidth() > 0;
   return (
-    <View style={{ paddingTop: top, backgroundColor: colors.soft[0] }}>
-      <Header title={named ? name : undefined}>
+    <View
+      style={{
+        paddingTop: top,
+        paddingBottom: wide ? space.xs : 0,
+        backgroundColor: wide ? colors.page : colors.soft[0],
+      }}
+    >
+      <Header
+        title={named ? name : undefined}
+        body={wide && <ClientHero plain client={client} />}
+        noBack={wide && hasList}
+      >
         <IconButton icon="eye-outline" label={t.shown.title} onPress={() => router.push(`/show/${id}`)} />
         <IconButton icon="document-text-outline" label={t.sheet.export} onPress={() => router.push(`/sheet/${id}`)} />
         <IconButton icon="ellipsis-horizontal" label={t.clients.actions} onPress={() => setOpen(true)} />
+        {wide && <NewSessionButton fill={false} client={client} />}
       </Header>
       {open && <ClientMenu client={client} onClose={() => setOpen(false)} />}
     </View>

@@ -129,7 +129,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radius.drawer,
     borderBottomRightRadius: radius.drawer,
   },
-  line: { minHeight: TOUCH_TARGET, rowGap: 0 },
+  line: { minHeight: TOUCH_TARGET, rowGap: 0, alignContent: 'center' },
   contact: { flexShrink: 1 },
   who: { alignItems: 'baseline', rowGap: 0 },
   call: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs },

@@ -18,7 +18,7 @@ import { useWords } from '@/store/preferences';
 import { useLatestSession } from '@/store/sessions/sessions';
 
 /** The last visit and the standing note. Only the visit's date shows until it is tapped, since the client may look on. */
-export function ClientNotes({ client }: { client: Client }) {
+export function ClientNotes({ client, whole }: { client: Client; whole?: boolean }) {
   const t = useWords();
   const styles = useStyles();
   const { narrow, scale } = useTheme();
@@ -32,7 +32,11 @@ export function ClientNotes({ client }: { client: Client }) {
   const nothingToRead = latest === null && client.standingNote === '';
   return (
     <>
-      <Touchable testID="client-notes" onPress={nothingToRead ? edit : () => setOpen(true)} style={styles.button}>
+      <Touchable
+        testID="client-notes"
+        onPress={nothingToRead ? edit : () => setOpen(true)}
+        style={[styles.button, !whole && styles.sharing]}
+      >
         {!narrow && ((t.language === 'ko' && scale === 1) || !latest) && (
           <Icon name={client.standingNote ? 'bookmark' : 'bookmark-outline'} />
         )}
@@ -70,9 +74,8 @@ export function ClientNotes({ client }: { client: Client }) {
   );
 }
 
-const useStyles = themedStyles(({ colors, large }) => ({
+const useStyles = themedStyles(({ colors }) => ({
   button: {
-    maxWidth: large ? '100%' : '56%',
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
@@ -83,5 +86,6 @@ const useStyles = themedStyles(({ colors, large }) => ({
     borderRadius: radius.field,
     backgroundColor: colors.field,
   },
+  sharing: { maxWidth: '56%' },
   words: { flexShrink: 1 },
 }));

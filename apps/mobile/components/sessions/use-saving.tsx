@@ -61,7 +61,7 @@ export function useSaving<Values extends FieldValues>(editor: DraftedForm<Values
         <Row wrap gap="xs">
           {tools}
           <View style={{ flexGrow: 1, flexBasis: large ? '100%' : 56 }}>
-            <Button label={t.common.save} onPress={() => saveAnd(leave)} />
+            <Button shortcut="save" label={t.common.save} onPress={() => saveAnd(leave)} />
           </View>
         </Row>
       </>

@@ -14,25 +14,37 @@ export function goBack() {
   else router.replace('/');
 }
 
+interface Props {
+  title?: string;
+  status?: string;
+  /** In place of the title. */
+  body?: ReactNode;
+  /** Where Back would lead is in view already. */
+  noBack?: boolean;
+  children?: ReactNode;
+}
+
 /** The top of a pushed screen: Back, a title, and actions. */
-export function Header({ title, status, children }: { title?: string; status?: string; children?: ReactNode }) {
+export function Header({ title, status, body, noBack, children }: Props) {
   const t = useWords();
   useShortcut('close', goBack);
   return (
     <Row style={styles.bar}>
-      <IconButton repeats icon="chevron-back" label={t.common.back} onPress={goBack} />
-      <View style={styles.title}>
-        {title ? (
-          <Text role="heading" variant="heading" center dense numberOfLines={status ? 1 : 2}>
-            {title}
-          </Text>
-        ) : null}
-        {status ? (
-          <Text variant="micro" tone="muted" center dense>
-            {status}
-          </Text>
-        ) : null}
-      </View>
+      {!noBack && <IconButton repeats icon="chevron-back" label={t.common.back} onPress={goBack} />}
+      {body || (
+        <View style={styles.title}>
+          {title ? (
+            <Text role="heading" variant="heading" center dense numberOfLines={status ? 1 : 2}>
+              {title}
+            </Text>
+          ) : null}
+          {status ? (
+            <Text variant="micro" tone="muted" center dense>
+              {status}
+            </Text>
+          ) : null}
+        </View>
+      )}
       <Row style={styles.actions}>{children}</Row>
     </Row>
   );

@@ -1,7 +1,7 @@
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { radius, space, TOUCH_TARGET } from '@/lib/tokens';
 import { Text } from './Text';
-import { themedStyles } from './theme';
+import { themedStyles, useTheme } from './theme';
 import { Touchable } from './Touchable';
 
 interface Props<Value> {
@@ -25,6 +25,7 @@ export function Segmented<Value extends string>({
   style,
 }: Props<Value>) {
   const styles = useStyles();
+  const { desk, narrow } = useTheme();
   return (
     <View
       role={tabs ? 'tablist' : 'radiogroup'}
@@ -40,7 +41,7 @@ export function Segmented<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, chosen && styles.chosen]}
           >
-            <Text variant="strong" tone={chosen ? 'text' : 'muted'} center>
+            <Text variant={desk && narrow ? 'label' : 'strong'} tone={chosen ? 'text' : 'muted'} center>
               {option.label}
             </Text>
           </Touchable>
@@ -50,7 +51,7 @@ export function Segmented<Value extends string>({
   );
 }
 
-const useStyles = themedStyles(({ colors, scheme, large }) => ({
+const useStyles = themedStyles(({ colors, scheme, large, desk }) => ({
   track: {
     flexDirection: 'row',
     flexWrap: large ? 'wrap' : 'nowrap',
@@ -66,7 +67,7 @@ const useStyles = themedStyles(({ colors, scheme, large }) => ({
     flexShrink: 1,
     minWidth: TOUCH_TARGET,
     justifyContent: 'center',
-    paddingHorizontal: space.sm,
+    paddingHorizontal: desk ? space.xs : space.sm,
     borderRadius: radius.field - 2,
   },
   chosen: {

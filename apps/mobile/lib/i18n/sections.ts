@@ -7,6 +7,7 @@ export { chart } from './chart';
 export { clients } from './clients';
 export { common, storage } from './common';
 export { groups, compare } from './compare';
+export { desk } from './desk';
 export { events } from './events';
 export { entry, form, unsaved } from './form';
 export { importAgain } from './import-again';

@@ -9,6 +9,7 @@ import { usePlanText } from '@/components/account/use-plan-text';
 import { ComingYearSwitch } from '@/components/chart/ComingYearSwitch';
 import { LockSettings } from '@/components/lock/LockSettings';
 import { SchoolSettings } from '@/components/school/SchoolSettings';
+import { Shortcuts } from '@/components/shell/Shortcuts';
 import { ExportRow } from '@/components/transfer/ExportRow';
 import { ListCard } from '@/components/ui/Card';
 import { SectionTitle, TabHeader } from '@/components/ui/Header';
@@ -54,6 +55,7 @@ export default function MoreScreen() {
         <SectionTitle title={sections.device} />
         <DeviceSettings />
         <LockSettings />
+        <Shortcuts />
         <SectionTitle title={sections.account} />
         <ListCard>
           <MenuRow
