@@ -112,6 +112,24 @@ test.each([
   ['남/87년 7월 15일/음력/윤달X/유시/통화', 'M lunar 1987-07-15 9'],
 ])('%j is %s', (text, people) => expect(peopleIn(text).map(summary).join('; ')).toBe(people));
 
+test.each([
+  ['[김서윤] [오후 3:12] 안녕하세요\n[김서윤] [오후 3:13] 92년 6월 3일 양력 여자예요', '김서윤 F solar 1992-06-03'],
+  ['2027년 1월 5일 화요일\n[임하늘] [오전 9:02] 친구 사주요\n[임하늘] [오전 9:03] 95.9.9 양 남자', 'M solar 1995-09-09'],
+  [
+    '2027년 1월 5일 오후 3:12, 최유리 : 안녕하세요\n2027년 1월 5일 오후 3:13, 최유리 : 95년 10월 5일 음력 여자',
+    '최유리 F lunar 1995-10-05',
+  ],
+  ['[오후 3:12] 안녕하세요\n[오후 3:13] 88.3.14 양력 아침 7시', 'solar 1988-03-14 07:00'],
+  ['이름: 김민지\n사는 곳: 서울\n생년월일: 1988.3.14 양력\n태어난 곳: 포항\n질문: 취업', '김민지 solar 1988-03-14 pohang'],
+  ['▶생일: 1999.02.11 양력\n▶출생지: 포항\n▶상담 내용: 취업', 'solar 1999-02-11 pohang'],
+  ['90년 5월 12일 양력 여자\n3시쯤 괜찮을까요?', 'F solar 1990-05-12'],
+  ['홍길동\n900101\n1430\n남', '홍길동 M 1990-01-01 14:30'],
+])('%j is %s, also once a one-line field has turned its line breaks into spaces', (text, people) => {
+  for (const lineBreak of ['\n', ' ', '  ']) {
+    expect(peopleIn(text.replaceAll('\n', lineBreak)).map(summary).join('; ')).toBe(people);
+  }
+});
+
 test('spans are offsets into the text as given, whatever its characters', () => {
   const text = '😊… 정다은 여 양력 １９８７．７．１５ 오후 3시 목포 010-0000-1234';
   const [{ spans }] = peopleIn(text);

@@ -99,11 +99,12 @@ export function findTimes(scan: Scan) {
   scan.each(TIME, (span, text = '') => {
     // "밤 10시 결혼 언제 할까요" is a birth's time, and "3시에 통화" is not.
     const followsDate = new RegExp(`${TAKEN}[^가-힣]*(?:[가-힣]{1,2}[^가-힣]+)?$`).test(scan.before(span));
-    const isBirths = (followsDate && !/^ ?(?:쯤|경)?에/.test(scan.after(span))) || !isOccasion(scan, span);
+    const isProposed = /^ ?(?:쯤|경)?[에은는도]? ?(?:괜찮|가능|어떠|어때)/.test(scan.after(span));
+    const isBirths = !isProposed && ((followsDate && !/^ ?(?:쯤|경)?에/.test(scan.after(span))) || !isOccasion(scan, span));
     scan.add({ ...span, kind: isBirths ? 'time' : 'occasion', text, sure: isSure(span) });
   });
   scan.take('time', `(?<![가-힣])${PERIOD}(?=에|${WORD_END})`, isSure);
-  scan.take('time', `(?<=${TAKEN}[ /,]{1,3}|${TIME_LABEL})(?:[01]\\d|2[0-3])\\.?[0-5]\\d(?![-\\d가-힣])`, isSure);
+  scan.take('time', `(?<=${TAKEN}[ /,\\n]{1,3}|${TIME_LABEL})(?:[01]\\d|2[0-3])\\.?[0-5]\\d(?![-\\d가-힣])`, isSure);
   scan.take('time', `${TIME_LABEL}(?:잘 |정확히 )?${UNKNOWN}`, () => true, '모름');
   scan.take('time', `(?<=${TAKEN}[^가-힣${TAKEN}]{0,8}(?:[가-힣]{1,2}[^가-힣]{1,3})?)모름`);
 }

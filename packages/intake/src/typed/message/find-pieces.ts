@@ -22,17 +22,23 @@ import {
 const STAMP_TIME = '(?:오[전후] |[ap]m )?\\d\\d?:\\d\\d(?: [ap]m)?';
 const STAMP_DATE = '20\\d\\d[-./년] ?\\d\\d?[-./월] ?\\d\\d?[.일]?';
 const STAMPS = [
-  `^\\[([^\\]\\n]{1,20})\\] ?\\[${STAMP_TIME}\\]`,
-  `^${STAMP_DATE} ${STAMP_TIME}, ([^:\\n]{1,20}) :`,
-  `^\\[(?:${STAMP_DATE} )?${STAMP_TIME}[^\\]\\n]{0,16}\\](?: ([^:\\n]{1,20}):)?`,
-  `^(?:-{3,30} ?${STAMP_DATE}|${STAMP_DATE} .요일 *$|저장한 날짜|\\[web발신\\]).{0,40}?(?:$|(?<=\\]))`,
+  `\\[([^\\]\\n]{1,20})\\] ?\\[${STAMP_TIME}\\]`,
+  `${STAMP_DATE} ${STAMP_TIME}, ([^:\\n]{1,20}) :`,
+  `\\[(?:${STAMP_DATE} )?${STAMP_TIME}[^\\]\\n]{0,16}\\](?: ([^:\\n]{1,20}):)?`,
+  `(?:-{3,30} ?${STAMP_DATE}|${STAMP_DATE} .요일 *$|저장한 날짜|\\[web발신\\]).{0,40}?(?:$|(?<=\\]))`,
 ];
+
+/** A one-line field turns a paste's line breaks into spaces. Those before a timestamp or a bullet can be told. */
+function restoreLines(scan: Scan) {
+  const lineStart = [...STAMPS.slice(0, 2), `(?<!\\] )${STAMPS[2]}`, '[▶▷►■□●○◆◇•※]'].join('|');
+  scan.each(` (?=${lineStart})`, (span) => scan.fill(span, '\n'));
+}
 
 /** Passes over a messenger's timestamps, and gives the sender's name where all of them have the same. */
 function dropStamps(scan: Scan): Piece | undefined {
   const senders: Piece[] = [];
   for (const stamp of STAMPS) {
-    scan.each(stamp, (span, whole = '', name) => {
+    scan.each(`^${stamp}`, (span, whole = '', name) => {
       const start = span.start + whole.indexOf(name ?? '');
       if (name) senders.push({ kind: 'name', start, end: start + name.length, text: name });
       scan.fill(span);
@@ -43,6 +49,9 @@ function dropStamps(scan: Scan): Piece | undefined {
   return isName && senders.every(({ text }) => text === sender.text) ? sender : undefined;
 }
 
+/** The next of a form's labels, where they stand on one line. */
+const NEXT_LABEL = ' {1,3}(?:태어난 |출생 )?[가-힣]{1,8}(?:\\([^()\\n]{1,20}\\))? ?:';
+
 /** A form's choices and examples, and words that only look like a calendar, a gender or an hour. */
 const NOISE = [
   '\\((?:예시?|ex|e\\.g)[ :.)][^)\\n]{0,60}\\)?|(?<![가-힣a-z])(?:예시?|ex) ?[:)].*',
@@ -51,7 +60,7 @@ const NOISE = [
   '(?<![가-힣])[양음]력?(?: ?(?:[/,·]|or) ?(?:[양음]력?|윤달?)){1,2}(?<![음력] ?[/,·] ?윤달?(?<!양.{1,9}))(?![가-힣]| ?\\d)',
   '(?:[양음]력|[남여]자)[이가]? ?(?:아니[가-힣]*|아님|말고)|[양음]력(?:인지|은 [잘모몰]|으로는 [잘모몰])',
   '윤달(?: ?여부)? ?: ?(?:아니[가-힣]|아님|x|없음|$)|성씨 ?:? ?[가-힣]{1,2}',
-  '(?:사는 ?곳|거주지?|주소|현재 ?지역) ?:.*',
+  `(?:사는 ?곳|거주지?|주소|현재 ?지역) ?:.*?(?=${NEXT_LABEL}|$)`,
   `(?<![가-힣])[${STEMS}][${BRANCHES}](?:[년年]생?|생)|\\([${STEMS}][${BRANCHES}]\\)`,
   '오전 ?[/,·] ?오후',
   ANIMAL,
@@ -91,7 +100,7 @@ const NO_PLACE = /병원|산부인과|조산원|^집$|모름|몰라|제왕|자�
 
 /** Places that the text calls the birthplace. These are taken even when they are not known, so that the user is asked. */
 function findStatedPlaces(scan: Scan) {
-  const ends = `(?=${COPULA}|에서| *(?:$|[/()${TAKEN}\\d]|[.,] ?(?![ a-z])))`;
+  const ends = `(?=${COPULA}|에서|${NEXT_LABEL}| *(?:$|[/()${TAKEN}\\d]|[.,] ?(?![ a-z])))`;
   scan.each(
     `(${PLACE_LABEL}[은는]?[ :=)\\n-]{1,4}|\\bborn in |${TAKEN} in )(${PLACE_WORDS})${ends}`,
     ({ end }, _, __, text = '') => {
@@ -144,6 +153,7 @@ function findBarePlaces(scan: Scan) {
 }
 
 export function findPieces(scan: Scan): { sender?: Piece } {
+  if (!scan.plain.trim().includes('\n')) restoreLines(scan);
   const sender = dropStamps(scan);
   for (const noise of NOISE) scan.drop(noise);
   scan.take('phone', PHONE, () => true);
