@@ -23,7 +23,8 @@ export function saidWithDate(text: string): Partial<BirthEntry> {
 
 /** The entry as the form shows it, and so as it is saved. */
 export function shownEntry<Entry extends BirthEntry>(entry: Entry): Entry {
-  const shown = { ...entry, ...saidWithDate(entry.date) };
+  // Under Solar the leap switch is out of sight, and a typed 음 must not bring back what it once was.
+  const shown = { ...entry, leap: entry.leap && entry.calendar !== 'solar', ...saidWithDate(entry.date) };
   return shown.timeUnknown ? { ...shown, time: '' } : shown;
 }
 

@@ -95,6 +95,14 @@ describe('the keys that led to a text do not matter', () => {
   });
 });
 
+test('a leap month that was given up for Solar does not come back with a typed 음', () => {
+  const form = adding();
+  form.tap({ calendar: 'lunar', leap: true });
+  form.tap({ calendar: 'solar' });
+  form.type('date', '음 870610');
+  expect(form.read().birth.preview.fields.solarBirthDate).toBe('1987-07-05');
+});
+
 test.each([
   ['solar', '1987-07-15', '1987-07-15'],
   ['solar', '87-07-15', '1987-07-15'],
