@@ -66,6 +66,15 @@ for (const field of ['Name', 'Birth date']) {
   });
 }
 
+test('paste: on a small phone, Save brings the choice that it waits for into view', async ({ phone, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await phone.signIn();
+  await paste(phone, FAMILY);
+  await phone.tap('Save 3 people');
+  await expect(phone.field('Name')).toHaveValue('김민준');
+  await expect(phone.screen.getByRole('radio', { name: 'Solar' })).toBeInViewport();
+});
+
 test('paste: someone who is here opens as that client', async ({ phone }) => {
   await phone.signIn(client('성춘향', '1987-07-15', '14:30'));
   await paste(phone, REQUEST);

@@ -1,5 +1,6 @@
 // The chart form as its screens see it. Everything here is worked out from its values.
 import type { MessagePerson } from '@saju/intake/typed';
+import { useEffect, useState } from 'react';
 import { type FieldErrors, type ResolverResult, useForm, useFormState, useWatch } from 'react-hook-form';
 import { findSameClients } from '@/db/clients/client-list';
 import { localDate } from '@/lib/format';
@@ -84,11 +85,17 @@ export function useClientForm(open: OpenForm) {
     },
   });
 
+  // Another person's fields can take the focus only once they are on the screen.
+  const [faulty, setFaulty] = useState<{ at: number; name: TextName }>();
+  useEffect(() => {
+    if (faulty) setFocus(`people.${faulty.at}.${faulty.name}`);
+  }, [faulty, setFocus]);
+
   function showFault({ people: errors = [] }: FieldErrors<FormValues>) {
     const at = errors.findIndex?.(Boolean) ?? 0;
     const fault = errors[at] ?? {};
     setValue('at', at);
-    setFocus(`people.${at}.${TEXT_FIELDS.find((name) => name in fault) ?? ('place' in fault ? 'longitude' : 'name')}`);
+    setFaulty({ at, name: TEXT_FIELDS.find((name) => name in fault) ?? ('place' in fault ? 'longitude' : 'name') });
   }
 
   return {
