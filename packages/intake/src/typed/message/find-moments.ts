@@ -100,7 +100,8 @@ export function findTimes(scan: Scan) {
     // "밤 10시 결혼 언제 할까요" is a birth's time, and "3시에 통화" is not.
     const followsDate = new RegExp(`${TAKEN}[^가-힣]*(?:[가-힣]{1,2}[^가-힣]+)?$`).test(scan.before(span));
     const isProposed = /^ ?(?:쯤|경)?[에은는도]? ?(?:괜찮|가능|어떠|어때)/.test(scan.after(span));
-    const isBirths = !isProposed && ((followsDate && !/^ ?(?:쯤|경)?에/.test(scan.after(span))) || !isOccasion(scan, span));
+    const isBirths =
+      !isProposed && ((followsDate && !/^ ?(?:쯤|경)?에/.test(scan.after(span))) || !isOccasion(scan, span));
     scan.add({ ...span, kind: isBirths ? 'time' : 'occasion', text, sure: isSure(span) });
   });
   scan.take('time', `(?<![가-힣])${PERIOD}(?=에|${WORD_END})`, isSure);
