@@ -91,7 +91,7 @@ test('private: a default PDF and picture hold no topic, note, standing note, tag
   await phone.openClient('성춘향');
   await phone.tap('Export PDF');
   expect(await exportedMarks(phone)).toEqual([]);
-  await pickSession(phone, 'TOPICMARK');
+  await pickSession(phone);
   expect(await exportedMarks(phone)).toEqual([]);
   await expect(phone.screen).not.toContainText(MARKS);
 });
@@ -111,7 +111,7 @@ test('private: the topic and the note go only on the one export for which they a
   await phone.toggle('Text for the client');
   expect(await exportedMarks(phone)).toEqual(['TOPICMARK', 'NOTEMARK']);
 
-  await pickSession(phone, 'OTHERMARK');
+  await pickSession(phone, 1);
   expect(await exportedMarks(phone)).toEqual([]);
   await phone.toggle('Note (private)');
   await phone.page.reload();

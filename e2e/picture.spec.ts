@@ -1,19 +1,20 @@
 import { client, session } from './support/records';
-import { exportedPdf, exportedPictures, preview, prose, shown, squeezed, watchExports } from './support/sheet';
+import {
+  expectReadable,
+  exportedPdf,
+  exportedPictures,
+  preview,
+  prose,
+  shown,
+  squeezed,
+  watchExports,
+} from './support/sheet';
 import { expect, test } from './support/test';
 
 const chunhyang = client('성춘향');
 const forClient = (clientText) => session(chunhyang, '첫 상담', 'NOTEMARK', { clientText });
 
 test.beforeEach(watchExports);
-
-/** Portrait, no taller than a phone's screen, with nothing cut off, and no text under 11 points on a phone 360 wide. */
-function expectReadable({ width, height, labels }) {
-  expect(width).toBe(1080);
-  expect(height).toBeGreaterThan(width);
-  expect(height / width).toBeLessThanOrEqual(19.5 / 9);
-  expect(labels.filter(({ size, left, right, y }) => size < 33 || left < 0 || right > width || y > height)).toEqual([]);
-}
 
 /** How many pixels of a PNG have each of these colours. */
 const countColours = async ([base64, colours]) => {

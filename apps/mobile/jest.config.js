@@ -9,9 +9,9 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
-  // Jest cannot run the `import()` that loads the spreadsheet libraries on first use.
+  // Jest cannot run the `import()` that loads the spreadsheet libraries and react-native-share on first use.
   transform: {
-    '/WhenLoaded\\.tsx$': [
+    '/(WhenLoaded\\.tsx|export-pictures\\.ts)$': [
       'babel-jest',
       { caller: { name: 'metro', bundler: 'jest', platform }, plugins: ['@babel/plugin-transform-dynamic-import'] },
     ],

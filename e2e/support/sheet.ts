@@ -16,19 +16,19 @@ export const watchExports = ({ context }) =>
 
 export const shown = (phone) => phone.screen.locator('iframe[title]').contentFrame().locator('body');
 
-/** Picks the session whose card holds this text. */
-export async function pickSession(phone, text) {
+/** Picks one of the client's sessions, of which 0 is the latest. */
+export async function pickSession(phone, index = 0) {
   await phone.row(/^Session: /);
-  await phone.drawer.getByTestId('session').filter({ hasText: text }).click();
+  await phone.drawer.getByTestId('session').nth(index).click();
   await expect(phone.button(/^Session: \d/)).toBeVisible();
 }
 
-/** Opens the preview of a client, with the first of these sessions on it. */
+/** Opens the preview of a client, with the latest of these sessions on it. */
 export async function preview(phone, of, ...sessions) {
   await phone.signIn(of, ...sessions);
   await phone.screen.getByTestId('client').click();
   await phone.tap('Export PDF');
-  if (sessions.length > 0) await pickSession(phone, sessions[0].record.topic);
+  if (sessions.length > 0) await pickSession(phone);
 }
 
 export async function exportedPdf(phone, button = 'Share') {
@@ -56,8 +56,8 @@ export async function inBothLanguages(phone) {
 
 /** Stands in for a phone's web view, and notes each text that is painted, in the picture's pixels. */
 function watchPainting() {
-  const labels = [];
-  window.ReactNativeWebView = { postMessage: (png) => (window.painted = { png, labels }) };
+  const [pictures, labels] = [[], []];
+  window.ReactNativeWebView = { postMessage: () => (window.painted = pictures) };
   const { fillText } = CanvasRenderingContext2D.prototype;
   CanvasRenderingContext2D.prototype.fillText = function (text, x, y) {
     const { actualBoundingBoxLeft: left, actualBoundingBoxRight: right } = this.measureText(text);
@@ -66,43 +66,57 @@ function watchPainting() {
     labels.push({ text, size, left: (x - left) * scale, right: (x + right) * scale, y: y * scale });
     fillText.call(this, text, x, y);
   };
+  const { toDataURL } = HTMLCanvasElement.prototype;
+  HTMLCanvasElement.prototype.toDataURL = function (type) {
+    const url = toDataURL.call(this, type);
+    pictures.push({ png: url.split(',')[1], labels: labels.splice(0) });
+    return url;
+  };
 }
 
-/** The texts on a downloaded picture, from painting it again under watch and getting the same bytes. */
-async function labelsOn(phone, png) {
+/** The pictures that were last painted, painted again under watch. */
+async function repainted(phone) {
   const easel = await phone.page.context().newPage();
   await easel.evaluate(watchPainting);
   await easel.setContent(await phone.page.evaluate(() => window.painter));
-  const again = await (await easel.waitForFunction(() => window.painted)).jsonValue();
+  const pictures = await (await easel.waitForFunction(() => window.painted)).jsonValue();
   await easel.close();
-  expect(png.equals(Buffer.from(again.png, 'base64')), 'the same PNG').toBe(true);
-  return again.labels;
+  return pictures;
 }
 
-async function downloaded(phone, tap) {
-  const [download] = await Promise.all([phone.page.waitForEvent('download'), tap()]);
-  const name = download.suggestedFilename();
-  const path = test.info().outputPath(name);
-  await download.saveAs(path);
-  const png = readFileSync(path);
-  expect(png.toString('latin1', 1, 4)).toBe('PNG');
-  const labels = await labelsOn(phone, png);
-  const text = squeezed(labels.map((label) => label.text).join(''));
-  return { name, png, width: png.readUInt32BE(16), height: png.readUInt32BE(20), labels, text };
-}
-
-/** Every picture, each with the texts that were painted on it. */
+/** Every picture that one tap downloads, each with the texts that were painted on it. */
 export async function exportedPictures(phone) {
   await phone.choose('Picture');
   await expect(phone.screen.getByRole('heading', { name: 'Picture preview' })).toBeVisible();
   await shown(phone).locator('svg').first().waitFor();
   const count = await shown(phone).locator('svg').count();
-  if (count === 1) return [await downloaded(phone, () => phone.tap('Share as a picture'))];
+  const downloads = [];
+  const all = phone.page.waitForEvent('download', {
+    predicate: (one) => downloads.push(one) === count,
+    timeout: 60_000,
+  });
+  await phone.tap(count === 1 ? 'Share as a picture' : `Share all ${count}`);
+  await all;
+  const again = await repainted(phone);
+  return Promise.all(
+    downloads.map(async (download, index) => {
+      const name = download.suggestedFilename();
+      const path = test.info().outputPath(name);
+      await download.saveAs(path);
+      const png = readFileSync(path);
+      const { labels } = again[index];
+      expect(png.toString('latin1', 1, 4)).toBe('PNG');
+      expect(png.equals(Buffer.from(again[index].png, 'base64')), 'the same PNG').toBe(true);
+      const text = squeezed(labels.map((label) => label.text).join(''));
+      return { name, png, width: png.readUInt32BE(16), height: png.readUInt32BE(20), labels, text };
+    }),
+  );
+}
 
-  await phone.tap('Share as a picture');
-  const pictures = [];
-  for (let number = 1; number <= count; number++)
-    pictures.push(await downloaded(phone, () => phone.row(`Picture ${number} / ${count}`)));
-  await phone.tap('Close');
-  return pictures;
+/** Portrait, no taller than a phone's screen, with nothing cut off, and no text under 11 points on a phone 360 wide. */
+export function expectReadable({ width, height, labels }) {
+  expect(width).toBe(1080);
+  expect(height).toBeGreaterThan(width);
+  expect(height / width).toBeLessThanOrEqual(19.5 / 9);
+  expect(labels.filter(({ size, left, right, y }) => size < 33 || left < 0 || right > width || y > height)).toEqual([]);
 }

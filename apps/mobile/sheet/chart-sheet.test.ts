@@ -23,8 +23,17 @@ const sheetOf = ({ client = {}, session = {}, ...content }) =>
     client: clientOf(client),
     period: { year: 2027 },
     stars: USUAL_STARS,
-    session: { at: '2027-01-05T03:00:00Z', topic: '', note: '', clientText: '', pillarsAsRead: null, ...session },
+    session: {
+      at: '2027-01-05T03:00:00Z',
+      topic: '',
+      note: '',
+      clientText: '',
+      clientTitle: '',
+      pillarsAsRead: null,
+      ...session,
+    },
     chosen: { clientText: true, topic: true, note: true },
+    others: [],
     practitioner: { displayName: '광한루 명리 상담소', contactLine: '010-0000-0000' },
     now: Date.UTC(2027, 0, 6),
     ...content,
@@ -75,9 +84,13 @@ describe.each(Object.entries(BIRTHS))('%s', (_, [client, said]) => {
         ...{ client, format, language, layout: ALL },
         stars: { kinds: ['twelve', 'twelveByDay', 'stars', 'samjae', 'yearVoid', 'napeum'], hidden: [] },
         session: {
-          ...{ topic: '주'.repeat(80), note: SENTENCE.repeat(30), clientText: 'W'.repeat(900) },
+          ...{ topic: '주'.repeat(80), note: SENTENCE.repeat(30), clientTitle: '제'.repeat(80) },
+          clientText: `${'W'.repeat(900)}\n[${SENTENCE.repeat(3)}]\n2028년 1월 癸丑 (${'1/6 '.repeat(30)}): ${SENTENCE.repeat(40)}`,
           pillarsAsRead: clientOf({ solarBirthDate: '1950-01-01' }).pillars,
         },
+        others: Object.values(BIRTHS)
+          .slice(1, 6)
+          .map(([birth]) => clientOf(birth)),
         practitioner: { displayName: '상'.repeat(40), contactLine: '연'.repeat(80) },
       });
       for (const page of pages) {
@@ -110,4 +123,49 @@ test.each(['pdf', 'picture'])('wherever a text ends, the last %s page holds at l
 test('a run of empty lines makes no empty page', () => {
   const { pages } = sheetOf({ session: { clientText: `처음${'\n'.repeat(300)}끝` } });
   expect(pages.map((page) => textOf(page).match(/처음|끝/g))).toEqual([['처음'], ['끝']]);
+});
+
+const bodyOf = (page) => labelsOf(page).slice(0, -2);
+const readingOf = (clientText) =>
+  sheetOf({ format: 'picture', session: { clientText } })
+    .pages.flatMap(bodyOf)
+    .map(({ text }) => text)
+    .join('|')
+    .replace(/.*2027-01-05\|(성춘향\|)?/, '');
+
+test.each([
+  ['[총운]\n맑음\n\n[월별]\n2월 壬寅 (2/4~3/5): 서류\n먼저\n\n끝', '총운|맑음|월별|壬|寅|2월|2/4~3/5|서류|먼저|끝'],
+  ['2월 壬寅 (2/4~3/5): \n3월 癸卯 (3/6~4/4): \n이사\n4월 甲辰: \n\n맺음', '癸|卯|3월|3/6~4/4|이사|맺음'],
+  ['[월별]\n2월 壬寅: \n\n[맺음]\n건강\n[월별]\n3월 癸卯: ', '맺음|건강'],
+  ['[2027]\n[총운]\n맑음', '2027|총운|맑음'],
+  ['3월: 이사 [중요]\n[광한루 드림]', '3월: 이사 [중요]|[광한루 드림]'],
+])('the reading %j prints as %s', (typed, printed) => expect(readingOf(typed)).toBe(printed));
+
+test('an outline with nothing written in it adds nothing', () => {
+  const blank = sheetOf({ format: 'picture', session: { clientText: '[월별]\n2월 壬寅: \n3월 癸卯: ' } });
+  expect(blank).toEqual(sheetOf({ format: 'picture' }));
+});
+
+test.each(['pdf', 'picture'])('wherever headings fall, no %s page ends on one, and none is lost', (format) => {
+  for (let count = 0; count < 50; count++) {
+    const clientText = `${'줄\n'.repeat(count)}[머리]\n\n[머리]\n\n2월 壬寅: 줄\n[머리]\n줄`;
+    const pages = sheetOf({ format, session: { clientText } }).pages.map((page) =>
+      bodyOf(page).map(({ text }) => text),
+    );
+    expect(pages.map((page) => page.at(-1)).filter((last) => /머리|드리는 글|2027-|성춘향/.test(last))).toEqual([]);
+    expect(pages.flat().filter((text) => /^(줄|머리)$/.test(text))).toHaveLength(count + 5);
+  }
+});
+
+test('more headings in a row than a page holds still stay on their pages', () => {
+  const { pages } = sheetOf({ format: 'picture', session: { clientText: `${'[머리]\n'.repeat(100)}끝` } });
+  expect(Math.max(...pages.map(({ height }) => height))).toBeLessThanOrEqual(780);
+  expect(pages.flatMap(labelsOf).filter(({ text }) => text === '머리')).toHaveLength(100);
+});
+
+test('a booking is never said to have been read with other pillars', () => {
+  const pillarsAsRead = clientOf({ birthTime: '12:00' }).pillars;
+  const said = (at) => textOf(sheetOf({ session: { at, pillarsAsRead, clientText: '글' } }).pages[0]);
+  expect(said('2027-01-05T03:00:00.000Z')).toContain('다른 명식');
+  expect(said('2027-01-09T03:00:00.000Z')).not.toContain('다른 명식');
 });

@@ -3,6 +3,7 @@ import { birthOf, type Client, type Practitioner, type Session } from '@saju/rec
 import { ledgerLines, schoolTimeLine } from '@/lib/chart/ledger';
 import { type PeriodChoice, periodsOf } from '@/lib/chart/periods';
 import { NO_STARS, type ShownStars } from '@/lib/chart/stars';
+import { peopleOf } from '@/lib/compare/people';
 import { dotted, localDate } from '@/lib/format';
 import { type Language, type Words, wordsIn } from '@/lib/i18n';
 import { placeName } from '@/lib/places';
@@ -12,13 +13,15 @@ import { doubts, header } from './header';
 import { luckSections } from './luck';
 import { natalSection } from './natal';
 import { paginate } from './pages';
+import { yearInWords } from './parts';
 import { relationSections } from './relations';
 import { type SessionChoices, sessionSections } from './session';
+import { togetherSections } from './together';
 
 /** The parts of the chart that can be added. */
 export type Layout = Record<'months' | 'stages' | 'stars' | 'relations' | 'ledger', boolean>;
 
-/** What the practitioner chose in the preview. Of the client, only the name and the birth reach the sheet. */
+/** What the practitioner chose in the preview. Of any client, only the name and the birth reach the sheet. */
 export interface SheetContent {
   format: FormatName;
   language: Language;
@@ -30,6 +33,8 @@ export interface SheetContent {
   stars: ShownStars;
   session: Session | null;
   chosen: SessionChoices;
+  /** The others whom the session is about, and whose charts were switched on. */
+  others: Client[];
   practitioner: Pick<Practitioner, 'displayName' | 'contactLine'>;
   now: number;
 }
@@ -42,7 +47,7 @@ function fileNameOf(t: Words, name: string, date: string): string {
 
 /** The chart sheet, laid out as A4 pages or as pictures. Both hold the same things. */
 export function chartSheet(content: SheetContent): Drawn {
-  const { language, layout, client, period, session, chosen, practitioner, now } = content;
+  const { language, layout, client, period, session, chosen, others, practitioner, now } = content;
   const t = wordsIn(language);
   const { width, ...format } = FORMATS[content.format];
   const setting: Setting = { ...format, t, room: width - 2 * format.margin.side };
@@ -54,14 +59,16 @@ export function chartSheet(content: SheetContent): Drawn {
   const ledger = layout.ledger ? verifyChart(birth)?.ledger : undefined;
   const corrections =
     ledger && ledgerLines(t, ledger, placeName(t, client.placeId)).concat(schoolTimeLine(t, chart) ?? []);
+  const year = yearInWords(t, periods.year);
 
   const blocks = [
-    header(setting, client, chart, periods.year, today),
+    header(setting, client, chart, session?.clientTitle || dotted(t.onSheet.title, year), today),
     doubts(setting, client, chart),
     natalSection(setting, chart.pillars, shown, corrections),
     luckSections(setting, chart, periods, shown, now),
     layout.relations ? relationSections(setting, chart.pillars, periods) : [],
-    session ? sessionSections(setting, session, chosen, chart.pillars) : [],
+    others.length > 0 ? togetherSections(setting, peopleOf(t, [client, ...others])) : [],
+    session ? sessionSections(setting, session, chosen, { name: client.name, year, today: chart.pillars, now }) : [],
   ].flat();
   const from = dotted(practitioner.displayName, practitioner.contactLine);
   const pages = paginate(setting, blocks, { from, to: client.name });

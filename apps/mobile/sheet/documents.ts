@@ -3,6 +3,7 @@ import { HANJA_FONT } from '@/lib/tokens';
 import type { Block, Shape } from './drawing';
 import { HANJA_FONT_BASE64 } from './hanja-font.generated';
 import { Markup, markup } from './markup';
+import { SANS } from './measure';
 
 export interface Drawn {
   language: string;
@@ -11,7 +12,6 @@ export interface Drawn {
   pages: Block[];
 }
 
-const SANS = `-apple-system, 'Apple SD Gothic Neo', 'Noto Sans CJK KR', 'Malgun Gothic', sans-serif`;
 const WITH_HANJA = `${HANJA_FONT}, ${SANS}`;
 const FONT_FACE = `@font-face { font-family: ${HANJA_FONT}; src: url(data:font/ttf;base64,${HANJA_FONT_BASE64}); font-weight: 400 700; font-display: swap; }`;
 const LOADS_NOTHING = `default-src 'none'; style-src 'unsafe-inline'; font-src data:`;
@@ -57,12 +57,13 @@ const PIXELS_PER_UNIT = 3;
 const PAINT = new Markup(`
 const canvas = document.querySelector('canvas');
 const answer = (text) => window.ReactNativeWebView ? ReactNativeWebView.postMessage(text) : parent.postMessage(text, '*');
-document.fonts.load('16px ${HANJA_FONT}', '甲').then(() => {
+function paint({ height, shapes }) {
+  canvas.height = height * ${PIXELS_PER_UNIT};
   const pen = canvas.getContext('2d');
   pen.fillStyle = '#fff';
   pen.fillRect(0, 0, canvas.width, canvas.height);
   pen.scale(${PIXELS_PER_UNIT}, ${PIXELS_PER_UNIT});
-  for (const shape of JSON.parse(canvas.dataset.shapes)) {
+  for (const shape of shapes) {
     if (shape.text) {
       pen.font = (shape.bold ? '700 ' : '') + shape.size + 'px ' + (shape.hanja ? "${WITH_HANJA}" : "${SANS}");
       pen.textAlign = shape.align === 'middle' ? 'center' : shape.align || 'start';
@@ -79,15 +80,17 @@ document.fonts.load('16px ${HANJA_FONT}', '甲').then(() => {
     }
   }
   return canvas.toDataURL('image/png').split(',')[1];
-}).then(answer, () => answer(''));
+}
+document.fonts.load('16px ${HANJA_FONT}', '甲')
+  .then(() => JSON.parse(canvas.dataset.pages).map(paint).join(' '))
+  .then(answer, () => answer(''));
 `);
 
-/** A document that paints one page and answers with its PNG in base64, or with nothing. The text stays data, outside the script. */
-export function painterHtml({ language, width, pages }: Drawn, index: number): string {
-  const { height, shapes } = pages[index]!;
+/** A document that answers with each page's PNG in base64, a space between them, or with nothing. The text stays data. */
+export function painterHtml({ language, width, pages }: Drawn): string {
   return markup`<!doctype html><html lang="${language}"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${LOADS_NOTHING}; script-src 'unsafe-inline'">
 <style>${new Markup(FONT_FACE)}</style></head><body>
-<canvas width="${width * PIXELS_PER_UNIT}" height="${height * PIXELS_PER_UNIT}" data-shapes="${JSON.stringify(shapes)}"></canvas>
+<canvas width="${width * PIXELS_PER_UNIT}" data-pages="${JSON.stringify(pages)}"></canvas>
 <script>${PAINT}</script></body></html>`.source;
 }

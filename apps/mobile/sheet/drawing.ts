@@ -37,6 +37,9 @@ export type Shape = Label | Box;
 export interface Block {
   height: number;
   shapes: Shape[];
+  /** It goes on to the next page with what follows it. */
+  heading?: boolean;
+  opensPage?: boolean;
 }
 
 type Maybe = Block | false | null | undefined;
@@ -75,6 +78,12 @@ export function stack(...blocks: Maybe[]): Block {
 /** Side by side from the left, in columns of one width. */
 export const across = (cells: Maybe[], width: number) =>
   layered(...cells.map((cell, index) => cell && moved(cell, index * width)));
+
+/** Rows of so many cells, which share a width. */
+export const grid = (cells: Block[], perRow: number, width: number) =>
+  Array.from({ length: Math.ceil(cells.length / perRow) }, (_, row) =>
+    across(cells.slice(row * perRow, (row + 1) * perRow), width / perRow),
+  );
 
 /** Side by side, standing on one line. */
 export function footed(...blocks: Block[]): Block {

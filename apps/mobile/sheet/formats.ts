@@ -18,10 +18,10 @@ export const FORMATS = {
   pdf: {
     width: 794,
     heights: [1100, 1100],
-    margin: { side: 56, top: 48, bottom: 22 },
+    margin: { side: 56, top: 44, bottom: 22 },
     wide: true,
     type: { small: 10.5, body: 12, prose: 13.5, heading: 15, name: 30 },
-    tile: { natal: 64, luck: 30 },
+    tile: { natal: 64, luck: 28 },
   },
   // As wide as a small phone, and no taller than its screen, so that the whole picture shows at the size of the app's text.
   picture: {

@@ -1,4 +1,4 @@
-import { type Chart, type LuckYear, type Pillar, pillarHanja } from '@saju/engine';
+import { type Chart, type Pillar, pillarHanja } from '@saju/engine';
 import { birthOf, type Client } from '@saju/records';
 import { agesText, lunarText, solarText } from '@/lib/chart/birth-text';
 import { monthCandidates, timeCautions } from '@/lib/chart/cautions';
@@ -9,20 +9,38 @@ import { placeName } from '@/lib/places';
 import { type Block, footed, gap, INK, line, lines, moved, rule, stack } from './drawing';
 import type { Setting } from './formats';
 import { textWidth } from './measure';
-import { caution, pillarsInWords, yearInWords } from './parts';
+import { caution, pillarsInWords } from './parts';
 
 const LONG_NAME = 10;
 
+function nameLines({ type }: Setting, name: string, width: number) {
+  return lines(name, { size: name.length > LONG_NAME ? type.heading + 2 : type.name, bold: true, leading: 1.3 }, width);
+}
+
+/** The top of a sheet: its title and date, whom it is for, and a rule. */
+function masthead({ type, room }: Setting, title: string, date: string, whose: Block): Block {
+  const quiet = { size: type.small, color: INK.muted, align: 'end' } as const;
+  const top = footed(
+    lines(title, { size: type.body + 1, bold: true, color: INK.primary }, room - textWidth(date, quiet) - 8),
+    line(date, quiet, room),
+  );
+  return stack(top, whose, gap(8), rule(room, 3, INK.primary));
+}
+
+/** A reading has pictures of its own, which make sense without the chart's. */
+export const letterhead = (setting: Setting, title: string, date: string, name: string): Block => ({
+  ...masthead(setting, title, date, nameLines(setting, name, setting.room)),
+  opensPage: true,
+});
+
 /** Whose chart it is, and from what birth. */
-export function header({ t, type, room, wide }: Setting, client: Client, chart: Chart, year: LuckYear, today: string) {
+export function header(setting: Setting, client: Client, chart: Chart, title: string, today: string) {
+  const { t, type, room, wide } = setting;
   const quiet = { size: type.body, color: INK.secondary, leading: 1.5, hanja: true };
   const pillars = pillarsInWords(t, chart.pillars);
   const long = client.name.length > LONG_NAME;
   const left = wide ? Math.max(textWidth(pillars, quiet) + 1, room * (long ? 0.48 : 0.42)) : room;
-  const who = stack(
-    lines(client.name, { size: long ? type.heading + 2 : type.name, bold: true, leading: 1.3 }, left),
-    lines(pillars, quiet, left),
-  );
+  const who = stack(nameLines(setting, client.name, left), lines(pillars, quiet, left));
   const school = schoolName(t, chart.school);
   const facts = [
     dotted(
@@ -40,16 +58,7 @@ export function header({ t, type, room, wide }: Setting, client: Client, chart: 
   const right = wide ? room - left - 12 : room;
   const birth = stack(...facts.map((fact) => lines(fact, { ...quiet, align: wide ? 'end' : 'start' }, right)));
   const both = wide ? footed(who, moved(birth, room - right)) : stack(who, gap(4), birth);
-  const top = footed(
-    line(dotted(t.onSheet.title, yearInWords(t, year)), {
-      size: type.body,
-      bold: true,
-      hanja: true,
-      color: INK.primary,
-    }),
-    line(today, { size: type.small, color: INK.muted, align: 'end' }, room),
-  );
-  return stack(top, both, gap(8), rule(room, 3, INK.primary));
+  return masthead(setting, title, today, both);
 }
 
 /** What is in doubt about the birth. A month whose side was settled on is uncertain still. */

@@ -6,7 +6,7 @@ import type { Setting } from './formats';
 import { textWidth } from './measure';
 
 /** A section under its heading, which is never left alone at the foot of a page. */
-export function section({ type, room }: Setting, title: string, detail: string, [first, ...rest]: Block[]): Block[] {
+export function section({ type, room }: Setting, title: string, detail: string, blocks: Block[]): Block[] {
   const titleStyle = { size: type.heading, bold: true };
   const detailStyle = { size: type.small, bold: true, hanja: true, color: INK.muted, align: 'end' } as const;
   const titleWidth = Math.min(textWidth(title, titleStyle) + 12, room * 0.75);
@@ -14,7 +14,7 @@ export function section({ type, room }: Setting, title: string, detail: string, 
     lines(title, titleStyle, titleWidth),
     moved(stack(lines(detail, detailStyle, room - titleWidth), gap(1)), titleWidth),
   );
-  return [gap(11), stack(heading, gap(3), rule(room), gap(5), first), ...rest];
+  return [gap(11), { ...stack(heading, gap(3), rule(room), gap(5)), heading: true }, ...blocks];
 }
 
 /** Something to know before trusting the chart, framed so that it stands out in black and white too. */

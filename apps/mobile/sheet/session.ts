@@ -1,11 +1,13 @@
 import { differingPositions, type Pillars } from '@saju/engine';
 import type { Session } from '@saju/records';
-import { localDate } from '@/lib/format';
+import { dotted, localDate } from '@/lib/format';
+import { pillarsReadWith } from '@/lib/forms/session-form';
 import type { Words } from '@/lib/i18n';
-import { type Block, line, lines, stack, type Style } from './drawing';
+import { type Block, gap, lines, stack } from './drawing';
 import type { Setting } from './formats';
-import { wrap } from './measure';
+import { letterhead } from './header';
 import { caution, pillarsInWords, section } from './parts';
+import { hasOutline, messageBlocks, proseOf, readingBlocks } from './reading';
 
 /** Which texts of a session were switched on. */
 export interface SessionChoices {
@@ -15,38 +17,44 @@ export interface SessionChoices {
 }
 
 /** What to say of a session that was read with other pillars than the chart has today. */
-export const otherPillars = (t: Words, { pillarsAsRead }: Session, today: Pillars) =>
-  pillarsAsRead && differingPositions(pillarsAsRead, today).length > 0
-    ? t.onSheet.otherPillars(pillarsInWords(t, pillarsAsRead))
+export function otherPillars(t: Words, session: Session, today: Pillars, now: number) {
+  const asRead = pillarsReadWith(session, now);
+  return asRead && differingPositions(asRead, today).length > 0
+    ? t.onSheet.otherPillars(pillarsInWords(t, asRead))
     : undefined;
-
-/** About half a picture. */
-const SHORT_MESSAGE_LINES = 16;
-
-/** Text that may go on to further pages, but never with its last line alone. A short one stays in one picture. */
-function flowing({ room, wide }: Setting, text: string, style: Style): Block[] {
-  const all = wrap(text.replace(/^\s*\n/, '').trimEnd(), style, room).map((one) => line(one, style));
-  if (!wide && all.length <= SHORT_MESSAGE_LINES) return [stack(...all)];
-  return [...all.slice(0, -2), stack(...all.slice(-2))];
 }
 
-/** The texts that were switched on, and nothing else of the session but its date. */
-export function sessionSections(setting: Setting, session: Session, chosen: SessionChoices, today: Pillars): Block[] {
-  const { t, type, room } = setting;
-  const prose = { size: type.prose, leading: 1.6 };
+interface Addressed {
+  name: string;
+  /** Stands over a reading that has no title. */
+  year: string;
+  today: Pillars;
+  now: number;
+}
+
+/** The texts that were switched on, and nothing else of the session but its date and its title for the client. */
+export function sessionSections(setting: Setting, session: Session, chosen: SessionChoices, to: Addressed): Block[] {
+  const { t, room, wide } = setting;
   const shown = (name: keyof SessionChoices) => (chosen[name] && session[name].trim() ? session[name] : '');
-  const texts = (['clientText', 'note'] as const).filter(shown);
-  const doubt = otherPillars(t, session, today);
+  const doubt = otherPillars(t, session, to.today, to.now);
   const lead = stack(
     ...(doubt ? caution(setting, undefined, doubt).reverse() : []),
-    lines(shown('topic'), { ...prose, bold: true }, room),
+    lines(shown('topic'), { ...proseOf(setting), bold: true }, room),
   );
   const date = localDate(session.at);
+  const reading = readingBlocks(setting, shown('clientText'));
+  const texts = (['clientText', 'note'] as const)
+    .map((name) => ({ name, blocks: name === 'note' ? messageBlocks(setting, shown(name)) : reading }))
+    .filter(({ blocks }) => blocks.length > 0);
   if (texts.length === 0) return shown('topic') ? section(setting, t.sheet.session, date, [lead]) : [];
 
-  return texts.flatMap((name, index) => {
-    const [first, ...rest] = flowing(setting, session[name], prose);
+  const isLetter = !wide && (session.clientTitle !== '' || hasOutline(session.clientText));
+  return texts.flatMap(({ name, blocks }, index) => {
     const title = t.onSheet.texts[name];
-    return section(setting, title, index === 0 ? date : '', [stack(index === 0 && lead, first), ...rest]);
+    if (index > 0) return section(setting, title, '', blocks);
+    const body = [{ ...lead, heading: true }, ...blocks];
+    return isLetter && name === 'clientText'
+      ? [letterhead(setting, session.clientTitle || dotted(title, to.year), date, to.name), gap(8), ...body]
+      : section(setting, title, date, body);
   });
 }

@@ -1,31 +1,23 @@
-import { BRANCH_HANJA, STEM_HANJA, tenGod } from '@saju/engine';
+import { STEM_HANJA, tenGod } from '@saju/engine';
 import { ListCard } from '@/components/ui/Card';
 import { SectionTitle } from '@/components/ui/Header';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { type Meeting, meetingsOf, type Person } from '@/lib/compare/people';
+import { meetingsOf, type Person } from '@/lib/compare/people';
+import { BETWEEN, meetingPlaces } from '@/lib/compare/person-text';
 import { dotted } from '@/lib/format';
 import { useWords } from '@/store/preferences';
 import { ElementBalance } from './ElementBalance';
-
-const BETWEEN = ' ↔\ufe0e ';
 
 const stemOf = ({ pillars }: Person) => pillars.day.stem;
 
 /** How two charts meet, in names only. */
 export function Compatibility({ one, other }: { one: Person; other: Person }) {
   const t = useWords();
-  const { gods, relations, positions, parts } = t.vocabulary;
+  const { gods, relations } = t.vocabulary;
   const { dayStems, branches } = meetingsOf(one, other);
   const godTo = (from: Person, to: Person) => (
     <ValueRow title={t.compare.godTo(from.label, to.label)} value={gods[tenGod(stemOf(to), stemOf(from))]} />
   );
-  const whose = (meeting: Meeting) =>
-    meeting.positions
-      .map(
-        (at, side) =>
-          `${(side ? other : one).label} ${positions[at]}${parts.branch} ${BRANCH_HANJA[meeting.characters[side]!]}`,
-      )
-      .join(BETWEEN);
   return (
     <>
       <SectionTitle title={t.compare.dayStems} />
@@ -44,7 +36,7 @@ export function Compatibility({ one, other }: { one: Person; other: Person }) {
           <ValueRow
             key={meeting.id}
             title={dotted(`${meeting.hanja} ${relations[meeting.kind]}`, meeting.uncertain && t.compare.uncertain)}
-            detail={whose(meeting)}
+            detail={meetingPlaces(t, one, other, meeting)}
           />
         ))}
         {branches.length === 0 && <ValueRow title={t.compare.none} />}

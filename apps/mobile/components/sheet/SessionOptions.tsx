@@ -1,15 +1,15 @@
 import type { Client, Session } from '@saju/records';
 import { useState } from 'react';
-import { SessionHistory } from '@/components/sessions/SessionHistory';
 import { Drawer } from '@/components/ui/Drawer';
 import { ChoiceField } from '@/components/ui/Field';
-import { MenuRow } from '@/components/ui/MenuRow';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Flex';
 import { Toggle } from '@/components/ui/Toggle';
 import { localDate, localTime } from '@/lib/format';
 import { otherPillars, type SessionChoices } from '@/sheet/session';
 import { useWords } from '@/store/preferences';
+import { useNow } from '@/store/shell/clock';
+import { SessionPicker } from './SessionPicker';
 
 interface Props {
   client: Client;
@@ -22,6 +22,7 @@ interface Props {
 /** Which session goes on the sheet, and which of its texts. The client may be looking on, so it is named by its date. */
 export function SessionOptions({ client, session, chosen, onSession, onChoose }: Props) {
   const t = useWords();
+  const now = useNow();
   const [picking, setPicking] = useState(false);
   const pick = (id?: string) => {
     onSession(id);
@@ -31,7 +32,7 @@ export function SessionOptions({ client, session, chosen, onSession, onChoose }:
     session?.[name].trim() ? (
       <Toggle label={label} value={chosen[name]} onChange={(value) => onChoose({ [name]: value })} />
     ) : null;
-  const doubt = session && otherPillars(t, session, client.pillars);
+  const doubt = session && otherPillars(t, session, client.pillars, now);
 
   return (
     <Column gap="none">
@@ -49,11 +50,7 @@ export function SessionOptions({ client, session, chosen, onSession, onChoose }:
       {toggle('note', t.sheet.privateNote)}
       {picking && (
         <Drawer tall title={t.sheet.session} onClose={() => setPicking(false)}>
-          <SessionHistory
-            client={client}
-            onPick={pick}
-            header={<MenuRow title={t.sheet.noSession} selected={!session} onPress={() => pick()} />}
-          />
+          <SessionPicker clientId={client.id} picked={session?.id} onPick={pick} />
         </Drawer>
       )}
     </Column>

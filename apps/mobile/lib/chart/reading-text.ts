@@ -7,6 +7,8 @@ const DAY_MS = 86_400_000;
 /** The solar month in which a month begins: 0 is January. */
 const solarMonthOf = ({ branch }: Pillar) => (branch + 11) % 12;
 
+export const monthName = (t: Words, pillar: Pillar) => t.luck.solarMonths[solarMonthOf(pillar)] ?? '';
+
 function monthAndDay(date: string, daysOn = 0) {
   const day = new Date(Date.parse(date) + daysOn * DAY_MS);
   return `${day.getUTCMonth() + 1}/${day.getUTCDate()}`;
@@ -18,7 +20,7 @@ export function monthLines(t: Words, sajuYear: number): string[] {
   return months.slice(0, 12).map(({ pillar, term }, index) => {
     const next = months[index + 1]?.term;
     const dates = term && next ? ` (${monthAndDay(term.clock.date)}~${monthAndDay(next.clock.date, -1)})` : '';
-    return `${t.luck.solarMonths[solarMonthOf(pillar)]} ${pillarHanja(pillar)}${dates}: `;
+    return `${monthName(t, pillar)} ${pillarHanja(pillar)}${dates}: `;
   });
 }
 

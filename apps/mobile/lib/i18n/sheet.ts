@@ -18,6 +18,14 @@ export const sheet = {
   noSession: both('상담 넣지 않음', 'No session'),
   privateTopic: both('주제 (비공개)', 'Topic (private)'),
   privateNote: both('상담 메모 (비공개)', 'Note (private)'),
+  noText: both('고객에게 드릴 글 없음', 'No text for the client'),
+  search: both('제목과 드릴 글에서 찾기', 'Search titles and texts for the client'),
+  title: both('고객용 제목', 'Title for the client'),
+  titleHint: both('맨 위에 실리고, 이 상담에 저장됩니다.', 'It heads the sheet, and is kept with this session.'),
+  chartOf: both(
+    (name: string) => `${name} 님의 명식`,
+    (name) => `Chart of ${name}`,
+  ),
   copy: both('복사', 'Copy'),
   copied: both('고객에게 드릴 글을 복사했습니다', 'The text for the client was copied'),
   notCopied: both('복사하지 못했습니다. 다시 시도해 주세요.', 'It could not be copied. Try again.'),
@@ -37,6 +45,11 @@ export const sheet = {
   share: both('공유', 'Share'),
   print: both('인쇄', 'Print'),
   sharePicture: both('사진으로 공유', 'Share as a picture'),
+  shareAll: both(
+    (count: number) => `${count}장 공유`,
+    (count) => `Share all ${count}`,
+  ),
+  singly: both('한 장씩', 'One by one'),
   oneByOne: both('한 장씩 차례로 눌러 보내세요.', 'Tap each in turn to send it.'),
   nthPicture: both(
     (number: number, count: number) => `사진 ${number} / ${count}`,
@@ -74,6 +87,7 @@ export const onSheet = {
     (name: string) => `계산 방식: ${name}`,
     (name) => `School: ${name}`,
   ),
+  together: both('함께 본 명식', 'Charts read together'),
   monthsCaption: both('날짜는 절입일', 'Each from its date'),
   sideTaken: both(
     (side: string) => `${side}의 명식으로 실었습니다.`,

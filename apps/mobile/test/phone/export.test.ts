@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { fireEventAsync, screen, waitFor } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
+import { NativeModules } from 'react-native';
 import { clearExports, shareFile } from '@/lib/platform/export-file';
 import { see, signInAndAddClient, tap } from './app';
 import { File, Paths } from './files';
@@ -12,6 +13,8 @@ beforeEach(async () => {
   await signInAndAddClient();
   await tap('Export PDF');
 });
+
+afterEach(() => delete NativeModules.RNShare);
 
 const idle = () => waitFor(() => expect(screen.queryByRole('button', { busy: true })).toBeNull());
 
@@ -72,7 +75,7 @@ const painter = () =>
     return found;
   });
 
-test('picture: the page goes to a painting web view, and its PNG to expo-sharing', async () => {
+test('picture: in Expo Go each page goes to a painting web view, and its PNG to expo-sharing', async () => {
   await tap('Picture', 'radio');
   await tap('Share as a picture');
   await tap(/Picture 1 \/ 2/);
@@ -102,4 +105,23 @@ test('picture: a web view that dies shares nothing, and offers a retry of that p
   expect((await painter()).props.source.html).toContain('2 / 2');
   await fireEventAsync(await painter(), 'message', { nativeEvent: { data: 'iVBORw==' } });
   await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
+});
+
+test('picture: a build of our own hands every picture to one share, in order', async () => {
+  const open = jest.fn(async () => ({ success: false, dismissedAction: true }));
+  NativeModules.RNShare = { open };
+  await tap('Picture', 'radio');
+  await tap('Share all 2');
+  const view = await painter();
+  expect(view.props.source.html).toMatch(/1 \/ 2.*2 \/ 2/s);
+  await fireEventAsync(view, 'message', { nativeEvent: { data: `${btoa('first')} ${btoa('second')}` } });
+  await waitFor(() => expect(open).toHaveBeenCalledTimes(1));
+
+  const [{ urls, ...options }] = open.mock.lastCall;
+  expect(options).toEqual({ type: 'image/png', failOnCancel: false });
+  expect(urls.map((uri) => readFileSync(fileURLToPath(uri), 'utf8'))).toEqual(['first', 'second']);
+  await idle();
+  expect(screen.queryByText(/could not be made/)).toBeNull();
+  clearExports();
+  expect(readdirSync(Paths.cache.path)).toEqual([]);
 });

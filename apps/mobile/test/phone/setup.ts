@@ -21,6 +21,11 @@ jest.mock('expo-print', () => ({
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+// As in Expo Go, its native module is absent until a test provides it.
+jest.mock('react-native-share', () => {
+  const { open } = jest.requireActual('react-native').TurboModuleRegistry.getEnforcing('RNShare');
+  return { __esModule: true, default: { open } };
+});
 jest.mock('expo-local-authentication', () => jest.requireActual('./screen-lock'));
 jest.mock('expo-screen-capture', () => ({
   preventScreenCaptureAsync: jest.fn(async () => {}),
