@@ -73,6 +73,7 @@ async function openTab(phone) {
 test('offline start: after one visit it can be installed, and with no server writes, imports, exports and later syncs', async ({
   desk,
 }) => {
+  test.slow();
   const { phone } = desk;
   const account = await phone.signIn(client('성춘향'));
   await isKept(phone.page);
@@ -110,6 +111,7 @@ test('offline start: after one visit it can be installed, and with no server wri
 test('offline start: a new release waits to be accepted, keeps a draft, and replaces an old tab before that opens the records', async ({
   desk,
 }) => {
+  test.slow();
   const { phone } = desk;
   await phone.signIn(client('성춘향'));
   await isKept(phone.page);

@@ -13,8 +13,5 @@ export const browser = {
     '다른 탭이 응답하지 않습니다. 그 탭에서 입력하던 내용을 저장하고 탭을 닫아 주세요.',
     'The other tab has not let go. Save what you were entering there, and close it.',
   ),
-  mayBeCleared: both(
-    '브라우저가 아직 보내지 않은 변경을 지울 수 있습니다. 곧 동기화하거나 앱을 설치해 주세요.',
-    'This browser may clear unsent changes. Sync soon, or install the app.',
-  ),
+  mayBeCleared: both('보내지 않은 변경은 브라우저가 지울 수 있습니다.', 'This browser may clear unsent changes.'),
 };
