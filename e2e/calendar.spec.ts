@@ -296,3 +296,17 @@ test('calendar: Add chart stands on all four tabs, clear of the screen, and take
   await add.click();
   await expect(phone.field('Birth date')).toHaveValue('1990-05-05');
 });
+
+test('calendar: a planned visit opens with its mark clear of the labels, at 320 wide', async ({ phone, page }) => {
+  await page.setViewportSize({ width: 320, height: 700 });
+  const chunhyang = client('성춘향');
+  await phone.signIn(chunhyang, session(chunhyang, '신년 운세', '', { at: '2099-03-02T05:00:00.000Z' }));
+  await jump(phone, 2099, 'Mar');
+  await day(phone, '2099-03-02').click();
+  await phone.row(/성춘향 14:00/);
+  const boxOf = (name) => phone.screen.getByRole('button', { name }).boundingBox();
+  const [when, followUp] = [await boxOf(/^Date and time/), await boxOf(/^Follow-up:/)];
+  const mark = await phone.screen.getByText('Planned', { exact: true }).boundingBox();
+  expect(mark.y).toBeGreaterThanOrEqual(when.y + when.height);
+  expect(when.y).toBe(followUp.y);
+});

@@ -4,9 +4,9 @@ import { client, daysFromNow, group, session } from '../support/records';
 const NAME = '가나다라마바사아자차'.repeat(4);
 
 export function records() {
-  const twins = ['10:05', '10:12'].map((time) => client(NAME, '1990-02-04', time));
-  const planned = session(twins[0], '신년 운세', '', { at: `${daysFromNow(0)}T14:59:00.000Z` });
-  return [...twins, planned, ...group(NAME.slice(0, 30), twins, 'sibling')];
+  const sisters = [NAME, '하'.repeat(40)].map((name) => client(name, '1990-02-04', null));
+  const planned = session(sisters[0], '신년 운세', '', { at: `${daysFromNow(0)}T14:59:00.000Z` });
+  return [...sisters, planned, ...group(NAME.slice(0, 30), sisters, 'sibling')];
 }
 
 export async function tour({ phone, t, seen, scrolledTo, inScreen }) {

@@ -127,7 +127,7 @@ export function SessionDates({ control }: { control: Control<SessionFormValues> 
         <FieldPair share={0.54}>
           <ChoiceField
             label={t.sessions.when}
-            aside={isPlanned(at, now) ? t.sessions.planned : undefined}
+            hint={isPlanned(at, now) ? t.sessions.planned : undefined}
             value={`${shortDate(t, localDate(at))} ${localTime(at)}`}
             plain
             onPress={() => setOpen('when')}

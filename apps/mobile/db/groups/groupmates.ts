@@ -1,12 +1,12 @@
-import type { Client } from '@saju/records';
+import type { Named } from '@/lib/compare/namesakes';
 import type { Database } from '../connection/database';
 
-export type Groupmate = Pick<Client, 'id' | 'name' | 'solarBirthDate'>;
+export type Groupmate = Named;
 
 /** Everyone who shares a group with a client, relatives before friends. */
 export function listGroupmates(db: Database, clientId: string, limit: number): Promise<Groupmate[]> {
   return db.all(
-    `SELECT clients.id, clients.name, solarBirthDate
+    `SELECT clients.id, clients.name, gender, solarBirthDate, birthTime, namedHour
      FROM members AS own
        CROSS JOIN groups ON groups.id = own.groupId
        CROSS JOIN members AS mate ON mate.groupId = own.groupId

@@ -1,13 +1,15 @@
 import { Children, type ReactNode } from 'react';
 
-const HYPHENATED = /(\b\d{2,4}-\d{2,4}-\d{2,4}\b)/;
+/** A date or phone number, or a word that may be wider than the screen, as a long name is. */
+const SPECIAL = /(\b\d{2,4}-\d{2,4}-\d{2,4}\b|[가-힣]{7,}|\p{L}{20,})/u;
 const WHOLE = { whiteSpace: 'nowrap' } as const;
+const BREAKABLE = { overflowWrap: 'anywhere' } as const;
 
-function withWholeNumbers(child: ReactNode) {
-  if (typeof child !== 'string' || !HYPHENATED.test(child)) return child;
-  return child.split(HYPHENATED).map((part, index) =>
+function withBreaks(child: ReactNode) {
+  if (typeof child !== 'string' || !SPECIAL.test(child)) return child;
+  return child.split(SPECIAL).map((part, index) =>
     index % 2 ? (
-      <span key={index} style={WHOLE}>
+      <span key={index} style={/^\d/.test(part) ? WHOLE : BREAKABLE}>
         {part}
       </span>
     ) : (
@@ -16,6 +18,5 @@ function withWholeNumbers(child: ReactNode) {
   );
 }
 
-/** Keeps dates and phone numbers on one line in a browser, which would break after any hyphen. */
-export const unbroken = (text: ReactNode) =>
-  Array.isArray(text) ? Children.map(text, withWholeNumbers) : withWholeNumbers(text);
+/** Breaks lines as a phone does. A browser would break a date after any hyphen, and widen a row to fit a long word. */
+export const unbroken = (text: ReactNode) => (Array.isArray(text) ? Children.map(text, withBreaks) : withBreaks(text));
