@@ -14,7 +14,7 @@ import { section } from './parts';
 import { relationRows } from './relations';
 import { tile } from './tiles';
 
-const COLUMN = 38;
+const COLUMN = 36;
 
 /** The tiles come first, so that those of one row are level whatever is written under them. */
 function smallChart({ t, type }: Setting, person: Person, width: number): Block {

@@ -35,7 +35,7 @@ export function SessionPicker({ clientId, picked, onPick }: Props) {
       header={
         <Column gap="xs" style={{ paddingBottom: space.xs }}>
           <MenuRow title={t.sheet.noSession} selected={!picked} onPress={() => onPick()} />
-          <SearchField label={t.sheet.search} placeholder={t.sessions.search} query={query} onChange={setQuery} />
+          <SearchField label={t.sheet.search} placeholder={t.search.title} query={query} onChange={setQuery} />
         </Column>
       }
       empty={sessions.data ? nothing : <Pending of={sessions} />}
