@@ -1,7 +1,6 @@
 import type { Client } from '@saju/records';
 import { EventsChip } from '@/components/events/EventsChip';
 import { Chip } from '@/components/ui/Chip';
-import { ChipRow } from '@/components/ui/ChipRow';
 import { Later } from '@/components/ui/Later';
 import { Row } from '@/components/ui/Flex';
 import { useWords } from '@/store/preferences';
@@ -16,13 +15,15 @@ interface Props {
   onPin: (clientId: string) => void;
   onStandingNote: () => void;
   year: SessionYear;
+  /** It stands in lines that wrap, rather than in one that scrolls. */
+  wraps: boolean;
 }
 
 /** What goes with the chart beside a session: its standing note and events, and whose it is. */
-export function ChartChips({ everyone, pinned, onPin, onStandingNote, year: { other, adopt } }: Props) {
+export function ChartChips({ everyone, pinned, onPin, onStandingNote, wraps, year: { other, adopt } }: Props) {
   const t = useWords();
   return (
-    <ChipRow inGutter>
+    <>
       {other !== undefined && (
         <Chip icon="calendar-outline" label={t.readFor.adopt(other)} onPress={() => adopt(other)} />
       )}
@@ -34,7 +35,7 @@ export function ChartChips({ everyone, pinned, onPin, onStandingNote, year: { ot
       <Later>
         <EventsChip client={pinned} />
         {everyone.length > 1 && (
-          <Row role="radiogroup" aria-label={t.sessions.whoseChart}>
+          <Row wrap={wraps} style={{ maxWidth: wraps ? '100%' : undefined, rowGap: 0 }} role="radiogroup" aria-label={t.sessions.whoseChart}>
             {everyone.map((one) => (
               <Chip
                 key={one.id}
@@ -46,6 +47,6 @@ export function ChartChips({ everyone, pinned, onPin, onStandingNote, year: { ot
           </Row>
         )}
       </Later>
-    </ChipRow>
+    </>
   );
 }

@@ -19,6 +19,22 @@ import { usePeriods } from '@/store/chart/reading';
 
 const TILE = 28;
 
+/** The gods, stage and relations of the month that is set beside a client's chart, if one is. */
+export function ChosenMonth({ client }: { client: Client }) {
+  const t = useWords();
+  const chart = chartOf(client);
+  const periods = usePeriods(client.id, chart, client.gender);
+  const month = chart && periods?.month && monthRows(t, chart.pillars, periods.year.year, 0)[periods.month.monthIndex];
+  return month ? (
+    <Text variant="caption" tone="secondary" center dense>
+      <Text variant="caption" tone="accent" dense>
+        {`${month.label} ${t.luck.gods(month.stemGod, month.branchGod, false)}`}
+      </Text>
+      {` · ${dotted(month.stage, ...month.relations)}`}
+    </Text>
+  ) : null;
+}
+
 /** The chart with the chosen periods, small enough to stay above the keyboard. It opens to the whole reading. */
 export function ChartStrip({ client }: { client: Client }) {
   const t = useWords();
@@ -27,7 +43,6 @@ export function ChartStrip({ client }: { client: Client }) {
   const chart = chartOf(client);
   const periods = usePeriods(client.id, chart, client.gender);
   const pillars = chart?.pillars ?? client.pillars;
-  const month = periods?.month && monthRows(t, pillars, periods.year.year, 0)[periods.month.monthIndex];
   const remark = dotted(chart?.monthUncertain && t.chart.monthUncertain, schoolName(t, client.school));
   return (
     <>
@@ -38,14 +53,7 @@ export function ChartStrip({ client }: { client: Client }) {
             <Icon name="chevron-down" label={t.sessions.wholeChart} />
           </Later>
         </Row>
-        {month && (
-          <Text testID="strip-month" variant="caption" tone="secondary" center dense>
-            <Text variant="caption" tone="accent" dense>
-              {`${month.label} ${t.luck.gods(month.stemGod, month.branchGod, false)}`}
-            </Text>
-            {` · ${dotted(month.stage, ...month.relations)}`}
-          </Text>
-        )}
+        <ChosenMonth client={client} />
         {remark !== '' && (
           <Text variant="caption" tone={chart?.monthUncertain ? 'caution' : 'muted'} center dense>
             {remark}

@@ -5,7 +5,6 @@ import { Button } from '@/components/ui/Button';
 import { SectionTitle } from '@/components/ui/Header';
 import { Loaded } from '@/components/ui/Loaded';
 import { Scroll } from '@/components/ui/Scroll';
-import { Drawer } from '@/components/ui/Drawer';
 import { Prose } from '@/components/ui/Prose';
 import { localDate } from '@/lib/format';
 import type { NoteField, SessionFormValues } from '@/lib/forms/session-form';
@@ -46,25 +45,16 @@ interface Props {
 }
 
 /** The client's other sessions, to read without leaving the editor. */
-export function EarlierSessionsDrawer({
-  client,
-  except,
-  first,
-  onClose,
-}: Props & { first?: string; onClose: () => void }) {
+export function EarlierSessions({ client, except, first }: Props & { first?: string }) {
   const t = useWords();
   const [reading, setReading] = useState<Reading | undefined>(first ? { id: first } : undefined);
-  return (
-    <Drawer tall title={t.sessions.earlier} onClose={onClose}>
-      {reading ? (
-        <>
-          <Reader {...reading} client={client} />
-          <Button kind="quiet" icon="list-outline" label={t.sessions.all} onPress={() => setReading(undefined)} />
-        </>
-      ) : (
-        <SessionHistory client={client} except={except} onPick={(id, match) => setReading({ id, match })} />
-      )}
-    </Drawer>
+  return reading ? (
+    <>
+      <Reader {...reading} client={client} />
+      <Button kind="quiet" icon="list-outline" label={t.sessions.all} onPress={() => setReading(undefined)} />
+    </>
+  ) : (
+    <SessionHistory client={client} except={except} onPick={(id, match) => setReading({ id, match })} />
   );
 }
 

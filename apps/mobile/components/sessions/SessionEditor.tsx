@@ -1,34 +1,32 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { Drawer } from '@/components/ui/Drawer';
 import { Column } from '@/components/ui/Flex';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
-import { Later } from '@/components/ui/Later';
 import { Pinned, Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
+import { Pane } from '@/components/ui/theme';
 import { dotted } from '@/lib/format';
-import { idsIn, type NoteField } from '@/lib/forms/session-form';
-import type { Range } from '@/lib/search/highlight';
-import { useClient, useClients } from '@/store/clients/clients';
 import type { OpenedSession } from '@/store/sessions/editing';
 import { useWords } from '@/store/preferences';
 import { useSessionEditor } from '@/store/sessions/session-editor';
+import { useSessionPeople } from '@/store/sessions/session-people';
 import { useSessionYear } from '@/store/sessions/session-year';
-import { useGroupmates } from '@/store/sessions/sessions';
-import { AlsoAbout } from './AlsoAbout';
+import { BesideWriting, SidePanel } from './BesideWriting';
 import { ChartChanged } from './ChartChanged';
 import { ChartChips } from './ChartChips';
 import { ChartStrip } from './ChartStrip';
 import { ConflictCopyNotice } from './ConflictCopyNotice';
-import { EarlierSessionsDrawer, PreviousSession } from './EarlierSessions';
-import { NoteInput } from './NoteInput';
-import { SessionDates } from './SessionDates';
+import { EarlierSessions, PreviousSession } from './EarlierSessions';
+import { type Match, SessionFields } from './SessionFields';
 import { SessionMenu } from './SessionMenu';
 import { openStandingNote } from './StandingNoteEntry';
+import { StandingNotePanel } from './StandingNotePanel';
 import { LeftoverDraft } from './TakingBack';
-import { TopicInput } from './TopicInput';
-import { useNoteHeight } from './use-note-height';
+import { useEditorLayout } from './use-editor-layout';
 import { useSaving } from './use-saving';
 import { useWriting } from './use-writing';
 import { WritingTools } from './WritingTools';
@@ -36,102 +34,106 @@ import { WritingTools } from './WritingTools';
 interface Props {
   opened: OpenedSession;
   reopen: () => Promise<unknown>;
-  match?: Range & { field: NoteField };
+  match?: Match;
 }
 
 type OpenDrawer = { name: 'menu'; startAt?: 'discard' | 'delete' } | { name: 'earlier'; first?: string };
+type OpenPanel = { name: 'earlier' } | { name: 'standingNote'; clientId: string };
 
 export function SessionEditor({ opened, reopen, match }: Props) {
   const t = useWords();
   const { id, session, draft } = opened;
   const editor = useSessionEditor(opened);
-  const { form } = editor;
+  const { form, yearIsOpen } = editor;
   const { control } = form;
   const saving = useSaving(editor, t.sessions.saved);
-  const [height, setViewport] = useNoteHeight(240);
+  const { client, everyone, pinned, pin } = useSessionPeople(opened, control);
+  const year = useSessionYear({ clientId: client.id, pinnedId: pinned.id, form, yearIsOpen });
+  const writing = useWriting(editor, year, !session && !draft);
+  const layout = useEditorLayout();
+  const wide = layout.chart > 0;
   const [drawer, setDrawer] = useState<OpenDrawer>();
+  const [panel, setPanel] = useState<OpenPanel>();
   const close = () => setDrawer(undefined);
-  // The texts are read once, but the chart follows a birth that is corrected elsewhere.
-  const client = useClient(opened.client.id).data ?? opened.client;
-  const [pinnedId, setPinnedId] = useState(client.id);
-  const pinned = useClient(pinnedId).data ?? client;
-  const named = useClients(idsIn(useWatch({ control, name: 'about' }))).data ?? [];
-  const mates = useGroupmates(client.id).data ?? [];
-  const everyone = [...new Map([client, ...named, ...mates].map((one) => [one.id, one])).values()];
-  const year = useSessionYear({ opened, form, yearIsOpen: editor.yearIsOpen, pinnedId });
-  function pin(clientId: string) {
-    year.carryTo(clientId);
-    setPinnedId(clientId);
-  }
-  const send = () =>
+  const closePanel = () => setPanel(undefined);
+  const openMenu = (startAt?: 'discard' | 'delete') => setDrawer({ name: 'menu', startAt });
+  const openEarlier = () => (wide || panel ? setPanel : setDrawer)({ name: 'earlier' });
+  const onStandingNote = () =>
+    wide || panel ? setPanel({ name: 'standingNote', clientId: pinned.id }) : openStandingNote(pinned.id);
+  const onSend = () =>
     saving.saveAnd(() => router.push({ pathname: '/sheet/[id]', params: { id: client.id, session: id } }));
-  const autoFocus = !session && !draft;
-  const writing = useWriting(editor, year, autoFocus);
-  const matchIn = (field: NoteField) => (match?.field === field ? match : undefined);
-  const otherNames = everyone.slice(1).map(({ name }) => name);
-  const tools = <WritingTools {...{ writing, otherNames }} clientName={client.name} year={year.year} onSend={send} />;
+  function onPin(clientId: string) {
+    year.carryTo(clientId);
+    pin(clientId);
+  }
 
+  const chips = <ChartChips {...{ everyone, pinned, year, onPin, onStandingNote }} wraps={wide} />;
+  const otherNames = everyone.slice(1).map(({ name }) => name);
+  const tools = <WritingTools {...{ writing, otherNames, onSend }} clientName={client.name} year={year.year} />;
+
+  // The writing keeps its place in the tree at every width, and so its caret and its composition.
   return (
-    <Screen footer={saving.footer(tools)}>
-      <Header title={client.name} status={dotted(t.readFor.year(year.year), editor.draft && t.sessions.draftKept)}>
-        <IconButton icon="eye-outline" label={t.shown.title} onPress={() => router.push(`/show/${pinned.id}`)} />
-        <IconButton icon="time-outline" label={t.sessions.earlier} onPress={() => setDrawer({ name: 'earlier' })} />
-        <IconButton icon="ellipsis-horizontal" label={t.sessions.actions} onPress={() => setDrawer({ name: 'menu' })} />
-      </Header>
-      <Pinned>
-        <Column gap="none">
-          <ChartStrip client={pinned} />
-          <ChartChips {...{ everyone, pinned, year }} onPin={pin} onStandingNote={() => openStandingNote(pinned.id)} />
-        </Column>
-      </Pinned>
-      <Scroll onHeight={setViewport}>
-        {draft && editor.draft === 'leftover' && (
-          <LeftoverDraft since={draft.updatedAt} onDiscard={() => setDrawer({ name: 'menu', startAt: 'discard' })} />
-        )}
-        {session?.conflictCopy && (
-          <ConflictCopyNotice
-            onKeep={editor.keepAsOrdinary}
-            onDelete={() => setDrawer({ name: 'menu', startAt: 'delete' })}
-          />
-        )}
-        {session && <ChartChanged {...{ id, client }} onApply={() => editor.applyPillars(client.pillars)} />}
-        <SessionDates control={control} />
-        <TopicInput form={form} />
-        <NoteInput
-          {...{ control, height, autoFocus }}
-          {...writing.fieldProps('note')}
-          name="note"
-          match={matchIn('note')}
-        />
-        <Later>
-          <PreviousSession
-            {...{ control, client }}
-            except={id}
-            onRead={(first) => setDrawer({ name: 'earlier', first })}
-          />
-          <NoteInput
-            {...{ control, height }}
-            {...writing.fieldProps('clientText')}
-            name="clientText"
-            hint={t.sessions.clientTextHint}
-            match={matchIn('clientText')}
-          />
-          <AlsoAbout control={control} clientId={client.id} />
-        </Later>
-      </Scroll>
+    <View style={{ flex: 1, flexDirection: wide ? 'row-reverse' : 'column-reverse' }}>
+      <Pane width={layout.writing} style={!wide && { flex: 1 }}>
+        <Screen footer={saving.footer(tools)}>
+          <Header title={client.name} status={dotted(t.readFor.year(year.year), editor.draft && t.sessions.draftKept)}>
+            <IconButton icon="eye-outline" label={t.shown.title} onPress={() => router.push(`/show/${pinned.id}`)} />
+            <IconButton icon="time-outline" label={t.sessions.earlier} onPress={openEarlier} />
+            <IconButton icon="ellipsis-horizontal" label={t.sessions.actions} onPress={() => openMenu()} />
+          </Header>
+          {!wide && (
+            <Pinned>
+              <Column gap="none">
+                <ChartStrip client={pinned} />
+                <ChipRow inGutter>{chips}</ChipRow>
+              </Column>
+            </Pinned>
+          )}
+          <Scroll onHeight={layout.setViewport}>
+            {draft && editor.draft === 'leftover' && (
+              <LeftoverDraft since={draft.updatedAt} onDiscard={() => openMenu('discard')} />
+            )}
+            {session?.conflictCopy && (
+              <ConflictCopyNotice onKeep={editor.keepAsOrdinary} onDelete={() => openMenu('delete')} />
+            )}
+            {session && <ChartChanged {...{ id, client }} onApply={() => editor.applyPillars(client.pillars)} />}
+            <SessionFields {...{ form, client, writing, layout, match }}>
+              {/* A desk's screen is turned to the client, so there no earlier note shows unasked. */}
+              {!wide && (
+                <PreviousSession
+                  {...{ control, client }}
+                  except={id}
+                  onRead={(first) => setDrawer({ name: 'earlier', first })}
+                />
+              )}
+            </SessionFields>
+          </Scroll>
+        </Screen>
+      </Pane>
+      <BesideWriting {...{ layout, chips }} client={pinned}>
+        {panel &&
+          (panel.name === 'standingNote' ? (
+            <StandingNotePanel key={panel.clientId} clientId={panel.clientId} onClose={closePanel} />
+          ) : (
+            <SidePanel title={t.sessions.earlier} onClose={closePanel}>
+              <EarlierSessions client={client} except={id} />
+            </SidePanel>
+          ))}
+      </BesideWriting>
       {drawer?.name === 'earlier' && (
-        <EarlierSessionsDrawer client={client} except={id} first={drawer.first} onClose={close} />
+        <Drawer tall title={t.sessions.earlier} onClose={close}>
+          <EarlierSessions client={client} except={id} first={drawer.first} />
+        </Drawer>
       )}
       {drawer?.name === 'menu' && (
         <SessionMenu
-          {...{ editor, saving, reopen }}
+          {...{ editor, saving, reopen, onSend }}
           recordId={id}
           clientId={client.id}
           startAt={drawer.startAt}
-          onSend={send}
           onClose={close}
         />
       )}
-    </Screen>
+    </View>
   );
 }

@@ -61,7 +61,8 @@ export function useWriting({ form, takeBack }: SessionEditing, year: SessionYear
         field.onSelectionChange?.(event);
         if (name === target.current) showMonthAt(getValues(name), event.nativeEvent.selection.end);
       }
-      return { ...field, onSelectionChange, onFocus, onPressIn: claim, onPointerDown: claim };
+      const autoFocus = noteHasFocus && name === 'note';
+      return { ...field, autoFocus, onSelectionChange, onFocus, onPressIn: claim, onPointerDown: claim };
     },
     selection: () => selected(target.current),
     insert(piece: string) {

@@ -92,6 +92,7 @@ export const standingNote = {
     '격국, 용신, 가족 사항처럼 상담마다 볼 내용. 나만 봅니다.',
     'Structure, useful god, family facts: what every session needs. Only you see it.',
   ),
+  save: both('간명 메모 저장', 'Save standing note'),
   saved: both('간명 메모를 저장했습니다', 'Standing note saved'),
   actions: both('간명 메모 메뉴', 'Standing note actions'),
   empty: both('격국, 용신, 가족 사항', 'Structure, useful god, family facts'),

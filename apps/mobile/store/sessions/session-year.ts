@@ -6,7 +6,6 @@ import { type MonthLine, readingParts } from '@/lib/chart/reading-text';
 import { type SessionFormValues, yearOfForm, yearReadFor } from '@/lib/forms/session-form';
 import { borrowPeriods, choosePeriods, usePeriodChoice } from '../chart/reading';
 import { useNow } from '../shell/clock';
-import type { OpenedSession } from './editing';
 
 const hasMonths = (text: string) => readingParts(text).some(({ kind }) => kind === 'month');
 
@@ -17,7 +16,7 @@ const yearOfMonth = ({ monthIndex, pillar }: MonthLine, near: number) =>
     .find((year) => yearMonths(year, 0)[monthIndex]?.pillar.stem === pillar.stem);
 
 interface Options {
-  opened: OpenedSession;
+  clientId: string;
   form: UseFormReturn<SessionFormValues>;
   /** The session has no year of its own yet, and takes the chart's. */
   yearIsOpen: boolean;
@@ -29,7 +28,7 @@ interface Options {
  * A reading under way follows the chart between its own year and the next, until its months are written. Any other
  * year is only being looked at, until `adopt` is called.
  */
-export function useSessionYear({ opened: { client }, form, yearIsOpen, pinnedId }: Options) {
+export function useSessionYear({ clientId, form, yearIsOpen, pinnedId }: Options) {
   const { control, getValues, setValue } = form;
   const year = useWatch({ control, compute: yearOfForm });
   const choice = usePeriodChoice(pinnedId);
@@ -41,9 +40,9 @@ export function useSessionYear({ opened: { client }, form, yearIsOpen, pinnedId 
     const giveBack = borrowPeriods();
     const own = yearOfForm(getValues());
     const isLaterYear = !getValues('readForYear') && own > sajuMonthAt(Date.now()).sajuYear;
-    if (!yearIsOpen || isLaterYear) choosePeriods(client.id, { year: own });
+    if (!yearIsOpen || isLaterYear) choosePeriods(clientId, { year: own });
     return giveBack;
-  }, [client.id, yearIsOpen, getValues]);
+  }, [clientId, yearIsOpen, getValues]);
 
   useLayoutEffect(() => {
     if (!yearIsOpen || chosen === undefined) return;
@@ -61,7 +60,7 @@ export function useSessionYear({ opened: { client }, form, yearIsOpen, pinnedId 
     show: (month?: MonthLine) =>
       choosePeriods(pinnedId, { year: (month && yearOfMonth(month, year)) ?? year, month: month?.monthIndex }),
     /** Another client's chart opens on the same year and month. */
-    carryTo: (clientId: string) => choosePeriods(clientId, { year: shown, month: choice?.month }),
+    carryTo: (otherId: string) => choosePeriods(otherId, { year: shown, month: choice?.month }),
   };
 }
 
