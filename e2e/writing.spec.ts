@@ -1,4 +1,5 @@
 import { client, group, phrase, session } from './support/records';
+import { shown } from './support/sheet';
 import { expect, test } from './support/test';
 import { typeKeys } from './support/typing';
 
@@ -126,6 +127,33 @@ test('reading: twelve months go in after a syllable being composed, and the stri
   const lines = (await phone.field(FOR_CLIENT).inputValue()).split('\n');
   expect(lines.slice(0, 3)).toEqual(['[월별] 흐름', 'Feb 壬寅 (2/4~3/5): 서류', 'Mar 癸卯 (3/6~4/4): ']);
   expect(lines).toHaveLength(13);
+});
+
+test('reading: with an outline saved, an open client is six taps from a shared reading', async ({
+  phone,
+  page,
+  context,
+}) => {
+  await context.addInitScript(() => {
+    navigator.canShare = () => true;
+    navigator.share = async ({ files }) => void (window.shared = files.map(({ type }) => type));
+  });
+  await openChunhyang(phone, phrase('신년 틀', '[총운]\n{name} 님께\n\n{twelve months}'));
+  await page.evaluate(() => {
+    window.taps = 0;
+    addEventListener('pointerdown', () => window.taps++, true);
+  });
+  await phone.tap('New session');
+  await phone.tap('Phrases');
+  await phone.row(/신년 틀/);
+  await expect(phone.field(FOR_CLIENT)).toBeFocused();
+  await typeKeys(page, '서류 정리');
+  await phone.tap('Send');
+  await phone.choose('Picture');
+  await expect(shown(phone)).toContainText(/총운.*성춘향 님께.*서류 정리/s);
+  await phone.row(/^Share all/);
+  await expect.poll(() => page.evaluate(() => window.shared)).toContain('image/png');
+  expect(await page.evaluate(() => window.taps)).toBe(6);
 });
 
 test('phrases: a reading is saved without its client, and is another’s outline on another device', async ({

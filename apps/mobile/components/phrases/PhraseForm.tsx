@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
-import { Gutter } from '@/components/ui/Screen';
+import { DrawerFooter } from '@/components/school/DrawerFooter';
 import { Scroll } from '@/components/ui/Scroll';
 import { TextField } from '@/components/ui/TextField';
 import { useCaret } from '@/components/ui/use-caret';
@@ -76,11 +76,10 @@ export function PhraseForm({ typed, onChange, names = [], onSave, onDelete }: Pr
         </Row>
         {onDelete && <Button kind="danger" label={t.common.delete} onPress={onDelete} />}
       </Scroll>
-      <Gutter>
+      <DrawerFooter problem={save.problem}>
         {named.length > 0 && <Notice kind="caution" text={t.phrases.namesLeft(named.join(', '))} />}
-        {save.problem && <Notice kind="error" text={save.problem} />}
         <Button label={t.common.save} busy={save.busy} onPress={submit} />
-      </Gutter>
+      </DrawerFooter>
     </>
   );
 }

@@ -1,9 +1,9 @@
 import { Button } from '@/components/ui/Button';
 import { Drawer } from '@/components/ui/Drawer';
-import { Gutter } from '@/components/ui/Screen';
+import { DrawerFooter } from '@/components/school/DrawerFooter';
 import { Text } from '@/components/ui/Text';
 import { type NoteField, noteLabel } from '@/lib/forms/session-form';
-import { toPhrase } from '@/lib/phrases/blanks';
+import { fillBlanks, type Filling, toPhrase } from '@/lib/phrases/blanks';
 import type { Range } from '@/lib/search/highlight';
 import { useWords } from '@/store/preferences';
 import { PhraseList } from './PhraseList';
@@ -12,34 +12,34 @@ import { usePhraseEditing } from './use-phrase-editing';
 interface Props {
   /** The text that has the caret, and what is selected in it. */
   from: Range & { name: NoteField; text: string };
-  clientName: string;
+  filling: Filling;
   otherNames: string[];
-  onPick: (phrase: string) => void;
+  onPick: (filled: string) => void;
   onClose: () => void;
 }
 
 /** Inserts a phrase in a session, or makes one of its text. */
-export function PhrasePicker({ from, clientName, otherNames, onPick, onClose }: Props) {
+export function PhrasePicker({ from, filling, otherNames, onPick, onClose }: Props) {
   const t = useWords();
-  const { start, drawer } = usePhraseEditing(onClose, [clientName, ...otherNames]);
+  const { start, drawer } = usePhraseEditing(onClose, [filling.name, ...otherNames]);
   if (drawer) return <Drawer {...drawer} />;
   const selection = from.text.slice(from.start, from.end);
   const source = selection.trim() ? selection : from.text;
   const saveLabel = source === selection ? t.phrases.saveSelection : t.phrases.saveWhole;
   return (
     <Drawer tall title={t.phrases.title} onClose={onClose}>
-      <PhraseList onPick={({ text }) => onPick(text)}>
+      <PhraseList onPick={({ text }) => onPick(fillBlanks(t, text, filling))}>
         <Text variant="detail" tone="secondary">
           {t.phrases.goesInto(noteLabel(t, from.name))}
         </Text>
       </PhraseList>
-      <Gutter>
+      <DrawerFooter>
         <Button
           kind="secondary"
           label={source.trim() ? saveLabel : t.phrases.add}
-          onPress={() => start({ name: '', text: toPhrase(t, source, clientName) })}
+          onPress={() => start({ name: '', text: toPhrase(t, source, filling) })}
         />
-      </Gutter>
+      </DrawerFooter>
     </Drawer>
   );
 }

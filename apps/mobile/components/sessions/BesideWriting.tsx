@@ -54,13 +54,19 @@ export function BesideWriting({ layout: { chart, months, writing }, client, chip
   return (
     <View
       role="complementary"
-      style={[chart ? styles.beside : styles.above, months > 0 && styles.row, { paddingTop: top, paddingBottom: chart && bottom }]}
+      style={[
+        chart ? styles.beside : styles.above,
+        months > 0 && styles.row,
+        { paddingTop: top, paddingBottom: chart && bottom },
+      ]}
     >
       {chart > 0 && (
         <Pane width={chart} style={[styles.chart, !months && styles.fill]}>
           <Gutter>
             <SectionTitle title={client.name} detail={solarText(t, client)} />
-            <Row wrap style={{ rowGap: 0 }}>{chips}</Row>
+            <Row wrap style={{ rowGap: 0 }}>
+              {chips}
+            </Row>
             {!months && <ChosenMonth client={client} />}
           </Gutter>
           <Later>

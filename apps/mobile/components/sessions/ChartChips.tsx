@@ -35,7 +35,12 @@ export function ChartChips({ everyone, pinned, onPin, onStandingNote, wraps, yea
       <Later>
         <EventsChip client={pinned} />
         {everyone.length > 1 && (
-          <Row wrap={wraps} style={{ maxWidth: wraps ? '100%' : undefined, rowGap: 0 }} role="radiogroup" aria-label={t.sessions.whoseChart}>
+          <Row
+            wrap={wraps}
+            style={{ maxWidth: wraps ? '100%' : undefined, rowGap: 0 }}
+            role="radiogroup"
+            aria-label={t.sessions.whoseChart}
+          >
             {everyone.map((one) => (
               <Chip
                 key={one.id}

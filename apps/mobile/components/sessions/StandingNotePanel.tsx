@@ -1,7 +1,7 @@
 import { Button } from '@/components/ui/Button';
 import { Pending } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
-import { Gutter } from '@/components/ui/Screen';
+import { DrawerFooter } from '@/components/school/DrawerFooter';
 import { Scroll } from '@/components/ui/Scroll';
 import { toast } from '@/components/ui/Toasts';
 import { dateAndTime, dotted } from '@/lib/format';
@@ -30,14 +30,20 @@ function Note({ opened, onClose }: { opened: OpenedClient; onClose: () => void }
         {draft && editor.draft === 'leftover' && (
           <Notice kind="caution" text={t.takingBack.leftover(dateAndTime(draft.updatedAt))} />
         )}
-        <NoteInput hideLabel autoFocus control={editor.form.control} name="standingNote" height={height} />
+        <NoteInput
+          hideLabel
+          autoFocus={!client.standingNote}
+          control={editor.form.control}
+          name="standingNote"
+          height={height}
+        />
       </Scroll>
-      <Gutter>
+      <DrawerFooter>
         {editor.failure !== undefined && (
           <Notice kind="error" text={`${t.sessions.notSaved} ${problemText(t, editor.failure)}`} />
         )}
         <Button kind="secondary" label={t.standingNote.save} onPress={() => close(true)} />
-      </Gutter>
+      </DrawerFooter>
     </SidePanel>
   );
 }

@@ -6,7 +6,6 @@ import { Text } from '@/components/ui/Text';
 import { themedStyles } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { monthLines } from '@/lib/chart/reading-text';
-import { fillBlanks } from '@/lib/phrases/blanks';
 import { radius, space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import type { Writing } from './use-writing';
@@ -38,7 +37,7 @@ export function WritingTools({ writing, clientName, otherNames, year, onSend }: 
   const [from, setFrom] = useState<ReturnType<Writing['selection']>>();
   function insertPhrase(phrase: string) {
     setFrom(undefined);
-    writing.insert(fillBlanks(t, phrase, { name: clientName, year }));
+    writing.insert(phrase);
   }
   return (
     <Row role="toolbar" aria-label={t.writing.tools} gap="xs" style={styles.tools}>
@@ -54,7 +53,12 @@ export function WritingTools({ writing, clientName, otherNames, year, onSend }: 
         <Tool icon="arrow-undo-outline" label={t.writing.undo} name={t.writing.undoInsert} onPress={writing.undo} />
       )}
       {from && (
-        <PhrasePicker {...{ from, clientName, otherNames }} onPick={insertPhrase} onClose={() => setFrom(undefined)} />
+        <PhrasePicker
+          {...{ from, otherNames }}
+          filling={{ name: clientName, year }}
+          onPick={insertPhrase}
+          onClose={() => setFrom(undefined)}
+        />
       )}
     </Row>
   );

@@ -15,7 +15,7 @@ export function useEditorLayout() {
   const share = (part: number, least: number, most: number) =>
     Math.round(Math.min(Math.max(room * part, least * scale), most * scale));
   const months = room >= FROM.months * scale ? share(0.28, 330, 460) : 0;
-  const chart = months ? share(0.31, 370, 500) : room >= FROM.chart * scale ? share(0.46, 360, 500) : 0;
+  const chart = months ? share(0.31, 380, 500) : room >= FROM.chart * scale ? share(0.46, 380, 500) : 0;
   const spare = chart && viewport < Infinity ? viewport - ABOVE_TEXTS * scale : 0;
   return {
     chart,

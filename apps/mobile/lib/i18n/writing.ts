@@ -17,7 +17,7 @@ export const readFor = {
 
 export const together = {
   title: both('함께 본 고객', 'Also about'),
-  add: both('고객 추가', 'Add someone'),
+  add: both('고객 고르기', 'Add someone'),
   hint: both('이 고객들의 상담 기록에도 보입니다.', 'It shows in their histories too.'),
   visitOf: both(
     (name: string) => `${name} 고객의 상담에서 함께 봄`,
@@ -33,7 +33,7 @@ export const writing = {
   tools: both('글쓰기 도구', 'Writing tools'),
   months: both('열두 달', 'Months'),
   insertMonths: both('열두 달 넣기', 'Insert twelve months'),
-  undo: both('취소', 'Undo'),
+  undo: both('넣기 취소', 'Undo'),
   undoInsert: both('넣기 취소', 'Undo insert'),
   send: both('보내기', 'Send'),
 };

@@ -1,15 +1,18 @@
 // A phrase holds the client's name, the year and the twelve months as blanks, in either language.
+import { STEM_HANJA } from '@saju/engine';
 import { LINE_BREAK, monthLines, monthOfLine, headingOfLine } from '../chart/reading-text';
 import { LANGUAGES, type Words, wordsIn } from '../i18n';
 import { namePattern } from './names';
 
 export const BLANKS = ['name', 'year', 'months'] as const;
 
+export type Filling = { name: string; year: number };
+
 const blankOf = (typed: string) =>
   BLANKS.find((blank) => LANGUAGES.some((language) => wordsIn(language).phrases.blanks[blank] === typed));
 
 /** Months are known by how their lines begin, so they stand on lines of their own. */
-export function fillBlanks(t: Words, phrase: string, { name, year }: { name: string; year: number }): string {
+export function fillBlanks(t: Words, phrase: string, { name, year }: Filling): string {
   return phrase.replace(/\{[^{}\n]+\}/g, (typed, at: number) => {
     const blank = blankOf(typed);
     if (blank !== 'months') return blank ? { name, year: String(year) }[blank] : typed;
@@ -18,15 +21,18 @@ export function fillBlanks(t: Words, phrase: string, { name, year }: { name: str
   });
 }
 
-/** A text that was written for one client, made fit for others: her name and her months become blanks. */
-export function toPhrase(t: Words, text: string, clientName: string): string {
-  const { name, months } = t.phrases.blanks;
+/** A text that was written for one client, made fit for others: her name, year and months become blanks. */
+export function toPhrase(t: Words, text: string, { name, year }: Filling): string {
+  const blanks = t.phrases.blanks;
+  const { months } = blanks;
+  // In a date, or before its pillar, the year is not one that can change alone.
+  const yearAlone = new RegExp(`(?<!\\d)${year}(?![\\d원]|[-./]\\d|년? ?[${STEM_HANJA}])`, 'g');
   const kept: string[] = [];
   let inMonth = false;
-  for (const line of text.normalize('NFC').replace(namePattern(clientName), name).split(LINE_BREAK)) {
+  for (const line of text.normalize('NFC').replace(namePattern(name), blanks.name).split(LINE_BREAK)) {
     const beginsMonth = monthOfLine(line) !== undefined;
     inMonth = beginsMonth || (inMonth && line.trim() !== '' && !headingOfLine(line));
-    if (!inMonth) kept.push(line);
+    if (!inMonth) kept.push(line.replace(yearAlone, blanks.year));
     else if (!kept.includes(months)) kept.push(months);
     else while (kept.at(-1)?.trim() === '') kept.pop();
   }

@@ -15,11 +15,18 @@ test.each([
   ['Ann Lee', 'Ann Lee, Ann’s Annual', '{이름}, {이름}’s Annual'],
   ['성춘향', '춘향 님'.normalize('NFD'), '{이름} 님'],
   ['(.*)', '글 (.*)', '글 {이름}'],
-])('the name %s becomes the blank', (name, text, phrase) => expect(toPhrase(ko, text, name)).toBe(phrase));
+])('the name %s becomes the blank', (name, text, phrase) =>
+  expect(toPhrase(ko, text, { name, year: 2027 })).toBe(phrase),
+);
+
+test('the year becomes a blank where it stands alone', () =>
+  expect(toPhrase(ko, '2027년, 2026년, 2027 丁未년, 2027-02-04', { name: '성춘향', year: 2027 })).toBe(
+    '{연도}년, 2026년, 2027 丁未년, 2027-02-04',
+  ));
 
 test('months become one empty blank, with all that was written under them', () => {
   const text = '[월별]\n2월 壬寅 (2/4~3/5): 이혼\n서류 정리\n\n3월 癸卯 (3/6~4/4): 이사\n\n감사합니다.';
-  expect(toPhrase(ko, text, '성춘향')).toBe('[월별]\n{열두 달}\n\n감사합니다.');
+  expect(toPhrase(ko, text, { name: '성춘향', year: 2027 })).toBe('[월별]\n{열두 달}\n\n감사합니다.');
 });
 
 test('blanks of either language are filled, and other braces stay', () => {
