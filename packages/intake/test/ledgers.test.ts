@@ -328,3 +328,76 @@ describe('worksheets', () => {
     expect(visits(reading)).toEqual([['2019-03-14', '2020-05-20']]);
   });
 });
+
+test('a calendar that is only remarked on counts, also in the rows below, where the birth does not give its own', async () => {
+  // Lunar 1987-06-10 is solar 1987-07-05, and 1987-08-04 in the leap month. That year has no leap fifth month.
+  const born = async (...rows) =>
+    births(
+      await read(['이름,성별,양/음,생년월일,비고', ...rows.map((row) => `성춘향,여,${row}`)], {
+        answers: { calendar: 'solar' },
+      }),
+    );
+  expect(await born('음,1987-06-10,윤달', '음,1987-06-10,')).toEqual(['1987-08-04']);
+  expect(await born(',1987-06-10,"단골, 음력 윤달생"')).toEqual(['1987-08-04']);
+  expect(await born(',1987-06-10,음력')).toEqual(['1987-07-05']);
+  expect(await born('음,1987-05-10,윤달')).toEqual(['1987-06-06']);
+  expect(await born('음,1987-06-10,윤달에 이장')).toEqual(['1987-07-05']);
+  expect(await born(',1987-06-10,어머니는 음력')).toEqual(['1987-06-10']);
+  expect(await born('양,1987-06-10,윤달')).toEqual(['1987-06-10']);
+});
+
+test("dated lines of the practitioner's notes stay lines of their own, and any others are labelled", async () => {
+  const { clients } = await read([
+    `${HEADER},상담내용,비고,가입,24년 신수`,
+    `${CHUNHYANG},"신수\n2026년 이직운은?","2019 결혼\n2021.5 수술",2020.3.1,"좋음\n- 2024.5 조심"`,
+  ]);
+  expect(clients[0].standingNote.split('\n')).toEqual([
+    ...['상담내용: 신수', '상담내용: 2026년 이직운은?'],
+    ...['비고:', '2019 결혼', '2021.5 수술'],
+    ...['가입: 2020.3.1', '[24년 신수]: 좋음', '[24년 신수]: - 2024.5 조심'],
+  ]);
+});
+
+test('in a diary, a name without a birth is the one client of that name coming back', async () => {
+  const reading = await read([
+    `상담일,${HEADER.replace('시간', '생시')},연락처,내용`,
+    '2024-01-01,성춘향,,,,,,하나',
+    '2024-01-02,이몽룡,남,양,1985-03-01,,,몽룡',
+    `2024-01-03,${CHUNHYANG},010-0000-1111,둘`,
+    '2024-01-04,이몽룡,남,양,1990-03-01,,,다른 몽룡',
+    '2024-01-05,성춘향,여,,,,,셋',
+    '2024-01-06,,,,,,,넷',
+    '2024-01-07,이몽룡,,,,,,어느 몽룡',
+    '2024-01-08,성춘향,,,,,010-0000-2222,다른 춘향',
+    '2024-01-09,월매,여,,,,,처음',
+  ]);
+  expect(visits(reading)[1].sort()).toEqual(['2024-01-01 하나', '2024-01-03 둘', '2024-01-05 셋', '2024-01-06 넷']);
+  expect(causes(reading)).toEqual(['8 name whichClient', '9 birthDate missing', '10 birthDate missing']);
+});
+
+test("a visit without a year takes its worksheet's, also where Excel added a later one unseen", async () => {
+  const dated = async (name, date) =>
+    visits(
+      await read(
+        workbook({
+          [name]: [
+            [...HEADER.split(','), '내용', '상담일'],
+            [...CHUNHYANG.split(','), '', date],
+          ],
+        }),
+      ),
+    )[0];
+  // 46218 is 2026-07-15.
+  const hidden = { t: 'n', v: 46218, z: 'mm"월" dd"일"' };
+  expect(await dated('2019', hidden)).toEqual(['2019-07-15']);
+  expect(await dated('2027 신년', hidden)).toEqual(['2026-07-15']);
+  expect(await dated('2024년 3월', '3월 5일(화)')).toEqual(['2024-03-05']);
+  expect(await dated('24년', '3/5')).toEqual(['2024-03-05']);
+  expect(await dated('2019-2024', '3/5')).toEqual([]);
+});
+
+test('a worksheet of husbands and wives needs no gender, and is read beside the list', async () => {
+  const couples = table('남편,남편 양력 생일,아내,아내 양력 생일', '온달,700101,평강,720202');
+  const { clients } = await read(workbook({ 명부: table(HEADER, CHUNHYANG), 궁합: couples }));
+  expect(clients.map(({ name, gender }) => name + gender)).toEqual(['성춘향F', '온달M', '평강F']);
+});

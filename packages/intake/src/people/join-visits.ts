@@ -25,7 +25,7 @@ function indexBy(listed: Listed[], keyOf: (fields: Fields) => string): Map<strin
 }
 
 /** Finds the client by number, or else by name. A gender or a phone number tells namesakes apart. */
-export function clientFinder(listed: Listed[], { columns, rows }: Table): (row: RowInHand) => ReadClient {
+export function clientFinder(listed: Listed[], { columns, rows }: Table): (row: RowInHand) => ReadClient | undefined {
   const byNumber = indexBy(listed, ({ clientNumber }) => numberKey(clientNumber));
   const byName = indexBy(listed, nameIn);
 
@@ -58,6 +58,6 @@ export function clientFinder(listed: Listed[], { columns, rows }: Table): (row: 
     const said = [itsNumber, nameIn(own), parseGender(own.gender ?? ''), phoneDigits(own.phone)] as const;
     const clients = known.get(said.join('|')) ?? clientsFor(...said);
     known.set(said.join('|'), clients);
-    return clients.length > 1 ? fail('name', 'whichClient') : (clients[0] ?? fail('name', 'noClient'));
+    return clients.length > 1 ? fail('name', 'whichClient') : clients[0];
   };
 }

@@ -2,6 +2,7 @@
 import { lunarFields, TEXT_LIMITS } from '@saju/records';
 import { calendarHabits, dateHabits, type Respell, timeHabits } from '../tables/habits';
 import { parseGender, parseLeap, parseLunarMark } from '../tables/cell-values';
+import { isOwnNotes } from '../tables/headers';
 import { BIRTH_MEANINGS } from '../tables/meanings';
 import { exactness } from './same-person';
 import type { Field, Fields, Person, ReadClient, Table } from './types';
@@ -30,6 +31,22 @@ function calendarBeside(word: string, { isLunar, leap: mark = '' }: Fields): Cal
   return leap && calendar === 'solar' ? fail('leap', 'calendarsDiffer') : { calendar, leap };
 }
 
+const REMARK = /(?:^|[,.\n(] ?)(음력? ?윤달|음력|양력|윤달)(?:생|임)?(?:$|[,.\n)])/;
+
+/** The reader of a calendar that is only remarked on: 윤달 under 비고. With two people in a row it may be either's. */
+function remarkReader({ columns }: Table): (row: RowInHand) => CalendarSaid | undefined {
+  if (columns.some(({ passedOver }) => passedOver === 'name')) return () => undefined;
+  const notes = columns.flatMap(({ header }, at) => (isOwnNotes(header) ? at : []));
+  // It is made once, and holds for the same birth in the rows below.
+  const made = new Map<string, CalendarSaid | undefined>();
+  return ({ source, fields }) => {
+    const whose = [fields.name, ...DATE_FIELDS.map((field) => fields[field])].join('|');
+    const word = REMARK.exec(notes.map((at) => source.cells[at]?.trim()).join('\n'))?.[1];
+    if (word) made.set(whose, parseCalendar(word));
+    return made.get(whose);
+  };
+}
+
 /** Year, month and day from columns of their own, or a year beside a birthday. */
 function joinedDate({ year = '', month = '', day = '', birthDate = '' }: Fields): string {
   const digits = year.replace(/^\d$/, '0$&').replace(/ ?[년年]?생?( ?\(.*\))?$/, '');
@@ -39,13 +56,17 @@ function joinedDate({ year = '', month = '', day = '', birthDate = '' }: Fields)
   return digits && /^\D*\d\d?\D+\d\d?\D*$/.test(birthday) ? `${digits}년 ${birthday}` : '';
 }
 
-function dateIn(row: RowInHand, field: Field, text: string, given: CalendarSaid): BirthDate {
+/** A `remark` says what the birth's own cells leave out. */
+function dateIn(row: RowInHand, field: Field, text: string, given: CalendarSaid, remark?: CalendarSaid): BirthDate {
   const { today } = row;
   if (/^\D*\d\d?월/.test(text)) fail(field, 'noYear');
   const { value, problem } = readBirthDate(text, { ...given, today });
-  if (problem?.code === 'noCalendar') return dateIn(row, field, text, { calendar: row.ask('calendar', 'calendar') });
+  if (problem?.code === 'noCalendar') {
+    return dateIn(row, field, text, { calendar: remark?.calendar ?? row.ask('calendar', 'calendar') }, remark);
+  }
   if (problem) return fail(field, { code: 'date', date: problem });
-  return value.solarBirthDate > today ? fail(field, 'future') : value;
+  const date = (remark?.leap && readBirthDate(text, { ...given, leap: true, today }).value) || value;
+  return date.solarBirthDate > today ? fail(field, 'future') : date;
 }
 
 /** A solar date and a lunar one must be the same day. The lunar one need not say that its month is a leap month. */
@@ -63,11 +84,15 @@ function inBothCalendars(
 }
 
 /** The date, and the fields that it came from. */
-function readDate(row: RowInHand, [word = '', written, solar, lunar]: string[]): [BirthDate, ...Field[]] {
+function readDate(
+  row: RowInHand,
+  [word = '', written, solar, lunar]: string[],
+  remark?: CalendarSaid,
+): [BirthDate, ...Field[]] {
   const { fields } = row;
   const beside = calendarBeside(word, fields);
   function read(field: Field, text: string, calendar = beside.calendar): BirthDate {
-    const date = dateIn(row, field, text, { ...beside, calendar });
+    const date = dateIn(row, field, text, { ...beside, calendar }, remark);
     const differs = (beside.calendar && date.calendarInput !== beside.calendar) || (beside.leap && !date.leap);
     return differs ? fail('calendar', 'calendarsDiffer') : date;
   }
@@ -119,12 +144,14 @@ export function birthReader(table: Table): (row: RowInHand) => Birth {
     ...(['birthDate', 'solarDate', 'lunarDate'] as const).map((field) => dateHabits(table, field)),
   ];
   const hour = timeHabits(table, 'birthTime');
-  function read(row: RowInHand): Birth {
+  const remarkOn = remarkReader(table);
+  function read(row: RowInHand, remark?: CalendarSaid): Birth {
     const { gender: word } = row.fields;
     const gender = word ? (parseGender(word) ?? fail('gender', 'unreadable')) : fail('gender', 'missing');
     const [date, ...used] = readDate(
       row,
       dates.map((respell) => respell(row)),
+      remark,
     );
     const time = readTime(row, hour(row), used[0] ?? 'birthDate', date.time);
     const unused = [
@@ -136,8 +163,11 @@ export function birthReader(table: Table): (row: RowInHand) => Birth {
   // Each visit repeats its client's birth. A row that asks a question is read every time, so that it is counted.
   const known = new Map<string, Birth>();
   return (row) => {
-    const key = BIRTH_MEANINGS.map((field) => row.fields[field] ?? '\0').join('\0');
-    const birth = known.get(key) ?? read(row);
+    const remark = remarkOn(row);
+    const key = [remark?.calendar, remark?.leap, ...BIRTH_MEANINGS.map((field) => row.fields[field] ?? '\0')].join(
+      '\0',
+    );
+    const birth = known.get(key) ?? read(row, remark);
     if (row.asked.size === 0) known.set(key, birth);
     return birth;
   };

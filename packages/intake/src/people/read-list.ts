@@ -3,12 +3,13 @@ import type { Row } from '../files/worksheet';
 import { eachPaced, type Pace, stretch } from '../pace';
 import { isUnknown } from '../tables/cell-values';
 import { holdsVisitsAlone } from '../tables/find-tables';
-import { IDENTITY_MEANINGS, isOfVisit, type Meaning } from '../tables/meanings';
+import { labelOf } from '../tables/headers';
+import { DATE_MEANINGS, IDENTITY_MEANINGS, isOfVisit, type Meaning } from '../tables/meanings';
 import { fail, linesOf, readRows, type RowInHand } from '../tables/read-rows';
-import { NO_DETAILS, withDetails } from './client-details';
+import { NO_DETAILS, phoneDigits, withDetails } from './client-details';
 import { groupsOf } from './couples';
 import { clientFinder, type Listed } from './join-visits';
-import { hasBirthDate, labelOf, type PersonInRow, personReader } from './read-people';
+import { hasBirthDate, type PersonInRow, personReader } from './read-people';
 import { settledSessions, type Visits, visitsReader } from './read-sessions';
 import { mostExact } from './same-person';
 import type { Person, ReadClient, Reading, ReadOptions, Table } from './types';
@@ -63,7 +64,9 @@ export async function readList(tables: Table<Meaning>[], options: ReadOptions, p
       }
       const entry = { fields: row.fields };
       listed.push(entry);
-      entries.push({ row, table, who: readPerson(row), visits: readVisits(row), listed: entry });
+      const who = readPerson(row);
+      if (!who) listed.pop();
+      entries.push({ row, table, who, visits: readVisits(row), listed: entry });
     });
   }
 
@@ -71,8 +74,8 @@ export async function readList(tables: Table<Meaning>[], options: ReadOptions, p
   const clients = new Map<Person, ReadClient>();
   const inRows = new Map<Row, { client: ReadClient; label: string }[]>();
   const firstOf = new Map<Row, ReadClient>();
-  const finders = new Map<Table, (row: RowInHand) => ReadClient>();
-  const labels = new Map(parts.map(({ table }) => [table, labelOf(table)]));
+  const finders = new Map<Table, ReturnType<typeof clientFinder>>();
+  const labels = new Map(parts.map(({ table }) => [table, labelOf(table.columns)]));
   const [doubtful, placeless] = [new Set<RowInHand>(), new Set<ReadClient>()];
 
   function add(client: ReadClient, { row, table, visits, who }: Entry, lines: string[]): void {
@@ -92,7 +95,12 @@ export async function readList(tables: Table<Meaning>[], options: ReadOptions, p
       inRows.set(row.source, [...(inRows.get(row.source) ?? []), { client, label: labels.get(table) ?? '' }]);
     } else if (!table.part) {
       if (!finders.has(table)) finders.set(table, clientFinder(listed, table));
-      add(finders.get(table)?.(row) ?? fail('name', 'noClient'), entry, []);
+      const client = finders.get(table)?.(row);
+      // Where births are written, an unknown name or a new number is somebody whose birth was left out.
+      const birth = DATE_MEANINGS.find((field) => field in row.fields);
+      const phones = new Set([client?.phone, row.fields.phone].map(phoneDigits).filter(Boolean));
+      if (birth && (!client || phones.size > 1)) fail(birth, 'missing');
+      add(client ?? fail('name', 'noClient'), entry, []);
     } else {
       // A partner without a birth is no client. Nothing of theirs may pass for the first person's own.
       const client = firstOf.get(row.source);
@@ -100,7 +108,9 @@ export async function readList(tables: Table<Meaning>[], options: ReadOptions, p
       if (client) add(client, { ...entry, row: { ...row, fields: {} } }, lines);
     }
   }
-  await eachPaced(entries, stretch(pace, 0.7, 1), (entry) => entry.row.attempt(() => place(entry)));
+  // A visit may stand above the row that gives its client's birth.
+  const inTurn = [...entries.filter(({ who }) => who), ...entries.filter(({ who }) => !who)];
+  await eachPaced(inTurn, stretch(pace, 0.7, 1), (entry) => entry.row.attempt(() => place(entry)));
 
   reading.clients = [...clients.values()];
   for (const client of reading.clients) client.sessions = settledSessions(client.sessions, options.today);

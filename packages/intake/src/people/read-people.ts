@@ -1,6 +1,6 @@
 // Who each row of a list is about.
 import { isUnknown, oneLine } from '../tables/cell-values';
-import { readHeader } from '../tables/headers';
+import { genderOfLabel, labelOf } from '../tables/headers';
 import { DATE_MEANINGS, IDENTITY_MEANINGS } from '../tables/meanings';
 import { linesOf, type RowInHand } from '../tables/read-rows';
 import { birthReader, checkedName, readPlace } from './read-birth';
@@ -18,15 +18,6 @@ export const fullName = ({ name = '', surname = '' }: Fields) =>
 
 export const hasBirthDate = (fields: Fields) => DATE_MEANINGS.some((field) => fields[field]);
 
-/** 배우자 for the person whose names stand under "배우자 이름". */
-export const labelOf = ({ columns }: Table) =>
-  readHeader(columns.find(({ field }) => field === 'name')?.header ?? '').label;
-
-const GENDER_BY_LABEL: [string, RegExp][] = [
-  ['M', /^(남|남자|남편|신랑|부|아버지|husband|groom)$/],
-  ['F', /^(여|여자|아내|부인|처|신부|모|어머니|wife|bride)$/],
-];
-
 /** A further visit under a client: it has no birth date, and says nothing of anybody else. */
 function continues({ fields, source }: RowInHand, above: RowInHand): boolean {
   const isAdjacent = source.number === above.source.number + 1;
@@ -35,11 +26,13 @@ function continues({ fields, source }: RowInHand, above: RowInHand): boolean {
   return IDENTITY_MEANINGS.every(agrees) && (!!fields.name || agrees('phone'));
 }
 
-/** The reader of one table's people. It must be given the rows in their order. */
-export function personReader(table: Table, asksTime: boolean): (row: RowInHand) => PersonInRow {
+/**
+ * The reader of one table's people. It must be given the rows in their order. It gives nothing for a visit with a name
+ * and no birth, as a diary has for a client who comes back.
+ */
+export function personReader(table: Table, asksTime: boolean): (row: RowInHand) => PersonInRow | undefined {
   const readBirth = birthReader(table);
-  const label = labelOf(table);
-  const gender = GENDER_BY_LABEL.find(([, labels]) => labels.test(label))?.[0];
+  const gender = genderOfLabel(labelOf(table.columns));
   let above: RowInHand | undefined;
   return (row) => {
     const { fields } = row;
@@ -51,6 +44,8 @@ export function personReader(table: Table, asksTime: boolean): (row: RowInHand) 
     if (gender) fields.gender ||= gender;
 
     const name = checkedName(fullName(fields));
+    const saysBirth = hasBirthDate(fields) || fields.year || fields.month || fields.birthTime;
+    if (fields.visitDate && !saysBirth) return undefined;
     if (asksTime && (fields.birthTime || fields.visitTime)) row.ask('timeColumn', 'eitherTime');
     const { unused, ...birth } = readBirth(row);
     return {

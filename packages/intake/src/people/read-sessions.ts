@@ -16,6 +16,17 @@ export interface Visits {
 }
 
 const MONTH_AND_DAY = /^\d\d? ?[-./월] ?\d\d?[일.]?$/;
+const WEEKDAY = / ?\([월화수목금토일]\)$/;
+
+/** The year in a worksheet's name: "2024", "24년 상담", "2024년 3월". */
+function yearOf(name: string): string | undefined {
+  const [, whole, short] = /^\D*(?:((?:19|20)\d\d)|([0-3]\d)(?=년))(?:[년. ]+(?:1[0-2]|0?[1-9]))?\D*$/.exec(name) ?? [];
+  return whole ?? (short && `20${short}`);
+}
+
+/** Excel gives "3/5" the year in which it is typed. On a worksheet written up after its year, every such year is late. */
+const isTypedLater = ({ rows }: Table, at: number, year: string) =>
+  rows.every(({ wholeDates }) => !wholeDates?.[at] || parseInt(wholeDates[at]) > +year);
 
 /** The days in a cell, each with what follows it. In "2020.3.14, 5.20" the second takes its year from the first. */
 function daysIn(text: string, dayOf: (text: string) => BirthDate | undefined, year?: string) {
@@ -24,7 +35,8 @@ function daysIn(text: string, dayOf: (text: string) => BirthDate | undefined, ye
     const days: { date: string; after: string }[] = [];
     for (const piece of texts) {
       const from = days[days.length - 1]?.date ?? (year && `${year}-01-01`);
-      const near = from && MONTH_AND_DAY.test(piece) && parseNearDate(piece, from, 'forward').value;
+      const bare = piece.replace(WEEKDAY, '');
+      const near = from && MONTH_AND_DAY.test(bare) && parseNearDate(bare, from, 'forward').value;
       const day = near ? { solarBirthDate: near, time: '' } : dayOf(piece);
       if (!day) return undefined;
       days.push({ date: day.solarBirthDate, after: day.time });
@@ -43,12 +55,16 @@ const BLANK = { topic: '', note: '', followUp: null, followUpDone: false };
 export function visitsReader(table: Table): (row: RowInHand) => Visits {
   const [date, time] = [dateHabits(table, 'visitDate'), timeHabits(table, 'visitTime')];
   const readFollowUp = followUpReader(table);
-  const year = /^\D*((?:19|20)\d\d)\D*$/.exec(table.worksheet.name)?.[1];
+  const year = yearOf(table.worksheet.name);
+  const at = table.columns.findIndex(({ field }) => field === 'visitDate');
+  const takesShown = !!year && isTypedLater(table, at, year);
   // Many visits share a day.
   const known = new Map<string, BirthDate | undefined>();
 
   return (row) => {
-    const { fields, today } = row;
+    const { fields, today, source } = row;
+    if (takesShown && fields.visitDate && fields.visitDate === source.wholeDates?.[at])
+      fields.visitDate = source.cells[at];
     const written = /^-*$/.test(fields.visitDate ?? '') ? '' : (fields.visitDate ?? '');
     function dayOf(visitDate: string) {
       const text = date({ ...row, fields: { visitDate } });

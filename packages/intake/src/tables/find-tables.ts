@@ -3,7 +3,7 @@ import type { Row, Worksheet } from '../files/worksheet';
 import type { Table } from '../people/types';
 import { findHeader } from './find-header';
 import { guessColumns } from './guess-columns';
-import { headerMeanings } from './headers';
+import { genderOfLabel, headerMeanings, labelOf } from './headers';
 import { DATE_MEANINGS, IDENTITY_MEANINGS, isOfVisit, isShared, type Meaning } from './meanings';
 
 export type Columns = Table<Meaning>['columns'];
@@ -80,6 +80,7 @@ const hasAny = (columns: Columns, meanings: Meaning[]) => columns.some(({ field 
 /** What every client needs, and no column gives. */
 export function lackingMeanings(columns: Columns): Meaning[] {
   const needed: Meaning[][] = [['name'], ['gender'], DATE_MEANINGS];
+  if (genderOfLabel(labelOf(columns))) needed.splice(1, 1);
   return needed.filter((any) => !hasAny(columns, any)).map(([meaning]) => meaning!);
 }
 

@@ -119,6 +119,23 @@ export function readHeader(header: string): Header {
 
 export const headerMeanings = (header: string) => readHeader(header).matches;
 
+const OWN_NOTES =
+  /^(?!상담)(.*(비고|메모|노트|특이사항|이력|연혁|사건|지난일)|notes?|memo|remarks?|history|(life)?events?)$/;
+
+/** Whether a column holds the practitioner's own notes on a client. */
+export const isOwnNotes = (header: string) => OWN_NOTES.test(keyword(header));
+
+/** 배우자 for the person whose names stand under "배우자 이름". */
+export const labelOf = (columns: { field: string; header: string }[]) =>
+  readHeader(columns.find(({ field }) => field === 'name')?.header ?? '').label;
+
+const GENDER_BY_LABEL: [string, RegExp][] = [
+  ['M', /^(남|남자|남편|신랑|부|아버지|husband|groom)$/],
+  ['F', /^(여|여자|아내|부인|처|신부|모|어머니|wife|bride)$/],
+];
+
+export const genderOfLabel = (label: string) => GENDER_BY_LABEL.find(([, labels]) => labels.test(label))?.[0];
+
 /** The label in a cell that spans several headers: 배우자 for "배우자 정보". */
 export function labelAbove(cell: string): string {
   const [, label = '', rest = ''] = SURELY_BEFORE.exec(bare(keyword(cell))) ?? [];

@@ -13,6 +13,7 @@ import type {
   Reading,
   Table,
 } from '../people/types';
+import { isOwnNotes } from './headers';
 import { isShared } from './meanings';
 
 /** Thrown to give up a row. Not an `Error`: a stack for each of 100,000 rows would cost more than reading them. */
@@ -67,8 +68,17 @@ export const correctionKey = ({ part }: Table, field: string) => (part ? `${fiel
 export const cellOf = ({ cells, wholeDates }: Row, field: Field | undefined, at: number) =>
   ((field === 'visitDate' || field === 'followUp') && wholeDates?.[at]) || (cells[at] ?? '');
 
-/** A line of a note that began with a year would pass for a life event. */
-const lineOf = (header = '', text = '') => `${/^\d\d/.test(header) ? `[${header}]` : header}: ${text}`;
+/** A line of the standing note that begins so may be a life event. */
+const DATED = /^[-*•·'’\s]*\d\d(\d\d([년./\s-]|$)|년)/;
+
+/** "header: value". Dated lines stay life events if they are from the practitioner's notes, and are labelled if not. */
+function lineOf(header = '', text = ''): string {
+  const label = DATED.test(header) ? `[${header}]` : header;
+  const [first = '', ...more] = text.split('\n');
+  if (![first, ...more].some((line) => DATED.test(line))) return `${label}: ${text}`;
+  if (isOwnNotes(header)) return `${label}:${DATED.test(first) ? '\n' : ' '}${text}`;
+  return [`${label}: ${first}`, ...more.map((line) => (DATED.test(line) ? `${label}: ${line}` : line))].join('\n');
+}
 
 /** Reads each row of a table. One that `fail`s joins the reading's problems, so `read` must store nothing before it can. */
 export function readRows(
