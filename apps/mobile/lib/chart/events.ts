@@ -38,8 +38,9 @@ export function readEvent(written: string, birth: Chart, now: number): LifeEvent
   const line = written.trim();
   // Full-width digits and spaces count as plain ones.
   const start = line.slice(0, 40).normalize('NFKC');
-  const [, digits, month, day] = DATES.map((pattern) => pattern.exec(start)).find(Boolean) ?? [];
-  if (!digits) return undefined;
+  const [said = '', digits, month, day] = DATES.map((pattern) => pattern.exec(start)).find(Boolean) ?? [];
+  // "1990년생 남편" says who somebody is.
+  if (!digits || (/\S$/.test(said) && start[said.length] === '생')) return undefined;
   const year = wholeYear(digits, now);
   const finer = [month, day].flatMap((part) => part?.padStart(2, '0') ?? []);
   const date = [year, ...finer].join('-');

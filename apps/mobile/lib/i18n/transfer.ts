@@ -1,7 +1,6 @@
 import type { Meaning, PlainCause, Question, RefusalCause } from '@saju/intake';
-import { withCommas as number } from '../format';
 import { ledger } from './ledger';
-import { both } from './table';
+import { both, withCommas as number } from './table';
 
 const counted = (count: number, noun: string) => `${number(count)} ${noun}${count === 1 ? '' : 's'}`;
 
