@@ -14,16 +14,17 @@ import { useTextField } from './use-text-field';
 
 function TimeField({ form }: { form: ClientForm }) {
   const t = useWords();
+  const { change, focus } = form;
   const { values, birth } = form.person;
   const { birthTime = null, namedHour = null } = birth.preview?.fields ?? {};
   const field = useTextField(form, 'time');
   return (
     <TypedField
       mode="time"
-      onKeyboardSwap={() => form.focus('time')}
+      onKeyboardSwap={() => focus('time')}
       label={t.form.time}
       pickFrom={birthTime ?? '12:00'}
-      onPick={(time) => form.change({ time, timeUnknown: false })}
+      onPick={(time) => change({ time, timeUnknown: false })}
       // The time as it was understood, so that 230 typed for the afternoon is noticed.
       aside={birthTime ? twelveHourTime(t, birthTime) : namedHour !== null && spanOf(namedHour)}
       {...field}

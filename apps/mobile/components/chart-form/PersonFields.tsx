@@ -19,6 +19,7 @@ function NameField({ form }: { form: ClientForm }) {
 export function NameAndGender({ form }: { form: ClientForm }) {
   const t = useWords();
   const { narrow } = useTheme();
+  const { change } = form;
   const { gender } = form.person.values;
   const error = form.submitted ? form.person.problems.gender : undefined;
   return (
@@ -28,7 +29,7 @@ export function NameAndGender({ form }: { form: ClientForm }) {
         <Field label={t.form.gender} error={error}>
           <GenderChoice
             value={gender}
-            onChange={(chosen) => form.change({ gender: chosen })}
+            onChange={(chosen) => change({ gender: chosen })}
             invalid={!!error}
             style={{ minHeight: 56 }}
           />

@@ -21,6 +21,7 @@ export function PlaceFields({ form }: { form: ClientForm }) {
   const t = useWords();
   const [choosing, setChoosing] = useState(false);
   const { values, birth, problems, said } = form.person;
+  const { change } = form;
   const { placeId } = values;
   const name = placeName(t, placeId);
   const isDefault = placeId === useProfile().defaultPlaceId && said && !said.spans.place;
@@ -43,7 +44,7 @@ export function PlaceFields({ form }: { form: ClientForm }) {
           chosenId={placeId}
           startWith={placeId ? undefined : said?.problems.find(({ field }) => field === 'place')?.text}
           onClose={() => setChoosing(false)}
-          onPick={(place) => form.change(placeEntry(place))}
+          onPick={(place) => change(placeEntry(place))}
         />
       )}
     </>

@@ -9,12 +9,13 @@ import { useTextField } from './use-text-field';
 
 export function TagFields({ form }: { form: ClientForm }) {
   const t = useWords();
-  const { values, problems } = form.person;
-  const { tags } = values;
+  const { change } = form;
+  const { tags, nextTag } = form.person.values;
+  const isTooLong = Boolean(form.person.problems.nextTag);
   const field = useTextField(form, 'nextTag');
   // Text past the limit stays in the field, beside its error, so the chips are as few as the limit allows.
   const add = () => {
-    if (!problems.nextTag) form.change({ tags: allTags(values), nextTag: '' });
+    if (!isTooLong) change({ tags: allTags({ tags, nextTag }), nextTag: '' });
   };
   return (
     <>
@@ -24,7 +25,7 @@ export function TagFields({ form }: { form: ClientForm }) {
         {...field}
         onSubmitEditing={add}
         trailing={
-          values.nextTag ? (
+          nextTag ? (
             <IconButton bare icon="add-circle" label={t.form.addTag} disabled={!!field.error} onPress={add} />
           ) : null
         }
@@ -36,7 +37,7 @@ export function TagFields({ form }: { form: ClientForm }) {
               key={tag}
               label={tag}
               removes
-              onPress={() => form.change({ tags: tags.filter((other) => other !== tag) })}
+              onPress={() => change({ tags: tags.filter((other) => other !== tag) })}
             />
           ))}
         </Row>

@@ -12,7 +12,9 @@ const LONGEST_KEY = 5;
 
 /** The props of one of the form's text fields. With a `next` field, the return key moves on to it. */
 export function useTextField(form: ClientForm, name: TextName, next?: TextName) {
-  const { values, birth, problems, doubts = {} } = form.person;
+  // Named one by one, so that a field's props stay the same while another is typed in.
+  const { edited, type, focus, person } = form;
+  const { values, birth, problems, doubts = {} } = person;
   const { field, fieldState } = useController({
     control: form.formControl.control,
     name: `people.${form.values.at}.${name}`,
@@ -26,22 +28,23 @@ export function useTextField(form: ClientForm, name: TextName, next?: TextName) 
   const wholePaste = useWholePaste();
   function onChangeText(typed: string) {
     hold({ text: typed, revision: held.revision });
-    const mayBeMessage = !form.edited && Math.abs(typed.length - text.length) > LONGEST_KEY;
+    const mayBeMessage = !edited && Math.abs(typed.length - text.length) > LONGEST_KEY;
     if (mayBeMessage && isMessage(name, wholePaste(typed), localDate(Date.now()))) paste(wholePaste(typed));
-    else form.type(name, typed);
+    else type(name, typed);
   }
 
   // Half-typed text is no error yet; one shows once the field is left, or the text can only be wrong.
   const settled = name === 'date' ? birth.dateTypedInFull : name !== 'time' && name !== 'longitude';
   const showsError = form.submitted || name in doubts || (text && (settled || fieldState.isTouched));
+  const error = showsError ? problems[name] : undefined;
   return {
     text,
     revision: held.revision,
-    error: showsError ? problems[name] : undefined,
+    error,
     ref: field.ref,
     onChangeText,
     onBlur: field.onBlur,
     returnKeyType: next ? ('next' as const) : ('done' as const),
-    ...(next && { submitBehavior: 'submit' as const, onSubmitEditing: () => form.focus(next) }),
+    ...(next && { submitBehavior: 'submit' as const, onSubmitEditing: () => focus(next) }),
   };
 }

@@ -22,7 +22,9 @@ export interface ClientEntry extends BirthEntry {
 
 export const tagsOf = (memo: string) => memo.split('\n').filter(Boolean);
 
-export const allTags = ({ tags, nextTag }: ClientEntry) => [...new Set([...tags, ...splitTags(nextTag)])];
+export const allTags = ({ tags, nextTag }: Pick<ClientEntry, 'tags' | 'nextTag'>) => [
+  ...new Set([...tags, ...splitTags(nextTag)]),
+];
 
 export const placeEntry = ({ id, timeZone, longitude }: Pick<Client, 'id' | 'timeZone' | 'longitude'>) => ({
   placeId: id,

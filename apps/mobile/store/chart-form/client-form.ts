@@ -69,6 +69,8 @@ export function useClientForm(open: OpenForm) {
   const { defaultPlaceId } = useProfile();
   const form = useReadForm(open);
   const { setting, values } = form;
+  const { t } = setting;
+  const { at } = values;
   const sameIds = useSameIds(form.people);
   const people = sameIds?.some(Boolean) ? readPeople(values, setting, sameIds) : form.people;
 
@@ -92,21 +94,23 @@ export function useClientForm(open: OpenForm) {
   }, [faulty, setFocus]);
 
   function showFault({ people: errors = [] }: FieldErrors<FormValues>) {
-    const at = errors.findIndex?.(Boolean) ?? 0;
-    const fault = errors[at] ?? {};
-    setValue('at', at);
-    setFaulty({ at, name: TEXT_FIELDS.find((name) => name in fault) ?? ('place' in fault ? 'longitude' : 'name') });
+    const first = errors.findIndex?.(Boolean) ?? 0;
+    const fault = errors[first] ?? {};
+    setValue('at', first);
+    setFaulty({
+      at: first,
+      name: TEXT_FIELDS.find((name) => name in fault) ?? ('place' in fault ? 'longitude' : 'name'),
+    });
   }
 
   return {
     ...form,
     people,
-    person: people[values.at]!,
+    person: people[at]!,
     dirty: isDirty(open, values.people),
     submitted: useFormState({ control }).isSubmitted,
-    paste: (text: string) =>
-      open.paste(setting.t, text, localDate(Date.now()), () => blankEntry(db.newId(), defaultPlaceId)),
-    focus: (name: TextName) => setFocus(`people.${values.at}.${name}`),
+    paste: (text: string) => open.paste(t, text, localDate(Date.now()), () => blankEntry(db.newId(), defaultPlaceId)),
+    focus: (name: TextName) => setFocus(`people.${at}.${name}`),
     submit: (save: (people: ReadEntry[]) => void) => handleSubmit(save, showFault)(),
   };
 }
