@@ -6,16 +6,11 @@ import { ChipRow } from '@/components/ui/ChipRow';
 import { Drawer } from '@/components/ui/Drawer';
 import { Field } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Flex';
+import { labelAmong } from '@/lib/compare/namesakes';
 import { idsIn, type SessionFormValues } from '@/lib/forms/session-form';
 import { useClients } from '@/store/clients/clients';
 import { useWords } from '@/store/preferences';
 import { useGroupmates } from '@/store/sessions/sessions';
-
-type Person = { name: string; solarBirthDate: string };
-
-/** Namesakes are told apart by their birth dates. */
-export const nameAmong = (everyone: Person[], { name, solarBirthDate }: Person) =>
-  everyone.filter((other) => other.name === name).length > 1 ? `${name} ${solarBirthDate}` : name;
 
 /** The other clients whom a session is about. The members of its client's groups are offered first. */
 export function AlsoAbout({ control, clientId }: { control: Control<SessionFormValues>; clientId: string }) {
@@ -36,7 +31,7 @@ export function AlsoAbout({ control, clientId }: { control: Control<SessionFormV
           <Chip
             key={other.id}
             removes
-            label={nameAmong(named, other)}
+            label={labelAmong(t, other, named)}
             onPress={() => onChange(ids.filter((id) => id !== other.id).join(' '))}
           />
         ))}
@@ -46,7 +41,7 @@ export function AlsoAbout({ control, clientId }: { control: Control<SessionFormV
         <Drawer tall title={t.together.title} onClose={() => setAdding(false)}>
           <ChipRow>
             {mates.map((mate) => (
-              <Chip key={mate.id} icon="people-outline" label={nameAmong(mates, mate)} onPress={() => add(mate)} />
+              <Chip key={mate.id} icon="people-outline" label={labelAmong(t, mate, mates)} onPress={() => add(mate)} />
             ))}
           </ChipRow>
           <ClientPicker taken={[clientId, ...ids]} onPick={add} />

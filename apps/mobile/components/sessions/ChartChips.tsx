@@ -3,10 +3,10 @@ import { EventsChip } from '@/components/events/EventsChip';
 import { Chip } from '@/components/ui/Chip';
 import { Later } from '@/components/ui/Later';
 import { Row } from '@/components/ui/Flex';
+import { labelAmong } from '@/lib/compare/namesakes';
 import { useWords } from '@/store/preferences';
 import type { SessionYear } from '@/store/sessions/session-year';
 import type { Groupmate } from '@/store/sessions/sessions';
-import { nameAmong } from './AlsoAbout';
 
 interface Props {
   /** Whose session it is, and then those whose charts can take the place of hers. */
@@ -44,7 +44,7 @@ export function ChartChips({ everyone, pinned, onPin, onStandingNote, wraps, yea
             {everyone.map((one) => (
               <Chip
                 key={one.id}
-                label={nameAmong(everyone, one)}
+                label={labelAmong(t, one, everyone)}
                 selected={one.id === pinned.id}
                 onPress={() => onPin(one.id)}
               />
