@@ -1,0 +1,21 @@
+import { fireEventAsync } from 'expo-router/testing-library';
+import { TextInput } from 'react-native';
+import { labelled, signInAndAddClient, tap, type } from './app';
+
+test('months go in at the caret that the phone reported, in a new input, and are taken back', async () => {
+  // The preset's stand-in for TextInput lacks this method of the real one.
+  const setSelection = (TextInput.prototype.setSelection = jest.fn());
+  const given = async () => (await labelled('Note')).props.defaultValue;
+  await signInAndAddClient();
+  await tap('New session');
+  await type('Note', '앞뒤');
+  await fireEventAsync(await labelled('Note'), 'selectionChange', { nativeEvent: { selection: { start: 0, end: 1 } } });
+  await tap('Insert twelve months');
+  const text = await given();
+  expect(text).toMatch(/^앞\nFeb .*: (\n.*: ){11}\n뒤$/);
+  const endOfFebruary = text.indexOf('\nMar');
+  expect(setSelection).toHaveBeenLastCalledWith(endOfFebruary, endOfFebruary);
+  await tap('Undo insert');
+  expect(await given()).toBe('앞뒤');
+  expect(setSelection).toHaveBeenLastCalledWith(1, 1);
+});
