@@ -23,6 +23,9 @@ assert.match(info, /UIApplicationSceneManifest[^]*<string>EXExpoAppSceneDelegate
 assert.deepEqual(info.match(/\w+UsageDescription/g), ['NSFaceIDUsageDescription']);
 assert.match(info, /NSFaceIDUsageDescription<\/key>\s*<string>Face ID unlocks/);
 assert.match(read('ios/SajuLog/Supporting/ko.lproj/InfoPlist.strings'), /NSFaceIDUsageDescription.*앱 잠금/);
+const orientations = (key) => info.match(new RegExp(`Orientations${key}</key>\\s*<array>([^]*?)</array>`))[1];
+assert.doesNotMatch(orientations(''), /Landscape/, 'An iPhone stays upright');
+assert.match(orientations('~ipad'), /LandscapeLeft[^]*LandscapeRight/, 'An iPad turns');
 const delegate = read('ios/SajuLog/AppDelegate.swift');
 assert.match(delegate, /ExpoReactNativeFactoryProvider[^]*isExcludedFromBackup = true/);
 assert.doesNotMatch(delegate, /startReactNative/, 'The scene, not the delegate, starts React Native');
@@ -47,5 +50,7 @@ const nameOf = (tag) => tag.match(/android:name="(?:android\.permission\.)?([^"]
 const removed = tags.filter((tag) => tag.includes('tools:node="remove"')).map(nameOf);
 assert.deepEqual([...new Set(tags.map(nameOf))].filter((name) => !removed.includes(name)).sort(), PERMISSIONS);
 assert.match(manifest, /android:allowBackup="false"/);
+assert.match(manifest, /android:screenOrientation="portrait"/);
+assert.match(manifest, /android:configChanges="[^"]*orientation\|screenSize/, 'A tablet that turns does not restart');
 
 console.log(`The scene manifest and Face ID text are written. Android asks for ${PERMISSIONS.join(', ')}.`);

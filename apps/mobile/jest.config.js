@@ -16,7 +16,7 @@ const phone = (platform) => ({
       { caller: { name: 'metro', bundler: 'jest', platform }, plugins: ['@babel/plugin-transform-dynamic-import'] },
     ],
   },
-  setupFilesAfterEnv: ['<rootDir>/test/phone/setup.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/phone/setup.ts', '<rootDir>/test/phone/window.ts'],
 });
 
 module.exports = {

@@ -12,7 +12,7 @@ export class Phone {
 
   /** The screen in front. Those behind it stay in the page, hidden. */
   get screen() {
-    return this.page.getByRole('main');
+    return this.page.getByRole('main').or(this.page.getByTestId('list-alone'));
   }
 
   get drawer() {

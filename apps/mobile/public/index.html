@@ -26,7 +26,7 @@
         word-break: keep-all;
       }
       /* A covered screen keeps its layout: a list that measures no height would draw every row. */
-      #root [aria-hidden='true']:has([role='main']) {
+      #root [aria-hidden='true']:has([role='main'], [role='complementary']) {
         display: flex !important;
         visibility: hidden;
       }

@@ -18,6 +18,8 @@ interface Props {
   stars: ShownStars;
   /** The card's last line. */
   children?: ReactNode;
+  /** It takes the height that it is given. */
+  tall?: boolean;
 }
 
 const INSET = 6;
@@ -25,7 +27,7 @@ const INSET = 6;
 const NARROWEST_COLUMN = { ko: 44, en: 54 };
 
 /** The chart with the chosen periods of luck beside it, or under it where six columns do not fit. */
-export function ChartCard({ pillars, periods, stars, children }: Props) {
+export function ChartCard({ pillars, periods, stars, children, tall }: Props) {
   const t = useWords();
   const styles = useStyles();
   const { scale, large } = useTheme();
@@ -40,7 +42,7 @@ export function ChartCard({ pillars, periods, stars, children }: Props) {
   const size = Math.min(Math.round(58 * scale), columnWidth - (columnWidth < 54 ? 4 : 8));
   const sizes = { size, columnWidth, listed: large };
   return (
-    <Card testID="chart" onLayout={onLayout} style={styles.card}>
+    <Card testID="chart" onLayout={onLayout} style={[styles.card, tall && styles.tall]}>
       <View style={beside ? styles.beside : styles.under}>
         <PillarColumns columns={natal} {...sizes} />
         {periods && <PillarColumns testID="periods" columns={passing} style={styles.luck} {...sizes} />}
@@ -54,6 +56,7 @@ export function ChartCard({ pillars, periods, stars, children }: Props) {
 
 const useStyles = themedStyles(({ colors }) => ({
   card: { gap: 2, padding: INSET, paddingBottom: 4 },
+  tall: { flexGrow: 1, justifyContent: 'space-between', paddingBottom: INSET },
   beside: { flexDirection: 'row-reverse', justifyContent: 'center' },
   under: { gap: INSET },
   luck: { borderRadius: radius.card - INSET, backgroundColor: colors.tint },

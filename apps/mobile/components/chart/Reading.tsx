@@ -39,8 +39,8 @@ const PINNED_TILE = 38;
 /** About the height of the pinned chart. */
 const PINNED_HEIGHT = 120;
 
-/** From this width the relations stand beside the card, which takes this share. */
-const RELATIONS_BESIDE = { from: 600, cardShare: 0.54 };
+/** From this width the relations stand beside the card, which takes this share. The height holds twelve. */
+const RELATIONS_BESIDE = { from: 600, cardShare: 0.54, height: 362 };
 
 const bottomOf = ({ nativeEvent: { layout } }: LayoutChangeEvent) => layout.y + layout.height;
 
@@ -88,9 +88,12 @@ export function Reading({ person, onSettle, top, onOffset, monthsApart }: Props)
           {...{ birth, chart }}
           onSide={(side) => onSettle({ termChoice: { side, solarBirthDate: person.solarBirthDate } })}
         />
-        <View style={styles.across} onLayout={(event) => (ends.current.card = bottomOf(event))}>
+        <View
+          style={[styles.across, beside && { minHeight: RELATIONS_BESIDE.height * scale }]}
+          onLayout={(event) => (ends.current.card = bottomOf(event))}
+        >
           <Pane width={cardWidth + 2 * space.gutter} style={styles.card}>
-            <ChartCard {...{ pillars, periods, stars }}>
+            <ChartCard tall={beside} {...{ pillars, periods, stars }}>
               <SchoolMark {...settings} />
             </ChartCard>
           </Pane>

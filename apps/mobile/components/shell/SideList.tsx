@@ -38,7 +38,12 @@ export function SideList({ name, shown, chosen, children }: Props) {
   }
   return (
     <View aria-hidden={!shown} style={[styles.area, !!chosen && { width: beside }, !shown && styles.hidden]}>
-      <Pane role={chosen ? 'complementary' : 'main'} width={beside || Math.min(room, COLUMN_WIDTH)}>
+      {/* Its role never changes: a browser would make the element anew. */}
+      <Pane
+        role="complementary"
+        testID={shown && !chosen ? 'list-alone' : undefined}
+        width={beside || Math.min(room, COLUMN_WIDTH)}
+      >
         <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: top }]}>
           <InFrontContext value={isShown}>
             <OpeningContext value={{ chosen, open }}>{children}</OpeningContext>

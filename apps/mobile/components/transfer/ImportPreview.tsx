@@ -113,7 +113,7 @@ export function ImportPreview({ work, picked }: { work: Import; picked: Choices 
   const stay = () => setLeaving(undefined);
   const hasCorrections = choices.corrections.size > 0 && choices.corrections !== picked.corrections;
   useLeaveGuard(hasCorrections, (proceed) => setLeaving({ proceed }));
-  const putAway = () => (hasCorrections ? setLeaving({ proceed: work.putAway }) : work.putAway());
+  const askingFirst = (proceed: () => void) => (hasCorrections ? setLeaving({ proceed }) : proceed());
 
   if (!preview) {
     const progress = query.error ? undefined : { title: t.transfer.checking, done, cancel: work.putAway };
@@ -129,6 +129,15 @@ export function ImportPreview({ work, picked }: { work: Import; picked: Choices 
     <ImportFrame
       job={work.job}
       action={<Start preview={preview} taken={taken} cap={work.cap} busy={isFetching} onStart={start} />}
+      onDrop={(dropped) => askingFirst(() => work.pick(dropped))}
+      aside={
+        <>
+          <Samples clients={preview.fresh} defaults={defaults} />
+          <DayPillars check={preview.dayPillars} adopts={adoptsSchool} onAdopt={adoptSchool} />
+          <ProblemRows {...said} busy={isFetching} onSave={() => work.saveLeftOut(preview.reading.problems)} />
+          <Button kind="quiet" label={t.transfer.pickAnother} onPress={() => askingFirst(work.putAway)} />
+        </>
+      }
     >
       <Summary choices={choices} preview={preview} />
       {choices.isRecalled && (
@@ -145,16 +154,15 @@ export function ImportPreview({ work, picked }: { work: Import; picked: Choices 
       <UnsurePeople {...said} defaults={defaults} />
       <Differences differences={preview.differences} taken={taken} onChange={take} />
       <Columns spreadsheet={choices.spreadsheet} onChange={(spreadsheet) => change({ spreadsheet })} />
-      <Samples clients={preview.fresh} defaults={defaults} />
-      <DayPillars check={preview.dayPillars} adopts={adoptsSchool} onAdopt={adoptSchool} />
-      <ProblemRows {...said} busy={isFetching} onSave={() => work.saveLeftOut(preview.reading.problems)} />
-      <Button kind="quiet" label={t.transfer.pickAnother} onPress={putAway} />
       {leaving && (
         <Drawer title={t.transfer.leaveTitle} onClose={stay}>
           <Confirm
             detail={t.transfer.leaveDetail}
             action={t.transfer.leave}
-            onConfirm={leaving.proceed}
+            onConfirm={() => {
+              stay();
+              leaving.proceed();
+            }}
             onCancel={stay}
           />
         </Drawer>

@@ -4,5 +4,9 @@ import { ImportStart } from './ImportStart';
 
 export function ImportScreen() {
   const work = useImport();
-  return work.picked ? <ImportPreview work={work} picked={work.picked} /> : <ImportStart work={work} />;
+  return work.picked ? (
+    <ImportPreview key={work.picks} work={work} picked={work.picked} />
+  ) : (
+    <ImportStart work={work} />
+  );
 }

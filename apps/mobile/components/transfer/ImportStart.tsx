@@ -8,7 +8,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/components/ui/theme';
 import { dotted, firstWords, localDate, localTime } from '@/lib/format';
+import { onDroppedFile } from '@/lib/platform/pick-file';
 import { type Import, type LastImport, useLastImport } from '@/store/transfer/import';
 import { useWords } from '@/store/preferences';
 import { ImportFrame } from './ImportFrame';
@@ -53,16 +55,22 @@ function Undoable({ last, onUndo }: { last: LastImport; onUndo: () => void }) {
 export function ImportStart({ work: { job, outcome, pick, undo, saveLeftOut } }: { work: Import }) {
   const t = useWords();
   const { data: last } = useLastImport();
+  const { desk } = useTheme();
   const imported = outcome?.did === 'import';
   const leftOut = outcome?.leftOut ?? [];
   const action = imported && <Button label={t.common.toClients} onPress={() => router.dismissTo('/')} />;
   return (
-    <ImportFrame job={job} action={action}>
+    <ImportFrame job={job} action={action} onDrop={pick}>
       {imported ? (
         <EmptyState icon="checkmark" title={t.transfer.imported} />
       ) : (
         <EmptyState icon="grid-outline" title={t.transfer.invitation} detail={t.transfer.invitationDetail}>
           <Button icon="document-outline" label={t.transfer.pick} onPress={pick} />
+          {desk && onDroppedFile && (
+            <Text variant="detail" tone="muted" center>
+              {t.desk.drop}
+            </Text>
+          )}
         </EmptyState>
       )}
       {outcome?.did === 'undo' && <Notice text={t.transfer.undone} />}

@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { runErrand } from './errand';
-import type { PickFile } from './picked-file';
+import type { OnDroppedFile, PickFile } from './picked-file';
 
 /** Expo Go on Android may not read the picker's copy, so there the user's own file is read, and must never be deleted. */
 const IS_COPY = Platform.OS === 'ios';
@@ -19,3 +19,6 @@ export const pickFile: PickFile = async (checkSize) => {
     if (IS_COPY) file.delete();
   }
 };
+
+/** Only a browser takes a dropped file. */
+export const onDroppedFile = null as OnDroppedFile | null;

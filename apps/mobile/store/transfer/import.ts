@@ -23,6 +23,7 @@ import { today } from '@/lib/format';
 import { FREE_CLIENTS } from '@/lib/platform/billing';
 import { shareFile } from '@/lib/platform/export-file';
 import { pickFile } from '@/lib/platform/pick-file';
+import type { PickFile } from '@/lib/platform/picked-file';
 import { causeText } from '@/lib/transfer/causes';
 import { paceOf, useJob } from './import-job';
 import { useIsPro } from '../account/plan';
@@ -115,6 +116,7 @@ export function useImport() {
   const cap = useIsPro() ? undefined : FREE_CLIENTS;
   const job = useJob();
   const [picked, setPicked] = useState<Choices>();
+  const [picks, setPicks] = useState(0);
   /** What has just been done. An import leaves its problem rows to be saved. */
   const [outcome, setOutcome] = useState<{ did: 'import' | 'undo'; leftOut: Problem[] }>();
 
@@ -122,15 +124,17 @@ export function useImport() {
     job,
     cap,
     picked,
+    picks,
     outcome,
     putAway: () => setPicked(undefined),
-    pick: () =>
+    pick: (from: PickFile = pickFile) =>
       job.run(async (begin) => {
-        const file = await pickFile((bytes) => holdTo('fileMegabytes', bytes / MEGABYTE));
+        const file = await from((bytes) => holdTo('fileMegabytes', bytes / MEGABYTE));
         if (!file) return;
         setOutcome(undefined);
         const spreadsheet = await openSpreadsheet(file.bytes, begin(t.transfer.reading));
         setPicked(await recallChoices(db, file.name, spreadsheet));
+        setPicks((count) => count + 1);
       }),
     start: (choices: Choices, { reading }: Preview, defaults: Defaults, taken: ReadonlySet<string>) =>
       job.run(async (begin) => {
