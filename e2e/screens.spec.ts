@@ -1,4 +1,4 @@
-// Every screen, in both languages and themes, from a small phone with large text to a tablet.
+// Every screen, in both languages and themes, from a small phone with large text to a desk.
 // With SCREENSHOTS set to a folder, a picture of each is left there.
 import { readdirSync } from 'node:fs';
 import { basename, join } from 'node:path';
@@ -18,6 +18,8 @@ const VIEWS = [
   { language: 'ko', colorScheme: 'dark', width: 320, height: 700, textScale: 2 },
   { language: 'en', colorScheme: 'light', width: 390, height: 844, textScale: 2 },
   { language: 'ko', colorScheme: 'dark', width: 820, height: 1180, textScale: 1 },
+  { language: 'en', colorScheme: 'light', width: 1180, height: 820, textScale: 1 },
+  { language: 'ko', colorScheme: 'light', width: 1440, height: 900, textScale: 1 },
 ];
 
 /** Text that runs off the side of the window, outside a row that is meant to scroll. */

@@ -89,14 +89,14 @@ export function SaveButton({ form, joining }: { form: ClientForm; joining?: Join
       {joining && knownId && !isPasted ? (
         <Buttons gap="sm">
           <Button fill={fill} kind="secondary" label={t.groups.saveAnother} onPress={submit} />
-          <Button fill={fill} label={t.groups.useClient} onPress={() => takeKnown.run(knownId)} />
+          <Button fill={fill} shortcut="save" label={t.groups.useClient} onPress={() => takeKnown.run(knownId)} />
         </Buttons>
       ) : (
         <Buttons gap="sm">
           {joining?.picker && (
             <Button fill={fill} kind="secondary" label={t.clients.choose} onPress={() => setPicking(true)} />
           )}
-          <Button fill={fill} label={label} disabled={ticked.length === 0} onPress={submit} />
+          <Button fill={fill} shortcut="save" label={label} disabled={ticked.length === 0} onPress={submit} />
         </Buttons>
       )}
       {picking &&

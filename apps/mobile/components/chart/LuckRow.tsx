@@ -44,7 +44,7 @@ export const luckWidth = (language: Language, scale: number) => 10 * wordsWidth(
 export function LuckRow({ title, pillars, columns, selected, events, onSelect, size = 32, testID }: Props) {
   const t = useWords();
   const styles = useStyles();
-  const { scale } = useTheme();
+  const { scale, desk } = useTheme();
   const [width, onLayout] = useWidth();
   const scroller = useRef<ScrollView>(null);
   const tapped = useRef(false);
@@ -70,7 +70,7 @@ export function LuckRow({ title, pillars, columns, selected, events, onSelect, s
         role="group"
         aria-label={title}
         testID={testID}
-        showsHorizontalScrollIndicator={false}
+        showsHorizontalScrollIndicator={desk}
         style={styles.row}
         contentContainerStyle={styles.content}
       >

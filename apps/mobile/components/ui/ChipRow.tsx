@@ -1,6 +1,7 @@
 import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 import type { Ref } from 'react';
 import { space } from '@/lib/tokens';
+import { useTheme } from './theme';
 
 interface Props extends ScrollViewProps {
   /** It stands within the screen's side margins, and still scrolls to the screen's edges. */
@@ -8,12 +9,12 @@ interface Props extends ScrollViewProps {
   ref?: Ref<ScrollView>;
 }
 
-/** One line of chips, which scrolls sideways. */
+/** One line of chips, which scrolls sideways. A mouse needs the scroll bar. */
 export function ChipRow({ inGutter, ...props }: Props) {
   return (
     <ScrollView
       horizontal
-      showsHorizontalScrollIndicator={false}
+      showsHorizontalScrollIndicator={useTheme().desk}
       keyboardShouldPersistTaps="handled"
       style={[styles.row, inGutter && styles.wide]}
       contentContainerStyle={styles.content}
