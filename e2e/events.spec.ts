@@ -83,6 +83,7 @@ test('events: one is added to the chosen year, on the chart or in the editor, as
 
 test('events: they stand beside both candidates when the hour is tried both ways', async ({ phone }) => {
   await show(phone);
+  const bothWays = /2021\.5 수술.*庚戌辰戌\sclash · 丑辰\sbreak.*庚戌巳戌\swonjin, gwimun$/;
   await phone.tap('Client actions');
   await phone.tap('Edit');
   await part(phone, 'preview').click();
@@ -90,7 +91,9 @@ test('events: they stand beside both candidates when the hour is tried both ways
   await phone.tap('Hour after');
   await phone.screen.getByRole('button', { name: '2 events' }).first().click();
   // The 庚戌 cycle and the 辛丑 year against a 庚辰 hour, and against a 辛巳 one.
-  await expect(part(phone, 'candidate-event').last()).toHaveText(
-    /2021\.5 수술.*庚戌辰戌\sclash · 丑辰\sbreak.*庚戌巳戌\swonjin, gwimun$/,
-  );
+  await expect(part(phone, 'candidate-event').last()).toHaveText(bothWays);
+
+  await phone.tap('Use this birth');
+  await phone.tap('2 events');
+  await expect(part(phone, 'candidate-event').last()).toHaveText(bothWays);
 });

@@ -46,7 +46,7 @@ export function ChartForm({ subject, joining }: { subject: FormSubject; joining?
           <BirthDateField form={form} />
           <BirthTimeFields form={form} />
           <DuplicateNotice form={form} />
-          {form.edited && <BeforeAndAfter form={form} before={form.edited.client.pillars} />}
+          {form.edited && <BeforeAndAfter form={form} client={form.edited.client} />}
           <PlaceFields form={form} />
           <KeepMessage form={form} />
           <TagFields form={form} />

@@ -19,20 +19,21 @@ import { useNow } from '@/store/shell/clock';
 import { cycleText, EventCells } from './EventList';
 import { Folded } from './Events';
 
-interface Props {
-  standingNote: string;
-  gender: Gender;
+export interface CandidateEventsProps {
+  /** No gender, no luck. */
+  person: { standingNote?: string; gender: Gender | null };
   /** From left to right, as they stand above. */
   charts: [Chart, Chart];
+  titles: [string, string];
 }
 
 /** Under two candidates for a birth: how each event's cycle and year meet the pillars in which they differ. */
-export function CandidateEvents({ standingNote, gender, charts }: Props) {
+export function CandidateEvents({ person: { standingNote = '', gender }, charts, titles }: CandidateEventsProps) {
   const t = useWords();
   const styles = useStyles();
   const now = useNow();
   const events = eventsIn(standingNote, charts[1], now);
-  if (events.length === 0) return null;
+  if (!gender || events.length === 0) return null;
   const differing = differingPositions(charts[0].pillars, charts[1].pillars);
   const candidates = charts.map((chart) => ({ chart, luck: luckCycles(chart, gender, now) }));
 
@@ -56,7 +57,7 @@ export function CandidateEvents({ standingNote, gender, charts }: Props) {
             {candidates.map(({ chart, luck }, side) => (
               <Column key={side} fill gap="none">
                 <Text variant="caption" tone="muted">
-                  {dotted(side === 0 ? t.unsaved.held : t.unsaved.shown, cycleText(t, luck, event))}
+                  {dotted(titles[side], cycleText(t, luck, event))}
                 </Text>
                 <Text variant="detail">{meetings(chart, luck, event)}</Text>
               </Column>

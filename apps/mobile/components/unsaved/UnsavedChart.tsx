@@ -88,7 +88,11 @@ function SteppedChart({ form, typed }: { form: Form; typed: BirthPreview }) {
             {held && (
               <>
                 <ChartPair charts={[titled('held', held), titled('shown', shown)]} />
-                {gender && <CandidateEvents {...{ standingNote, gender }} charts={[held.chart, shown.chart]} />}
+                <CandidateEvents
+                  person={{ standingNote, gender }}
+                  charts={[held.chart, shown.chart]}
+                  titles={[t.unsaved.held, t.unsaved.shown]}
+                />
                 <Row>
                   <Button fill kind="quiet" label={t.unsaved.letGo} onPress={() => hold(undefined)} />
                   <Button
