@@ -82,6 +82,7 @@ async function contentsOf({ db }) {
 async function checkDraftsOffered({ db, drafts }) {
   if (drafts.size === 0) return;
   const offered = (await listDraftOffers(db, undefined, 100)).map(({ firstLines }) => firstLines);
+  offered.push(...(await listOrphans(db)).flatMap(({ kind, text }) => (kind === 'draft' ? text : [])));
   expect(offered.sort()).toEqual([...drafts.values()].map(({ text }) => text).sort());
 }
 

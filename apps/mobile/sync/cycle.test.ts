@@ -80,6 +80,18 @@ test.each([500, 413])(
   },
 );
 
+test('a record that is too large for a proxy is set aside, and what follows it is sent', async () => {
+  await editSession(two.db, session, { note: '가'.repeat(20_000) });
+  await addSession(two.db, client, { note: '뒤의 글' });
+  two.link.intercept = ({ body }, deliver) =>
+    JSON.stringify(body ?? '').length > 10_000 ? { status: 413, headers: {}, body: '' } : deliver();
+  await expect(two.sync()).rejects.toMatchObject({ code: 'too_large' });
+  await two.sync();
+  await one.sync();
+  expect((await notes(one)).sort()).toEqual(['뒤의 글', '처음']);
+  expect(await listSetAside(two.db, 5)).toMatchObject([{ id: session.id, reason: 'record: is too large' }]);
+});
+
 test('a first sync counts its records, and goes on where it stopped', async () => {
   for (let index = 0; index < 6; index++) await addClient(one.db);
   await one.sync();

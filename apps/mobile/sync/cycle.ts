@@ -1,4 +1,4 @@
-import type { PullResponse } from '@saju/records';
+import { TOO_LARGE, type PullResponse } from '@saju/records';
 import type { Database } from '@/db/connection/database';
 import { acceptProfile } from '@/db/account/profile';
 import { readState } from '@/db/connection/state';
@@ -40,11 +40,17 @@ export function createCycle({ db, api, isStopped, onProgress }: CycleOptions) {
     let hasPushed = false;
     let hasDeleted = false;
     for (let batch; !isStopped() && (batch = await readPush(db, pushSize.bytes())); hasPushed = true) {
-      const { request } = batch;
-      const answer = await pushSize.timed(
-        () => api.push(request),
-        () => batch.isFull,
-      );
+      const { request, isFull, isOversize } = batch;
+      const answer = await pushSize
+        .timed(
+          () => api.push(request),
+          () => isFull,
+        )
+        .catch((error: unknown) => {
+          // No smaller request could carry it, so it would stand in the way of all that follows.
+          if (isOversize && failedWith(error, 'too_large')) return { rejected: [{ index: 0, reason: TOO_LARGE }] };
+          throw error;
+        });
       await acknowledge(db, batch, answer);
       hasDeleted ||= request.changes.some(
         ({ record }, at) => record.deletedAt && answer.rejected.every(({ index }) => index !== at),

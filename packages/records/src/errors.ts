@@ -27,3 +27,4 @@ export type ErrorCode = keyof typeof ERROR_STATUS;
 
 /** The `reason` of a change that a full account has no room for. It may be sent again later. */
 export const STORAGE_FULL = 'storage_full';
+export const TOO_LARGE = 'record: is too large';

@@ -1,7 +1,7 @@
 // By name, not with `*`: the app then loads each file when it is first used, and builds no schema at launch.
 export { type BirthFields, birthOf, lunarFields, chartFieldsOf, withFreshChart } from './birth';
 export { type Stamp, type Row, type Change, toWire } from './changes';
-export { type ErrorCode, STORAGE_FULL } from './errors';
+export { type ErrorCode, STORAGE_FULL, TOO_LARGE } from './errors';
 export { derivedId, digestOf } from './ids';
 export {
   type RecordKind,

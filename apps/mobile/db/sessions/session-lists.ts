@@ -1,5 +1,6 @@
 import type { Session } from '@saju/records';
 import type { Database } from '../connection/database';
+import { IS_ORPHAN_DRAFT } from '../sync/orphans';
 import { pageOf, paging, type Order, type Page, type PageRequest } from '../reading/page';
 import { decode } from '../reading/decode';
 
@@ -141,7 +142,7 @@ export function listDraftOffers(db: Database, clientId: string | undefined, limi
     `SELECT drafts.id, drafts.clientId, name AS clientName, count(*) OVER () AS total,
        ${draftText('topic')} AS topic, ${draftText('note', 'clientText', 'standingNote')} AS firstLines
      FROM drafts LEFT JOIN clients ON clients.id = drafts.clientId
-     WHERE $clientId IS NULL OR drafts.clientId = $clientId
+     WHERE ($clientId IS NULL OR drafts.clientId = $clientId) AND NOT ${IS_ORPHAN_DRAFT}
      ORDER BY drafts.updatedAt DESC LIMIT $limit`,
     { clientId: clientId ?? null, limit },
   );

@@ -48,6 +48,12 @@ const orphanSessions = (shown: string) => `
     ${lines(SESSION_TEXTS)} AS text
   FROM sessions WHERE clientId IN lost AND ${shown}`;
 
+const DRAFT_TEXT = within('fields', [...SESSION_TEXTS, ...CLIENT_TEXTS]);
+
+/** The condition that a row of `drafts` is offered here, and so not as an unfinished note. */
+export const IS_ORPHAN_DRAFT = `(${DRAFT_TEXT} <> '' AND (drafts.clientId IN (${LOST_CLIENTS})
+  OR (SELECT marker FROM versions WHERE kind = 'session' AND versions.id = drafts.id) NOTNULL))`;
+
 /** The newest comes first. */
 export function listOrphans(db: Database): Promise<Orphan[]> {
   return db.all(
@@ -55,8 +61,7 @@ export function listOrphans(db: Database): Promise<Orphan[]> {
        ${orphanSessions('shown')} UNION ALL ${orphanSessions('NOT shown AND +deletedAt IS NULL')}
        UNION ALL SELECT 'rival', id, updatedAt, coalesce(formerName, ${nameOf('clientId')}), ${within('lost', CLIENT_TEXTS)}
        FROM rivals WHERE clientId IN lost AND deletedAt IS NULL
-       UNION ALL SELECT 'draft', id, updatedAt, ${nameOf('clientId')}, ${within('fields', [...SESSION_TEXTS, ...CLIENT_TEXTS])}
-       FROM drafts WHERE clientId IN lost OR (SELECT marker FROM versions WHERE kind = 'session' AND versions.id = drafts.id) NOTNULL
+       UNION ALL SELECT 'draft', id, updatedAt, ${nameOf('clientId')}, ${DRAFT_TEXT} FROM drafts WHERE ${IS_ORPHAN_DRAFT}
      ) WHERE text <> '' ORDER BY at DESC, id`,
   );
 }

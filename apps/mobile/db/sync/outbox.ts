@@ -34,7 +34,13 @@ function firstThatFit(queued: Queued[], maxBytes: number): Queued[] {
 }
 
 /** `places` are those of the changes in the queue. A record that is saved again takes a later one. */
-export type Batch = { request: PushRequest; places: number[]; isFull: boolean };
+export type Batch = {
+  request: PushRequest;
+  places: number[];
+  isFull: boolean;
+  /** It is one record, and larger than was asked for. */
+  isOversize: boolean;
+};
 
 /** The oldest unsent saves, up to about `maxBytes` but at least one; null if there are none. */
 export function readPush(db: Database, maxBytes: number): Promise<Batch | null> {
@@ -57,6 +63,7 @@ export function readPush(db: Database, maxBytes: number): Promise<Batch | null> 
       request: { epoch, changes },
       places: batch.map(({ unsent }) => unsent),
       isFull: batch.length < queued.length || queued.length === limit,
+      isOversize: batch.some(({ bytes }) => bytes > maxBytes),
     };
   });
 }
@@ -65,7 +72,7 @@ export function readPush(db: Database, maxBytes: number): Promise<Batch | null> 
 export function acknowledge(
   db: Database,
   { request, places }: Batch,
-  { epoch, rejected }: PushResponse,
+  { epoch, rejected }: Pick<PushResponse, 'rejected'> & { epoch?: string },
 ): Promise<void> {
   const refusals = new Map(rejected.map(({ index, reason }) => [index, reason]));
   const answers = places.map((place, index) => [place, refusals.get(index)]);
@@ -75,7 +82,7 @@ export function acknowledge(
        FROM json_each($answers) WHERE unsent = value ->> 0`,
       { answers: JSON.stringify(answers) },
     );
-    await writeState(tx, { reconcileDue: true, ...(request.epoch === null && { epoch }) });
+    await writeState(tx, { reconcileDue: true, ...(request.epoch === null && epoch && { epoch }) });
   });
 }
 

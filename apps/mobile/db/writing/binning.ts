@@ -2,7 +2,7 @@
 import {
   amended,
   AUTHORS,
-  idColumns,
+  idOf,
   keep,
   stampsByField,
   textsIn,
@@ -11,6 +11,7 @@ import {
   type Stamp,
 } from '@saju/records';
 import type { Transaction } from '../connection/database';
+import { deleteRecords } from './deletions';
 import { noteReturns } from './returns';
 import { unseenBy, withSightOf } from './bin-sight';
 import { queueChanges, readChildren } from './family';
@@ -66,14 +67,28 @@ async function heirOf(tx: Transaction, merged: Change): Promise<Change | undefin
   return undefined;
 }
 
+/** A membership's id names its client, so the heir's is a new one. One that she has, or had, stands. */
+async function forwardMembers(tx: Transaction, members: Change[], made: Change[]) {
+  const idsOf = (changes: Change[]) => changes.map(({ record }) => idOf('member', record));
+  const own = await readChanges(tx, 'member', idsOf(made));
+  await queueChanges(
+    tx,
+    made.filter(({ record }) => !own.has(idOf('member', record))).map((change) => ({ ...change, life: undefined })),
+  );
+  await deleteRecords(tx, 'member', idsOf(members));
+}
+
 /** Her own fields reach the heir as rivals. An heir who was deleted takes texts alone, as notes without a client. */
 async function forward(tx: Transaction, merged: Change, unseen: Unseen[], { record: heir }: Change) {
   const values = { clientId: heir.id, ...(heir.deletedAt && { formerName: merged.record.name }) };
   const handed = (changes: Change[]) =>
     changes
-      .filter((change) => idColumns(change.kind).includes('id') && (!heir.deletedAt || textsIn(change).length > 0))
+      .filter((change) => !heir.deletedAt || textsIn(change).length > 0)
       .map((change) => amended(change, values, AUTHORS.forwarding));
-  await queueChanges(tx, handed(unseen.flatMap(({ change }) => (change === merged ? [] : change))));
+  const children = unseen.flatMap(({ change }) => (change === merged ? [] : change));
+  const members = children.filter(({ kind }) => kind === 'member');
+  if (members.length > 0) await forwardMembers(tx, members, handed(members));
+  await queueChanges(tx, handed(children.filter((child) => !members.includes(child))));
   await storeKept(tx, handed(keep(merged, unseen.find(({ change }) => change === merged)?.fields ?? [], merged)));
 }
 

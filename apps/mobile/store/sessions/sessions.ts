@@ -87,7 +87,9 @@ export function useMarkFollowUp() {
 
 /** The latest drafts, of one client or of all. */
 export const useDraftOffers = (clientId?: string) =>
-  useRead([['draft', 'client'], 'draft offers', clientId], (db) => listDraftOffers(db, clientId, DRAFTS_OFFERED));
+  useRead([['draft', 'client', 'notice'], 'draft offers', clientId], (db) =>
+    listDraftOffers(db, clientId, DRAFTS_OFFERED),
+  );
 
 export function useDiscardDraft() {
   const db = useDb();

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { changeSchema, markerColumns, toWire, type Change } from '../changes';
 import { isKnownKind, keyOf, RECORD_KINDS, schemaOf } from '../kinds';
 import { describeIssues } from '../refusal';
-import { STORAGE_FULL } from '../errors';
+import { STORAGE_FULL, TOO_LARGE } from '../errors';
 import { SYNC_LIMITS, type PushResponse } from '../routes';
 import { isSameVersion, merge } from './merge';
 import { stamped } from './rows';
@@ -88,7 +88,7 @@ export async function mergePush(source: MergeSource, { changes, nowMs }: Push) {
     const incoming = stamped(sent, stored);
     const [merged, ...kept] = stored ? merge(stored, incoming) : [incoming];
     const change = toWire(merged);
-    if (JSON.stringify(change).length > SYNC_LIMITS.changeLength) return 'record: is too large';
+    if (JSON.stringify(change).length > SYNC_LIMITS.changeLength) return TOO_LARGE;
     if (!hasRoomFor({ sent, stored, merged: change, keepsLoser: kept.length > 0 }, usedShare)) return STORAGE_FULL;
 
     // What keeps a loser is stamped first: whoever pulls the winner then holds it too.
