@@ -73,7 +73,9 @@ test('bin: a note that Back saved empty is brought back after a restart, on the 
   await other.tap('Bring back');
   await expect(other.field('Note')).toHaveValue('처음 쓴 글');
   await chooseFrom(other, 'Session actions', 'Earlier versions');
-  await expect(other.drawer.getByTestId('session').first()).toContainText('기억나는 대로');
+  // The list reuses its rows, so their order in the page is not that on the screen.
+  const topOf = async (hasText) => (await other.drawer.getByTestId('session').filter({ hasText }).boundingBox()).y;
+  await expect.poll(async () => (await topOf('기억나는 대로')) < (await topOf('처음 쓴 글'))).toBe(true);
   await other.killAndRelaunch();
   await other.syncNow();
   await phone.syncNow();

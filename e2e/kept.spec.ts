@@ -35,6 +35,23 @@ for (const key of ['x', 'Backspace']) {
   });
 }
 
+test('kept: a text that is typed over just before a reload is under Earlier versions', async ({ phone, page }) => {
+  await startSession(phone);
+  await phone.field('Note').fill(HOUR);
+  await expect(phone.screen).toContainText('Draft kept');
+  // Nothing more reaches SQLite's worker, as when the page goes first.
+  await page.evaluate(() => void (Worker.prototype.postMessage = () => {}));
+  await page.keyboard.press('ControlOrMeta+a');
+  await page.keyboard.press('x');
+  await page.reload();
+  await expect(phone.field('Note')).toHaveValue('x');
+  await phone.tap('Session actions');
+  await phone.tap('Earlier versions');
+  await phone.drawer.getByTestId('session').click();
+  await phone.tap('Bring back');
+  await expect(phone.field('Note')).toHaveValue(HOUR);
+});
+
 test('kept: the last keys before a reload are there', async ({ phone, page }) => {
   await startSession(phone);
   await typeKeys(page, '마지막 글자');

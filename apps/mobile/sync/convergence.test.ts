@@ -132,7 +132,7 @@ async function play({ restores, without, refuses, pageRecords, moves }) {
     },
     /** Promise 5: with an editor open, a draft written and a push that fails, a pull reaches the end and leaves the draft alone. */
     async syncAndCheckPull() {
-      const drafts = await phone.db.all('SELECT id, fields, seen FROM drafts');
+      const drafts = await phone.db.all('SELECT id, fields, basis FROM drafts');
       phone.network.goOnline();
       await phone.network.loseAll();
       await phone.network.sync();
@@ -141,7 +141,7 @@ async function play({ restores, without, refuses, pageRecords, moves }) {
       await phone.network.syncWithoutPush();
       const { lastPulledAt } = await readState(phone.db);
       expect((await api.pull({ since: lastPulledAt ?? undefined })).changes).toEqual([]);
-      expect(await phone.db.all('SELECT id, fields, seen FROM drafts')).toEqual(drafts);
+      expect(await phone.db.all('SELECT id, fields, basis FROM drafts')).toEqual(drafts);
     },
   }));
 

@@ -12,6 +12,7 @@ import { listDraftOffers } from '@/db/sessions/session-lists';
 import { changeSession, deleteSession, openSession } from '@/db/sessions/sessions';
 import { deleteOrphan, listOrphans, rehomeOrphan } from '@/db/sync/orphans';
 import { hasUnsent } from '@/db/sync/progress';
+import { readPractice } from '@/db/transfer/export';
 import { newDevice, twoDevices } from '@/test/device';
 import { deliverAll, networkError } from '@/test/network';
 import { addClient, addSession, editSession } from '@/test/records';
@@ -136,10 +137,11 @@ test('a form that is open on a deleted client saves its text apart, and refuses 
 
 test('a draft for a deleted client is offered once, as a note without a client', async () => {
   const id = randomUUID();
-  await putDraft(two.db, { id, clientId: client.id, fields: { note: '쓰던 글' }, seen: {} });
+  await putDraft(two.db, { id, clientId: client.id, fields: { note: '쓰던 글' }, basis: {} });
   await deleteClient(one.db, client.id);
   await syncAll();
   expect([await listDraftOffers(two.db, undefined, 5), await orphans(two)]).toEqual([[], ['홍길동: 쓰던 글']]);
+  expect((await readPractice(two.db, () => {})).orphans).toMatchObject([{ name: '홍길동', text: '쓰던 글' }]);
   const home = await addClient(two.db);
   await rehomeOrphan(two.db, (await listOrphans(two.db))[0], home.id);
   await syncAll();
@@ -157,7 +159,7 @@ test('a member who is added again returns', async () => {
 });
 
 test('a draft follows its session to another client, and outlasts the deletion of the first', async () => {
-  await putDraft(two.db, { id: session.id, clientId: client.id, fields: { note: '쓰던 글' }, seen: {} });
+  await putDraft(two.db, { id: session.id, clientId: client.id, fields: { note: '쓰던 글' }, basis: {} });
   const home = await addClient(one.db);
   await changeSession(one.db, session.id, { clientId: home.id });
   await syncAll();
@@ -261,7 +263,7 @@ describe('the bin', () => {
   });
 
   test('can be emptied at once, drafts and all', async () => {
-    await putDraft(one.db, { id: session.id, clientId: client.id, fields: { note: '쓰던 글' }, seen: {} });
+    await putDraft(one.db, { id: session.id, clientId: client.id, fields: { note: '쓰던 글' }, basis: {} });
     await moveToBin(one.db, 'session', [session.id]);
     await emptyBin(one.db);
     await syncAll();

@@ -92,24 +92,24 @@ test('beside a clock that says 2037, a later text and birth are kept, and an edi
 });
 
 test('pulls go on under a draft, and saving it keeps the text that came meanwhile', async () => {
-  const { seen } = await openSession(two.db, session.id);
-  await putDraft(two.db, { id: session.id, clientId: client.id, fields: { note: '쓰는 중' }, seen });
+  const { basis } = await openSession(two.db, session.id);
+  await putDraft(two.db, { id: session.id, clientId: client.id, fields: { note: '쓰는 중' }, basis });
   await editSession(one.db, session, { note: '하나', topic: '이사' });
   await syncAll();
   expect([await notes(two), (await getDraft(two.db, session.id)).fields]).toEqual([['하나'], { note: '쓰는 중' }]);
 
   const reopened = await openSession(two.db, session.id);
-  await editSession(two.db, session, { note: '쓰는 중', topic: '이사와 이직' }, reopened.seen);
+  await editSession(two.db, session, { note: '쓰는 중', topic: '이사와 이직' }, reopened.basis);
   await syncAll();
   expect(await notes(one)).toEqual(['쓰는 중', '하나 (copy)']);
 });
 
 test('a form that stays open saves again and again without a copy, and spares the fields it did not touch', async () => {
-  let { seen } = await openClient(two.db, client.id);
+  let { basis } = await openClient(two.db, client.id);
   await changeClient(one.db, client.id, birthAt('14:30'));
   await syncAll();
   for (let save = 0; save < 30; save++)
-    ({ seen } = await changeClient(two.db, client.id, { standingNote: `${save}` }, seen));
+    ({ basis } = await changeClient(two.db, client.id, { standingNote: `${save}` }, basis));
   await syncAll();
   expect(await getClient(one.db, client.id)).toMatchObject({ birthTime: '14:30', standingNote: '29' });
   expect(await listRivals(one.db, client.id)).toEqual([]);

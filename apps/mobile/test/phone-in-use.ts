@@ -121,14 +121,14 @@ export function practitionerActions(phone, ledger) {
   }
 
   async function saveEditor() {
-    const { id, client, shown, seen, field } = phone.editor;
+    const { id, client, shown, basis, field } = phone.editor;
     const text = phone.drafts.get(id)?.text ?? ledger.newText();
     const followUp = `2030-01-${10 + (ledger.next() % 20)}`;
     const fields = { birth: newBirth(), followUp: { followUp, followUpDone: false } }[field] ?? { [field]: text };
     const at = '2026-03-01T05:00:00.000Z';
     const saving = id
-      ? saveSession(phone.db, { id, clientId: client.id, at, ...fields }, seen)
-      : changeClient(phone.db, client.id, fields, seen);
+      ? saveSession(phone.db, { id, clientId: client.id, at, ...fields }, basis)
+      : changeClient(phone.db, client.id, fields, basis);
     // Only what is no text may be refused, where its record was deleted.
     const saved = await saving.catch((error) => {
       if (error.code !== 'gone' || TEXTS.includes(field)) throw error;
@@ -233,10 +233,10 @@ export function practitionerActions(phone, ledger) {
       await discardDraft(phone.db, id);
     },
     async type() {
-      const { id, client, shown, seen, field } = phone.editor ?? {};
+      const { id, client, shown, basis, field } = phone.editor ?? {};
       if (field !== 'note') return;
       const text = ledger.newText();
-      await putDraft(phone.db, { id, clientId: client.id, fields: { note: text }, seen });
+      await putDraft(phone.db, { id, clientId: client.id, fields: { note: text }, basis });
       phone.drafts.set(id, { text, shown });
     },
     async save() {

@@ -58,8 +58,8 @@ export const addClient = (db, fields) => saveClient(db, clientInput(fields));
 export const addSession = (db, client, fields) =>
   saveSession(db, sessionInput(client.id, fields)).then(({ session }) => session);
 
-export const editSession = (db, { id, clientId }, fields, seen) =>
-  saveSession(db, { id, clientId, ...fields }, seen).then(({ session }) => session);
+export const editSession = (db, { id, clientId }, fields, basis) =>
+  saveSession(db, { id, clientId, ...fields }, basis).then(({ session }) => session);
 
 /** Follows a paged list to its end. */
 export async function readAll(readPage, limit = 3) {

@@ -251,6 +251,19 @@ test('a practice past the limits of one file is exported as several, which all i
   expect(counts).toEqual(clients.map(({ id }) => [[id, 2600]]));
 }, 60_000);
 
+test('notes without a client stand whole on a worksheet of their own, which an import passes over', async () => {
+  const text = '가'.repeat(40_000);
+  const bytes = await writeBackup(
+    { ...SMALL, orphans: [{ name: '변학도', at: '2026-03-01T01:00:00.000Z', text }] },
+    'en',
+  );
+  const [, ...rows] = readWithSheetJs(bytes, { dense: true }).Sheets['Notes without a client']['!data'];
+  expect(rows.map(([name]) => name.v)).toEqual(['변학도', '변학도']);
+  expect(rows.map(([, , note]) => note.v).join('')).toBe(text);
+  const [back, without] = [await read(bytes), await read(await writeBackup(SMALL, 'en'))];
+  expect([causes(back), stored(back)]).toEqual([[], stored(without)]);
+});
+
 test('another reader finds only text, in cells within the limit of Excel', async () => {
   const { Sheets, SheetNames } = readWithSheetJs(await writeBackup(SMALL, 'en'), { dense: true, cellNF: true });
   expect(SheetNames).toEqual(['Clients', 'Sessions', 'Groups', 'Phrases', 'Settings']);

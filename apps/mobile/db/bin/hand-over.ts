@@ -3,7 +3,7 @@ import { idOf, type ChildKind } from '@saju/records';
 import type { Transaction } from '../connection/database';
 import { getDraft, removeDraft, writeDraft } from '../sessions/drafts';
 import { deleteRecords } from '../writing/deletions';
-import { saveFields, saveRecord, seenIn } from '../writing/saves';
+import { saveFields, saveRecord, basisOf } from '../writing/saves';
 import { childIds, readRecords, selectIds } from '../writing/tables';
 import { readChanges } from '../writing/versions';
 
@@ -60,7 +60,12 @@ async function moveStandingDraft(tx: Transaction, from: string, to: string) {
   const [over, note] = [savedNote(from), String(own?.fields.standingNote ?? savedNote(to))];
   const parts = `\n\n${note}\n\n`.split(`\n\n${over}\n\n`);
   const standingNote = (!own && parts.length === 2 ? [parts[0], typed, parts[1]] : [note, typed]).join('\n\n').trim();
-  await writeDraft(tx, { id: to, clientId: to, fields: { standingNote }, seen: own?.seen ?? seenIn(clients.get(to)) });
+  await writeDraft(tx, {
+    id: to,
+    clientId: to,
+    fields: { standingNote },
+    basis: own?.basis ?? basisOf(clients.get(to)),
+  });
   await removeDraft(tx, from);
 }
 

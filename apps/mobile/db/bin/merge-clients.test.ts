@@ -81,12 +81,12 @@ test('the standing note’s draft and earlier versions follow', async () => {
   const keep = await addClient(db, { name: '홍길동' });
   await changeClient(db, keep.id, { standingNote: '정관격' });
   for (const standingNote of ['용신 화', '용신 수']) await changeClient(db, client.id, { standingNote });
-  await putDraft(db, { id: client.id, clientId: client.id, fields: { standingNote: '용신 수, 희신 금' }, seen: {} });
+  await putDraft(db, { id: client.id, clientId: client.id, fields: { standingNote: '용신 수, 희신 금' }, basis: {} });
   await mergeInto(keep);
-  const { draft, seen } = await openClient(db, keep.id);
+  const { draft, basis } = await openClient(db, keep.id);
   expect([draft.fields, await getDraft(db, client.id)]).toEqual([{ standingNote: '정관격\n\n용신 수, 희신 금' }, null]);
   expect((await listEarlierTexts(db, keep.id)).map(({ text }) => text)).toEqual(['정관격', '용신 화']);
-  await changeClient(db, keep.id, draft.fields, seen);
+  await changeClient(db, keep.id, draft.fields, basis);
   expect(await listRivals(db, keep.id)).toEqual([]);
 });
 
@@ -96,7 +96,7 @@ test('where both standing notes have a draft, one draft holds both', async () =>
     [keep, '하나'],
     [client, '둘'],
   ])
-    await putDraft(db, { id, clientId: id, fields: { standingNote }, seen: {} });
+    await putDraft(db, { id, clientId: id, fields: { standingNote }, basis: {} });
   await mergeInto(keep);
   expect((await getDraft(db, keep.id)).fields).toEqual({ standingNote: '하나\n\n둘' });
 });

@@ -132,7 +132,7 @@ test('deleting a client takes its sessions, drafts and memberships, and nobody e
   for (const client of [gone, kept]) {
     sessions.push(await addSession(db, client));
     await setMember(db, { groupId: group.id, clientId: client.id, relation: 'child' });
-    await putDraft(db, { id: randomUUID(), clientId: client.id, fields: { note: '쓰던 글' }, seen: {} });
+    await putDraft(db, { id: randomUUID(), clientId: client.id, fields: { note: '쓰던 글' }, basis: {} });
   }
   await deleteClient(db, gone.id);
   expect(await getClients(db, [gone.id, kept.id])).toEqual([kept]);

@@ -5,9 +5,9 @@ import type { Database, Transaction } from '../connection/database';
 import { settleBin } from '../writing/binning';
 import { deleteWithDrafts } from '../writing/deletions';
 import { updatePlannedPillars } from '../sessions/as-read';
-import { getDraft, removeDraft, seenWithDraft, type Draft } from '../sessions/drafts';
+import { getDraft, removeDraft, basisWithDraft, type Draft } from '../sessions/drafts';
 import { DbFailure } from '../connection/failure';
-import { saveFields, saveRecord, seenIn, type Seen } from '../writing/saves';
+import { saveFields, saveRecord, basisOf, type Basis } from '../writing/saves';
 import { isShown, readRecords } from '../writing/tables';
 import { contentOf, readChanges } from '../writing/versions';
 
@@ -51,21 +51,21 @@ export const saveClient = (db: Database, client: ClientInput, { cap }: { cap?: n
   db.write('save', (tx) => writeClient(tx, client, cap));
 
 /** Saves over a client that another device may have binned or deleted meanwhile: a text then brings it back, or is kept apart. */
-export async function editClient(tx: Transaction, id: string, fields: ClientFields, seen?: Seen) {
+export async function editClient(tx: Transaction, id: string, fields: ClientFields, basis?: Basis) {
   const [stored] = await readRecords(tx, 'client', [id]);
   if (!stored) throw new DbFailure('gone');
-  const saved = await saveRecord(tx, 'client', { id, fields: toStored(fields, stored), seen });
+  const saved = await saveRecord(tx, 'client', { id, fields: toStored(fields, stored), basis });
   if (stored.binnedAt) await settleBin(tx, 'client', [id]);
   if (differingPositions(stored.pillars, saved.record.pillars).length > 0)
     await updatePlannedPillars(tx, [saved.record]);
-  return { client: saved.record, seen: saved.seen };
+  return { client: saved.record, basis: saved.basis };
 }
 
 /** Saves the fields that a form changed. Saving the standing note removes its draft. */
-export function changeClient(db: Database, id: string, fields: ClientFields, seen?: Seen) {
+export function changeClient(db: Database, id: string, fields: ClientFields, basis?: Basis) {
   return db.write('save', async (tx) => {
     if (fields.standingNote !== undefined) await removeDraft(tx, id);
-    return editClient(tx, id, fields, seen);
+    return editClient(tx, id, fields, basis);
   });
 }
 
@@ -79,7 +79,7 @@ export function changeClients(db: Database, ids: string[], fields: Pick<ClientFi
   });
 }
 
-export type OpenedClient = { client: Client; draft: Draft | null; seen: Seen };
+export type OpenedClient = { client: Client; draft: Draft | null; basis: Basis };
 
 /** A client for a form, with the draft of its standing note. One that is no longer shown opens only for its draft. */
 export function openClient(db: Database, id: string): Promise<OpenedClient | null> {
@@ -87,7 +87,7 @@ export function openClient(db: Database, id: string): Promise<OpenedClient | nul
     const change = (await readChanges({ ...sql, accountId: db.accountId }, 'client', [id])).get(id);
     if (!change?.stamps) return null;
     const [client, draft] = [contentOf('client', change), await getDraft(sql, id)];
-    return draft || isShown(client) ? { client, draft, seen: seenWithDraft(seenIn(change), draft) } : null;
+    return draft || isShown(client) ? { client, draft, basis: basisWithDraft(basisOf(change), draft) } : null;
   });
 }
 

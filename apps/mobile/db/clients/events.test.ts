@@ -10,11 +10,11 @@ afterEach(eraseAllDatabases);
 async function drafted() {
   const db = await openTestDatabase();
   const { id } = await addClient(db);
-  const { seen } = await changeClient(db, id, { standingNote: '정관격' });
-  await putDraft(db, { id, clientId: id, fields: { standingNote: '정관격, 용신 水' }, seen });
+  const { basis } = await changeClient(db, id, { standingNote: '정관격' });
+  await putDraft(db, { id, clientId: id, fields: { standingNote: '정관격, 용신 水' }, basis });
   async function saveDraft() {
     const opened = await openClient(db, id);
-    return (await changeClient(db, id, opened.draft.fields, opened.seen)).client.standingNote;
+    return (await changeClient(db, id, opened.draft.fields, opened.basis)).client.standingNote;
   }
   const lost = async () => (await listRivals(db, id)).map((rival) => rival.lost.standingNote);
   return { db, id, saveDraft, lost };

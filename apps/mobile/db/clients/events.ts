@@ -2,7 +2,7 @@ import type { Client } from '@saju/records';
 import type { Database } from '../connection/database';
 import { DbFailure } from '../connection/failure';
 import { getDraft } from '../sessions/drafts';
-import { seenIn } from '../writing/saves';
+import { basisOf } from '../writing/saves';
 import { contentOf, readChanges } from '../writing/versions';
 import { editClient } from './clients';
 
@@ -17,11 +17,11 @@ export function addEventLine(db: Database, id: string, line: string): Promise<Cl
     const draft = await getDraft(tx, id);
     if (typeof draft?.fields.standingNote === 'string') {
       // A draft that was begun before another device's edit must still meet that edit as a conflict.
-      const upToDate = JSON.stringify(draft.seen.standingNote) === JSON.stringify(seenIn(stored).standingNote);
-      await tx.run('UPDATE drafts SET fields = $fields, seen = $seen WHERE id = $id', {
+      const upToDate = JSON.stringify(draft.basis.standingNote) === JSON.stringify(basisOf(stored).standingNote);
+      await tx.run('UPDATE drafts SET fields = $fields, basis = $basis WHERE id = $id', {
         id,
         fields: JSON.stringify({ standingNote: withLine(draft.fields.standingNote, line) }),
-        seen: JSON.stringify(upToDate ? saved.seen : draft.seen),
+        basis: JSON.stringify(upToDate ? saved.basis : draft.basis),
       });
       tx.changed('draft');
     }

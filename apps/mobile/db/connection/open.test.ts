@@ -64,7 +64,7 @@ test('on a full disk a save fails whole, its draft stays, and it works once ther
   const client = await addClient(db);
   const earlier = await addSession(db, client, { note: '지난 상담' });
   const input = sessionInput(client.id, { note: '가'.repeat(20_000), clientText: '나'.repeat(20_000) });
-  await putDraft(db, { id: input.id, clientId: client.id, fields: { note: '가나' }, seen: {} });
+  await putDraft(db, { id: input.id, clientId: client.id, fields: { note: '가나' }, basis: {} });
 
   await db.exclusively((sql) => sql.exec('PRAGMA max_page_count = 1'));
   await expect(saveSession(db, input)).rejects.toMatchObject({ code: 'diskFull' });

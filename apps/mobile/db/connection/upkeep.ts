@@ -1,7 +1,7 @@
 import { refreshCharts } from '../clients/charts';
 import type { Database } from './database';
 import { updatePairIndex } from '../search/pair-index';
-import { rereadUnknown } from '../sync/inbox';
+import { rereadUnknown } from '@/db/sync/inbox';
 
 /** Long enough for a launch, or the screen after a save, to have read what it shows. */
 const QUIET_MS = 2000;

@@ -89,8 +89,8 @@ test('upgraded in the middle of its work, it sends its saves, refusals and draft
   expect(pulls[0]).toBeUndefined();
   const drafts = await openDrafts(db);
   expect(drafts[0].draft.fields).toEqual({ note: '초안 쓰는 중' });
-  for (const { id, draft, seen } of drafts)
-    await saveSession(db, { id, clientId, ...draft.fields, followUp: null }, seen);
+  for (const { id, draft, basis } of drafts)
+    await saveSession(db, { id, clientId, ...draft.fields, followUp: null }, basis);
   await sync();
   await other.sync();
 
@@ -136,8 +136,8 @@ test('a database of the second format keeps its unsent work, drafts and bin, and
     expect(await listRivals(device.db, id)).toMatchObject([{ lost: { standingNote: '저쪽 메모' } }]);
   }
 
-  for (const { id, client, draft, seen } of await openDrafts(db)) {
-    await saveSession(db, { id, clientId: client.id, ...draft.fields }, seen);
+  for (const { id, client, draft, basis } of await openDrafts(db)) {
+    await saveSession(db, { id, clientId: client.id, ...draft.fields }, basis);
   }
   for (const { kind, id } of (await listBin(db, '')).items) await restoreFromBin(db, kind, id);
   await sync();

@@ -1,11 +1,11 @@
 import { type Records, toStoredText } from '@saju/records';
 import type { Database } from '../connection/database';
 import { deleteRecords } from '../writing/deletions';
-import { saveRecord, type Seen, seenIn } from '../writing/saves';
+import { saveRecord, type Basis, basisOf } from '../writing/saves';
 import { selectIds } from '../writing/tables';
 import { contentOf, readChanges } from '../writing/versions';
 
-export type Phrase = Records['phrase'] & { seen: Seen };
+export type Phrase = Records['phrase'] & { basis: Basis };
 
 /** By name. */
 export function listPhrases(db: Database): Promise<Phrase[]> {
@@ -14,7 +14,7 @@ export function listPhrases(db: Database): Promise<Phrase[]> {
     const changes = await readChanges({ ...sql, accountId: db.accountId }, 'phrase', ids);
     return ids.flatMap((id) => {
       const change = changes.get(id);
-      return change ? [{ ...contentOf('phrase', change), seen: seenIn(change) }] : [];
+      return change ? [{ ...contentOf('phrase', change), basis: basisOf(change) }] : [];
     });
   });
 }
@@ -28,7 +28,7 @@ export function savePhrase(db: Database, typed: Pick<Phrase, 'name' | 'text'>, o
     if (!isHere) return saveRecord(tx, 'phrase', { id: tx.newId(), fields: whole });
     const changed = (['name', 'text'] as const).filter((field) => whole[field] !== opened[field]);
     const fields = { ...Object.fromEntries(changed.map((field) => [field, whole[field]])), conflictCopy: false };
-    return saveRecord(tx, 'phrase', { id: opened.id, fields, seen: opened.seen });
+    return saveRecord(tx, 'phrase', { id: opened.id, fields, basis: opened.basis });
   });
 }
 

@@ -16,7 +16,7 @@ beforeEach(async () => {
 });
 afterEach(eraseAllDatabases);
 
-const type = (fields) => putDraft(db, { id: input.id, clientId: input.clientId, fields, seen: {} });
+const type = (fields) => putDraft(db, { id: input.id, clientId: input.clientId, fields, basis: {} });
 const earlier = async () => (await listEarlierTexts(db, input.id)).map(({ text }) => text);
 const isOnDisk = (text) =>
   Buffer.concat(readdirSync(storage.folder).map((name) => readFileSync(join(storage.folder, name)))).includes(text);

@@ -1,27 +1,27 @@
 import type { Sql } from '../connection/connection';
 import type { Database, Transaction } from '../connection/database';
-import type { Seen } from '../writing/saves';
+import type { Basis } from '../writing/saves';
 import { decode } from '../reading/decode';
 
 /**
- * An editor's changed fields as typed, of any length, with the `seen` that it opened with. It is not a save and never
+ * An editor's changed fields as typed, of any length, with the `basis` that it opened with. It is not a save and never
  * leaves the device. `id` is the session's or, for a standing note, the client's.
  */
-export type DraftInput = { id: string; clientId: string; fields: Record<string, string | boolean>; seen: Seen };
+export type DraftInput = { id: string; clientId: string; fields: Record<string, string | boolean>; basis: Basis };
 
 export type Draft = DraftInput & { updatedAt: string };
 
-export async function writeDraft(tx: Transaction, { id, clientId, fields, seen }: DraftInput): Promise<void> {
+export async function writeDraft(tx: Transaction, { id, clientId, fields, basis }: DraftInput): Promise<void> {
   await tx.run(
     // Another device may have moved the session since the editor opened.
-    `REPLACE INTO drafts (id, clientId, updatedAt, fields, seen)
-     VALUES ($id, coalesce((SELECT clientId FROM sessions WHERE id = $id), $clientId), $updatedAt, $fields, $seen)`,
+    `REPLACE INTO drafts (id, clientId, updatedAt, fields, basis)
+     VALUES ($id, coalesce((SELECT clientId FROM sessions WHERE id = $id), $clientId), $updatedAt, $fields, $basis)`,
     {
       id,
       clientId,
       updatedAt: new Date(tx.now()).toISOString(),
       fields: JSON.stringify(fields),
-      seen: JSON.stringify(seen),
+      basis: JSON.stringify(basis),
     },
   );
   tx.changed('draft');
@@ -43,17 +43,17 @@ export function putDraft(db: Database, draft: DraftInput): Promise<boolean> {
 
 export async function getDraft(sql: Pick<Sql, 'all'>, id: string): Promise<Draft | null> {
   return (
-    decode<Draft>(await sql.all('SELECT * FROM drafts WHERE id = $id', { id }), { fields: 'json', seen: 'json' })[0] ??
+    decode<Draft>(await sql.all('SELECT * FROM drafts WHERE id = $id', { id }), { fields: 'json', basis: 'json' })[0] ??
     null
   );
 }
 
 /** What an editor has seen: the stored stamps, but for the draft's texts those that they were written over. */
-export function seenWithDraft(stored: Seen, draft: Draft | null): Seen {
+export function basisWithDraft(stored: Basis, draft: Draft | null): Basis {
   const isDrafted = (field: string) => draft !== null && field in draft.fields;
   return Object.fromEntries([
     ...Object.entries(stored).filter(([field]) => !isDrafted(field)),
-    ...Object.entries(draft?.seen ?? {}).filter(([field]) => isDrafted(field)),
+    ...Object.entries(draft?.basis ?? {}).filter(([field]) => isDrafted(field)),
   ]);
 }
 

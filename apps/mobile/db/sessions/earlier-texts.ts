@@ -1,6 +1,7 @@
 // What a text said before a save, a pull or a sharp cut replaced it. It stays on this device, and is purged with the record.
 import type { NoteField } from '@/lib/forms/session-form';
 import type { Database } from '../connection/database';
+import { type DraftInput, putDraft } from './drafts';
 
 export interface EarlierText {
   id: string;
@@ -35,4 +36,12 @@ export function keepEarlierText(db: Database, recordId: string, field: string, t
     );
     tx.changed('draft');
   });
+}
+
+export type Cut = { field: string; text: string };
+
+/** Stores what an editor held when its page went: the draft, and the texts cut from it that SQLite may have missed. */
+export async function keepLastWords(db: Database, { cuts, ...draft }: DraftInput & { cuts: Cut[] }): Promise<void> {
+  for (const { field, text } of cuts) await keepEarlierText(db, draft.id, field, text);
+  await putDraft(db, draft);
 }

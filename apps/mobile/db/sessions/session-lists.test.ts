@@ -21,7 +21,7 @@ test('a draft is offered by its first 200 characters, with a count of all', asyn
   let now = 0;
   const db = await openTestDatabase({ now: () => (now += 1000) });
   const [client, other] = [await addClient(db, { name: '성춘향' }), await addClient(db)];
-  const draft = (id, clientId, fields) => putDraft(db, { id, clientId, fields, seen: {} });
+  const draft = (id, clientId, fields) => putDraft(db, { id, clientId, fields, basis: {} });
   await draft(other.id, other.id, { standingNote: '정관격' });
   await draft('long', client.id, { topic: '가'.repeat(100_000), note: '', clientText: '나'.repeat(100_000) });
   expect(await listDraftOffers(db, undefined, 1)).toEqual([
@@ -43,7 +43,7 @@ test.each(['client', 'session'])('a draft is offered while its %s is in the bin,
   const client = await addClient(db);
   const session = await addSession(db, client);
   const { id } = { client, session }[kind];
-  await putDraft(db, { id: session.id, clientId: client.id, fields: { note: '남편 의심' }, seen: {} });
+  await putDraft(db, { id: session.id, clientId: client.id, fields: { note: '남편 의심' }, basis: {} });
   expect([await countDraftsOf(db, id), await countDraftsOf(db, 'bin')]).toEqual([1, 0]);
   await moveToBin(db, kind, [id]);
   expect(await listDraftOffers(db, undefined, 3)).toMatchObject([{ firstLines: '남편 의심' }]);

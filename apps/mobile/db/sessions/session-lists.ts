@@ -1,6 +1,6 @@
 import type { Session } from '@saju/records';
 import type { Database } from '../connection/database';
-import { IS_ORPHAN_DRAFT } from '../sync/orphans';
+import { IS_ORPHAN_DRAFT } from '@/db/sync/orphans';
 import { pageOf, paging, type Order, type Page, type PageRequest } from '../reading/page';
 import { decode } from '../reading/decode';
 

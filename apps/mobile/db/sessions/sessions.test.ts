@@ -28,7 +28,7 @@ beforeEach(async () => {
 });
 afterEach(eraseAllDatabases);
 
-const draftOf = ({ id, clientId, note }) => ({ id, clientId, fields: { note }, seen: {} });
+const draftOf = ({ id, clientId, note }) => ({ id, clientId, fields: { note }, basis: {} });
 
 test('text reads back as it was typed', async () => {
   const note = `'"\\u0000 % _ \\ $id\r\n\t😀 {"a":1}`;

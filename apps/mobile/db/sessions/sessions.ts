@@ -3,9 +3,9 @@ import { isTodayOrLater } from '@/lib/forms/session-form';
 import type { Database } from '../connection/database';
 import { settleBin } from '../writing/binning';
 import { deleteWithDrafts } from '../writing/deletions';
-import { getDraft, removeDraft, seenWithDraft, type Draft } from './drafts';
+import { getDraft, removeDraft, basisWithDraft, type Draft } from './drafts';
 import { DbFailure } from '../connection/failure';
-import { saveRecord, seenIn, type Seen } from '../writing/saves';
+import { saveRecord, basisOf, type Basis } from '../writing/saves';
 import { isShown, readRecords, type Reader } from '../writing/tables';
 import { contentOf, readChanges } from '../writing/versions';
 
@@ -24,8 +24,8 @@ const TEXTS = ['topic', 'note', 'clientText'] as const;
  * Adds or edits a session, and removes its draft in the same transaction. The first save stamps the client's pillars,
  * as does any up to the visit's own day. A text brings what was binned in the meantime back, and outlasts a deletion as a note without a client.
  */
-export function saveSession(db: Database, { id, clientId, ...entered }: SessionInput, seen?: Seen) {
-  return db.write('save', async (tx): Promise<{ session: Session; seen: Seen }> => {
+export function saveSession(db: Database, { id, clientId, ...entered }: SessionInput, basis?: Basis) {
+  return db.write('save', async (tx): Promise<{ session: Session; basis: Basis }> => {
     const [stored] = await readRecords(tx, 'session', [id]);
     // Another device may have moved the session since the editor opened.
     const ownerId = stored?.clientId ?? clientId;
@@ -38,12 +38,12 @@ export function saveSession(db: Database, { id, clientId, ...entered }: SessionI
     for (const name of TEXTS) if (entered[name] !== undefined) fields[name] = toStoredText(entered[name]);
     // A new date is a new follow-up.
     if (entered.followUp !== undefined && entered.followUp !== stored?.followUp) fields.followUpDone ??= false;
-    const saved = await saveRecord(tx, 'session', { id, fields, seen });
+    const saved = await saveRecord(tx, 'session', { id, fields, basis });
     // Only now: the earlier texts of a session that is not stored go with its draft.
     await removeDraft(tx, id);
     if (stored?.binnedAt) await settleBin(tx, 'session', [id]);
     if (client?.binnedAt) await settleBin(tx, 'client', [ownerId]);
-    return { session: saved.record, seen: saved.seen };
+    return { session: saved.record, basis: saved.basis };
   });
 }
 
@@ -65,7 +65,7 @@ export type OpenedSession = {
   /** Null until its first save. */
   session: Session | null;
   draft: Draft | null;
-  seen: Seen;
+  basis: Basis;
 };
 
 /** A session for the editor; `newFor` names the client of one never saved. What is no longer shown opens only for its draft. */
@@ -77,7 +77,7 @@ export function openSession(db: Database, id: string, newFor?: string): Promise<
     const draft = await getDraft(sql, id);
     const [client] = await readRecords(reader, 'client', [session?.clientId ?? draft?.clientId ?? newFor ?? '']);
     const isOpenable = draft !== null || (isShown(client) && (change ? isShown(session ?? undefined) : true));
-    return client && isOpenable ? { id, client, session, draft, seen: seenWithDraft(seenIn(change), draft) } : null;
+    return client && isOpenable ? { id, client, session, draft, basis: basisWithDraft(basisOf(change), draft) } : null;
   });
 }
 

@@ -55,7 +55,7 @@ export const IS_ORPHAN_DRAFT = `(${DRAFT_TEXT} <> '' AND (drafts.clientId IN (${
   OR (SELECT marker FROM versions WHERE kind = 'session' AND versions.id = drafts.id) NOTNULL))`;
 
 /** The newest comes first. */
-export function listOrphans(db: Database): Promise<Orphan[]> {
+export function listOrphans(db: Pick<Database, 'all'>): Promise<Orphan[]> {
   return db.all(
     `WITH lost AS MATERIALIZED (${LOST_CLIENTS}) SELECT * FROM (
        ${orphanSessions('shown')} UNION ALL ${orphanSessions('NOT shown AND +deletedAt IS NULL')}

@@ -22,7 +22,7 @@ import {
   valueOf,
 } from '@saju/records';
 import { numbersIn } from '@/lib/search/phone';
-import { seenIn } from '../writing/saves';
+import { basisOf } from '../writing/saves';
 import { contentOf } from '../writing/versions';
 import type { VisitMatch } from './match-visits';
 
@@ -107,7 +107,7 @@ function joined(ours: string, theirs: string, limit: number): string {
 function linesInList(change: Change, field: 'memo' | 'standingNote', theirs: string): string {
   const ours = String(change.record[field] ?? '');
   const both = joined(ours, theirs, field === 'memo' ? TEXT_LIMITS.memo : TEXT_LIMITS.note);
-  return both !== ours && seenIn(change)[field]?.at === 0 ? theirs : both;
+  return both !== ours && basisOf(change)[field]?.at === 0 ? theirs : both;
 }
 
 function clientInList(change: Change, stored: Client, client: ReadClient): Values {

@@ -2,6 +2,7 @@ import { type Pace, type Practice, stretch } from '@saju/intake';
 import { idOf, type RecordKind, type Records } from '@saju/records';
 import { getProfile } from '../account/profile';
 import type { Database } from '../connection/database';
+import { listOrphans } from '@/db/sync/orphans';
 import { readRecords, selectIds } from '../writing/tables';
 import { inSlices } from './slices';
 
@@ -38,6 +39,7 @@ export async function readPractice(db: Database, pace: Pace): Promise<Practice> 
       ),
       phrases: await read('phrase', 'SELECT id FROM phrases WHERE deletedAt IS NULL ORDER BY createdAt, id', last),
       settings,
+      orphans: await listOrphans(sql),
     };
   });
 }

@@ -160,13 +160,13 @@ describe('an export', () => {
 
   test('holds nothing of the bin, and fills an empty account with every field', async () => {
     const { practice } = await fill();
-    expect(recordsOf(practice).map(({ length }) => length)).toEqual([3, 1, 2, 2, 0]);
+    expect(recordsOf(practice).map(({ length }) => length)).toEqual([3, 1, 2, 2, 0, 0]);
     expect(JSON.stringify(practice)).not.toContain('비밀');
     const empty = await openTestDatabase({ practitioner: { ...PRACTITIONER, id: randomUUID() } });
     await importFile(empty, await writeBackup(practice, 'ko'), { school: { ...FLAT_30, correction: 'clock' } });
     expect(contents(await all(empty))).toEqual(contents(practice));
     await undoImport(empty, unpaced);
-    expect(contents(await all(empty))).toEqual([[], [], [], [], []]);
+    expect(contents(await all(empty))).toEqual([[], [], [], [], [], []]);
   });
 
   test('gives its own account back what was deleted since, and doubles nothing', async () => {

@@ -25,9 +25,9 @@ import { readState, writeState } from '../connection/state';
 import { contentOf, readChanges, writeChanges } from './versions';
 
 /** The stamps of the kept fields that a form opened with. What has replaced them since is kept, not overwritten. */
-export type Seen = Record<string, Stamp>;
+export type Basis = Record<string, Stamp>;
 
-export function seenIn(change: Change | undefined): Seen {
+export function basisOf(change: Change | undefined): Basis {
   if (!change) return {};
   const kept = keptFields(change.kind);
   return Object.fromEntries([...stampsByField(change)].filter(([field]) => kept.includes(field)));
@@ -52,7 +52,7 @@ export type Edit<Kind extends RecordKind> = {
   /** For a new record, every field that has no default. A field's columns come together. */
   fields: Partial<Content<Kind>>;
   /** Without it, the edit is made on what is stored. */
-  seen?: Seen;
+  basis?: Basis;
 };
 
 function created(tx: Transaction, kind: RecordKind, fields: object, stamp: Stamp): Change {
@@ -62,11 +62,11 @@ function created(tx: Transaction, kind: RecordKind, fields: object, stamp: Stamp
 }
 
 /** The edit over `stored`, and the stamps of the fields that it changes. */
-function edited(stored: Change, { fields, seen }: Edit<RecordKind>, stamp: Stamp) {
+function edited(stored: Change, { fields, basis }: Edit<RecordKind>, stamp: Stamp) {
   const { kind, record } = stored;
   const before = contentOf(kind as RecordKind, stored);
   const after = { ...before, ...fields };
-  const [columns, stamps, known] = [fieldsOf(kind, after), stampsByField(stored), seen ?? seenIn(stored)];
+  const [columns, stamps, known] = [fieldsOf(kind, after), stampsByField(stored), basis ?? basisOf(stored)];
   const changed = new Map<string, Stamp>();
   const entered = { ...record };
   for (const field of fieldsOf(kind, fields).keys()) {
@@ -91,12 +91,12 @@ export async function storeKept(tx: Transaction, kept: Change[]): Promise<void> 
   }
 }
 
-export type Saved<Kind extends RecordKind> = { record: Records[Kind]; seen: Seen };
+export type Saved<Kind extends RecordKind> = { record: Records[Kind]; basis: Basis };
 
 /**
  * Adds or edits records. What is stored already is not saved again: merely opening and closing a form must not outdate
  * an edit made on another device. A deleted record stays deleted, and the edit's texts are kept apart; with none it
- * fails as `gone`. A membership is added again. Gives each record, and the `seen` for its next save.
+ * fails as `gone`. A membership is added again. Gives each record, and the `basis` for its next save.
  */
 export async function saveFields<Kind extends RecordKind>(
   tx: Transaction,
@@ -114,7 +114,7 @@ export async function saveFields<Kind extends RecordKind>(
     if (!stored || (isDeleted && idColumns(kind).length > 1)) {
       const change = withTimes({ ...created(tx, kind, { id: edit.id, ...edit.fields }, stamp), life: stored && stamp });
       writes.push(change);
-      return { change, seen: seenIn(change) };
+      return { change, basis: basisOf(change) };
     }
     if (!stored.stamps) throw new DbFailure('gone');
     const { change: entered, changed } = edited(stored, edit as Edit<RecordKind>, stamp);
@@ -126,12 +126,12 @@ export async function saveFields<Kind extends RecordKind>(
     if (isChange) writes.push(change);
     kept.push(...losers);
     const own = fieldsOf(kind, edit.fields);
-    const renewed = Object.entries(seenIn(change)).filter(([field]) => !edit.seen || own.has(field));
-    return { change: isChange ? change : stored, seen: { ...edit.seen, ...Object.fromEntries(renewed) } };
+    const renewed = Object.entries(basisOf(change)).filter(([field]) => !edit.basis || own.has(field));
+    return { change: isChange ? change : stored, basis: { ...edit.basis, ...Object.fromEntries(renewed) } };
   });
   await storeKept(tx, kept);
   await writeChanges(tx, kind, writes, { queue: true });
-  return saved.map(({ change, seen }) => ({ record: contentOf(kind, change), seen }));
+  return saved.map(({ change, basis }) => ({ record: contentOf(kind, change), basis }));
 }
 
 export const saveRecord = async <Kind extends RecordKind>(tx: Transaction, kind: Kind, edit: Edit<Kind>) =>

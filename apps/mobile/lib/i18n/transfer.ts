@@ -310,8 +310,8 @@ export const transfer = {
 
   exportRow: both('엑셀로 내보내기', 'Export to a spreadsheet'),
   exportDetail: both(
-    '고객, 상담, 그룹, 문구, 설정을 엑셀 파일 하나에 담습니다. 이 파일을 가져오면 모든 기록이 그대로 돌아옵니다. 휴지통은 담지 않습니다.',
-    'Clients, sessions, groups, phrases and settings go into one Excel file, and importing it brings them all back. The bin is left out.',
+    '고객, 상담, 그룹, 문구, 설정을 엑셀 파일 하나에 담습니다. 이 파일을 가져오면 모든 기록이 그대로 돌아옵니다. 고객 없는 기록은 읽을 수 있게만 담고, 휴지통과 저장하지 않은 글은 담지 않습니다.',
+    'Clients, sessions, groups, phrases and settings go into one Excel file, and importing it brings them all back. Notes without a client go in for reading only. The bin and drafts are left out.',
   ),
   exportWarning: both(
     '나만 보는 상담 메모와 전화번호가 암호 없이 담깁니다. 안전한 곳에만 보관해 주세요.',

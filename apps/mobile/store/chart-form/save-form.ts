@@ -22,7 +22,7 @@ export function useSaveForm({ id, edited, start, setting, values: { message, kee
     showInIndex(people.map(({ values }) => values.name));
     if (edited) {
       const fields = changedFields(readEntry(start, setting), first);
-      if (Object.keys(fields).length > 0) rememberClient((await changeClient(db, id, fields, edited.seen)).client);
+      if (Object.keys(fields).length > 0) rememberClient((await changeClient(db, id, fields, edited.basis)).client);
       return { clientIds: [id] };
     }
     if (!message) return (await saveWithinPlan(db, { id, ...fieldsOf(first) })) ? { clientIds: [id] } : null;

@@ -5,8 +5,8 @@ import { AppState } from 'react-native';
 import type { z } from 'zod';
 import type { Database } from '@/db/connection/database';
 import { discardDraft, type Draft, putDraft } from '@/db/sessions/drafts';
-import { keepEarlierText } from '@/db/sessions/earlier-texts';
-import type { Seen } from '@/db/writing/saves';
+import { type Cut, keepEarlierText } from '@/db/sessions/earlier-texts';
+import type { Basis } from '@/db/writing/saves';
 import { NOTE_LIMITS } from '@/lib/forms/session-form';
 import { watchCuts } from '@/lib/forms/sharp-cuts';
 import { leaveLastWords } from '@/lib/platform/last-words';
@@ -22,14 +22,14 @@ interface Subject<Values> {
   clientId: string;
   stored: Values;
   draft: Draft | null;
-  seen: Seen;
+  basis: Basis;
   /** For a record that is not stored yet: the fields that its first save needs. */
   startsWith?: (keyof Values & string)[];
   /** Whether a change of this field is, by itself, no reason to keep anything. */
   isIncidental?(name: string, now: { values: Values; asked: boolean; isStored: boolean }): boolean;
   /** Fields that are one value: when either has changed, both are kept. */
   joined?: (keyof Values & string)[];
-  write(changes: Partial<Values>, seen: Seen): Promise<{ seen: Seen }>;
+  write(changes: Partial<Values>, basis: Basis): Promise<{ basis: Basis }>;
 }
 
 /** `draft`: it could not be saved, but the text is safe. `lost`: the text is only on the screen. */
@@ -52,7 +52,7 @@ function createKeeper<Values extends FieldValues>(
   report: (status: Status) => void,
 ) {
   const { id, clientId, joined = [] } = subject;
-  let { stored, seen, startsWith } = subject;
+  let { stored, basis, startsWith } = subject;
   let leftover = subject.draft && { ...stored, ...subject.draft.fields };
   let timer: ReturnType<typeof setTimeout> | undefined;
   let hasDraft = subject.draft !== null;
@@ -80,7 +80,7 @@ function createKeeper<Values extends FieldValues>(
     return Object.fromEntries(changed.map((name) => [name, values[name]])) as Partial<Values>;
   }
 
-  const currentDraft = () => ({ id, clientId, fields: (changes(false) ?? {}) as Draft['fields'], seen });
+  const currentDraft = () => ({ id, clientId, fields: (changes(false) ?? {}) as Draft['fields'], basis });
 
   /** Brings the draft up to date, and says whether that worked. `failure` is that of the save before it. */
   async function writeDraft(failure?: unknown): Promise<boolean> {
@@ -111,7 +111,7 @@ function createKeeper<Values extends FieldValues>(
     if (await form.trigger(undefined, { shouldFocus: true })) {
       stopTimer();
       try {
-        ({ seen } = await subject.write(changed, seen));
+        ({ basis } = await subject.write(changed, basis));
         [stored, startsWith, leftover] = [values, undefined, null];
         isAhead = timer !== undefined;
         report({});
@@ -147,6 +147,7 @@ function createKeeper<Values extends FieldValues>(
   }
 
   function watch() {
+    const unwritten = new Set<Cut>();
     const flush = () => void (timer && writeDraft());
     const texts = Object.entries(form.getValues())
       .filter(([name]) => name in NOTE_LIMITS)
@@ -156,12 +157,19 @@ function createKeeper<Values extends FieldValues>(
       timer ??= setTimeout(writeDraft, DRAFT_DELAY_MS);
       for (const { name, cutFrom } of texts) {
         const lost = cutFrom(values[name]);
-        if (lost && !closed && !isTakingBack)
-          keepEarlierText(db, id, name, lost).catch((failure) => report({ failure }));
+        if (!lost || closed || isTakingBack) continue;
+        const cut = { field: name, text: lost };
+        unwritten.add(cut);
+        keepEarlierText(db, id, name, lost).then(
+          () => unwritten.delete(cut),
+          (failure) => report({ failure }),
+        );
       }
     }
     const stopWatching = form.subscribe({ formState: { values: true }, callback: onChange });
-    const stopLeaving = leaveLastWords(db.accountId, () => (isAhead && !closed ? currentDraft() : null));
+    const stopLeaving = leaveLastWords(db.accountId, () =>
+      isAhead && !closed ? { ...currentDraft(), cuts: [...unwritten] } : null,
+    );
     const background = AppState.addEventListener('change', flush);
     return () => {
       stopWatching();
@@ -181,7 +189,7 @@ function createKeeper<Values extends FieldValues>(
     /** These two end the form, which `next` must replace or leave. */
     discard: (next: () => unknown) => closeWith(() => discardDraft(db, id).then(next)),
     replace: (field: string, text: string, next: () => unknown) =>
-      closeWith(() => subject.write({ [field]: text } as Partial<Values>, seen).then(next)),
+      closeWith(() => subject.write({ [field]: text } as Partial<Values>, basis).then(next)),
     isStored: () => startsWith === undefined,
   };
 }

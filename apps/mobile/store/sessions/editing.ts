@@ -38,7 +38,7 @@ export function useSessionAhead() {
     /** Gives the id of a new session. */
     start(client: Client) {
       const id = db.newId();
-      queryClient.setQueryData<OpenedSession>(aheadKey(id), { id, client, session: null, draft: null, seen: {} });
+      queryClient.setQueryData<OpenedSession>(aheadKey(id), { id, client, session: null, draft: null, basis: {} });
       return id;
     },
     read: (id: string) => readAhead(aheadKey(id), () => openSession(db, id), 0),

@@ -18,7 +18,7 @@ import { useDb } from '../shell/practice';
 import { useWords } from '../preferences';
 
 /** A session's form, and all else that the editor can do with the session. */
-export function useSessionEditor({ id, client, session, draft, seen }: OpenedSession) {
+export function useSessionEditor({ id, client, session, draft, basis }: OpenedSession) {
   const t = useWords();
   const db = useDb();
   const clientId = client.id;
@@ -32,7 +32,7 @@ export function useSessionEditor({ id, client, session, draft, seen }: OpenedSes
   });
   const editor = useDraftedForm<SessionFormValues>(
     {
-      ...{ id, clientId, stored, draft, seen },
+      ...{ id, clientId, stored, draft, basis },
       startsWith: session ? undefined : ['at', 'readForYear'],
       isIncidental(name, { values, asked, isStored }) {
         if (name === 'readForYear') return !isStored || (yearIsOpen && !asked);

@@ -7,7 +7,7 @@ import type { OpenedClient } from './editing';
 import { useDb } from '../shell/practice';
 import { useWords } from '../preferences';
 
-export function useStandingNoteEditor({ client: { id, standingNote }, draft, seen }: OpenedClient) {
+export function useStandingNoteEditor({ client: { id, standingNote }, draft, basis }: OpenedClient) {
   const t = useWords();
   const db = useDb();
   useMarkNoteOpen(id);
@@ -17,7 +17,7 @@ export function useStandingNoteEditor({ client: { id, standingNote }, draft, see
       clientId: id,
       stored: { standingNote },
       draft,
-      seen,
+      basis,
       write: (changes, known) =>
         changeClient(db, id, changes, known).then((saved) => {
           rememberClient(saved.client);

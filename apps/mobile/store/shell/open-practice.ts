@@ -8,7 +8,7 @@ import { openDatabase } from '@/db/connection/open';
 import { getProfile } from '@/db/account/profile';
 import { storage } from '@/db/connection/storage';
 import { startUpkeep } from '@/db/connection/upkeep';
-import { putDraft } from '@/db/sessions/drafts';
+import { keepLastWords } from '@/db/sessions/earlier-texts';
 import { createAccountApi } from '@/lib/api/account-api';
 import { createPublicApi } from '@/lib/api/public-api';
 import { localBilling } from '@/lib/platform/billing';
@@ -111,7 +111,7 @@ export async function openPractice(practitioner: Practitioner, { remembered = fa
   try {
     db = await openDatabase({ storage, practitioner, now: Date.now, newId: newRecordId });
     // On a full disk they wait for the next launch.
-    await takeLastWords(db.accountId, putDraft.bind(null, db)).catch(() => undefined);
+    await takeLastWords(db.accountId, keepLastWords.bind(null, db)).catch(() => undefined);
     const profile = remembered ? { ...NEW_PROFILE, ...practitioner } : await getProfile(db);
     // With its first rows already read, Clients is drawn once, and they do not queue behind its counts and notices.
     await readFirstClients(db, profile.sortPref);

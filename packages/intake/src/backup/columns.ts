@@ -96,6 +96,12 @@ export const WORKSHEETS = {
   settings: { title: { ko: '설정', en: 'Settings' }, columns: SETTINGS, knownBy: ['sortPref', 'placeId'] },
 } satisfies Record<string, Layout>;
 
+/** Written to be read by eye. An import passes over it, since these notes have no client to return to. */
+export const ORPHANS = {
+  title: { ko: '고객 없는 기록', en: 'Notes without a client' },
+  columns: { name, visitDate: SESSIONS.visitDate, note: SESSIONS.note },
+};
+
 export type WorksheetKind = keyof typeof WORKSHEETS;
 export type Cells<Kind extends WorksheetKind> = Record<keyof (typeof WORKSHEETS)[Kind]['columns'], string>;
 

@@ -4,13 +4,14 @@ import { LONGEST_CELL, type TableToWrite, writeXlsx } from '../files/write-xlsx'
 import { pillarsText } from '../tables/cell-values';
 import { eachPaced, type Pace, stretch, UNPACED } from '../pace';
 import { namedHourText } from '../typed';
-import { type Cells, type Language, RELATIONS_IN_KOREAN, type WorksheetKind, WORKSHEETS } from './columns';
+import { type Cells, type Language, ORPHANS, RELATIONS_IN_KOREAN, type WorksheetKind, WORKSHEETS } from './columns';
 import { instantText } from './instants';
 import { placeText, schoolText, type Settings, settingsCells } from './settings';
 
 /** A rival is a question between this account's devices, and no record of the practice. */
 export type Practice = { [Kind in Exclude<RecordKind, 'rival'> as `${Kind}s`]: Records[Kind][] } & {
   settings?: Settings;
+  orphans?: { name: string | null; at: string; text: string }[];
 };
 
 const WORDS = {
@@ -102,6 +103,17 @@ function phraseCells(phrase: Phrase, language: Language): Cells<'phrases'> {
   };
 }
 
+/** A note's texts stand together, so it goes on in as many rows as it needs. */
+function orphanRows({ name, at, text }: NonNullable<Practice['orphans']>[number]): string[][] {
+  const [note, rest] = inTwoCells(text);
+  return [[name ?? '', instantText(at), note], ...(rest ? orphanRows({ name, at, text: rest }) : [])];
+}
+
+const headOf = ({ title, columns }: typeof ORPHANS | (typeof WORKSHEETS)[WorksheetKind], language: Language) => ({
+  name: title[language],
+  columns: Object.values(columns).map((column) => ({ header: column[language], width: column.width })),
+});
+
 /** One .xlsx that holds every field of these records, in the order given. */
 export async function writeBackup(practice: Practice, language: Language, pace: Pace = UNPACED): Promise<Uint8Array> {
   const names = new Map(practice.clients.map(({ id, name }) => [id, name]));
@@ -112,13 +124,8 @@ export async function writeBackup(practice: Practice, language: Language, pace: 
     items: Item[],
     cellsOf: (item: Item) => Cells<Kind>,
   ) {
-    const { title, columns } = WORKSHEETS[kind];
-    const fields = Object.keys(columns) as (keyof Cells<Kind>)[];
-    const written: TableToWrite = {
-      name: title[language],
-      columns: Object.values(columns).map((column) => ({ header: column[language], width: column.width })),
-      rows: [],
-    };
+    const fields = Object.keys(WORKSHEETS[kind].columns) as (keyof Cells<Kind>)[];
+    const written: TableToWrite = { ...headOf(WORKSHEETS[kind], language), rows: [] };
     await eachPaced(items, stretch(pace, 0, 0), (item) => {
       const cells = cellsOf(item);
       written.rows.push(fields.map((field) => cells[field]));
@@ -130,7 +137,7 @@ export async function writeBackup(practice: Practice, language: Language, pace: 
     const members = practice.members.filter(({ groupId }) => groupId === group.id);
     return (members.length > 0 ? members : [undefined]).map((member) => ({ group, member }));
   });
-  const tables: Record<keyof Omit<Practice, 'members'>, TableToWrite> = {
+  const tables: Record<keyof Omit<Practice, 'members' | 'orphans'>, TableToWrite> = {
     clients: await table('clients', practice.clients, (client) => clientCells(client, language)),
     sessions: await table('sessions', practice.sessions, (session) => sessionCells(session, nameOf(session), language)),
     groups: await table('groups', memberships, ({ group, member }) =>
@@ -141,7 +148,9 @@ export async function writeBackup(practice: Practice, language: Language, pace: 
       settingsCells(each, language),
     ),
   };
-  return writeXlsx(Object.values(tables), pace);
+  const rows = practice.orphans?.flatMap(orphanRows) ?? [];
+  const orphans = rows.length > 0 ? [{ ...headOf(ORPHANS, language), rows }] : [];
+  return writeXlsx([...Object.values(tables), ...orphans], pace);
 }
 
 function partOf(practice: Practice, clients: Client[]): Practice {
