@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MergeClients } from '@/components/bin/MergeClients';
 import { NewSessionButton } from '@/components/sessions/NewSessionButton';
-import { useListWidth } from '@/components/shell/use-list-width';
 import { ActionsDrawer } from '@/components/ui/ActionsDrawer';
 import { goBack, Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
@@ -78,7 +77,6 @@ export function ClientHeader({ client, named, wide }: Props) {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const [open, setOpen] = useState(false);
-  const hasList = useListWidth() > 0;
   return (
     <View
       style={{
@@ -87,11 +85,7 @@ export function ClientHeader({ client, named, wide }: Props) {
         backgroundColor: wide ? colors.page : colors.soft[0],
       }}
     >
-      <Header
-        title={named ? name : undefined}
-        body={wide && <ClientHero plain client={client} />}
-        noBack={wide && hasList}
-      >
+      <Header title={named ? name : undefined} body={wide && <ClientHero plain client={client} />}>
         <IconButton icon="eye-outline" label={t.shown.title} onPress={() => router.push(`/show/${id}`)} />
         <IconButton icon="document-text-outline" label={t.sheet.export} onPress={() => router.push(`/sheet/${id}`)} />
         <IconButton icon="ellipsis-horizontal" label={t.clients.actions} onPress={() => setOpen(true)} />

@@ -19,18 +19,16 @@ interface Props {
   status?: string;
   /** In place of the title. */
   body?: ReactNode;
-  /** Where Back would lead is in view already. */
-  noBack?: boolean;
   children?: ReactNode;
 }
 
 /** The top of a pushed screen: Back, a title, and actions. */
-export function Header({ title, status, body, noBack, children }: Props) {
+export function Header({ title, status, body, children }: Props) {
   const t = useWords();
   useShortcut('close', goBack);
   return (
     <Row style={styles.bar}>
-      {!noBack && <IconButton repeats icon="chevron-back" label={t.common.back} onPress={goBack} />}
+      <IconButton repeats icon="chevron-back" label={t.common.back} onPress={goBack} />
       {body || (
         <View style={styles.title}>
           {title ? (
