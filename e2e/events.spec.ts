@@ -83,7 +83,13 @@ test('events: one is added to the chosen year, on the chart or in the editor, as
 
 test('events: they stand beside both candidates when the hour is tried both ways', async ({ phone }) => {
   await show(phone);
+  // By the clock alone her hour is 辛巳.
   const bothWays = /2021\.5 수술.*庚戌辰戌\sclash · 丑辰\sbreak.*庚戌巳戌\swonjin, gwimun$/;
+  await phone.toggle('Verification mode');
+  await expect(part(phone, 'candidate-event')).toHaveCount(0);
+  await part(phone, 'verification').getByRole('button', { name: '2 events' }).click();
+  await expect(part(phone, 'candidate-event').last()).toHaveText(bothWays);
+
   await phone.tap('Client actions');
   await phone.tap('Edit');
   await part(phone, 'preview').click();

@@ -63,7 +63,7 @@ export function Reading({ person, onSettle, top, onOffset, monthsApart }: Props)
 
   const onChoose = (choice?: PeriodChoice) => choosePeriods(subject, choice);
   const onSchool = (school: School) => onSettle({ school: storedSchool(school) });
-  const settings = { birth, placeId: person.placeId, onSchool };
+  const settings = { birth, placeId: person.placeId, person, onSchool };
 
   const beside = width >= RELATIONS_BESIDE.from * scale;
   const cardWidth = beside ? Math.round(width * RELATIONS_BESIDE.cardShare) : width;

@@ -1,4 +1,5 @@
 import { type Birth, BRANCH_HANJA, calculateChart, type School, verifyChart } from '@saju/engine';
+import { CandidateEvents, type CandidateEventsProps } from '@/components/events/CandidateEvents';
 import { SchoolCharts } from '@/components/school/SchoolCharts';
 import { ListCard } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
@@ -13,11 +14,13 @@ import { ChartPair } from './ChartPair';
 export interface VerificationProps {
   birth: Birth;
   placeId: string;
+  /** Whose life events stand under the two charts. */
+  person?: CandidateEventsProps['person'];
   onSchool: (school: School) => unknown;
 }
 
 /** Every second between the clock and the chart, and how near the chart is to being another. */
-function Working({ birth, placeId }: Omit<VerificationProps, 'onSchool'>) {
+function Working({ birth, placeId, person }: Omit<VerificationProps, 'onSchool'>) {
   const t = useWords();
   const verification = verifyChart(birth);
   if (!verification) return <Notice text={t.verify.nothingCorrected} />;
@@ -29,6 +32,7 @@ function Working({ birth, placeId }: Omit<VerificationProps, 'onSchool'>) {
   const lines = [...ledgerLines(t, ledger, placeName(t, placeId)), schoolTimeLine(t, chart)].filter(
     (line) => line !== undefined,
   );
+  const stored = correction === 'trueSolar' ? t.verify.storedChart : t.verify.stored(t.school.names[correction]);
   const hourName = (branch: number) => t.vocabulary.hourOf(BRANCH_HANJA.charAt(branch));
   const away = (what: string, seconds: number) =>
     t.verify[seconds < 0 ? 'startsAfter' : 'startedBefore'](what, distance(t, seconds));
@@ -43,16 +47,20 @@ function Working({ birth, placeId }: Omit<VerificationProps, 'onSchool'>) {
       {clockChart.differing.length > 0 ? (
         <ChartPair
           charts={[
-            {
-              title: correction === 'trueSolar' ? t.verify.storedChart : t.verify.stored(t.school.names[correction]),
-              pillars: chart.pillars,
-              testID: 'solar-chart',
-            },
+            { title: stored, pillars: chart.pillars, testID: 'solar-chart' },
             { title: t.verify.clockTime, pillars: clockChart.pillars, testID: 'clock-chart' },
           ]}
         />
       ) : (
         <Notice text={t.verify.sameChart} />
+      )}
+      {/* Another month would have other cycles. */}
+      {person && clockChart.differing.length > 0 && !clockChart.differing.includes('month') && (
+        <CandidateEvents
+          person={person}
+          charts={[chart, { ...chart, pillars: clockChart.pillars }]}
+          titles={[stored, t.verify.clockTime]}
+        />
       )}
       <ListCard>
         <ValueRow
@@ -74,6 +82,7 @@ function Working({ birth, placeId }: Omit<VerificationProps, 'onSchool'>) {
 export function Verification({
   birth,
   placeId,
+  person,
   onSchool,
   schoolsFirst,
 }: VerificationProps & { schoolsFirst?: boolean }) {
@@ -81,7 +90,7 @@ export function Verification({
   return (
     <Column testID="verification">
       {schoolsFirst && schools}
-      <Working {...{ birth, placeId }} />
+      <Working {...{ birth, placeId, person }} />
       {!schoolsFirst && schools}
     </Column>
   );
