@@ -59,6 +59,7 @@ export const signIn = {
 
 export const account = {
   more: both('더보기', 'More'),
+  manual: both('사용 설명서', 'Manual'),
   sections: both(
     { records: '기록', charts: '명식', sheet: '고객용 PDF', device: '이 기기', account: '계정' },
     { records: 'Records', charts: 'Charts', sheet: 'On the PDF', device: 'This device', account: 'Account' },

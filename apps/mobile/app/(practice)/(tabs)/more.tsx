@@ -32,6 +32,7 @@ export default function MoreScreen() {
           <MenuRow icon="people-circle-outline" title={t.groups.title} onPress={() => router.push('/groups')} />
           <MenuRow icon="link-outline" title={t.compare.compatibility} onPress={() => router.push('/compatibility')} />
           <MenuRow icon="git-compare-outline" title={t.compare.comparison} onPress={() => router.push('/compare')} />
+          <MenuRow icon="help-circle-outline" title={t.account.manual} onPress={() => router.push('/manual')} />
         </ListCard>
         <SectionTitle title={sections.records} />
         <ListCard>
