@@ -26,8 +26,10 @@ export async function tour({ phone, t, seen, inScreen, back }) {
   await seen('new-session', phone.field(t.sessions.clientText));
   await phone.tap(t.standingNote.title);
   await phone.field(t.standingNote.title).fill('정관격, 용신 水. 아들 하나, 딸 하나.');
-  await seen('standing-note', phone.screen.getByText(t.sessions.draftKept));
-  await back();
+  // In a wide window it opens beside the writing.
+  const panel = phone.page.getByRole('region', { name: t.standingNote.title });
+  await seen('standing-note', panel.or(phone.screen.getByText(t.sessions.draftKept)));
+  await ((await panel.isVisible()) ? phone.tap(t.common.close) : back());
   await phone.button(t.sessions.actions).waitFor();
   await back();
 
