@@ -149,7 +149,7 @@ const useHanjaStyles = themedStyles(({ scheme, scale }) =>
   Object.fromEntries(
     Object.entries(ELEMENT_COLORS[scheme]).map(([element, { text }]) => [
       element,
-      { ...fontOf('detail', scale), lineHeight: Math.round(17 * scale), fontFamily: HANJA_FONT, color: text },
+      { ...fontOf('detail', scale), fontFamily: HANJA_FONT, color: text },
     ]),
   ),
 );
