@@ -219,7 +219,7 @@ describe('our own export', () => {
     edit('고객', 'A2', '성춘양');
     edit('고객', 'E2', '22:00');
     edit('상담', 'D2', '고친 첫째');
-    edit('문구', 'B2', '반갑습니다');
+    edit('상용구', 'B2', '반갑습니다');
     const plan = await importFile(db, write(book, { type: 'array', bookType: 'xlsx' }), {
       takes: ({ aspect }) => aspect !== 'name',
     });

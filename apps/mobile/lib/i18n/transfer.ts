@@ -310,7 +310,7 @@ export const transfer = {
 
   exportRow: both('엑셀로 내보내기', 'Export to a spreadsheet'),
   exportDetail: both(
-    '고객, 상담, 그룹, 문구, 설정을 엑셀 파일 하나에 담습니다. 이 파일을 가져오면 모든 기록이 그대로 돌아옵니다. 고객 없는 기록은 읽을 수 있게만 담고, 휴지통과 저장하지 않은 글은 담지 않습니다.',
+    '고객, 상담, 그룹, 상용구, 설정을 엑셀 파일 하나에 담습니다. 이 파일을 가져오면 모든 기록이 그대로 돌아옵니다. 고객 없는 기록은 읽을 수 있게만 담고, 휴지통과 저장하지 않은 글은 담지 않습니다.',
     'Clients, sessions, groups, phrases and settings go into one Excel file, and importing it brings them all back. Notes without a client go in for reading only. The bin and drafts are left out.',
   ),
   exportWarning: both(

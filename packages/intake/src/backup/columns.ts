@@ -69,12 +69,12 @@ const GROUPS = {
 };
 
 const PHRASES = {
-  phraseName: column('문구 이름', 'Phrase', 20),
+  phraseName: column('상용구 이름', 'Phrase', 20),
   note: column('내용', 'Text', 70),
   conflictCopy,
   noteContinued: column('내용 (계속)', 'Text, continued', 18),
   createdAt,
-  phraseId: column('문구 ID', 'Phrase ID', 38),
+  phraseId: column('상용구 ID', 'Phrase ID', 38),
 };
 
 const SETTINGS = {
@@ -92,7 +92,7 @@ export const WORKSHEETS = {
   clients: { title: { ko: '고객', en: 'Clients' }, columns: CLIENTS, knownBy: ['clientId', 'placeId'] },
   sessions: { title: { ko: '상담', en: 'Sessions' }, columns: SESSIONS, knownBy: ['clientId', 'sessionId'] },
   groups: { title: { ko: '그룹', en: 'Groups' }, columns: GROUPS, knownBy: ['clientId', 'groupId'] },
-  phrases: { title: { ko: '문구', en: 'Phrases' }, columns: PHRASES, knownBy: ['phraseId'] },
+  phrases: { title: { ko: '상용구', en: 'Phrases' }, columns: PHRASES, knownBy: ['phraseId'] },
   settings: { title: { ko: '설정', en: 'Settings' }, columns: SETTINGS, knownBy: ['sortPref', 'placeId'] },
 } satisfies Record<string, Layout>;
 
