@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { createFakeApi } from '@saju/records/fake';
 import { newDevice } from '@/test/device';
+import { all, importFile } from '@/test/importing';
 import { NO_CODE_LIMITS } from '@/test/network';
 import { openTestDatabase, PRACTITIONER } from '@/test/records';
 import { eraseAllDatabases, newStorage } from '@/test/sqlite';
@@ -28,7 +29,7 @@ afterEach(eraseAllDatabases);
 
 const ACCOUNT = { ...PRACTITIONER, id: 'fa4e0000-0000-4000-8000-000000000002' };
 
-// The fixtures were written by the code of releases 1.0.0 and 2.0.0. They are never made again: every later version must open them.
+// The fixtures were written by the code of each release. They are never made again: every later version must open them.
 const fixture = (name) => gunzipSync(readFileSync(require.resolve(`../../test/fixtures/${name}.gz`)));
 
 function storageWith(name) {
@@ -154,4 +155,40 @@ test.each(['device-1.db', 'device-2.db'])('once migrated, %s has the schema of a
   const schemaOf = (db) => db.all('SELECT name, sql FROM sqlite_schema ORDER BY name');
   const db = await openTestDatabase({ storage: storageWith(name), practitioner: ACCOUNT });
   expect(await schemaOf(db)).toEqual(await schemaOf(await openTestDatabase()));
+});
+
+describe('what 3.0.0 stored', () => {
+  async function expectItsPractice(db) {
+    const { clients, sessions, phrases, settings } = await all(db);
+    expect(clients).toMatchObject([
+      { name: '성춘향', solarBirthDate: '1987-07-15', birthTime: '10:00', standingNote: '2019 결혼' },
+      { name: '이몽룡', solarBirthDate: '1990-05-05', birthTime: '12:00' },
+    ]);
+    expect(sessions).toMatchObject([
+      {
+        note: '이사 고민',
+        clientText: '[총운]\n2월 壬寅 (2/4~3/5): 천천히',
+        readForYear: 2027,
+        clientTitle: '2027 丁未년 신년 상담',
+        aboutClientIds: [clients[1].id],
+      },
+    ]);
+    expect(phrases).toMatchObject([{ name: '맺음말', text: '새해 복 많이 받으세요.' }]);
+    expect(settings.displayName).toBe('광한루 철학관');
+  }
+
+  test('its database opens with its unsent work, draft, bin and index', async () => {
+    const db = await openTestDatabase({ storage: storageWith('device-3.db'), practitioner: ACCOUNT });
+    await expectItsPractice(db);
+    expect(await hasUnsent(db)).toBe(true);
+    expect(await db.all('SELECT fields FROM drafts')).toEqual([{ fields: '{"note":"쓰다 만 글"}' }]);
+    expect(JSON.stringify(await listBin(db, ''))).toContain('변학도');
+    expect((await searchSessions(db, '미월 이사')).items).toHaveLength(1);
+  });
+
+  test('its export imports whole', async () => {
+    const db = await openTestDatabase();
+    await importFile(db, fixture('export-3.xlsx'));
+    await expectItsPractice(db);
+  });
 });
