@@ -22,6 +22,9 @@ const VIEWS = [
   { language: 'ko', colorScheme: 'light', width: 1440, height: 900, textScale: 1 },
 ];
 
+/** The areas that change again past a tablet's width. The rest are one column there, and are toured only for pictures. */
+const WIDE_TOURS = process.env.SCREENSHOTS ? TOURS : ['chart', 'import', 'log', 'sheet', 'writing'];
+
 /** Text that runs off the side of the window, outside a row that is meant to scroll. */
 function textOffScreen() {
   const scrollsSideways = (element) =>
@@ -49,7 +52,7 @@ for (const { language, colorScheme, width, height, textScale } of VIEWS) {
       deviceScaleFactor: process.env.SCREENSHOTS ? 2 : 1,
     });
 
-    for (const area of TOURS) {
+    for (const area of width > 1000 ? WIDE_TOURS : TOURS) {
       test(`screens: ${area} in ${view} has no text off screen and nothing serious for axe`, async ({
         phone,
         page,
