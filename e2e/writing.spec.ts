@@ -170,6 +170,8 @@ test('phrases: a reading is saved without its client, and is another’s outline
     '[총운]\n{name} 님, {name} 님과 몽룡 씨\n{twelve months}\n\n감사합니다',
   );
   await expect(phone.drawer).toContainText('It still names someone: 이몽룡');
+  await typeKeys(phone.page, '87년생');
+  await expect(phone.drawer).toContainText('birth date or phone number: 87년생');
   await phone.type('Phrase name', '신년 틀');
   await phone.type('Phrase text', '{name} 님의 ');
   await phone.tap('{year}');

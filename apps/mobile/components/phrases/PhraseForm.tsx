@@ -13,6 +13,7 @@ import { lengthProblem } from '@/lib/format';
 import { BLANKS } from '@/lib/phrases/blanks';
 import { insertionAt, withInsertion } from '@/lib/phrases/insertion';
 import { namesIn } from '@/lib/phrases/names';
+import { particularsIn, type Person } from '@/lib/phrases/particulars';
 import { useAction } from '@/store/data/action';
 import { useWords } from '@/store/preferences';
 
@@ -22,20 +23,24 @@ interface Props {
   typed: Typed;
   onChange: (typed: Typed) => void;
   /** People who must not go with it to other clients. */
-  names?: string[];
+  people?: Person[];
   onSave: () => Promise<unknown>;
   onDelete?: () => void;
 }
 
 /** The body of a tall drawer. */
-export function PhraseForm({ typed, onChange, names = [], onSave, onDelete }: Props) {
+export function PhraseForm({ typed, onChange, people = [], onSave, onDelete }: Props) {
   const t = useWords();
   const { name, text } = typed;
   const caret = useCaret();
   const [height, setViewport] = useNoteHeight(280);
   const [tried, setTried] = useState(false);
   const save = useAction(onSave);
-  const named = namesIn(`${name}\n${text}`, names);
+  const named = namesIn(
+    `${name}\n${text}`,
+    people.map((one) => one.name),
+  );
+  const particulars = particularsIn(`${name}\n${text}`, people);
   const nameTooLong = lengthProblem(t, name.trim(), TEXT_LIMITS.phraseName);
   const textTooLong = lengthProblem(t, text, TEXT_LIMITS.note);
   function submit() {
@@ -78,6 +83,7 @@ export function PhraseForm({ typed, onChange, names = [], onSave, onDelete }: Pr
       </Scroll>
       <DrawerFooter problem={save.problem}>
         {named.length > 0 && <Notice kind="caution" text={t.phrases.namesLeft(named.join(', '))} />}
+        {particulars.length > 0 && <Notice kind="caution" text={t.phrases.particularsLeft(particulars.join(', '))} />}
         <Button label={t.common.save} busy={save.busy} onPress={submit} />
       </DrawerFooter>
     </>

@@ -4,6 +4,7 @@ import { DrawerFooter } from '@/components/school/DrawerFooter';
 import { Text } from '@/components/ui/Text';
 import { type NoteField, noteLabel } from '@/lib/forms/session-form';
 import { fillBlanks, type Filling, toPhrase } from '@/lib/phrases/blanks';
+import type { Person } from '@/lib/phrases/particulars';
 import type { Range } from '@/lib/search/highlight';
 import { useWords } from '@/store/preferences';
 import { PhraseList } from './PhraseList';
@@ -13,15 +14,15 @@ interface Props {
   /** The text that has the caret, and what is selected in it. */
   from: Range & { name: NoteField; text: string };
   filling: Filling;
-  otherNames: string[];
+  people: Person[];
   onPick: (filled: string) => void;
   onClose: () => void;
 }
 
 /** Inserts a phrase in a session, or makes one of its text. */
-export function PhrasePicker({ from, filling, otherNames, onPick, onClose }: Props) {
+export function PhrasePicker({ from, filling, people, onPick, onClose }: Props) {
   const t = useWords();
-  const { start, drawer } = usePhraseEditing(onClose, [filling.name, ...otherNames]);
+  const { start, drawer } = usePhraseEditing(onClose, people);
   if (drawer) return <Drawer {...drawer} />;
   const selection = from.text.slice(from.start, from.end);
   const source = selection.trim() ? selection : from.text;

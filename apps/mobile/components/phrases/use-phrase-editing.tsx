@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { Confirm } from '@/components/ui/Confirm';
 import { toast } from '@/components/ui/Toasts';
+import type { Person } from '@/lib/phrases/particulars';
 import { type Phrase, usePhraseWriting } from '@/store/phrases/phrases';
 import { useWords } from '@/store/preferences';
 import { PhraseForm, type Typed } from './PhraseForm';
 
 /** Editing one phrase, as the props of a drawer. Closing it asks before what was typed is lost. */
-export function usePhraseEditing(onEnd?: () => void, names?: string[]) {
+export function usePhraseEditing(onEnd?: () => void, people?: Person[]) {
   const t = useWords();
   const { save, remove } = usePhraseWriting();
   const [editing, setEditing] = useState<{ first: Typed; typed: Typed; phrase?: Phrase }>();
@@ -38,7 +39,7 @@ export function usePhraseEditing(onEnd?: () => void, names?: string[]) {
       <Confirm {...questions[asking]} onCancel={goOn} />
     ) : (
       <PhraseForm
-        {...{ typed, names }}
+        {...{ typed, people }}
         onChange={(changed) => setEditing({ ...editing, typed: changed })}
         onSave={() =>
           save(typed, phrase)

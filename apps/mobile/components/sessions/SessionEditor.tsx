@@ -68,8 +68,7 @@ export function SessionEditor({ opened, reopen, match }: Props) {
   }
 
   const chips = <ChartChips {...{ everyone, pinned, year, onPin, onStandingNote }} wraps={wide} />;
-  const otherNames = everyone.slice(1).map(({ name }) => name);
-  const tools = <WritingTools {...{ writing, otherNames, onSend }} clientName={client.name} year={year.year} />;
+  const tools = <WritingTools {...{ writing, onSend }} people={everyone} clientName={client.name} year={year.year} />;
 
   // The writing keeps its place in the tree at every width, and so its caret and its composition.
   return (

@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { themedStyles } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { monthLines } from '@/lib/chart/reading-text';
+import type { Person } from '@/lib/phrases/particulars';
 import { radius, space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import type { Writing } from './use-writing';
@@ -24,14 +25,14 @@ function Tool({ icon, label, name, onPress }: { icon: IconName; label: string; n
 interface Props {
   writing: Writing;
   clientName: string;
-  /** Her relatives, and whoever else the session is about. */
-  otherNames: string[];
+  /** She, her relatives, and whoever else the session is about. */
+  people: Person[];
   year: number;
   onSend: () => void;
 }
 
 /** Stands beside Save, and so above the keyboard. */
-export function WritingTools({ writing, clientName, otherNames, year, onSend }: Props) {
+export function WritingTools({ writing, clientName, people, year, onSend }: Props) {
   const t = useWords();
   const styles = useStyles();
   const [from, setFrom] = useState<ReturnType<Writing['selection']>>();
@@ -54,7 +55,7 @@ export function WritingTools({ writing, clientName, otherNames, year, onSend }: 
       )}
       {from && (
         <PhrasePicker
-          {...{ from, otherNames }}
+          {...{ from, people }}
           filling={{ name: clientName, year }}
           onPick={insertPhrase}
           onClose={() => setFrom(undefined)}

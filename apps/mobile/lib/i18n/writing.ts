@@ -69,6 +69,10 @@ export const phrases = {
     (names: string) => `다른 사람의 이름이 들어 있습니다: ${names}`,
     (names) => `It still names someone: ${names}`,
   ),
+  particularsLeft: both(
+    (found: string) => `고객의 생년월일이나 전화번호가 들어 있습니다: ${found}`,
+    (found) => `It still has a client’s birth date or phone number: ${found}`,
+  ),
   saved: both('상용구를 저장했습니다', 'Phrase saved'),
   deleteDetail: both(
     '이 상용구가 모든 기기에서 지워집니다. 이미 넣은 글은 그대로 남습니다.',

@@ -1,5 +1,5 @@
 // A phrase holds the client's name, the year and the twelve months as blanks, in either language.
-import { STEM_HANJA } from '@saju/engine';
+import { STEM_HANJA, yearPillar } from '@saju/engine';
 import { LINE_BREAK, monthLines, monthOfLine, headingOfLine } from '../chart/reading-text';
 import { LANGUAGES, type Words, wordsIn } from '../i18n';
 import { namePattern } from './names';
@@ -25,8 +25,11 @@ export function fillBlanks(t: Words, phrase: string, { name, year }: Filling): s
 export function toPhrase(t: Words, text: string, { name, year }: Filling): string {
   const blanks = t.phrases.blanks;
   const { months } = blanks;
+  const { stems, branches } = wordsIn('ko').vocabulary;
+  const { stem, branch } = yearPillar(year);
+  const pillar = `[${STEM_HANJA}]|${stems[stem]}${branches[branch]}`;
   // In a date, or before its pillar, the year is not one that can change alone.
-  const yearAlone = new RegExp(`(?<!\\d)${year}(?![\\d원]|[-./]\\d|년? ?[${STEM_HANJA}])`, 'g');
+  const yearAlone = new RegExp(`(?<!\\d)${year}(?![\\d원]|[-./]\\d|년? ?\\(?(?:${pillar}))`, 'g');
   const kept: string[] = [];
   let inMonth = false;
   for (const line of text.normalize('NFC').replace(namePattern(name), blanks.name).split(LINE_BREAK)) {
@@ -34,7 +37,8 @@ export function toPhrase(t: Words, text: string, { name, year }: Filling): strin
     inMonth = beginsMonth || (inMonth && line.trim() !== '' && !headingOfLine(line));
     if (!inMonth) kept.push(line.replace(yearAlone, blanks.year));
     else if (!kept.includes(months)) kept.push(months);
-    else while (kept.at(-1)?.trim() === '') kept.pop();
+    // A paragraph between two months was written for her too. Only headings stay.
+    else kept.push(...kept.splice(kept.indexOf(months) + 1).filter(headingOfLine));
   }
   return kept.join('\n');
 }

@@ -2,6 +2,7 @@ import { wordsIn } from '../i18n';
 import { fillBlanks, toPhrase } from './blanks';
 import { insertionAt, withInsertion, withoutInsertion } from './insertion';
 import { namesIn } from './names';
+import { particularsIn } from './particulars';
 
 const [ko, en] = [wordsIn('ko'), wordsIn('en')];
 
@@ -27,6 +28,28 @@ test('the year becomes a blank where it stands alone', () =>
 test('months become one empty blank, with all that was written under them', () => {
   const text = '[월별]\n2월 壬寅 (2/4~3/5): 이혼\n서류 정리\n\n3월 癸卯 (3/6~4/4): 이사\n\n감사합니다.';
   expect(toPhrase(ko, text, { name: '성춘향', year: 2027 })).toBe('[월별]\n{열두 달}\n\n감사합니다.');
+});
+
+test.each(['2027년 정미년', '2027 정미년', '2027년(丁未)'])('%s keeps the year with its pillar', (text) =>
+  expect(toPhrase(ko, text, { name: '성춘향', year: 2027 })).toBe(text),
+);
+
+test('a month’s further paragraphs stay out of the phrase', () => {
+  const text = '첫말\n2월 壬寅: 이혼\n\n위자료\n\n[봄]\n3월 癸卯: 이사\n\n전세금\n4월 甲辰: \n\n끝말';
+  const phrase = toPhrase(ko, text, { name: '성춘향', year: 2027 });
+  expect(phrase).toBe('첫말\n{열두 달}\n[봄]\n\n끝말');
+});
+
+describe('a birth date or phone number', () => {
+  const people = [
+    { name: '성춘향', solarBirthDate: '1987-07-15', lunarBirthDate: '1987-06-20', phone: '010-1234-5678' },
+  ];
+  test.each(['1987년 7월 15일', '1987. 6. 20', '870715', '87년생', '7월 15일생', '01012345678'])(
+    'is found as %s',
+    (written) => expect(particularsIn(`음력 ${written} 님`, people)).toEqual([written]),
+  );
+  test('is not found in other numbers', () =>
+    expect(particularsIn('2027년 7월 15일, 187년생, 1987-07-1, 010-1234-5679', people)).toEqual([]));
 });
 
 test('blanks of either language are filled, and other braces stay', () => {
