@@ -4,7 +4,7 @@ import { BROWSER, PHONE } from './support/device';
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '75%',
+  workers: '50%',
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',

@@ -11,6 +11,7 @@ export async function tour({ phone, t, seen, scrolledTo, back }) {
   await phone.field(t.account.contactLine).fill('063-620-0000 · 남원시 요천로');
   await seen('contact-line', phone.drawer);
   await phone.tap(t.common.save);
+  await phone.drawer.waitFor({ state: 'hidden' });
   await phone.open('/paywall?for=client');
   await seen('paywall-for-client', phone.screen.getByRole('radio'));
 
