@@ -50,8 +50,8 @@ export function ChartStrip({ client }: { client: Client }) {
         <Row gap="none" style={styles.chart}>
           <Later>
             <CompactChart {...{ pillars, periods }} size={TILE} />
-            <Icon name="chevron-down" label={t.sessions.wholeChart} />
           </Later>
+          <Icon name="chevron-down" label={t.sessions.wholeChart} />
         </Row>
         <ChosenMonth client={client} />
         {remark !== '' && (
@@ -71,7 +71,7 @@ export function ChartStrip({ client }: { client: Client }) {
 
 const useStyles = themedStyles(({ colors, scale }) => ({
   // Its room is kept while it is being drawn, so that the fields below do not move.
-  chart: { minHeight: compactHeight(TILE, scale) },
+  chart: { minHeight: compactHeight(TILE, scale), justifyContent: 'flex-end' },
   strip: {
     padding: space.xs,
     borderRadius: radius.panel,
