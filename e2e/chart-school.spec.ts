@@ -25,6 +25,7 @@ test('school: the mark opens verification, whose choice holds on every device wh
   await phone.tap('Close');
   await phone.expectPillars('chart', /己卯 乙亥$/);
   await expect(part(phone, 'hero')).toContainText('Flat −30 minutes 22:50');
+  await phone.tab('Sessions');
   await phone.expectPillars('session', /庚辰 丙子$/);
 
   await phone.tap('Back');

@@ -97,10 +97,9 @@ export function useClientForm(open: OpenForm) {
     const first = errors.findIndex?.(Boolean) ?? 0;
     const fault = errors[first] ?? {};
     setValue('at', first);
-    setFaulty({
-      at: first,
-      name: TEXT_FIELDS.find((name) => name in fault) ?? ('place' in fault ? 'longitude' : 'name'),
-    });
+    // A choice takes no focus, so the text field beside it does.
+    const beside = 'gender' in fault ? 'name' : 'calendar' in fault ? 'date' : 'longitude';
+    setFaulty({ at: first, name: TEXT_FIELDS.find((name) => name in fault) ?? beside });
   }
 
   return {
