@@ -1,7 +1,6 @@
 import type { Client } from '@saju/records';
 import type { ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { Later } from '@/components/ui/Later';
 import type { NoteField, SessionFormValues } from '@/lib/forms/session-form';
 import type { Range } from '@/lib/search/highlight';
 import { useWords } from '@/store/preferences';
@@ -39,18 +38,16 @@ export function SessionFields({ form, client, writing, layout, match, children }
         height={layout.noteHeight}
         match={matchIn('note')}
       />
-      <Later>
-        {children}
-        <NoteInput
-          {...writing.fieldProps('clientText')}
-          control={control}
-          name="clientText"
-          height={layout.textHeight}
-          hint={t.sessions.clientTextHint}
-          match={matchIn('clientText')}
-        />
-        <AlsoAbout control={control} clientId={client.id} />
-      </Later>
+      {children}
+      <NoteInput
+        {...writing.fieldProps('clientText')}
+        control={control}
+        name="clientText"
+        height={layout.textHeight}
+        hint={t.sessions.clientTextHint}
+        match={matchIn('clientText')}
+      />
+      <AlsoAbout control={control} clientId={client.id} />
     </>
   );
 }
