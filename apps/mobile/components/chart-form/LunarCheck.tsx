@@ -9,7 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { dotted } from '@/lib/format';
 import { space } from '@/lib/tokens';
-import { type DoubtfulBirth, useLunarCheck } from '@/store/chart-form/lunar-check';
+import { type DoubtfulBirth, useLunarCheck, useLunarCheckDue } from '@/store/chart-form/lunar-check';
 import { useAction } from '@/store/data/action';
 import { useWords } from '@/store/preferences';
 
@@ -35,31 +35,36 @@ function BothReadings({ birth, onTurn }: { birth: DoubtfulBirth; onTurn: (birth:
   );
 }
 
+function Births({ onClose }: { onClose: () => void }) {
+  const t = useWords();
+  const { births, turn, end } = useLunarCheck();
+  const turning = useAction(turn);
+  const ending = useAction(end);
+  return (
+    <Drawer tall title={t.lunarCheck.title} onClose={onClose}>
+      <List
+        items={births}
+        header={<Text tone="secondary">{t.lunarCheck.detail}</Text>}
+        row={(birth) => <BothReadings birth={birth} onTurn={turning.run} />}
+      />
+      <DrawerFooter problem={turning.problem ?? ending.problem}>
+        <Button label={t.lunarCheck.done} onPress={ending.run} />
+      </DrawerFooter>
+    </Drawer>
+  );
+}
+
 /** Offered after the upgrade from 2.0.0, until the practitioner says that it is done. */
 export function LunarCheck() {
   const t = useWords();
-  const { births, turn, end } = useLunarCheck();
   const [open, setOpen] = useState(false);
-  const turning = useAction(turn);
-  const ending = useAction(end);
-  if (births.length === 0) return null;
+  if (!useLunarCheckDue()) return null;
   return (
     <>
-      <Notice kind="caution" text={t.lunarCheck.offer(births.length)}>
+      <Notice kind="caution" text={t.lunarCheck.offer}>
         <Button kind="quiet" label={t.lunarCheck.title} onPress={() => setOpen(true)} />
       </Notice>
-      {open && (
-        <Drawer tall title={t.lunarCheck.title} onClose={() => setOpen(false)}>
-          <List
-            items={births}
-            header={<Text tone="secondary">{t.lunarCheck.detail}</Text>}
-            row={(birth) => <BothReadings birth={birth} onTurn={turning.run} />}
-          />
-          <DrawerFooter problem={turning.problem ?? ending.problem}>
-            <Button label={t.lunarCheck.done} onPress={ending.run} />
-          </DrawerFooter>
-        </Drawer>
-      )}
+      {open && <Births onClose={() => setOpen(false)} />}
     </>
   );
 }

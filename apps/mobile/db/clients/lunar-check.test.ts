@@ -6,7 +6,7 @@ import { addClient, clientInput, openTestDatabase, PRACTITIONER } from '@/test/r
 import { eraseAllDatabases, newStorage } from '@/test/sqlite';
 import { databaseName } from '../connection/open';
 import { changeClient, getClient } from './clients';
-import { endLunarCheck, listDoubtfulBirths, readBirthAs } from './lunar-check';
+import { endLunarCheck, isLunarCheckDue, listDoubtfulBirths, readBirthAs } from './lunar-check';
 
 afterEach(eraseAllDatabases);
 
@@ -27,6 +27,7 @@ test('only the lunar births that the form of 2.0.0 saved are listed, until the c
   await addClient(db, { name: '새손님', calendarInput: 'lunar' });
   const noted = await db.all('SELECT name FROM lunarCheck JOIN clients USING (id) ORDER BY name');
   expect(names(noted)).toEqual(['김민준', '생일고침', '성춘향', '이월말']);
+  expect(await isLunarCheckDue(db)).toBe(true);
   const births = await listDoubtfulBirths(db);
   expect(names(births)).toEqual(['김민준', '생일고침', '성춘향']);
 
@@ -34,6 +35,7 @@ test('only the lunar births that the form of 2.0.0 saved are listed, until the c
   expect(names(await listDoubtfulBirths(db))).toEqual(['생일고침', '성춘향']);
   await endLunarCheck(db);
   expect(await listDoubtfulBirths(db)).toEqual([]);
+  expect(await isLunarCheckDue(db)).toBe(false);
   expect(await getClient(db, births[2].id)).toMatchObject({ calendarInput: 'lunar', solarBirthDate: '1987-09-07' });
 });
 

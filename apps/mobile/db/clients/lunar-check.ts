@@ -28,6 +28,10 @@ function doubtOf(client: Client, asLunar: string): DoubtfulBirth | undefined {
   return lunar && solar && isUnedited ? { id, name, calendarInput, written, readings: { lunar, solar } } : undefined;
 }
 
+/** Asked at each launch, so it works out no chart. */
+export const isLunarCheckDue = async (db: Database) =>
+  (await db.all('SELECT 1 FROM lunarCheck CROSS JOIN clients USING (id) WHERE shown LIMIT 1')).length > 0;
+
 export async function listDoubtfulBirths(db: Database): Promise<DoubtfulBirth[]> {
   const rows = await db.all<{ id: string; asLunar: string }>(
     'SELECT id, lunarCheck.solarBirthDate AS asLunar FROM lunarCheck CROSS JOIN clients USING (id) ORDER BY nameKey, id',

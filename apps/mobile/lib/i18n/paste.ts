@@ -53,9 +53,8 @@ export const paste = {
 /** The lunar births that release 2.0.0's form may have saved in place of solar ones. */
 export const lunarCheck = {
   offer: both(
-    (count: number) =>
-      `지난 버전에서 양력 생일이 음력으로 저장되었을 수 있습니다. 음력 고객 ${count}명을 확인해 주세요.`,
-    (count) => `The last version could save a solar birth as lunar. Lunar births to check: ${count}.`,
+    '지난 버전에서 양력 생일이 음력으로 저장되었을 수 있습니다. 음력 고객을 확인해 주세요.',
+    'The last version could save a solar birth as lunar. Please check the lunar births.',
   ),
   title: both('음력 생일 확인', 'Check lunar births'),
   detail: both(

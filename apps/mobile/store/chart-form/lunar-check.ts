@@ -1,8 +1,16 @@
-import { type DoubtfulBirth, endLunarCheck, listDoubtfulBirths, readBirthAs } from '@/db/clients/lunar-check';
+import {
+  type DoubtfulBirth,
+  endLunarCheck,
+  isLunarCheckDue,
+  listDoubtfulBirths,
+  readBirthAs,
+} from '@/db/clients/lunar-check';
 import { useRead } from '../data/queries';
 import { useDb } from '../shell/practice';
 
 export type { DoubtfulBirth };
+
+export const useLunarCheckDue = () => useRead([['client', 'notice'], 'lunar check due'], isLunarCheckDue).data;
 
 export function useLunarCheck() {
   const db = useDb();
