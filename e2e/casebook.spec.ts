@@ -6,6 +6,12 @@ const chunhyang = client('성춘향');
 const mongryong = client('이몽룡', '1990-05-05', '12:00');
 const FILLER = '오래 나눈 이야기를 적어 둔다.\n'.repeat(120);
 
+/** In any order, since a list reuses its rows. */
+const expectHeadings = (phone, texts) =>
+  expect
+    .poll(async () => (await phone.screen.getByRole('heading', { level: 2 }).allTextContents()).sort())
+    .toEqual(texts.sort());
+
 const found = (phone, kind) => phone.screen.getByTestId(kind);
 
 test('casebook: words for a chart combine with any word, and the screen says how each was read', async ({ phone }) => {
@@ -16,10 +22,7 @@ test('casebook: words for a chart combine with any word, and the screen says how
   await expect(found(phone, 'reading')).toHaveText(
     '을목 → Day master 乙 · 미월 → month branch 未 · 이혼 → name or word',
   );
-  await expect(phone.screen.getByRole('heading', { level: 2 })).toHaveText([
-    'Sessions 1',
-    'Mentioned in other sessions 1',
-  ]);
+  await expectHeadings(phone, ['Sessions 1', 'Mentioned in other sessions 1']);
 
   for (const word of ['축미충', '水0', '0715', '1987년 7월']) {
     await phone.type('Search', word);
@@ -45,11 +48,11 @@ test('casebook: counts are whole, and a period alone is a search', async ({ phon
   await phone.tab('Search');
   await phone.row('Any time');
   await phone.choose('Past month');
-  await expect(phone.screen.getByRole('heading', { level: 2 })).toHaveText(['Clients 1', 'Sessions 3']);
+  await expectHeadings(phone, ['Clients 1', 'Sessions 3']);
   await phone.row('Past month');
   await phone.choose('Any time');
   await phone.type('Search', '水0 창업');
-  await expect(phone.screen.getByRole('heading', { level: 2 })).toHaveText('Sessions 95');
+  await expectHeadings(phone, ['Sessions 95']);
 });
 
 test('casebook: a hit in a standing note, or among earlier sessions, opens at the match', async ({ phone }) => {
