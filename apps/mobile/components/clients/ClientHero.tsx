@@ -108,7 +108,7 @@ export function ClientHero({ client, plain }: { client: Client; plain?: boolean 
         {!large && !narrow && t.language === 'ko' && <Avatar hero name={client.name} />}
         <Column fill gap="none">
           <Row wrap style={styles.who}>
-            {name}{' '}
+            {name}
           </Row>
           <Text variant="detail" tone="secondary">
             {lines.join('\n')}

@@ -11,6 +11,7 @@ const useYearAhead = create<{ year: number | null }>()(
   persist((): { year: number | null } => ({ year: null }), {
     name: 'coming year',
     storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
   }),
 );
 
@@ -46,5 +47,8 @@ export function usePeriods(clientId: string, chart: Chart | null, gender: Gender
 }
 
 export const useShownStars = create<ShownStars>()(
-  persist(() => USUAL_STARS, { name: 'stars', storage: createJSONStorage(() => AsyncStorage) }),
+  persist(() => USUAL_STARS, { name: 'stars', storage: createJSONStorage(() => AsyncStorage), skipHydration: true }),
 );
+
+/** At launch, so that the first chart does not open on another year or with other stars, and then change. */
+export const restoreReading = () => Promise.all([useYearAhead.persist.rehydrate(), useShownStars.persist.rehydrate()]);

@@ -20,7 +20,7 @@ export const useSheetLayout = create<KeptLayout>()(
       ledger: false,
       language: null,
     }),
-    { name: 'sheet layout', storage: createJSONStorage(() => AsyncStorage) },
+    { name: 'sheet layout', storage: createJSONStorage(() => AsyncStorage), skipHydration: true },
   ),
 );
 

@@ -1,4 +1,5 @@
 import { calendarMonth } from '@saju/engine';
+import { useMemo } from 'react';
 import { DayDetail } from '@/components/calendar/DayDetail';
 import { DayEntries } from '@/components/calendar/DayEntries';
 import { MonthGrid } from '@/components/calendar/MonthGrid';
@@ -24,7 +25,7 @@ export default function CalendarScreen() {
   const { today, tapped, month: shown } = useCalendar();
   const year = +shown.slice(0, 4);
   const month = +shown.slice(5);
-  const days = calendarMonth(year, month);
+  const days = useMemo(() => calendarMonth(year, month), [year, month]);
   const day = days.find(({ date }) => date === (tapped ?? today));
   const holidays = useHolidays(year);
   const counts = useDayCounts(days.map(({ date }) => date));
