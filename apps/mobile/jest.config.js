@@ -20,6 +20,8 @@ const phone = (platform) => ({
 });
 
 module.exports = {
+  // Each phone test loads the whole app. A worker left to grow past a gigabyte takes longer to exit than jest waits.
+  workerIdleMemoryLimit: '400MB',
   projects: [
     {
       ...shared,
