@@ -20,6 +20,8 @@ export function createPairIndex(sql: Sql): Promise<void> {
   return sql.exec(`
     CREATE VIRTUAL TABLE pairs USING fts5 (tokens, content = '', detail = none, columnsize = 0, tokenize = ascii);
     INSERT INTO pairs (pairs, rank) VALUES ('secure-delete', 1);
+    -- Each slice adds a segment. Merged sixteen at a time rather than four, an entry is rewritten half as often.
+    INSERT INTO pairs (pairs, rank) VALUES ('automerge', 16), ('crisismerge', 32);
     CREATE TABLE stalePairs (seq INTEGER PRIMARY KEY, indexedText TEXT) STRICT;
     INSERT INTO stalePairs SELECT seq, NULL FROM sessions;
     CREATE TRIGGER pairsAdded AFTER INSERT ON sessions BEGIN ${markStale('new', 'NULL')} END;
