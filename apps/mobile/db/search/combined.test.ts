@@ -97,8 +97,20 @@ describe.each([true, false])('words combine, with the index: %s', (hasFts5) => {
       ['1962 1111', 'minjin', ''],
       // Born before 입춘, and in the lunar year before, which is how she gives it.
       ['82년생 개띠', 'namesake', ''],
+      ['음력 12월 7일', 'namesake', ''],
+      ['양력 3월14일 이사', '', '봄 이사'],
+      ['83년생 양력 약사', 'pharmacist', ''],
     ]),
   );
+
+  test('신년 is the New Year, and finds nobody for being born in a 申 year', async () => {
+    ids.monkey = (await addClient(db, { name: '손오공', solarBirthDate: '1992-06-01' })).id;
+    await addSession(db, { id: ids.minji }, { topic: '신년운세' });
+    expect([await find('신년'), await find('申年')]).toEqual([
+      ['', '신년운세'],
+      ['monkey', ''],
+    ]);
+  });
 
   test(
     'a half-typed name and joined initials find the name, but not beside one that is typed in full',

@@ -63,7 +63,8 @@ function pillar(word: string): Sign | undefined {
   const [stem, branch] = [stemOf(first), branchOf(second)];
   // Without its place a pillar must be in Hanja: 임신, 기사 and 정미 are everyday words and names.
   const position = KEY_ORDER.find((at) => (place ? PLACE_NAMES[at].includes(place) : stem && first === stem));
-  if (!position) return;
+  // 신년 is the New Year. The branch is 申年 or 원숭이띠.
+  if (!position || word === '신년') return;
   const name = ({ vocabulary: { pillars, positions, parts } }: Words) =>
     stem ? `${pillars[position]} ${stem}${branch}` : `${positions[position]}${parts.branch} ${branch}`;
   return { patterns: [atPillar(position, stem, branch)], name };

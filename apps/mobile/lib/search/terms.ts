@@ -41,14 +41,22 @@ function phoneOf(word: string): string | null {
   return digits.length >= SHORTEST_START && digits.startsWith('0') ? `* ${digits}*` : `*${digits} *`;
 }
 
+const CALENDAR = /^[양음]력 ?| ?[양음]력$/;
+
 function termOf(text: string): Term {
   const word = text.replaceAll(' ', '');
-  return { text, dates: dateCandidates(text), born: bornOf(word), phone: phoneOf(word), sign: signOf(word) };
+  return {
+    text,
+    dates: dateCandidates(text),
+    born: bornOf(word.replace(CALENDAR, '')),
+    phone: phoneOf(word),
+    sign: signOf(word),
+  };
 }
 
 const isDatePart = (word: string) => /\d|^[a-z]+,?$/.test(word) || parseCalendar(word) !== undefined;
 
-/** "1988년 3월 14일", "010 0000 1234", "경오 일주" and "83 년생" are one term each, and "1983 1111" is two. */
+/** "1988년 3월 14일", "010 0000 1234", "음력 7월 21일", "경오 일주" and "83 년생" are one term each, and "1983 1111" is two. */
 function isOneTerm(words: string[]): boolean {
   const text = words.join(' ');
   const { dates, born, phone, sign } = termOf(text);
@@ -56,7 +64,8 @@ function isOneTerm(words: string[]): boolean {
   return (
     isDate ||
     (phone !== null && /^[0+(]/.test(text)) ||
-    (words.length === 2 && (!!sign || (born.length > 0 && /[^\d ]/.test(text))))
+    (words.length === 2 && !!sign) ||
+    (born.length > 0 && /^(\S+|(?!\d+ \d+$)\S+ \S+)$/.test(text.replace(CALENDAR, '')))
   );
 }
 
