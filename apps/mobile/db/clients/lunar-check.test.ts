@@ -52,3 +52,12 @@ test('"It was solar" takes the typed digits as the solar date, and can be put ba
   await readBirthAs(db, (await listDoubtfulBirths(db))[2], 'lunar');
   expect(await getClient(db, birth.id)).toEqual({ ...before, updatedAt: expect.any(String) });
 });
+
+test('the check is not offered once it would list nobody', async () => {
+  const db = await upgraded();
+  for (const { id } of await listDoubtfulBirths(db)) {
+    expect(await isLunarCheckDue(db)).toBe(true);
+    await changeClient(db, id, clientInput({ id, solarBirthDate: '1970-01-01' }));
+  }
+  expect(await isLunarCheckDue(db)).toBe(false);
+});

@@ -14,29 +14,34 @@ export interface DoubtfulBirth extends Pick<Client, 'id' | 'name' | 'calendarInp
   readings: Record<Calendar, { solarBirthDate: string; pillars: Pillars }>;
 }
 
-/** Undefined if the digits are no solar date, or the birth has since been edited to neither reading. */
+type Noted = Pick<Client, 'id' | 'calendarInput' | 'solarBirthDate'> & { asLunar: string };
+
+const NOTED = `SELECT id, calendarInput, clients.solarBirthDate, lunarCheck.solarBirthDate AS asLunar
+  FROM lunarCheck CROSS JOIN clients USING (id) WHERE shown`;
+
+/** Not if the digits are no solar date, or the birth has since been edited to neither reading. */
+function isDoubtful({ calendarInput, solarBirthDate, asLunar }: Noted): boolean {
+  const written = lunarFields(asLunar).lunarBirthDate;
+  const isUnedited = solarBirthDate === (calendarInput === 'lunar' ? asLunar : written);
+  return isUnedited && !readBirthDate(written, { calendar: 'solar', today: written }).problem;
+}
+
 function doubtOf(client: Client, asLunar: string): DoubtfulBirth | undefined {
   const { id, name, calendarInput } = client;
   const written = lunarFields(asLunar).lunarBirthDate;
-  const dates = { lunar: asLunar, solar: written };
-  if (readBirthDate(written, { calendar: 'solar', today: written }).problem) return undefined;
   const [lunar, solar] = [asLunar, written].map((solarBirthDate) => {
     const pillars = chartOf({ ...client, solarBirthDate })?.pillars;
     return pillars && { solarBirthDate, pillars };
   });
-  const isUnedited = client.solarBirthDate === dates[calendarInput];
-  return lunar && solar && isUnedited ? { id, name, calendarInput, written, readings: { lunar, solar } } : undefined;
+  return lunar && solar ? { id, name, calendarInput, written, readings: { lunar, solar } } : undefined;
 }
 
 /** Asked at each launch, so it works out no chart. */
-export const isLunarCheckDue = async (db: Database) =>
-  (await db.all('SELECT 1 FROM lunarCheck CROSS JOIN clients USING (id) WHERE shown LIMIT 1')).length > 0;
+export const isLunarCheckDue = async (db: Database) => (await db.all<Noted>(NOTED)).some(isDoubtful);
 
 export async function listDoubtfulBirths(db: Database): Promise<DoubtfulBirth[]> {
-  const rows = await db.all<{ id: string; asLunar: string }>(
-    'SELECT id, lunarCheck.solarBirthDate AS asLunar FROM lunarCheck CROSS JOIN clients USING (id) ORDER BY nameKey, id',
-  );
-  const asLunar = new Map(rows.map((row) => [row.id, row.asLunar]));
+  const rows = await db.all<Noted>(`${NOTED} ORDER BY nameKey, id`);
+  const asLunar = new Map(rows.filter(isDoubtful).map((row) => [row.id, row.asLunar]));
   const clients = await getClients(db, [...asLunar.keys()]);
   return clients.flatMap((client) => doubtOf(client, asLunar.get(client.id)!) ?? []);
 }
