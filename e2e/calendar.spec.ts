@@ -41,6 +41,18 @@ test('calendar: a day shows its term, its sessions, and Add chart with the date 
   await expect(phone.field('Birth date')).toHaveValue('2024-02-04');
 });
 
+test('calendar: a middle term starts no month, and a time in summer time says whose clock it is on', async ({
+  phone,
+}) => {
+  await phone.signIn();
+  await jump(phone, 1987, 'Aug');
+  await day(phone, '1987-08-08').click();
+  await expect(detail(phone)).toContainText(/begins 11:29:\d\d \(on Korea’s clocks of the time\)/);
+  await day(phone, '1987-08-24').click();
+  await expect(detail(phone)).toContainText(/ 02:\d\d:\d\d /);
+  await expect(detail(phone)).not.toContainText('begins');
+});
+
 test('calendar: holidays are cached for offline use, and none cached means no marks and no error', async ({
   phone,
 }) => {

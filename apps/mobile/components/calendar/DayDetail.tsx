@@ -1,4 +1,4 @@
-import { type CalendarDay, pillarHanja } from '@saju/engine';
+import { type CalendarDay, pillarHanja, type SolarTerm } from '@saju/engine';
 import { lunarFields } from '@saju/records';
 import { PillarTiles } from '@/components/chart/PillarTiles';
 import { Column, Row } from '@/components/ui/Flex';
@@ -8,7 +8,18 @@ import { ValueRow } from '@/components/ui/ValueRow';
 import { lunarText } from '@/lib/chart/birth-text';
 import { termName } from '@/lib/chart/cautions';
 import { dotted } from '@/lib/format';
+import type { Words } from '@/lib/i18n';
 import { useWords } from '@/store/preferences';
+
+const KOREA_AHEAD_MS = 9 * 3_600_000;
+
+/** Only a term that starts a month has a 절입. */
+function termText(t: Words, term: SolarTerm): string {
+  const { time } = term.clock;
+  const isTodaysClock = new Date(term.instantUtc + KOREA_AHEAD_MS).toISOString().includes(time);
+  const clock = t.calendar[isTodaysClock ? 'koreanTime' : 'koreanTimeThen'](time);
+  return term.index % 2 ? `${termName(t, term)} ${clock}` : t.chart.termAt(termName(t, term), clock);
+}
 
 /** A day's lunar date, holidays, pillars and term. */
 export function DayDetail({ day, holidays = [] }: { day: CalendarDay; holidays?: string[] }) {
@@ -29,9 +40,7 @@ export function DayDetail({ day, holidays = [] }: { day: CalendarDay; holidays?:
           ))}
         </Row>
       </ValueRow>
-      {term && (
-        <Notice text={dotted(t.chart.termAt(termName(t, term), t.calendar.koreanTime(term.clock.time)), until)} />
-      )}
+      {term && <Notice text={dotted(termText(t, term), until)} />}
     </>
   );
 }

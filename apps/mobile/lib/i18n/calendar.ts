@@ -38,6 +38,11 @@ export const calendar = {
     (time: string) => `${time} (한국 시각)`,
     (time) => `${time} (Korean time)`,
   ),
+  /** In summer time, or while Korea kept another standard. */
+  koreanTimeThen: both(
+    (time: string) => `${time} (당시 한국 시계 기준)`,
+    (time) => `${time} (on Korea’s clocks of the time)`,
+  ),
   untilThen: both(
     (pillars: string) => `그 전까지는 ${pillars}`,
     (pillars) => `until then ${pillars}`,
