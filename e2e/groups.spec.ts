@@ -411,6 +411,8 @@ test('compare: a partner who is no client yet is added from the picker, and Comp
   await expect(phone.screen.getByTestId('compared')).toHaveText([/쥐띠/, /말띠/]);
   await expect(phone.screen.getByTestId('day-stems')).toContainText('stem combine');
   await expect.poll(() => account.records('client')).toHaveLength(2);
+  await phone.page.reload();
+  await expect(phone.screen.getByTestId('compared')).toHaveText([/쥐띠/, /말띠/]);
 });
 
 test('clients: one who is added or renamed while an index letter is chosen shows', async ({ phone }) => {

@@ -23,11 +23,12 @@ interface Props {
   children?: (one: Person, other: Person) => ReactNode;
 }
 
-/** A few chosen clients with their pillars in columns. The address may name the first two, as `client` and `other`. */
+/** A few chosen clients with their pillars in columns. The address names the first as `client`, and the rest as `other`. */
 export function CompareScreen({ title, prompt, most, children }: Props) {
   const t = useWords();
   const given = useLocalSearchParams<{ client?: string; other?: string }>();
-  const [ids, setIds] = useState([given.client, given.other].filter((id) => id !== undefined));
+  const ids = [given.client, given.other].flatMap((list) => (list ? list.split(',') : []));
+  const setIds = ([client = '', ...others]: string[]) => router.setParams({ client, other: others.join() });
   const [choosing, setChoosing] = useState(false);
   const chosen = useClients(ids);
   const people = peopleOf(t, chosen.data ?? []).slice(0, most);
