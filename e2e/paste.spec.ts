@@ -78,10 +78,24 @@ test('paste: on a small phone, Save brings the choice that it waits for into vie
 test('paste: someone who is here opens as that client', async ({ phone }) => {
   await phone.signIn(client('성춘향', '1987-07-15', '14:30'));
   await paste(phone, REQUEST);
+  await expect(phone.screen).toContainText('Check the birth time. Message: 10:00 · Stored: 14:30');
   await phone.tap('Open that client');
   await phone.expectPillars('chart', /壬午$/);
   await phone.tap('Back');
   await expect(phone.button('1 / 30')).toBeVisible();
+});
+
+test('paste: an hour without its half of the day is asked, and a husband is saved as one', async ({ phone }) => {
+  await phone.signIn(client('이몽룡', '1985-02-02', '14:30'));
+  await paste(phone, '성춘향 여 양력 87년 7월 15일 3시\n남편 이몽룡 양력 85년 2월 2일 묘시');
+  await expect(part(phone, 'person')).toContainText([/‘3시’: It could be a.m. or p.m./, /Stored: 14:30/]);
+  await phone.tap('Save 2 people');
+  await expect(phone.field('Birth time')).toBeFocused();
+  await phone.type('Birth time', '1500');
+  await phone.tap('Save 2 people');
+  await expect(phone.button(/^이몽룡 Spouse/)).toBeVisible();
+  await phone.button(/^성춘향 Self/).click();
+  await expect(part(phone, 'hero')).toContainText('1987-07-15 15:00');
 });
 
 test('paste: several people are saved into one group, if the free plan has room for all', async ({ phone }) => {

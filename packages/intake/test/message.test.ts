@@ -87,7 +87,7 @@ test.each([
     '김서연\n여\n양력\n1996년 2월 29일\n수원\n\n이준호\n남\n음력\n1994년 1월 5일\n모름\n인천',
     '김서연 F solar 1996-02-29 suwon; 이준호 M lunar 1994-01-05 incheon',
   ],
-  ['90.5.12 10시 여자\n남자 문제로 고민중이에요 남편이 88년생이에요', 'F 1990-05-12 10:00'],
+  ['90.5.12 오전 10시 여자\n남자 문제로 고민중이에요 남편이 88년생이에요', 'F 1990-05-12 10:00'],
   ['2020.3.2 입사\n2023.8.31 퇴사\n생일은 1993.5.6 양력 진시', 'solar 1993-05-06 4'],
   ['82년 9월 9일 양력 남자 아 잘못 보냈네요 9월 19일이에요', 'M solar 1982-09-19'],
   ['어제 보낸 90.5.12 오전 3시 아니고 오후 3시예요', '1990-05-12 15:00'],
@@ -134,6 +134,38 @@ test.each([
   for (const lineBreak of ['\n', ' ', '  ']) {
     expect(peopleIn(text.replaceAll('\n', lineBreak)).map(summary).join('; ')).toBe(people);
   }
+});
+
+test.each([
+  ...['3시', '3시 20분', '세시 반', '3:20', '10시', '11시쯤', '12시 5분'].map((time) => [time, '!whichHalf']),
+  ['03시', '03:00'],
+  ['0시 20분', '00:20'],
+  ['15시', '15:00'],
+  ['10:41', '10:41'],
+  ['10시 41분', '10:41'],
+  ['3:20pm', '15:20'],
+  ['3시 (오후)', '15:00'],
+  ['미시 2시 10분', '14:10'],
+])('the half of the day is never guessed: %s is %s', (time, read) => {
+  expect(peopleIn(`91년 5월 6일 ${time}`).map(summary)).toEqual([`1991-05-06 ${read}`]);
+});
+
+test('a twin born after one at 오후 10시 is not born in the morning', () => {
+  expect(peopleIn('2022년 9월 7일생 쌍둥이입니다. 형은 오후 10시 41분, 동생은 10시 43분이에요.').map(summary)).toEqual([
+    '2022-09-07 22:41',
+    '2022-09-07 !whichHalf',
+  ]);
+});
+
+test.each([
+  ['본인 84.9.9\n남편 83.7.21\n큰딸 2015.4.2\n친정 엄마 58.1.3\n제 동생 88.2.2', 'self spouse child parent sibling'],
+  ['강서연 84.9.9\n남편 동생 86.7.21\n시어머니 55.4.2\n전 남편 80.1.3\n남자친구 82.2.2', ' other other other other'],
+])('in %j the relations are %s', (text, relations) => {
+  expect(
+    peopleIn(text)
+      .map(({ relation }) => relation)
+      .join(' '),
+  ).toBe(relations);
 });
 
 test('spans are offsets into the text as given, whatever its characters', () => {

@@ -9,13 +9,14 @@ import { firstProblem } from '@/lib/forms/client-form';
 import { radius, space, TOUCH_TARGET } from '@/lib/tokens';
 import type { ClientForm } from '@/store/chart-form/client-form';
 import { useWords } from '@/store/preferences';
+import { OtherTime } from './OtherTime';
 
 /** The people of a message that names several: a tick for each who is saved, and a tap to show their fields. */
 export function PastedPeople({ form: { people, values, formControl } }: { form: ClientForm }) {
   const t = useWords();
   const styles = useStyles();
   const { at, leftOut } = values;
-  if (people.length < 2) return null;
+  if (people.length < 2) return people[0]?.sameId ? <OtherTime person={people[0]} /> : null;
   const tick = (id: string, on: boolean) =>
     formControl.setValue('leftOut', on ? leftOut.filter((other) => other !== id) : [...leftOut, id]);
   return (
@@ -62,6 +63,7 @@ export function PastedPeople({ form: { people, values, formControl } }: { form: 
                   {status}
                 </Text>
               )}
+              {person.sameId && <OtherTime person={person} />}
             </Touchable>
           </View>
         );

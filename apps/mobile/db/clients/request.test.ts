@@ -1,6 +1,7 @@
 import { addClient, clientInput, openTestDatabase } from '@/test/records';
 import { eraseAllDatabases } from '@/test/sqlite';
 import { listGroups } from '../groups/groups';
+import { listMembers } from '../groups/members';
 import { countClients, getClient } from './clients';
 import { saveRequest } from './request';
 
@@ -34,4 +35,17 @@ test('twins of one name in a message are two clients, and someone written twice 
   const db = await openTestDatabase();
   const clients = ['10:05', '10:12', '10:05'].map((birthTime) => clientInput({ name: '아기', birthTime }));
   expect((await saveRequest(db, { clients })).clientIds).toEqual([clients[0].id, clients[1].id]);
+});
+
+test.each([
+  [[null, 'spouse', 'child'], { 가: 'self', 나: 'spouse', 다: 'child' }],
+  [['child', 'self', null], { 가: 'child', 나: 'self', 다: 'other' }],
+  // The writer's two children and her husband: he is not the first child's spouse.
+  [['child', 'child', 'spouse'], { 가: 'self', 나: 'other', 다: 'other' }],
+])('people whom a message calls %j are grouped as %j', async (relations, grouped) => {
+  const db = await openTestDatabase();
+  const clients = [...'가나다'].map((name) => clientInput({ name }));
+  const { groupId } = await saveRequest(db, { clients, relations, groupName: '가족' });
+  const members = await listMembers(db, groupId);
+  expect(Object.fromEntries(members.map(({ client, relation }) => [client.name, relation]))).toEqual(grouped);
 });

@@ -1,5 +1,5 @@
 // Saving the people of a pasted message, all of them or none.
-import { type Client, toStoredText } from '@saju/records';
+import { type Client, type MemberRelation, toStoredText } from '@saju/records';
 import type { Database, Transaction } from '../connection/database';
 import { writeGroup } from '../groups/groups';
 import { writeMember } from '../groups/members';
@@ -8,8 +8,13 @@ import { AMONG_IDS, readRecords } from '../writing/tables';
 import { findSameClients } from './client-list';
 import { type ClientInput, writeClient } from './clients';
 
+/** What the message calls someone, counted from its writer. */
+type Called = MemberRelation | null | undefined;
+
 interface Request {
   clients: ClientInput[];
+  /** In the order of `clients`. */
+  relations?: Called[];
   /** Becomes a session of the first client. */
   note?: string;
   /** For the group that several clients are put in. */
@@ -32,8 +37,9 @@ async function keepNote(tx: Transaction, { id: clientId, pillars }: Client, note
   await saveRecord(tx, 'session', { id: tx.newId(), fields });
 }
 
-/** A group that has them all already, or else a new one. */
-async function groupOf(tx: Transaction, clientIds: string[], name: string): Promise<string> {
+/** A group that has them all already, or else a new one. Relations hold only where the writer is among them. */
+async function groupOf(tx: Transaction, called: Map<string, Called>, name: string): Promise<string> {
+  const [clientIds, relations] = [[...called.keys()], [...called.values()]];
   const known = await tx.first<{ groupId: string }>(
     `SELECT groupId FROM members CROSS JOIN groups ON groups.id = groupId
      WHERE clientId ${AMONG_IDS} AND members.deletedAt IS NULL AND groups.shown
@@ -42,24 +48,30 @@ async function groupOf(tx: Transaction, clientIds: string[], name: string): Prom
   );
   if (known) return known.groupId;
   const { id: groupId } = await writeGroup(tx, { id: tx.newId(), name });
+  const writer = relations.includes('self') || relations[0] ? relations.indexOf('self') : 0;
   for (const [index, clientId] of clientIds.entries()) {
-    await writeMember(tx, { groupId, clientId, relation: index === 0 ? 'self' : 'other' });
+    const kin = writer >= 0 && relations[index] !== 'self' && relations[index];
+    await writeMember(tx, { groupId, clientId, relation: index === Math.max(writer, 0) ? 'self' : kin || 'other' });
   }
   return groupId;
 }
 
 /** Someone who is here already, by name and birth date, stays as they are. Passing `cap` fails as `clientCap`. */
-export function saveRequest(db: Database, { clients, note, groupName }: Request, cap?: number): Promise<Saved> {
+export function saveRequest(
+  db: Database,
+  { clients, relations, note, groupName }: Request,
+  cap?: number,
+): Promise<Saved> {
   return db.write('save', async (tx) => {
-    const ids = new Set<string>();
-    for (const client of clients) {
+    const called = new Map<string, Called>();
+    for (const [index, client] of clients.entries()) {
       const twins = clients.filter((other) => TWINS_DIFFER.some((column) => other[column] !== client[column]));
       const same = (await findSameClients(tx, client)).find(({ id }) => !twins.some((twin) => twin.id === id));
-      ids.add((same ?? (await writeClient(tx, client, cap))).id);
+      called.set((same ?? (await writeClient(tx, client, cap))).id, relations?.[index]);
     }
-    const clientIds = [...ids];
+    const clientIds = [...called.keys()];
     const [first] = await readRecords(tx, 'client', clientIds.slice(0, 1));
     if (first && note) await keepNote(tx, first, toStoredText(note));
-    return { clientIds, groupId: groupName && ids.size > 1 ? await groupOf(tx, clientIds, groupName) : undefined };
+    return { clientIds, groupId: groupName && called.size > 1 ? await groupOf(tx, called, groupName) : undefined };
   });
 }

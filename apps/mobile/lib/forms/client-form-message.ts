@@ -1,6 +1,7 @@
 // From a client's message to the form's entries. What it does not state is left unset.
 import { placeById } from '@saju/engine';
-import { type MessagePerson, namedHourText, readBirthDate, readMessage } from '@saju/intake/typed';
+import { type BirthTime, type MessagePerson, namedHourText, readBirthDate, readMessage } from '@saju/intake/typed';
+import { timeText } from '../chart/birth-text';
 import type { Words } from '../i18n';
 import type { Range } from '../search/highlight';
 import { dayProblemText } from './birth-entry';
@@ -40,13 +41,22 @@ export function messageDoubts(t: Words, said: MessagePerson, { date, time, timeU
       doubt.field === 'place'
         ? t.paste.places[doubt.problem === 'whichPlace' ? 'several' : 'none']
         : doubt.field === 'time'
-          ? t.entry.timeProblems[doubt.problem]
+          ? { ...t.entry.timeProblems, whichHalf: t.paste.whichHalf }[doubt.problem]
           : doubt.problem.code === 'twoDates'
             ? t.paste.datesDisagree
             : dayProblemText(t, doubt.problem);
     doubts[doubt.field] = `‘${doubt.text}’: ${cause}`;
   }
   return doubts;
+}
+
+/** In words, where the message gives a client who is here another time than the stored one. */
+export function otherTime(t: Words, said: MessagePerson, stored: BirthTime): string | undefined {
+  const unread = problemWith(said, 'time');
+  const isStated = said.birthTime !== null || said.namedHour !== null;
+  const given = unread ? `‘${unread.text}’` : isStated && timeText(t, said);
+  const kept = timeText(t, stored);
+  if (given && kept && given !== kept) return t.paste.otherTime(given, kept);
 }
 
 /** Where in the message a person's fields stand: in order, and joined where they overlap. */

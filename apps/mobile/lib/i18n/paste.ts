@@ -18,6 +18,10 @@ export const paste = {
     '양력인지 음력인지 고르면 명식이 나타납니다.',
     'Choose Solar or Lunar and the chart appears here.',
   ),
+  whichHalf: both(
+    '오전인지 오후인지 없습니다. 0300이나 1500처럼 24시간제로 입력해 주세요.',
+    'It could be a.m. or p.m. Enter it on the 24-hour clock, as in 0300 or 1500.',
+  ),
   datesDisagree: both(
     '두 날짜가 서로 맞지 않습니다. 맞는 날짜를 입력해 주세요.',
     'The two dates disagree. Enter the right one.',
@@ -39,6 +43,10 @@ export const paste = {
   notDoubled: both(
     '새로 만들지 않고, 그 고객의 명식도 바꾸지 않습니다.',
     'It is not added again, and its chart is not changed.',
+  ),
+  otherTime: both(
+    (said: string, stored: string) => `태어난 시각을 확인하세요. 메시지: ${said} · 저장된 명식: ${stored}`,
+    (said, stored) => `Check the birth time. Message: ${said} · Stored: ${stored}`,
   ),
   saveAll: both(
     (count: number) => `${count}명 함께 저장`,

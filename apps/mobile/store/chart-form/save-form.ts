@@ -15,8 +15,9 @@ export type { Saved };
 const NAME_IN_GROUP = TEXT_LIMITS.groupName - 13;
 
 /** Saves people without problems, several of them `grouped`. Null, with nothing saved, if the plan has no room. */
-export function useSaveForm({ id, edited, start, setting, values: { message, keepMessage } }: ClientForm) {
+export function useSaveForm({ id, edited, start, setting, values }: ClientForm) {
   const db = useDb();
+  const { message, keepMessage } = values;
   return async (people: ReadEntry[], { grouped }: { grouped: boolean }): Promise<Saved | null> => {
     const first = people[0]!;
     showInIndex(people.map(({ values }) => values.name));
@@ -31,6 +32,7 @@ export function useSaveForm({ id, edited, start, setting, values: { message, kee
     const groupName = setting.t.paste.groupName(firstWords(clients[0]!.name, NAME_IN_GROUP), clients.length - 1);
     const request = {
       clients,
+      relations: clients.map(({ id }) => message.said[values.people.findIndex((entry) => entry.id === id)]?.relation),
       note: keepMessage ? message.text : undefined,
       groupName: grouped ? groupName : undefined,
     };

@@ -4,18 +4,21 @@ import { type BirthTime, parseBirthTime, UNKNOWN_TIME } from '../birth-time';
 import { type Calendar, type CalendarSaid, takeCalendar } from '../calendar';
 import { dateReadings } from '../date';
 import { type PlaceProblem, resolvePlace } from '../place';
-import type { TimeProblem } from '../time';
+import { parseTime, SPOKEN_HOUR, type TimeProblem } from '../time';
 import { BRANCHES, type Parsed } from '../typed';
 import { PERIOD } from './find-moments';
 import type { Group } from './group';
 import type { Piece, PieceKind, Span } from './pieces';
-import { CORRECTION } from './words';
+import { CORRECTION, KIN } from './words';
 
 export type MessageField = 'name' | 'gender' | 'calendar' | 'date' | 'time' | 'place' | 'phone';
 
+/** `whichHalf`: 3시, with no word for the morning or the afternoon. */
+type HourProblem = TimeProblem | 'whichHalf';
+
 type Fault =
   | { field: 'date'; problem: DayProblem }
-  | { field: 'time'; problem: TimeProblem }
+  | { field: 'time'; problem: HourProblem }
   | { field: 'place'; problem: PlaceProblem };
 
 /** Something stated that cannot be used, with the words at fault. */
@@ -25,6 +28,8 @@ export type MessageProblem = Span & { text: string } & Fault;
 export interface MessagePerson extends BirthTime {
   name: string | null;
   gender: 'M' | 'F' | null;
+  /** To the writer. */
+  relation: keyof typeof KIN | 'self' | 'other' | null;
   calendar: Calendar | null;
   leap: boolean;
   /** `YYYY-MM-DD` as written, in `calendar`. */
@@ -71,19 +76,30 @@ export function dateText(text: string, birth: Birth): string {
 const DAY_HALF = new RegExp(`^${PERIOD}$`);
 const NAMED = new RegExp(`^[^\\d]*[${BRANCHES}](?:[시時()])`);
 
+const TWELVE_HOUR = new RegExp(`^(?:[1-9](?!\\d)|(?:1[0-2]|${SPOKEN_HOUR}) ?[시時])`);
+
+/** 03시 and 10:41 are on the 24-hour clock. So is 10시 41분, unless the message tells some time by the part of the day. */
+function lacksHalf(message: string, clock: string): boolean {
+  const isExact = /^1[01] ?시 ?\d/.test(clock) && !new RegExp(PERIOD).test(message);
+  return TWELVE_HOUR.test(clock) && !isExact && !parseTime(`오후 ${clock}`).problem;
+}
+
 /** A clock time says more than the named hour beside it, but they must agree. 오후 may stand apart from its 3시. */
-function timeOf(pieces: Piece[]): Parsed<BirthTime, TimeProblem> & { piece?: Piece } {
+function timeOf(message: string, pieces: Piece[]): Parsed<BirthTime, HourProblem> & { piece?: Piece } {
   const half = pieces.find(({ text }) => DAY_HALF.test(text));
   const hours = pieces.filter(({ text }) => text !== '모름' && !DAY_HALF.test(text));
   const clocks = hours.filter(({ text }) => !NAMED.test(text));
   const piece = clocks[0] ?? hours[0];
   if (!piece) return half ? { problem: 'span', piece: half } : { value: UNKNOWN_TIME, piece: pieces[0] };
-  const [clock, ...others] = clocks.map(({ text }) => (half && /^\d/.test(text) ? `${half.text} ${text}` : text));
+  const [clock, ...others] = clocks.map(({ text }) =>
+    (half && /^\d/.test(text) ? `${half.text} ${text}` : text).replace(/[()]/g, ''),
+  );
   const read = (text = '') => parseBirthTime(text).value?.birthTime;
   if (others.some((other) => read(other) !== read(clock))) return { problem: 'twoHours', piece };
   const names = hours
     .filter((hour) => !clocks.includes(hour))
     .map(({ text }) => (clock ? text.replace(/시? ?\(\d.*/, '시') : text));
+  if (clock && names.length === 0 && lacksHalf(message, clock)) return { problem: 'whichHalf', piece };
   return { ...parseBirthTime([...names, clock ?? ''].join(' ')), piece };
 }
 
@@ -94,6 +110,14 @@ function genderOf(text: string, birth: Birth): Piece | undefined {
     .pop();
   const stated = standing(text, piecesOf(birth, 'gender'));
   return agreed(relation?.text ? [...stated, relation] : stated);
+}
+
+function relationOf(text: string, birth: Birth): MessagePerson['relation'] {
+  const pieces = piecesOf(birth, 'relation');
+  const words = pieces.filter((piece) => piece.text !== 'self').map(({ start, end }) => text.slice(start, end));
+  if (words.length === 0) return pieces.length > 0 ? 'self' : null;
+  const kinds = Object.keys(KIN) as (keyof typeof KIN)[];
+  return kinds.find((kin) => new RegExp(`^(?:큰|작은|막내|친정 ?)?${KIN[kin]}$`, 'i').test(words.join(' '))) ?? 'other';
 }
 
 /** Undefined for someone without a whole date, or not yet born. */
@@ -108,7 +132,7 @@ export function personOf(text: string, birth: Birth, today: string): MessagePers
   const names = standing(text, piecesOf(birth, 'name'));
   const name = agreed(names.some(({ sure }) => sure) ? names.filter(({ sure }) => sure) : names);
   const gender = genderOf(text, birth);
-  const time = timeOf(standing(text, piecesOf(birth, 'time')));
+  const time = timeOf(text, standing(text, piecesOf(birth, 'time')));
   const places = standing(text, piecesOf(birth, 'place'));
   const where = places.find(({ sure }) => sure) ?? places[0];
   const place = where && resolvePlace(where.text);
@@ -132,6 +156,7 @@ export function personOf(text: string, birth: Birth, today: string): MessagePers
   return {
     name: name ? written(name).normalize('NFKC') : null,
     gender: gender ? (gender.text === 'M' ? 'M' : 'F') : null,
+    relation: relationOf(text, birth),
     calendar: said.calendar ?? (birth.twin && day.value?.calendarInput) ?? null,
     leap: day.value?.leap ?? said.leap ?? false,
     date,

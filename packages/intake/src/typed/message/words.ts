@@ -20,6 +20,14 @@ export const OTHERS = anyOf(
 );
 export const SELF = anyOf('본인 저 제 나');
 
+/** The writer's own kin. 시어머니, 전 남편 and 예비 신랑 are none of these. */
+export const KIN = {
+  spouse: anyOf('남편 아내 와이프 집사람 배우자 husband wife'),
+  child: anyOf('아들 딸(?:아이)? [장차][남녀] son daughter'),
+  parent: anyOf('아버지 아빠 부친 어머니 엄마 모친 father mother'),
+  sibling: anyOf('형 오빠 언니 누나 [남여]?동생'),
+};
+
 export const NAME_LABEL = anyOf('이름 성명 성함 의뢰인 신청[인자] 예약자 name');
 export const PLACE_LABEL = anyOf(
   '태어난 ?(?:곳|지역|장소|도시) 출생 ?(?:지역?|장소|도시) birth ?place place ?of ?birth',
