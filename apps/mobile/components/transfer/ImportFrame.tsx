@@ -10,7 +10,8 @@ import { onDroppedFile } from '@/lib/platform/pick-file';
 import type { PickFile } from '@/lib/platform/picked-file';
 import { COLUMN_WIDTH, space } from '@/lib/tokens';
 import { InFrontContext } from '@/store/data/queries';
-import type { Job, Progress } from '@/store/transfer/import-job';
+import type { Progress } from '@/store/data/job';
+import type { Job } from '@/store/transfer/import-job';
 import { useWords } from '@/store/preferences';
 import { ProgressBar } from './ProgressBar';
 

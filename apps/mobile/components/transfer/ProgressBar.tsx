@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { ProgressTrack } from '@/components/ui/ProgressTrack';
 import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
-import type { Progress } from '@/store/transfer/import-job';
+import type { Progress } from '@/store/data/job';
 import { useWords } from '@/store/preferences';
 
 /** The screen stays on while it is shown: a sleeping phone would stop the work. */

@@ -1,6 +1,8 @@
-import type { BinKind } from './bin';
 import type { Database } from '../connection/database';
 import { pageOf, paging, type Page, type PageRequest } from '../reading/page';
+import { countRows } from '../reading/count';
+import { IN_BIN } from './bin';
+import { BIN_KINDS, type BinKind, tableOf } from '../writing/tables';
 
 export interface BinRow {
   kind: BinKind;
@@ -42,21 +44,14 @@ export async function listBin(db: Database, name: string, page: PageRequest = {}
   return pageOf(rows, page);
 }
 
-export async function countBin(db: Database): Promise<number> {
-  const counts = ['clients', 'sessions', 'groups'].map(
-    (table) => `(SELECT count(*) FROM ${table} WHERE ${inBin(table)})`,
-  );
-  const [row] = await db.all<{ count: number }>(`SELECT ${counts.join(' + ')} AS count`);
-  return row?.count ?? 0;
-}
+export const countBin = (db: Database) =>
+  countRows(db, `(${BIN_KINDS.map((kind) => `SELECT 1 FROM ${tableOf(kind)} WHERE ${IN_BIN}`).join(' UNION ALL ')})`);
 
 /** The drafts that would go with one client or session or, given `'bin'`, with all that is in the bin. */
-export async function countDraftsOf(db: Database, id: string): Promise<number> {
-  const [row] = await db.all<{ count: number }>(
-    `SELECT count(*) AS count
-     FROM drafts LEFT JOIN clients ON clients.id = drafts.clientId LEFT JOIN sessions ON sessions.id = drafts.id
+export const countDraftsOf = (db: Database, id: string) =>
+  countRows(
+    db,
+    `drafts LEFT JOIN clients ON clients.id = drafts.clientId LEFT JOIN sessions ON sessions.id = drafts.id
      WHERE iif($id = 'bin', ${inBin('clients')} OR ${inBin('sessions')}, $id IN (drafts.id, drafts.clientId))`,
     { id },
   );
-  return row?.count ?? 0;
-}

@@ -7,7 +7,7 @@ import { deleteWithDrafts } from '../writing/deletions';
 import { DbFailure } from '../connection/failure';
 import { inSlices } from '../transfer/slices';
 import { saveFields } from '../writing/saves';
-import { BIN_KINDS, type BinKind, readRecords, selectIds, tableOf } from '../writing/tables';
+import { BIN_KINDS, type BinKind, outOfBin, readRecords, selectIds, tableOf } from '../writing/tables';
 
 export type { BinKind };
 
@@ -27,9 +27,8 @@ export function restoreFromBin(db: Database, kind: BinKind, id: string, { cap }:
     if (record?.deletedAt !== null) throw new DbFailure('gone');
     const [client] = await readRecords(tx, 'client', ['clientId' in record ? record.clientId : id]);
     if (client?.binnedAt && cap !== undefined && (await countClients(tx)) >= cap) throw new DbFailure('clientCap');
-    const fields = { binnedAt: null };
-    if (client) await saveFields(tx, 'client', [{ id: client.id, fields: { ...fields, mergedInto: null } }]);
-    await saveFields(tx, kind, [{ id, fields }]);
+    if (client) await saveFields(tx, 'client', [{ id: client.id, fields: outOfBin('client') }]);
+    await saveFields(tx, kind, [{ id, fields: outOfBin(kind) }]);
   });
 }
 

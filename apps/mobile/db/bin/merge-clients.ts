@@ -1,18 +1,16 @@
-import { BIRTH_COLUMNS, countCodePoints, TEXT_LIMITS, type Client } from '@saju/records';
+import { countCodePoints, TEXT_LIMITS, type Client } from '@saju/records';
 import { birthBeside } from '@/lib/chart/birth-beside';
 import { phoneParts } from '@/lib/chart/phone-numbers';
 import { dotted } from '@/lib/format';
 import { wordsIn, type Words } from '@/lib/i18n';
 import { dialled, numbersIn } from '@/lib/search/phone';
 import { binRecords } from '../writing/binning';
-import { editClient, type ClientFields } from '../clients/clients';
+import { CHART_INPUTS, type ClientFields, editClient } from '../clients/clients';
 import type { Database } from '../connection/database';
 import { DbFailure } from '../connection/failure';
 import { saveRecord } from '../writing/saves';
 import { isShown, readRecords } from '../writing/tables';
 import { handOver } from './hand-over';
-
-const CHART = [...BIRTH_COLUMNS, 'timeZone', 'school', 'termChoice', 'gender'] as const;
 
 const joined = (parts: (string | false)[], between: string) => [...new Set(parts.filter(Boolean))].join(between);
 const fits = (text: string, limit: number) => countCodePoints(text) <= limit;
@@ -70,7 +68,7 @@ export function mergeClients(
     ];
     if (!isShown(keep) || !isShown(other) || keep.id === other.id) throw new DbFailure('gone');
     const [chosen, unchosen] = ids.birthOfId === other.id ? [other, keep] : [keep, other];
-    const chart: ClientFields = Object.fromEntries(CHART.map((column) => [column, other[column]]));
+    const chart: ClientFields = Object.fromEntries(CHART_INPUTS.map((column) => [column, other[column]]));
     const { fields, overflow } = mergedTexts(t, keep, other, birthLine(t, unchosen, chosen));
     await editClient(tx, keep.id, { ...(chosen === other && chart), ...fields });
     for (const standingNote of overflow) {

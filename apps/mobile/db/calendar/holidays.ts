@@ -2,7 +2,7 @@ import type { HolidaysResponse } from '@saju/records';
 import type { Database } from '../connection/database';
 import { decode } from '../reading/decode';
 
-export type Holiday = HolidaysResponse['holidays'][number];
+type Holiday = HolidaysResponse['holidays'][number];
 
 /** Replaces the cached holidays of one year with the server's. */
 export function replaceHolidays(db: Database, year: number, holidays: Holiday[]): Promise<void> {

@@ -1,5 +1,5 @@
 import { differingPositions, placeById } from '@saju/engine';
-import { chartFieldsOf, toStoredText, type BirthFields, type Client } from '@saju/records';
+import { BIRTH_COLUMNS, type BirthFields, chartFieldsOf, type Client, toStoredText } from '@saju/records';
 import type { Sql } from '../connection/connection';
 import type { Database, Transaction } from '../connection/database';
 import { settleBin } from '../writing/binning';
@@ -16,6 +16,9 @@ export type ClientInput = BirthFields & Pick<Client, 'id' | 'name' | 'gender' | 
 
 /** A birth is given whole or not at all. */
 export type ClientFields = Partial<Omit<ClientInput, 'id'> & Pick<Client, 'standingNote'>>;
+
+/** All that a client's chart and luck follow from. */
+export const CHART_INPUTS = [...BIRTH_COLUMNS, 'timeZone', 'gender', 'school', 'termChoice'] as const;
 
 const TIDY = {
   name: (text: string) => toStoredText(text).trim(),
@@ -84,7 +87,7 @@ export type OpenedClient = { client: Client; draft: Draft | null; basis: Basis }
 /** A client for a form, with the draft of its standing note. One that is no longer shown opens only for its draft. */
 export function openClient(db: Database, id: string): Promise<OpenedClient | null> {
   return db.exclusively(async (sql) => {
-    const change = (await readChanges({ ...sql, accountId: db.accountId }, 'client', [id])).get(id);
+    const change = (await readChanges(sql, 'client', [id])).get(id);
     if (!change?.stamps) return null;
     const [client, draft] = [contentOf('client', change), await getDraft(sql, id)];
     return draft || isShown(client) ? { client, draft, basis: basisWithDraft(basisOf(change), draft) } : null;

@@ -6,7 +6,7 @@ import { basisOf } from '../writing/saves';
 import { contentOf, readChanges } from '../writing/versions';
 import { editClient } from './clients';
 
-export const withLine = (note: string, line: string) => note + (note === '' || note.endsWith('\n') ? '' : '\n') + line;
+const withLine = (note: string, line: string) => note + (note === '' || note.endsWith('\n') ? '' : '\n') + line;
 
 /** Adds a line to the standing note as it is stored now, and to its draft, which would otherwise be saved over it. */
 export function addEventLine(db: Database, id: string, line: string): Promise<Client> {

@@ -12,7 +12,7 @@ export type DataKind = RecordKind | 'draft' | 'profile' | 'holiday' | 'notice' |
 type Origin = 'save' | 'pull' | 'device';
 
 /** A commit. A kind is also named when only its derived fields or its visibility changed. */
-export type DbChange = { kinds: DataKind[]; origin: Origin };
+type DbChange = { kinds: DataKind[]; origin: Origin };
 
 export type Identity = {
   accountId: string;
@@ -35,7 +35,7 @@ export type Database = Identity & {
   close(): Promise<void>;
   all<Row>(source: string, params?: Params): Promise<Row[]>;
   /** Several statements with no other work between them. `work` must not call the database itself: it would wait forever. */
-  exclusively<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
+  exclusively<Result>(work: (sql: Sql & Identity) => Promise<Result>): Promise<Result>;
   /** Likewise, as one transaction. */
   write<Result>(origin: Origin, work: (tx: Transaction) => Promise<Result>): Promise<Result>;
 };
@@ -67,9 +67,9 @@ export function createDatabase(sql: ReturnType<typeof connect>, identity: Identi
       () => (rowsInLog = CHECKPOINT_ROWS),
     );
 
-  function exclusively<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {
+  function exclusively<Result>(work: (sql: Sql & Identity) => Promise<Result>): Promise<Result> {
     if (closing) return Promise.reject(new DbFailure('closed'));
-    const result = queue.then(() => work(sql));
+    const result = queue.then(() => work({ ...sql, ...identity }));
     queue = result.catch(() => undefined);
     return result;
   }

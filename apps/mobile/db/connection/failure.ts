@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-export type DbFailureCode =
+type DbFailureCode =
   /** A newer version of the app wrote the database. It was left as it is. */
   | 'newerVersion'
   /** Another browser tab holds the database. Once that tab has let go, this page must be reloaded. */

@@ -11,7 +11,7 @@ export type Phrase = Records['phrase'] & { basis: Basis };
 export function listPhrases(db: Database): Promise<Phrase[]> {
   return db.exclusively(async (sql) => {
     const ids = await selectIds(sql, 'SELECT id FROM phrases WHERE deletedAt IS NULL ORDER BY name, conflictCopy, id');
-    const changes = await readChanges({ ...sql, accountId: db.accountId }, 'phrase', ids);
+    const changes = await readChanges(sql, 'phrase', ids);
     return ids.flatMap((id) => {
       const change = changes.get(id);
       return change ? [{ ...contentOf('phrase', change), basis: basisOf(change) }] : [];

@@ -7,6 +7,7 @@ import { pageOf, paging, type Page } from '../reading/page';
 import { decode } from '../reading/decode';
 import { anyOf, type Bind, binder, byLunarDate, byName, byPhone, ofClient } from './conditions';
 import { isNarrowed, unlessAborted, type SearchRequest } from './request';
+import { countRows } from '../reading/count';
 
 export type ClientHit = ClientRow & {
   /** What matched that a row would not otherwise show. */
@@ -81,6 +82,6 @@ export async function searchClients(
 /** How many `searchClients` finds in all. `unfinished` is that of its hits. */
 export async function countFoundClients(db: Database, query: string, unfinished: boolean, request: SearchRequest = {}) {
   const { bind, bound } = binder();
-  const source = `SELECT count(*) AS count FROM ${matching(termsOf(query), unfinished, request, bind)}`;
-  return (await unlessAborted(db, request, (sql) => sql.first<{ count: number }>(source, bound)))?.count ?? 0;
+  const from = matching(termsOf(query), unfinished, request, bind);
+  return unlessAborted(db, request, (sql) => countRows(sql, from, bound));
 }

@@ -11,6 +11,7 @@ import { binder } from './conditions';
 import type { Sought } from './pair-index';
 import { type SearchRequest, unlessAborted } from './request';
 import { type Condition, FIELDS, inTextAlone, matching, planOf, type SessionSearch, walk } from './session-scan';
+import { countRows } from '../reading/count';
 
 type Field = (typeof FIELDS)[number];
 
@@ -92,8 +93,8 @@ export async function countFoundSessions(db: Database, query: string, request: S
   await walk(db, plan, request, async (sql, where, after) => {
     const { pastCursor, params } = paging(NEWEST_FIRST, { after });
     const { bind, bound } = binder();
-    const source = `SELECT count(*) AS count FROM ${SHOWN_SESSIONS} AND ${pastCursor} AND ${where(bind)} LIMIT $limit`;
-    count += (await sql.first<{ count: number }>(source, { ...params, ...bound }))?.count ?? 0;
+    const from = `${SHOWN_SESSIONS} AND ${pastCursor} AND ${where(bind)} LIMIT $limit`;
+    count += await countRows(sql, from, { ...params, ...bound });
     return true;
   });
   return count;

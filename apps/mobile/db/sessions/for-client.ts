@@ -7,7 +7,7 @@ import { type Page, pageOf, type PageRequest, paging } from '../reading/page';
 import { binder, holding } from '../search/conditions';
 import { NEWEST_FIRST } from './session-lists';
 
-export type SessionForClient = Pick<Session, 'id' | 'at' | 'clientTitle' | 'conflictCopy'> & { firstLines: string };
+type SessionForClient = Pick<Session, 'id' | 'at' | 'clientTitle' | 'conflictCopy'> & { firstLines: string };
 
 /** Newest first: all, or those with every word of the query in the title or the text for the client. */
 export async function listSessionsForClient(

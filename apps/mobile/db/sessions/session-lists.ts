@@ -3,6 +3,7 @@ import type { Database } from '../connection/database';
 import { IS_ORPHAN_DRAFT } from '@/db/sync/orphans';
 import { pageOf, paging, type Order, type Page, type PageRequest } from '../reading/page';
 import { decode } from '../reading/decode';
+import { countRows } from '../reading/count';
 
 /** A session in a list: never its whole note. */
 export type SessionSummary = Pick<
@@ -71,10 +72,8 @@ export async function listFrequentTopics(db: Database, limit: number): Promise<s
   return rows.map(({ topic }) => topic);
 }
 
-export async function countHistory(db: Database, clientId: string): Promise<number> {
-  const source = `SELECT count(*) AS count FROM ${SHOWN_SESSIONS} AND ${inHistoryOf('$clientId')}`;
-  return (await db.all<{ count: number }>(source, { clientId }))[0]?.count ?? 0;
-}
+export const countHistory = (db: Database, clientId: string) =>
+  countRows(db, `${SHOWN_SESSIONS} AND ${inHistoryOf('$clientId')}`, { clientId });
 
 /** The names of the other clients whom one session, or any session of one client, is about. */
 export async function listAlsoAbout(db: Database, id: string): Promise<string[]> {
@@ -88,13 +87,8 @@ export async function listAlsoAbout(db: Database, id: string): Promise<string[]>
 }
 
 /** Her own visits alone. */
-export async function countSessions(db: Database, clientId: string): Promise<number> {
-  const [row] = await db.all<{ count: number }>(
-    `SELECT count(*) AS count FROM ${SHOWN_SESSIONS} AND clientId = $clientId`,
-    { clientId },
-  );
-  return row?.count ?? 0;
-}
+export const countSessions = (db: Database, clientId: string) =>
+  countRows(db, `${SHOWN_SESSIONS} AND clientId = $clientId`, { clientId });
 
 /** Follow-ups not yet done that are due on or before `until` (YYYY-MM-DD), the longest overdue first. */
 export async function listFollowUps(db: Database, until: string, limit: number): Promise<SessionSummary[]> {
@@ -106,12 +100,7 @@ export async function listFollowUps(db: Database, until: string, limit: number):
   );
 }
 
-export async function countFollowUps(db: Database, until: string): Promise<number> {
-  const [row] = await db.all<{ count: number }>(`SELECT count(*) AS count FROM ${SHOWN_SESSIONS} AND ${DUE}`, {
-    until,
-  });
-  return row?.count ?? 0;
-}
+export const countFollowUps = (db: Database, until: string) => countRows(db, `${SHOWN_SESSIONS} AND ${DUE}`, { until });
 
 /** The conflict copies that are not settled yet, the latest first. */
 export async function listConflictCopies(db: Database, limit: number): Promise<SessionSummary[]> {
@@ -122,7 +111,7 @@ export async function listConflictCopies(db: Database, limit: number): Promise<S
   );
 }
 
-export interface DraftOffer {
+interface DraftOffer {
   id: string;
   clientId: string;
   /** Null if the client has been purged. */

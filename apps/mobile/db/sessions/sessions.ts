@@ -6,11 +6,11 @@ import { deleteWithDrafts } from '../writing/deletions';
 import { getDraft, removeDraft, basisWithDraft, type Draft } from './drafts';
 import { DbFailure } from '../connection/failure';
 import { saveRecord, basisOf, type Basis } from '../writing/saves';
-import { isShown, readRecords, type Reader } from '../writing/tables';
+import { isShown, readRecords } from '../writing/tables';
 import { contentOf, readChanges } from '../writing/versions';
 
 /** The fields that the editor changed. `id` is made when it opens, and is its draft's key too. A new session needs `at`. */
-export type SessionInput = Pick<Session, 'id' | 'clientId'> &
+type SessionInput = Pick<Session, 'id' | 'clientId'> &
   Partial<
     Pick<
       Session,
@@ -47,16 +47,15 @@ export function saveSession(db: Database, { id, clientId, ...entered }: SessionI
   });
 }
 
-async function readShown(sql: Reader, id: string): Promise<Session | null> {
-  const [session] = await readRecords(sql, 'session', [id]);
-  if (!isShown(session)) return null;
-  const clients = await sql.all('SELECT 1 FROM clients WHERE id = $id AND shown', { id: session.clientId });
-  return clients.length > 0 ? session : null;
-}
-
 /** Null if the session or its client is unknown, deleted or in the bin. */
 export function getSession(db: Database, id: string): Promise<Session | null> {
-  return db.exclusively((sql) => readShown({ ...sql, accountId: db.accountId }, id));
+  return db.exclusively(async (sql) => {
+    const [session] = await readRecords(sql, 'session', [id]);
+    if (!isShown(session)) return null;
+    return (await sql.first('SELECT 1 FROM clients WHERE id = $id AND shown', { id: session.clientId }))
+      ? session
+      : null;
+  });
 }
 
 export type OpenedSession = {
@@ -71,11 +70,10 @@ export type OpenedSession = {
 /** A session for the editor; `newFor` names the client of one never saved. What is no longer shown opens only for its draft. */
 export function openSession(db: Database, id: string, newFor?: string): Promise<OpenedSession | null> {
   return db.exclusively(async (sql) => {
-    const reader = { ...sql, accountId: db.accountId };
-    const change = (await readChanges(reader, 'session', [id])).get(id);
+    const change = (await readChanges(sql, 'session', [id])).get(id);
     const session = change?.stamps ? contentOf('session', change) : null;
     const draft = await getDraft(sql, id);
-    const [client] = await readRecords(reader, 'client', [session?.clientId ?? draft?.clientId ?? newFor ?? '']);
+    const [client] = await readRecords(sql, 'client', [session?.clientId ?? draft?.clientId ?? newFor ?? '']);
     const isOpenable = draft !== null || (isShown(client) && (change ? isShown(session ?? undefined) : true));
     return client && isOpenable ? { id, client, session, draft, basis: basisWithDraft(basisOf(change), draft) } : null;
   });

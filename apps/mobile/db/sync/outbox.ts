@@ -34,7 +34,7 @@ function firstThatFit(queued: Queued[], maxBytes: number): Queued[] {
 }
 
 /** `places` are those of the changes in the queue. A record that is saved again takes a later one. */
-export type Batch = {
+type Batch = {
   request: PushRequest;
   places: number[];
   isFull: boolean;
@@ -53,7 +53,7 @@ export function readPush(db: Database, maxBytes: number): Promise<Batch | null> 
     const found = new Map<string, Map<string, Change>>();
     for (const kind of RECORD_KINDS) {
       const ids = batch.filter((each) => each.kind === kind).map(({ id }) => id);
-      found.set(kind, await readChanges({ ...sql, accountId: db.accountId }, kind, ids));
+      found.set(kind, await readChanges(sql, kind, ids));
     }
     const changes = batch.map(({ kind, id, unread }): Change =>
       isKnownKind(kind) ? toWire(found.get(kind)?.get(id) as Change) : JSON.parse(unread ?? ''),

@@ -10,7 +10,6 @@ import {
   withLines,
 } from '@saju/intake';
 import {
-  BIRTH_COLUMNS,
   type Change,
   type Client,
   countCodePoints,
@@ -25,6 +24,7 @@ import { numbersIn } from '@/lib/search/phone';
 import { basisOf } from '../writing/saves';
 import { contentOf } from '../writing/versions';
 import type { VisitMatch } from './match-visits';
+import { CHART_INPUTS } from '../clients/clients';
 
 export type Values = Record<string, unknown>;
 
@@ -36,7 +36,6 @@ export interface Amendment {
   theirs: Values;
 }
 
-const CHART = [...BIRTH_COLUMNS, 'timeZone', 'gender', 'school', 'termChoice'] as const;
 const OF_CLIENT = ['birth', 'name', 'phone', 'memo', 'standingNote'] as const;
 const OF_VISIT = ['at', 'topic', 'note', 'clientText', 'clientTitle', 'readForYear', 'followUp'] as const;
 const OF_SETTINGS = ['displayName', 'contactLine', 'defaultPlaceId', 'defaultSchool', 'sortPref'] as const;
@@ -44,7 +43,10 @@ const OF_SETTINGS = ['displayName', 'contactLine', 'defaultPlaceId', 'defaultSch
 export type Aspect = (typeof OF_CLIENT | typeof OF_VISIT | typeof OF_SETTINGS)[number] | 'relation' | 'text';
 
 /** The aspects that are several columns. */
-const JOINED: Partial<Record<Aspect, readonly string[]>> = { birth: CHART, followUp: ['followUp', 'followUpDone'] };
+const JOINED: Partial<Record<Aspect, readonly string[]>> = {
+  birth: CHART_INPUTS,
+  followUp: ['followUp', 'followUpDone'],
+};
 
 export interface Difference extends Amendment {
   /** The same in the preview and in the import. */

@@ -16,7 +16,7 @@ export async function readPractice(db: Database, pace: Pace): Promise<Practice> 
     async function read<Kind extends RecordKind>(kind: Kind, source: string, part: Pace) {
       const records: Records[Kind][] = [];
       await inSlices(await selectIds(sql, source), part, async (ids) => {
-        const found = await readRecords({ ...sql, accountId: db.accountId }, kind, ids);
+        const found = await readRecords(sql, kind, ids);
         const byId = new Map(found.map((record) => [idOf(kind, record), record]));
         records.push(...ids.flatMap((id) => byId.get(id) ?? []));
       });

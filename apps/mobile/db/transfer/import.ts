@@ -65,7 +65,7 @@ async function leaveUndoneSessions(tx: Transaction, plan: PlannedClient[]): Prom
   await binRecords(tx, 'session', stale);
 }
 
-export interface ImportRequest {
+interface ImportRequest {
   choices: Choices;
   reading: Reading;
   /** The keys of the differences in which the file's value is taken. */

@@ -1,31 +1,26 @@
 import { type Pace, stretch } from '@saju/intake';
-import type { RecordKind } from '@saju/records';
 import { binRecords } from '../writing/binning';
 import type { Database, Transaction } from '../connection/database';
 import { deleteRecords } from '../writing/deletions';
 import { type BinKind, selectIds, tableOf } from '../writing/tables';
 import { takeBackAmendments } from './amend';
 import { inSlices } from './slices';
+import { RECORD_KINDS, type RecordKind } from '@saju/records';
 
 export type LastImport = { fileName: string; at: string; clients: number; sessions: number; changes: number };
 
 export async function getLastImport(db: Database): Promise<LastImport | null> {
-  return (
-    (
-      await db.all<LastImport>(
-        'SELECT fileName, at, clients, sessions, (SELECT count(*) FROM importChanges) AS changes FROM lastImport',
-      )
-    )[0] ?? null
+  const [last] = await db.all<LastImport>(
+    'SELECT fileName, at, clients, sessions, (SELECT count(*) FROM importChanges) AS changes FROM lastImport',
   );
+  return last ?? null;
 }
-
-const KINDS: RecordKind[] = ['client', 'session', 'group', 'member', 'phrase'];
 
 const addedIds = (kind: RecordKind) => `SELECT id FROM imported WHERE kind = '${kind}' AND undone = 0`;
 
 /** Sets `updatedAt` in the last import's rows, from the record's own. */
 async function track(tx: Transaction, value: string): Promise<void> {
-  for (const kind of KINDS) {
+  for (const kind of RECORD_KINDS) {
     await tx.run(
       `UPDATE imported SET updatedAt = (SELECT ${value} FROM ${tableOf(kind)} AS record WHERE record.id = imported.id)
        WHERE kind = '${kind}' AND undone = 0 AND updatedAt IS NOT NULL`,

@@ -18,6 +18,7 @@ import { queueChanges, readChildren } from './family';
 import { stamper, storeKept } from './saves';
 import type { BinKind } from './tables';
 import { readChanges } from './versions';
+import { outOfBin } from './tables';
 
 /** Those of the records that are in the bin, or else those that are shown, each with its children. */
 async function readFamilies(tx: Transaction, kind: BinKind, ids: string[], inBin: boolean) {
@@ -103,8 +104,7 @@ export async function settleBin(tx: Transaction, kind: BinKind, ids: string[]): 
       await forward(tx, head, unseen, heir);
       heirs.add(String(heir.record.id));
     } else if (heir || hidesText) {
-      const values = { binnedAt: null, ...(kind === 'client' && { mergedInto: null }) };
-      back.set(id, amended(head, values, AUTHORS.unbinning));
+      back.set(id, amended(head, outOfBin(kind), AUTHORS.unbinning));
     }
   }
   await queueChanges(tx, [...back.values()]);

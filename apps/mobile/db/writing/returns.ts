@@ -2,7 +2,7 @@
 import type { RecordKind } from '@saju/records';
 import type { Database, Transaction } from '../connection/database';
 
-export type Return = { kind: 'client' | 'session' | 'group'; id: string; name: string };
+type Return = { kind: 'client' | 'session' | 'group'; id: string; name: string };
 
 export async function noteReturns(tx: Transaction, kind: RecordKind, ids: string[]): Promise<void> {
   if (ids.length === 0) return;

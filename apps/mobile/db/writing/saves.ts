@@ -23,6 +23,7 @@ import type { Transaction } from '../connection/database';
 import { DbFailure } from '../connection/failure';
 import { readState, writeState } from '../connection/state';
 import { contentOf, readChanges, writeChanges } from './versions';
+import { outOfBin } from './tables';
 
 /** The stamps of the kept fields that a form opened with. What has replaced them since is kept, not overwritten. */
 export type Basis = Record<string, Stamp>;
@@ -163,8 +164,7 @@ export async function importRecords<Kind extends RecordKind>(
   for (const [id, content] of byId) {
     const stored = found.get(id);
     if (stored?.record.deletedAt === null) {
-      if (stored.record.binnedAt)
-        binned.push({ id, fields: { binnedAt: null, ...(kind === 'client' && { mergedInto: null }) } });
+      if (stored.record.binnedAt) binned.push({ id, fields: outOfBin(kind) });
       continue;
     }
     const made = created(tx, kind, content, { at: 0, by: '' });

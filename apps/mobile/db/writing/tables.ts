@@ -10,6 +10,9 @@ export type Reader = Pick<Sql, 'all'> & { accountId: string };
 export const BIN_KINDS = ['client', 'session', 'group'] as const;
 export type BinKind = (typeof BIN_KINDS)[number];
 
+/** The values that take a record out of the bin. A merged client is her own again. */
+export const outOfBin = (kind: RecordKind) => ({ binnedAt: null, ...(kind === 'client' && { mergedInto: null }) });
+
 export const tableOf = (kind: RecordKind) => `${kind}s`;
 
 /** The owner is the database's account, and is not stored. */

@@ -2,7 +2,7 @@ import { errorBodySchema, type ErrorBody, type ErrorCode } from '@saju/records';
 import type { AxiosError } from 'axios';
 
 /** The server's own codes, and: no answer, none in time, or one that is not the API's (a proxy's, a Wi-Fi portal's). */
-export type ApiFailureCode = ErrorCode | 'offline' | 'timeout' | 'bad_response';
+type ApiFailureCode = ErrorCode | 'offline' | 'timeout' | 'bad_response';
 
 /** What every call rejects with. Unlike axios's error it holds no request, so logging it shows no note or token. */
 export class ApiFailure extends Error {

@@ -16,7 +16,7 @@ import {
 import type { Words } from '../i18n';
 
 export const STAR_KINDS = ['twelve', 'twelveByDay', 'stars', 'samjae', 'yearVoid', 'napeum', 'animal'] as const;
-export type StarKind = (typeof STAR_KINDS)[number];
+type StarKind = (typeof STAR_KINDS)[number];
 
 export interface ShownStars {
   kinds: readonly StarKind[];

@@ -3,8 +3,6 @@ import { refusalText } from '@/lib/transfer/causes';
 import { useLongJob } from '../data/job';
 import { useWords } from '../preferences';
 
-export { type Begin, paceOf, type Progress } from '../data/job';
-
 /** Long work on a file, which may be refused. */
 export function useJob() {
   const t = useWords();
