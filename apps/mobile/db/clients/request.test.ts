@@ -45,7 +45,9 @@ test.each([
 ])('people whom a message calls %j are grouped as %j', async (relations, grouped) => {
   const db = await openTestDatabase();
   const clients = [...'가나다'].map((name) => clientInput({ name }));
-  const { groupId } = await saveRequest(db, { clients, relations, groupName: '가족' });
+  const { groupId } = await saveRequest(db, { clients, relations, groupName: '가족', note: '신청' });
   const members = await listMembers(db, groupId);
   expect(Object.fromEntries(members.map(({ client, relation }) => [client.name, relation]))).toEqual(grouped);
+  const self = members.find(({ relation }) => relation === 'self');
+  expect(await db.all('SELECT clientId FROM sessions')).toEqual([{ clientId: self.client.id }]);
 });

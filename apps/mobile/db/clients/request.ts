@@ -15,7 +15,7 @@ interface Request {
   clients: ClientInput[];
   /** In the order of `clients`. */
   relations?: Called[];
-  /** Becomes a session of the first client. */
+  /** Becomes a session of its writer, or else of the first client. */
   note?: string;
   /** For the group that several clients are put in. */
   groupName?: string;
@@ -70,8 +70,10 @@ export function saveRequest(
       called.set((same ?? (await writeClient(tx, client, cap))).id, relations?.[index]);
     }
     const clientIds = [...called.keys()];
-    const [first] = await readRecords(tx, 'client', clientIds.slice(0, 1));
-    if (first && note) await keepNote(tx, first, toStoredText(note));
+    const [writer] = await readRecords(tx, 'client', [
+      clientIds.find((id) => called.get(id) === 'self') ?? clientIds[0]!,
+    ]);
+    if (writer && note) await keepNote(tx, writer, toStoredText(note));
     return { clientIds, groupId: groupName && called.size > 1 ? await groupOf(tx, called, groupName) : undefined };
   });
 }
