@@ -1,5 +1,6 @@
 // Where a text gives a person's birth date or phone number, which no blank stands for.
 import type { Client } from '@saju/records';
+import { numbersIn } from '../search/phone';
 
 /** A relative comes with a name and a solar date alone. */
 export type Person = Pick<Client, 'name' | 'solarBirthDate'> & Partial<Pick<Client, 'lunarBirthDate' | 'phone'>>;
@@ -11,10 +12,8 @@ function birthPatterns(date: string): string[] {
   return [`${year}\\D{1,5}${monthAndDay}일?`, year + month + day, `${year}년 ?생`, `${monthAndDay}일 ?생`];
 }
 
-function phonePatterns(phone: string): string[] {
-  const digits = phone.match(/\d/g) ?? [];
-  return digits.length < 7 ? [] : [digits.join('[ .-]?')];
-}
+const phonePatterns = (phone: string) =>
+  numbersIn(phone).flatMap((number) => (number.length < 7 ? [] : [...number].join('[ .-]?')));
 
 /** Each as it is written in the text. */
 export function particularsIn(text: string, people: Person[]): string[] {

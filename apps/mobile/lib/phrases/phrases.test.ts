@@ -48,6 +48,10 @@ describe('a birth date or phone number', () => {
     'is found as %s',
     (written) => expect(particularsIn(`음력 ${written} 님`, people)).toEqual([written]),
   );
+  test.each(['02-000-2222, 010-1234-5678', '010-1234-5678 (딸 2)', '+82 10-1234-5678'])(
+    'is found where the phone field says %s',
+    (phone) => expect(particularsIn('010-1234-5678로 연락', [{ ...people[0], phone }])).toEqual(['010-1234-5678']),
+  );
   test('is not found in other numbers', () =>
     expect(particularsIn('2027년 7월 15일, 187년생, 1987-07-1, 010-1234-5679', people)).toEqual([]));
 });
