@@ -261,5 +261,5 @@ test('bin: two clients merge with the chosen birth, and lose nothing', async ({ 
     await expect(other.screen).toContainText(kept);
   await other.tap('Back');
   await openBin(other);
-  await expect(binned(other)).toHaveText([/성춘향Client · 1987-07-1530 days left/]);
+  await expect(binned(other)).toHaveText([/성춘향Client · 1987-07-15Merged into 성춘향\. .*groups\.30 days left/]);
 });

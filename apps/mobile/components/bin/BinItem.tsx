@@ -33,6 +33,11 @@ export function BinItem({ row, onRestore, onDelete }: { row: BinRow; onRestore: 
         <Text variant="detail" tone="secondary">
           {binDetail(t, row)}
         </Text>
+        {row.heir !== null && (
+          <Text variant="detail" tone="secondary">
+            {t.bin.mergedInto(firstWords(row.heir, 40))}
+          </Text>
+        )}
         <Text variant="caption" tone="muted">
           {t.bin.daysLeft(daysLeft(row, now))}
         </Text>

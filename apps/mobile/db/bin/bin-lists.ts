@@ -16,6 +16,8 @@ export interface BinRow {
   about: string | null;
   /** The sessions that are hidden with a client. */
   sessions: number;
+  /** The name of the client into whom a client was merged. */
+  heir: string | null;
 }
 
 const inBin = (table: string) => `${table}.binnedAt IS NOT NULL AND ${table}.deletedAt IS NULL`;
@@ -37,7 +39,8 @@ export async function listBin(db: Database, name: string, page: PageRequest = {}
   // With the filter inside each arm, SQLite merges the three indexes and reads one page of them.
   const arms = KINDS.map((kind) => `SELECT * FROM (${kind}) WHERE instr(lower(name), lower($name)) AND ${pastCursor}`);
   const rows = await db.all<BinRow>(
-    `SELECT *, ${cursorColumn}, (SELECT count(*) FROM sessions WHERE clientId = bin.id AND shown) AS sessions
+    `SELECT *, ${cursorColumn}, (SELECT count(*) FROM sessions WHERE clientId = bin.id AND shown) AS sessions,
+       (SELECT name FROM clients WHERE id = (SELECT mergedInto FROM clients WHERE id = bin.id)) AS heir
      FROM (${arms.join(' UNION ALL ')} ${orderAndLimit}) AS bin`,
     { ...params, name: name.normalize('NFC').trim() },
   );

@@ -113,8 +113,13 @@ test('sessions that were about her are about the one who stays, whom she names u
   expect(await getSession(two.db, theirs.id)).toMatchObject({ aboutClientIds: [keep.id] });
   expect(await getSession(two.db, session.id)).toMatchObject({ clientId: keep.id, aboutClientIds: [spouse.id] });
   expect(await readRecords(two.db, 'client', [client.id])).toMatchObject([{ mergedInto: keep.id }]);
+  expect((await listBin(two.db, '')).items).toMatchObject([{ id: client.id, heir: keep.name, sessions: 0 }]);
   await restoreFromBin(db, 'client', client.id);
-  expect(await getClient(db, client.id)).toMatchObject({ mergedInto: null });
+  await syncAll();
+  expect(await getClient(two.db, client.id)).toMatchObject({ mergedInto: null });
+  expect(await getSession(two.db, session.id)).toMatchObject({ clientId: keep.id });
+  await moveToBin(db, 'client', [client.id]);
+  expect((await listBin(db, '')).items).toMatchObject([{ id: client.id, heir: null }]);
 });
 
 test('her binned sessions and groups stay in the bin, and are the other’s when restored', async () => {

@@ -16,6 +16,10 @@ export const bin = {
     (count: number) => `상담 ${withCommas(count)}건`,
     (count) => plural(count, 'session'),
   ),
+  mergedInto: both(
+    (name: string) => `${name} 고객에게 합쳤습니다. 되살려도 상담과 그룹은 돌아오지 않습니다.`,
+    (name) => `Merged into ${name}. Restoring brings back no sessions or groups.`,
+  ),
   count: both(
     (count: string) => `${count}건`,
     (count) => `${count} in the bin`,
