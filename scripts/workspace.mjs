@@ -65,10 +65,11 @@ export function exportApp(platform, folder, apiUrl = '', { bytecode = HAS_COMPIL
   if (platform === 'web') run('node', [join(APP, 'scripts/write-worker.mjs'), folder]);
 }
 
-/** A phone's bundle as JavaScript, for the stand-in in e2e/bundles, which answers at this address. Gives its file. */
+/** A phone's bundle as JavaScript, for the stand-in in e2e/bundles. Gives its file. */
 export function exportForStandIn(platform, app = APP) {
   const folder = join(app, 'dist', platform);
-  exportApp(platform, folder, 'https://saju.example', { bytecode: false, app });
+  const address = JSON.parse(readFileSync(join(ROOT, 'e2e/bundles/address.json'), 'utf8'));
+  exportApp(platform, folder, address, { bytecode: false, app });
   const scripts = join(folder, '_expo/static/js', platform);
   return join(scripts, readdirSync(scripts)[0]);
 }

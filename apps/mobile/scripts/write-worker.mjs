@@ -1,6 +1,8 @@
 // Adds sw.js to an exported web app: the service worker that keeps all its files, so that it starts with no server.
+import { createRequire } from 'node:module';
 import { generateSW } from 'workbox-build';
 
+const API_ROOTS = createRequire(import.meta.url)('@saju/records/api-roots.json');
 const folder = process.argv[2];
 
 const { warnings } = await generateSW({
@@ -11,7 +13,7 @@ const { warnings } = await generateSW({
   maximumFileSizeToCacheInBytes: 20e6,
   dontCacheBustURLsMatching: /[.-][\da-f]{32}[.@]/,
   navigateFallback: '/index.html',
-  navigateFallbackDenylist: [/^\/(auth|sync|account|holidays|health)(\/|\?|$)/],
+  navigateFallbackDenylist: [new RegExp(`^/(${API_ROOTS.join('|')})([/?]|$)`)],
   // The page of the first visit is served too. A later release waits until the practitioner accepts it.
   clientsClaim: true,
   inlineWorkboxRuntime: true,

@@ -1,11 +1,12 @@
 import { existsSync } from 'node:fs';
 import { extname, join, posix } from 'node:path';
+import API_ROOTS from '@saju/records/api-roots.json';
 import { Refusal } from '@saju/records/server';
 import { Elysia } from 'elysia';
 import { compressed, type Encoded } from '../../common/compress';
 import { OperatorError } from '../../common/operator-error';
 
-const API_PATH = /^\/(auth|sync|account|holidays|health)(\/|$)/;
+const API_PATH = new RegExp(`^/(${API_ROOTS.join('|')})(/|$)`);
 /** The export puts a hash of the content in the name of every script and asset. */
 const HASHED_NAME = /[.-][\da-f]{32}[.@]/;
 
