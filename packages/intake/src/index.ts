@@ -18,7 +18,7 @@ export { type Columns, holdsVisitsAlone, lackingMeanings, withMeaning } from './
 export { isOfVisit, type Meaning, MEANINGS } from './tables/meanings';
 export { parseGender, pillarsText } from './tables/cell-values';
 export { eachPaced, type Pace, stretch } from './pace';
-export { exactness, nameKey, peopleIndex, timesFit } from './people/same-person';
+export { nameKey, peopleIndex, timesFit } from './people/same-person';
 export {
   type Correction,
   correctionsSaid,

@@ -1,3 +1,4 @@
+import { exactness } from '@saju/intake/typed';
 import type { Client } from '@saju/records';
 import { useState } from 'react';
 import { MiniChart } from '@/components/chart/MiniChart';
@@ -49,13 +50,10 @@ interface Props {
   onDone: () => void;
 }
 
-/** A clock time says more than a named hour, and that more than no time. */
-const precisionOf = ({ birthTime, namedHour }: Client) => (birthTime ? 2 : namedHour === null ? 0 : 1);
-
 function ChooseBirth({ client, other, onDone, onCancel }: Props & { other: Client; onCancel: () => void }) {
   const t = useWords();
   const { merge } = useClientMending(client.id);
-  const [birthOfId, setBirthOfId] = useState(precisionOf(other) > precisionOf(client) ? other.id : client.id);
+  const [birthOfId, setBirthOfId] = useState(exactness(other) > exactness(client) ? other.id : client.id);
   async function confirm() {
     await merge(other.id, birthOfId);
     onDone();

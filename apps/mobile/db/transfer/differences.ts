@@ -1,6 +1,5 @@
 // Where a file and the records that are here disagree. An empty text is filled; anything else waits to be taken.
 import {
-  exactness,
   nameKey,
   type ReadClient,
   type ReadSession,
@@ -9,6 +8,7 @@ import {
   timesFit,
   withLines,
 } from '@saju/intake';
+import { exactness } from '@saju/intake/typed';
 import {
   type Change,
   type Client,

@@ -2,7 +2,6 @@
 import {
   clientIdOf,
   eachPaced,
-  exactness,
   nameKey,
   type Pace,
   peopleIndex,
@@ -10,6 +9,7 @@ import {
   type ReadClient,
   sessionIdOf,
 } from '@saju/intake';
+import { exactness } from '@saju/intake/typed';
 import { type Client, digestOf, lunarFields } from '@saju/records';
 import { numbersIn } from '@/lib/search/phone';
 import { AMONG_IDS, type Reader } from '../writing/tables';

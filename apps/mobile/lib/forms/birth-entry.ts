@@ -55,6 +55,9 @@ export function dayProblemText(t: Words, problem: DayProblem): string {
   }
 }
 
+export const timeEntry = (t: Words, { birthTime, namedHour }: BirthTime) =>
+  birthTime ?? (namedHour === null ? '' : namedHourText(namedHour, t.language === 'ko'));
+
 /** The date and time fields, as they would be typed for a birth. */
 export function momentEntry(t: Words, birth: BirthFields, calendar: BirthEntry['calendar']) {
   const { solarBirthDate, birthTime, namedHour } = birth;
@@ -63,7 +66,7 @@ export function momentEntry(t: Words, birth: BirthFields, calendar: BirthEntry['
     calendar,
     leap: lunar?.lunarLeap ?? false,
     date: lunar?.lunarBirthDate ?? solarBirthDate,
-    time: birthTime ?? (namedHour === null ? '' : namedHourText(namedHour, t.language === 'ko')),
+    time: timeEntry(t, birth),
     timeUnknown: birthTime === null && namedHour === null,
     repeatedHour: birth.repeatedHour ?? 'first',
   };

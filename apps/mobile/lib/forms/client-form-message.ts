@@ -1,12 +1,12 @@
 // From a client's message to the form's entries. What it does not state is left unset.
 import { placeById } from '@saju/engine';
-import { type BirthTime, type MessagePerson, namedHourText, readBirthDate, readMessage } from '@saju/intake/typed';
+import { type BirthTime, type MessagePerson, readBirthDate, readMessage } from '@saju/intake/typed';
 import { timeText } from '../chart/birth-text';
 import type { Words } from '../i18n';
-import type { Range } from '../search/highlight';
-import { dayProblemText } from './birth-entry';
+import { dayProblemText, timeEntry } from './birth-entry';
 import { saidWithDate } from './birth-switches';
 import { type ClientEntry, placeEntry, type TextName } from './client-form';
+import { joinedRanges } from '../search/highlight';
 
 const NO_PLACE = { placeId: '', timeZone: null, longitude: '' };
 
@@ -15,9 +15,9 @@ const problemWith = (said: MessagePerson, field: 'date' | 'time' | 'place') =>
 
 /** A field that the message leaves in doubt is empty, so that Save waits for it. */
 export function messageEntry(t: Words, said: MessagePerson, blank: ClientEntry): ClientEntry {
-  const { calendar, leap, birthTime, namedHour } = said;
+  const { calendar, leap } = said;
   const place = placeById(said.placeId ?? '');
-  const time = birthTime ?? (namedHour === null ? '' : namedHourText(namedHour, t.language === 'ko'));
+  const time = timeEntry(t, said);
   return {
     ...blank,
     name: said.name ?? blank.name,
@@ -59,16 +59,9 @@ export function otherTime(t: Words, said: MessagePerson, stored: BirthTime): str
   if (given && kept && given !== kept) return t.paste.otherTime(given, kept);
 }
 
-/** Where in the message a person's fields stand: in order, and joined where they overlap. */
-export function markedRanges({ spans, problems }: MessagePerson): Range[] {
-  const ranges: Range[] = [];
-  for (const { start, end } of [...Object.values(spans), ...problems].sort((one, other) => one.start - other.start)) {
-    const last = ranges[ranges.length - 1];
-    if (last && start <= last.end) last.end = Math.max(last.end, end);
-    else ranges.push({ start, end });
-  }
-  return ranges;
-}
+/** Where in the message a person's fields stand. */
+export const markedRanges = ({ spans, problems }: MessagePerson) =>
+  joinedRanges([...Object.values(spans), ...problems]);
 
 /** More words than a date and its time have. */
 const SENTENCE = /[가-힣]{4}|([a-z]+\W+){4}/i;

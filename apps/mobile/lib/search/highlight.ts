@@ -11,6 +11,17 @@ const CONTEXT = 22;
 /** Matches that touch are one, which may be as long as the note. */
 const LONGEST_MATCH = 60;
 
+/** In order, and joined where they touch. */
+export function joinedRanges(found: Range[]): Range[] {
+  const ranges: Range[] = [];
+  for (const { start, end } of [...found].sort((one, other) => one.start - other.start)) {
+    const last = ranges.at(-1);
+    if (last && start <= last.end) last.end = Math.max(last.end, end);
+    else ranges.push({ start, end });
+  }
+  return ranges;
+}
+
 /** Every place where one of the folded `words` occurs. */
 export function highlight(text: string, words: string[]): Highlighted {
   const folded = foldText(text);
@@ -26,14 +37,7 @@ export function highlight(text: string, words: string[]): Highlighted {
       found.push({ start: places?.starts[at] ?? at, end: places?.ends[end - 1] ?? end });
     }
   }
-
-  const ranges: Range[] = [];
-  for (const range of found.sort((one, other) => one.start - other.start)) {
-    const last = ranges.at(-1);
-    if (last && range.start <= last.end) last.end = Math.max(last.end, range.end);
-    else ranges.push(range);
-  }
-  return { text, ranges };
+  return { text, ranges: joinedRanges(found) };
 }
 
 const splitsPair = (text: string, offset: number) => /[\uDC00-\uDFFF]/.test(text.charAt(offset));

@@ -4,7 +4,6 @@ import { calendarHabits, dateHabits, type Respell, timeHabits } from '../tables/
 import { parseGender, parseLeap, parseLunarMark } from '../tables/cell-values';
 import { isOwnNotes } from '../tables/headers';
 import { BIRTH_MEANINGS } from '../tables/meanings';
-import { exactness } from './same-person';
 import type { Field, Fields, Person, ReadClient, Table } from './types';
 import { fail, type RowInHand, within } from '../tables/read-rows';
 import {
@@ -12,6 +11,7 @@ import {
   type BirthTime,
   type CalendarSaid,
   dateCandidates,
+  exactness,
   parseBirthTime,
   parseCalendar,
   readBirthDate,

@@ -1,5 +1,5 @@
 // Who is one person, within a file and against the clients who are here.
-import { type BirthTime, namedHourText, parseBirthTime } from '../typed';
+import { type BirthTime, exactness, namedHourText, parseBirthTime } from '../typed';
 import type { Person } from './types';
 
 /** Spaces and case in a name do not count. */
@@ -9,9 +9,6 @@ export const dayKey = ({ name, gender, solarBirthDate }: Person) => `${nameKey(n
 
 /** One name, gender and birth are one client. */
 export const personKey = (person: Person) => `${dayKey(person)}|${person.birthTime ?? person.namedHour ?? ''}`;
-
-/** 2 for a clock time, 1 for a named hour and 0 for an unknown time. */
-export const exactness = ({ birthTime, namedHour }: BirthTime) => (birthTime !== null ? 2 : namedHour !== null ? 1 : 0);
 
 /** Whether two times can be one birth's: an unknown time fits any, and 14:30 fits 미시. */
 export function timesFit(one: BirthTime, other: BirthTime): boolean {

@@ -9,6 +9,9 @@ export interface BirthTime {
 
 export const UNKNOWN_TIME: BirthTime = { birthTime: null, namedHour: null };
 
+/** 2 for a clock time, 1 for a named hour and 0 for an unknown time. */
+export const exactness = ({ birthTime, namedHour }: BirthTime) => (birthTime !== null ? 2 : namedHour !== null ? 1 : 0);
+
 const UNKNOWN =
   /^((태어난 |출생 ?)?(시간|시각|생시|시|time) ?)?(모름|몰라요?|모릅니다|미상|불명|미확인|없음|未詳|不明|unknown|n\/?a|\?+|-+|x)$/;
 

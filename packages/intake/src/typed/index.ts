@@ -1,5 +1,5 @@
 export { type BirthDate, type DayProblem, readBirthDate, type WritingProblem } from './birth-date';
-export { type BirthTime, namedHourText, parseBirthTime, UNKNOWN_TIME } from './birth-time';
+export { type BirthTime, exactness, namedHourText, parseBirthTime, UNKNOWN_TIME } from './birth-time';
 export { type Calendar, type CalendarSaid, parseCalendar, withoutCalendar } from './calendar';
 export { type Cell, dateCandidates, splitCell } from './cell';
 export { type DateProblem, dateReadings, withLeadingZeros } from './date';
