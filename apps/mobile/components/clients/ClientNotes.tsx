@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { SessionCard } from '@/components/sessions/SessionCard';
 import { openStandingNote } from '@/components/sessions/StandingNoteEntry';
-import { Button } from '@/components/ui/Button';
+import { Button, BUTTON_SHAPE } from '@/components/ui/Button';
 import { Drawer } from '@/components/ui/Drawer';
 import { Column, Row } from '@/components/ui/Flex';
 import { SectionTitle } from '@/components/ui/Header';
@@ -13,7 +13,6 @@ import { Text } from '@/components/ui/Text';
 import { themedStyles, useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { localDate } from '@/lib/format';
-import { radius, space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import { useLatestSession } from '@/store/sessions/sessions';
 
@@ -75,17 +74,7 @@ export function ClientNotes({ client, whole }: { client: Client; whole?: boolean
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  button: {
-    minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.md,
-    paddingVertical: 2,
-    borderRadius: radius.field,
-    backgroundColor: colors.field,
-  },
+  button: { ...BUTTON_SHAPE, paddingVertical: 2, backgroundColor: colors.field },
   sharing: { maxWidth: '56%' },
   words: { flexShrink: 1 },
 }));

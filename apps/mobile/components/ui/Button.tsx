@@ -42,17 +42,19 @@ export function Button({ label, onPress, kind = 'primary', icon, busy, disabled,
   );
 }
 
+export const BUTTON_SHAPE = {
+  minHeight: 52,
+  flexDirection: 'row',
+  alignItems: 'center',
+  justifyContent: 'center',
+  gap: space.sm,
+  paddingHorizontal: space.md,
+  paddingVertical: space.sm,
+  borderRadius: radius.field,
+} as const;
+
 const useStyles = themedStyles(({ colors }) => ({
-  button: {
-    minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radius.field,
-  },
+  button: BUTTON_SHAPE,
   fill: { flexGrow: 1, flexBasis: 0, alignSelf: 'stretch' },
   primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: colors.field },
