@@ -12,7 +12,7 @@ import type { Words } from '@/lib/i18n';
 import { numbersIn } from '@/lib/search/phone';
 import { radius, space } from '@/lib/tokens';
 import type { ClientRow } from '@/store/clients/client-lists';
-import { useClientAhead } from '@/store/clients/clients';
+import { useClientAhead } from '@/store/clients/client-ahead';
 import { useToday } from '@/store/shell/clock';
 import { useWords } from '@/store/preferences';
 import type { ClientHit } from '@/store/search/search';

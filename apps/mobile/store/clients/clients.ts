@@ -2,17 +2,13 @@ import type { Client } from '@saju/records';
 import { useEffect } from 'react';
 import { getClient, getClients } from '@/db/clients/clients';
 import { useDb } from '../shell/practice';
-import { type Key, queryClient, readAhead, useRead } from '../data/queries';
+import { type Key, query, queryClient, useRead } from '../data/queries';
 
 const clientKey = (id: string): Key => [['client'], 'client', id];
 
-export const useClient = (id: string) => useRead(clientKey(id), (db) => getClient(db, id));
+export const clientById = (id: string) => query(clientKey(id), (db) => getClient(db, id));
 
-/** Followed at once by opening the client. */
-export function useClientAhead() {
-  const db = useDb();
-  return (id: string) => readAhead(clientKey(id), () => getClient(db, id));
-}
+export const useClient = (id: string) => useRead(...clientById(id));
 
 /** A client that was just saved is shown without being read back. */
 export const rememberClient = (client: Client) => queryClient.setQueryData(clientKey(client.id), client);

@@ -51,6 +51,9 @@ export type Key = [kinds: DataKind[], name: string, ...values: unknown[]];
 
 export type Reader<Result> = (db: Database, signal: AbortSignal) => Promise<Result>;
 
+/** What `useRead` takes, for a query that is also read ahead. */
+export const query = <Result>(key: Key, read: Reader<Result>) => [key, read] as const;
+
 export function useRead<Result>(queryKey: Key, read: Reader<Result>, { keepLast }: Options = {}) {
   const db = useDb();
   return useQuery({
@@ -65,9 +68,9 @@ export function useRead<Result>(queryKey: Key, read: Reader<Result>, { keepLast 
 const READ_AHEAD_MS = 150;
 
 /** A record that is read before its screen opens is in the first frame. */
-export const readAhead = (queryKey: Key, queryFn: () => Promise<unknown>, staleTime = Infinity) =>
+export const readAhead = (db: Database, [queryKey, read]: readonly [Key, Reader<unknown>], staleTime = Infinity) =>
   Promise.race([
-    queryClient.prefetchQuery({ queryKey, queryFn, staleTime }),
+    queryClient.prefetchQuery({ queryKey, queryFn: ({ signal }) => read(db, signal), staleTime }),
     new Promise((resolve) => setTimeout(resolve, READ_AHEAD_MS)),
   ]);
 

@@ -3,15 +3,17 @@ import { deleteGroup, getGroup, type GroupRow, listGroups, listGroupsOfClient, s
 import { findFamily, type GroupToJoin, listMembers, type Relative, removeMember, setMember } from '@/db/groups/members';
 import { useClient } from '../clients/clients';
 import { useDb } from '../shell/practice';
-import { useRead } from '../data/queries';
+import { query, useRead } from '../data/queries';
 
 export type { GroupRow, GroupToJoin };
 export type { Member } from '@/db/groups/members';
 
 export const useGroups = () => useRead([['group', 'member', 'client'], 'groups'], listGroups);
 
-export const useGroupsOf = (clientId: string) =>
-  useRead([['group', 'member', 'client'], 'groups of', clientId], (db) => listGroupsOfClient(db, clientId));
+export const groupsOf = (clientId: string) =>
+  query([['group', 'member', 'client'], 'groups of', clientId], (db) => listGroupsOfClient(db, clientId));
+
+export const useGroupsOf = (clientId: string) => useRead(...groupsOf(clientId));
 
 export const useFamilyId = (clientId: string) =>
   useRead([['group', 'member'], 'family of', clientId], (db) => findFamily(db, clientId));

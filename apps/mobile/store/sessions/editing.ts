@@ -41,7 +41,7 @@ export function useSessionAhead() {
       queryClient.setQueryData<OpenedSession>(aheadKey(id), { id, client, session: null, draft: null, basis: {} });
       return id;
     },
-    read: (id: string) => readAhead(aheadKey(id), () => openSession(db, id), 0),
+    read: (id: string) => readAhead(db, [aheadKey(id), () => openSession(db, id)], 0),
   };
 }
 

@@ -21,7 +21,7 @@ import { plannedFrom } from '@/lib/forms/session-form';
 import { useWords } from '../preferences';
 import { useNow, useToday } from '../shell/clock';
 import { useDb } from '../shell/practice';
-import { usePages, useRead } from '../data/queries';
+import { query, usePages, useRead } from '../data/queries';
 
 export type { EarlierText } from '@/db/sessions/earlier-texts';
 export type { Groupmate } from '@/db/groups/groupmates';
@@ -37,8 +37,10 @@ export const useSessionList = (clientId: string) =>
 export const useSessionCount = (clientId: string) =>
   useRead([['session'], 'session count', clientId], (db) => countSessions(db, clientId));
 
-export const useHistoryCount = (clientId: string) =>
-  useRead([['session'], 'history count', clientId], (db) => countHistory(db, clientId));
+export const historyCount = (clientId: string) =>
+  query([['session'], 'history count', clientId], (db) => countHistory(db, clientId));
+
+export const useHistoryCount = (clientId: string) => useRead(...historyCount(clientId));
 
 /** The sentence to add to a question before deleting a client or a session, if others' histories would lose by it. */
 export function useHistoriesWarning(id: string): string {
@@ -47,17 +49,19 @@ export function useHistoriesWarning(id: string): string {
   return names?.length ? ` ${t.together.historiesLose(names.join(', '))}` : '';
 }
 
-export const useSessionBefore = (clientId: string, before: string, except?: string) =>
-  useRead(
-    [['session'], 'session before', clientId, before, except],
-    (db) => findSessionBefore(db, clientId, before, except),
-    {
-      keepLast: true,
-    },
+const sessionBefore = (clientId: string, before: string, except?: string) =>
+  query([['session'], 'session before', clientId, before, except], (db) =>
+    findSessionBefore(db, clientId, before, except),
   );
 
+export const useSessionBefore = (clientId: string, before: string, except?: string) =>
+  useRead(...sessionBefore(clientId, before, except), { keepLast: true });
+
 /** The last visit that has happened. */
-export const useLatestSession = (clientId: string) => useSessionBefore(clientId, plannedFrom(useNow())).data;
+export const latestSession = (clientId: string, now: number) => sessionBefore(clientId, plannedFrom(now));
+
+export const useLatestSession = (clientId: string) =>
+  useRead(...latestSession(clientId, useNow()), { keepLast: true }).data;
 
 export const useFrequentTopics = () => useRead([['session'], 'topics'], (db) => listFrequentTopics(db, TOPICS_OFFERED));
 
