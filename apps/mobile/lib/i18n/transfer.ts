@@ -22,8 +22,8 @@ export const transfer = {
   writing: both('파일을 만드는 중', 'Making the file'),
   cancelled: both('취소했습니다. 바뀐 것은 없습니다.', 'Cancelled. Nothing was changed.'),
   notLoaded: both(
-    '이 화면을 불러오지 못했습니다. 처음 열 때는 인터넷 연결이 필요합니다.',
-    'This screen could not be loaded. In a browser it needs a connection the first time.',
+    '이 화면을 불러오지 못했습니다. 인터넷 연결을 확인하고 다시 시도해 주세요.',
+    'This screen could not be loaded. Check the connection and try again.',
   ),
   refusals: both<Record<RefusalCause, string | ((amount: string) => string)>>(
     {
