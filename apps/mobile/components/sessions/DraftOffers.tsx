@@ -6,6 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Drawer } from '@/components/ui/Drawer';
 import { Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/components/ui/theme';
 import { dotted, firstWords } from '@/lib/format';
 import { useWords } from '@/store/preferences';
 import { useDiscardDraft, useDraftOffers } from '@/store/sessions/sessions';
@@ -14,6 +15,8 @@ import { openStandingNote } from './StandingNoteEntry';
 /** The notes that were last left unfinished, until they are continued or discarded: anyone's, or those `of` one client. */
 export function DraftOffers({ of }: { of?: string }) {
   const t = useWords();
+  // A desk's screen is turned to the client, and its list stands beside her chart.
+  const quotes = !useTheme().desk;
   const discardDraft = useDiscardDraft();
   const drafts = useDraftOffers(of).data ?? [];
   const more = (drafts[0]?.total ?? 0) - drafts.length;
@@ -24,7 +27,11 @@ export function DraftOffers({ of }: { of?: string }) {
       {drafts.map(({ id, clientId, clientName, topic, firstLines }) => (
         <Notice key={id} kind="caution" text={t.sessions.draftTitle}>
           <Text variant="detail" numberOfLines={2}>
-            {dotted(clientName, id === clientId && t.standingNote.title, firstWords(topic, 40), firstWords(firstLines))}
+            {dotted(
+              clientName,
+              id === clientId && t.standingNote.title,
+              quotes && dotted(firstWords(topic, 40), firstWords(firstLines)),
+            )}
           </Text>
           <Row>
             <Button fill kind="quiet" label={t.sessions.discardDraft} onPress={() => setDiscarding(id)} />

@@ -1,8 +1,9 @@
-// Notices that name records, each of which opens.
+// Notices that name records, each of which opens. At a desk they stand beside a chart, so there they give no topic.
 import { router } from 'expo-router';
 import { Button } from '@/components/ui/Button';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Notice } from '@/components/ui/Notice';
+import { useTheme } from '@/components/ui/theme';
 import { dotted, localDate } from '@/lib/format';
 import { useWords } from '@/store/preferences';
 import {
@@ -21,12 +22,13 @@ function open({ kind, id, clientId }: Pick<SetAside, 'kind' | 'id' | 'clientId'>
 
 export function SetAsideNotice({ count }: { count: number }) {
   const t = useWords();
+  const { desk } = useTheme();
   return (
     <Notice kind="caution" text={t.sync.setAside}>
       {useSetAside(count)?.map((record) => (
         <MenuRow
           key={record.id}
-          title={dotted(record.name, record.topic)}
+          title={dotted(record.name, !desk && record.topic)}
           detail={record.reason}
           onPress={() => open(record)}
         />
@@ -65,6 +67,7 @@ export function RivalsNotice() {
 
 export function CopiesNotice() {
   const t = useWords();
+  const { desk } = useTheme();
   const copies = useConflictCopies();
   if (!copies?.length) return null;
   return (
@@ -73,7 +76,7 @@ export function CopiesNotice() {
         <MenuRow
           key={id}
           title={clientName}
-          detail={dotted(localDate(at), topic)}
+          detail={dotted(localDate(at), !desk && topic)}
           onPress={() => router.push(`/session/${id}`)}
         />
       ))}
