@@ -37,6 +37,7 @@ for (const viewport of [UPRIGHT, TURNED, DESK]) {
       await phone.tap(button);
       await expect(page.getByRole('navigation')).toHaveCount(0);
       await expect(page.getByText(/이몽룡|홍길동|심청/).filter({ visible: true })).toHaveCount(0);
+      if (!stays) await page.frameLocator('iframe').getByText('성춘향').first().click();
       for (const key of ['Control+k', 'Alt+a', 'Escape']) await page.keyboard.press(key);
       await expect(stays ? page.getByTestId('shown-chart') : hero(phone)).toBeVisible();
     }
@@ -140,7 +141,12 @@ test.describe(() => {
     await keyboard.insertText('운');
     await expect(phone.field('Note')).toHaveValue('승진 운');
     await keyboard.press('Control+s');
-    await expect(phone.screen).toContainText('Sessions 1');
+    await expect(page.getByText('Session saved')).toBeVisible();
+    await typeKeys(page, '세');
+    await keyboard.press('Control+Enter');
+    await tabTo(page.getByRole('tab', { name: 'Sessions 1' }));
+    await keyboard.press('Enter');
+    await expect(phone.screen).toContainText('승진 운세');
 
     await keyboard.press('Alt+a');
     await tabTo(phone.field('Name'));
@@ -163,6 +169,63 @@ test.describe(() => {
     await phone.tab('More');
     await expect(page.getByTestId('shortcuts')).toContainText('Ctrl K');
   });
+
+  test('desk: the keys lead from the rail into the list, and from a note into Search', async ({ phone, page }) => {
+    const { keyboard } = page;
+    await phone.signIn([client('성춘향'), client('이몽룡')]);
+    await phone.tab('Clients');
+    for (const key of ['ArrowDown', 'Enter']) await keyboard.press(key);
+    await expect(hero(phone)).toContainText('성춘향');
+    await keyboard.press('Control+k');
+    await typeKeys(page, '없는이');
+    await expect(phone.screen).toContainText('Nothing matches');
+    await keyboard.press('Enter');
+    await typeKeys(page, '\b\b\b몽룡');
+    await row(page, '이몽룡').click();
+    await phone.tap('New session');
+    await phone.type('Note', '승진');
+    await keyboard.press('Control+k');
+    await expect(phone.field('Search')).toBeFocused();
+    await typeKeys(page, '승진');
+    await expect(phone.screen).toContainText('Sessions 1');
+  });
+
+  test('desk: an unfinished note is offered beside a chart without its words', async ({ phone, page }) => {
+    await phone.signIn([client('성춘향'), client('이몽룡')]);
+    await row(page, '성춘향').click();
+    await phone.tap('New session');
+    await phone.type('Topic', '비밀 하나');
+    await phone.type('Note', '비밀 둘');
+    await phone.open();
+    await row(page, '이몽룡').click();
+    await expect(hero(phone)).toContainText('이몽룡');
+    await expect(phone.button('Continue')).toBeVisible();
+    await expect(page.getByText('비밀')).toHaveCount(0);
+    await phone.tap('Continue');
+    await expect(phone.field('Note')).toHaveValue('비밀 둘');
+  });
+});
+
+test('desk: Search keeps its text, focus and caret when the window gains or loses its rail', async ({
+  phone,
+  page,
+}) => {
+  await phone.signIn(samplePractice());
+  await phone.tab('Search');
+  await expect(phone.field('Search')).toBeFocused();
+  await typeKeys(page, '()');
+  await page.keyboard.press('ArrowLeft');
+  for (const [syllable, width, lists] of [
+    ['춘', 1180, 1],
+    ['향', 390, 0],
+  ]) {
+    await compose(page, syllable);
+    await page.setViewportSize({ width, height: 820 });
+    await expect(page.getByRole('complementary')).toHaveCount(lists);
+    await expect(phone.field('Search')).toBeFocused();
+  }
+  await typeKeys(page, '전');
+  await expect(phone.field('Search')).toHaveValue('(춘향전)');
 });
 
 test('desk: turning the tablet keeps a half-composed syllable and the caret', async ({ phone, page }) => {

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { SearchChips } from './SearchChips';
 import { SearchResults } from './SearchResults';
@@ -6,13 +6,13 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { TabHeader } from '@/components/ui/Header';
 import { Gutter } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
-import { SearchField } from '@/components/ui/SearchField';
+import { SearchField, type SearchInput } from '@/components/ui/SearchField';
 import { useWords } from '@/store/preferences';
 import { useAsked } from '@/store/search/search-start';
 
-function OneSearch({ chosen }: { chosen: boolean }) {
+function OneSearch({ shown }: { shown: boolean }) {
   const t = useWords();
-  const { typed, chips } = useAsked();
+  const { typed, chips, caret } = useAsked();
   const setTyped = (text: string) => useAsked.setState({ typed: text });
   const [revision, setRevision] = useState(0);
   const query = typed.trim();
@@ -21,14 +21,23 @@ function OneSearch({ chosen }: { chosen: boolean }) {
     setRevision(revision + 1);
   };
 
-  // On coming to this tab, but not on coming back from a result, which the keyboard would hide.
-  const field = useRef<{ focus: () => void }>(null);
+  const field = useRef<SearchInput>(null);
+  const focuses = shown && caret !== undefined;
   useEffect(() => {
-    if (!chosen) return;
+    if (!focuses) return;
     // Android raises no keyboard for a field whose tab is not back in the window yet.
-    const frame = requestAnimationFrame(() => field.current?.focus());
+    const frame = requestAnimationFrame(() => {
+      // Once it has the focus, keys may have moved the caret on.
+      if (field.current?.caret() === undefined) field.current?.focusAt(caret);
+      useAsked.setState({ caret: undefined });
+    });
     return () => cancelAnimationFrame(frame);
-  }, [chosen]);
+  }, [focuses, caret]);
+  // When the window gains or loses its rail, typing goes on in the field that takes this one's place.
+  useLayoutEffect(() => {
+    const input = field.current;
+    return () => useAsked.setState((asked) => ({ caret: asked.caret ?? input?.caret() }));
+  }, []);
 
   return (
     <>
@@ -36,7 +45,7 @@ function OneSearch({ chosen }: { chosen: boolean }) {
       <Gutter>
         <SearchField
           ref={field}
-          autoFocus
+          autoFocus={focuses && !typed}
           label={t.search.title}
           placeholder={t.search.placeholder}
           query={typed}
@@ -59,7 +68,6 @@ function OneSearch({ chosen }: { chosen: boolean }) {
   );
 }
 
-/** `chosen` while it is the chosen tab, whatever is open above it. */
-export function Search({ chosen }: { chosen: boolean }) {
-  return <OneSearch key={useAsked(({ start }) => start)} chosen={chosen} />;
+export function Search({ shown }: { shown: boolean }) {
+  return <OneSearch key={useAsked(({ start }) => start)} shown={shown} />;
 }

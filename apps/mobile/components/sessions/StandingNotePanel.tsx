@@ -42,7 +42,7 @@ function Note({ opened, onClose }: { opened: OpenedClient; onClose: () => void }
         {editor.failure !== undefined && (
           <Notice kind="error" text={`${t.sessions.notSaved} ${problemText(t, editor.failure)}`} />
         )}
-        <Button kind="secondary" label={t.standingNote.save} onPress={() => close(true)} />
+        <Button kind="secondary" shortcut="save" label={t.standingNote.save} onPress={() => close(true)} />
       </DrawerFooter>
     </SidePanel>
   );

@@ -8,6 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useTheme } from '@/components/ui/theme';
 import { toast } from '@/components/ui/Toasts';
 import { useLeaveGuard } from '@/components/ui/use-leave-guard';
+import { useShortcut } from '@/components/ui/use-shortcut';
 import { problemText, useOneAtATime } from '@/store/data/action';
 import type { DraftedForm } from '@/store/sessions/drafted-form';
 import { useWords } from '@/store/preferences';
@@ -44,6 +45,8 @@ export function useSaving<Values extends FieldValues>(editor: DraftedForm<Values
   const back = useOneAtATime((proceed: () => void) => finish(() => leaveOnce(proceed), false));
   const pastGuard = useLeaveGuard(true, back);
   const leave = () => leaveOnce(() => pastGuard(goBack));
+  // Pressed by habit in mid-sentence, so the writing goes on.
+  useShortcut('save', () => saveAnd(() => {}));
 
   return {
     /** Whether what is on the screen is now safe in the record. If not, the screen shows why. */
@@ -61,7 +64,7 @@ export function useSaving<Values extends FieldValues>(editor: DraftedForm<Values
         <Row wrap gap="xs">
           {tools}
           <View style={{ flexGrow: 1, flexBasis: large ? '100%' : 56 }}>
-            <Button shortcut="save" label={t.common.save} onPress={() => saveAnd(leave)} />
+            <Button shortcut="main" label={t.common.save} onPress={() => saveAnd(leave)} />
           </View>
         </Row>
       </>

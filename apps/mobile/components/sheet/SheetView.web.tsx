@@ -9,7 +9,11 @@ export function SheetView({ html, label, opensAt }: SheetViewProps) {
       title={label}
       srcDoc={html}
       sandbox="allow-same-origin"
-      onLoad={({ currentTarget: frame }) => frame.contentWindow?.scrollTo(0, opensAt * frame.clientWidth)}
+      onLoad={({ currentTarget: { contentWindow, clientWidth } }) => {
+        contentWindow?.scrollTo(0, opensAt * clientWidth);
+        // After a click on the sheet the keys come here, and Esc must still reach the app.
+        contentWindow?.addEventListener('keydown', (event) => dispatchEvent(new KeyboardEvent('keydown', event)));
+      }}
       style={{ flex: 1, minHeight: 0, width: '100%', border: 0 }}
     />
   );

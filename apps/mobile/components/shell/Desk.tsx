@@ -2,13 +2,13 @@
 // So no screen is made anew when the window changes, and a covered one keeps its layout.
 import type { NavigationState } from 'expo-router/react-navigation';
 import { type ReactNode, useEffect } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Clients } from '@/components/clients/Clients';
 import { Search } from '@/components/search/Search';
 import { useTheme } from '@/components/ui/theme';
 import { useShortcut } from '@/components/ui/use-shortcut';
 import { RAIL } from '@/lib/tokens';
-import { startNewSearch } from '@/store/search/search-start';
+import { resumeSearch, startNewSearch } from '@/store/search/search-start';
 import { Place } from './Place';
 import { openTab, Rail } from './Rail';
 import { SideList } from './SideList';
@@ -47,9 +47,15 @@ export function Desk({ state, children }: { state: NavigationState; children: Re
 
   useShortcut(isPrivate && front !== 'client/new' && 'add', addChart);
   useShortcut(isPrivate && 'find', () => {
+    // An editor saves before it closes, and the name that is typed meanwhile must not go into its note.
+    Keyboard.dismiss();
     startNewSearch();
     openTab('/search', front);
   });
+  // On coming to this tab, but not on coming back from a result, which the keyboard would hide.
+  useEffect(() => {
+    if (tab === 'search') resumeSearch();
+  }, [tab]);
   // The next account must not find this one's search.
   useEffect(() => startNewSearch, []);
 
@@ -62,7 +68,7 @@ export function Desk({ state, children }: { state: NavigationState; children: Re
             <Clients />
           </SideList>
           <SideList name="search" shown={list === 'search'} chosen={chosenIn('search')}>
-            <Search chosen={tab === 'search'} />
+            <Search shown={list === 'search'} />
           </SideList>
         </>
       )}

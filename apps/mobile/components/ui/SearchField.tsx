@@ -1,10 +1,17 @@
 import { type Ref, useImperativeHandle, useRef } from 'react';
 import type { TextInput } from 'react-native';
+import { placeCaret, selectionOf } from '@/lib/platform/caret';
 import { STEPPED } from '@/lib/platform/keys';
 import { useWords } from '@/store/preferences';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
+
+export interface SearchInput {
+  focusAt(caret: number): void;
+  /** Undefined without the focus. */
+  caret(): number | undefined;
+}
 
 interface Props {
   label: string;
@@ -14,13 +21,17 @@ interface Props {
   autoFocus?: boolean;
   /** Changes when `query` is not what was typed. */
   revision?: number;
-  ref?: Ref<{ focus: () => void }>;
+  ref?: Ref<SearchInput>;
 }
 
 export function SearchField({ label, placeholder, query, onChange, autoFocus, revision, ref }: Props) {
   const t = useWords();
   const input = useRef<TextInput>(null);
-  useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }));
+  const reported = useRef({ start: 0, end: 0 });
+  useImperativeHandle(ref, () => ({
+    focusAt: (caret) => input.current && placeCaret(input.current, caret),
+    caret: () => (input.current?.isFocused() ? selectionOf(input.current, reported.current).end : undefined),
+  }));
   const clear = () => {
     input.current?.clear();
     input.current?.focus();
@@ -36,6 +47,7 @@ export function SearchField({ label, placeholder, query, onChange, autoFocus, re
       text={query}
       revision={revision}
       onChangeText={onChange}
+      onSelectionChange={({ nativeEvent }) => (reported.current = nativeEvent.selection)}
       autoFocus={autoFocus}
       autoCapitalize="none"
       autoCorrect={false}

@@ -11,10 +11,6 @@ export function useShortcut(shortcut: Shortcut | false | undefined, act: () => u
     return true;
   });
   useEffect(() => {
-    if (!shortcut) return;
-    // Save is always its screen's main action.
-    const keys: Shortcut[] = shortcut === 'save' ? ['save', 'main'] : [shortcut];
-    const removers = keys.map((each) => onShortcut(each, () => handle()));
-    return () => removers.forEach((remove) => remove());
+    if (shortcut) return onShortcut(shortcut, () => handle());
   }, [shortcut]);
 }

@@ -32,24 +32,31 @@ export function onShortcut(shortcut: Shortcut, handler: () => boolean) {
   return () => void (handlers = handlers.filter((each) => each !== added));
 }
 
+const handle = (pressed: Shortcut) => handlers.some(({ shortcut, handler }) => shortcut === pressed && handler());
+
 /** Moves the focus to the row above or below. A list reuses its rows, so their order in the page says nothing. */
 function step(from: HTMLElement, by: number): boolean {
-  const around = from.closest('[role=dialog], [role=main], [role=complementary]');
+  const fromRail = from.closest('[role=navigation]') !== null;
+  const around = fromRail
+    ? document.querySelector('[role=complementary]:not([aria-hidden=true] *)')
+    : from.closest('[role=dialog], [role=main], [role=complementary]');
   const stops = [...(around?.querySelectorAll<HTMLElement>('input[data-stepped], [data-stepped] button') ?? [])];
   stops.sort((one, other) => one.getBoundingClientRect().top - other.getBoundingClientRect().top);
-  const next = stops.includes(from) && stops[stops.indexOf(from) + by];
+  const next = (fromRail || stops.includes(from)) && stops[stops.indexOf(from) + by];
   if (next) next.focus();
   return !!next;
 }
 
 function act(event: KeyboardEvent, inDialog: boolean): boolean {
   const pressed = shortcutOf(event);
-  if (pressed)
-    return !inDialog && (event.repeat || handlers.some(({ shortcut, handler }) => shortcut === pressed && handler()));
+  // A screen with no other main action is saved by those keys too.
+  if (pressed) return !inDialog && (event.repeat || handle(pressed) || (pressed === 'main' && handle('save')));
   const { key, target } = event;
   if (!(target instanceof HTMLElement)) return false;
   if (key === 'ArrowUp') return step(target, -1);
-  if (key === 'ArrowDown' || (key === 'Enter' && target.matches('input'))) return step(target, 1);
+  if (key === 'ArrowDown') return step(target, 1);
+  // With no row to go to, Enter would take the focus from the field.
+  if (key === 'Enter' && target.matches('input[data-stepped]')) return step(target, 1) || true;
   // React Native for Web gives Space to buttons alone.
   if (key !== ' ' || !target.matches('[role=radio], [role=switch], [role=tab], [role=checkbox]')) return false;
   target.click();

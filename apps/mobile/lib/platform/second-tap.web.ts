@@ -1,5 +1,5 @@
 import type { GestureResponderEvent } from 'react-native';
 
-/** A browser counts the clicks of a double tap itself. */
+/** A browser counts the clicks of a double tap itself. For Enter, React Native for Web passes the bare key event. */
 export const isSecondTap = ({ nativeEvent }: GestureResponderEvent) =>
-  'detail' in nativeEvent && nativeEvent.detail === 2;
+  nativeEvent instanceof MouseEvent && nativeEvent.detail === 2;
