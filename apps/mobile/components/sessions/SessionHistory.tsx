@@ -48,7 +48,12 @@ export function SessionHistory({ client, header, onOffset, except, onPick }: Pro
         <Column gap="xs" style={{ paddingBottom: space.xs }}>
           {header}
           {searchable && (
-            <SearchField label={t.sessions.search} placeholder={t.sessions.search} query={query} onChange={setQuery} />
+            <SearchField
+              label={t.sessions.search}
+              placeholder={t.sessions.searchHint}
+              query={query}
+              onChange={setQuery}
+            />
           )}
         </Column>
       }

@@ -1,7 +1,7 @@
 import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 import type { Ref } from 'react';
 import { space } from '@/lib/tokens';
-import { useTheme } from './theme';
+import { useRoom, useTheme } from './theme';
 
 interface Props extends ScrollViewProps {
   /** It stands within the screen's side margins, and still scrolls to the screen's edges. */
@@ -9,15 +9,17 @@ interface Props extends ScrollViewProps {
   ref?: Ref<ScrollView>;
 }
 
-/** One line of chips, which scrolls sideways. A mouse needs the scroll bar. */
+/** One line of chips, which scrolls sideways. A mouse needs the scroll bar, and in the side list they wrap. */
 export function ChipRow({ inGutter, ...props }: Props) {
+  const { desk, narrow } = useTheme();
+  const room = useRoom();
   return (
     <ScrollView
       horizontal
-      showsHorizontalScrollIndicator={useTheme().desk}
+      showsHorizontalScrollIndicator={desk}
       keyboardShouldPersistTaps="handled"
       style={[styles.row, inGutter && styles.wide]}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, desk && narrow && { width: room, flexWrap: 'wrap' }]}
       {...props}
     />
   );
@@ -26,5 +28,5 @@ export function ChipRow({ inGutter, ...props }: Props) {
 const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0 },
   wide: { marginHorizontal: -space.gutter },
-  content: { gap: space.sm, paddingHorizontal: space.gutter, alignItems: 'center' },
+  content: { columnGap: space.sm, paddingHorizontal: space.gutter, alignItems: 'center' },
 });

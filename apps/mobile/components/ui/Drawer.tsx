@@ -24,6 +24,8 @@ interface Props {
 }
 
 const MENU_WIDTH = 400;
+/** At the usual text size. On an upright tablet a taller one would be mostly empty. */
+const TALLEST_DIALOG = 820;
 
 /**
  * A panel that rises from the bottom, or a dialog in a wide window, shown for as long as it is rendered. iOS cannot present
@@ -76,11 +78,12 @@ export function Drawer({ title, onClose, children, tall, menu }: Props) {
   );
 }
 
-const useStyles = themedStyles(({ colors, desk }) => ({
+const useStyles = themedStyles(({ colors, desk, scale }) => ({
   scrim: { flex: 1, justifyContent: desk ? 'center' : 'flex-end', alignItems: 'center', backgroundColor: colors.scrim },
   drawer: {
     zIndex: 1,
     flexShrink: 1,
+    maxHeight: desk ? TALLEST_DIALOG * scale : undefined,
     borderTopLeftRadius: radius.drawer,
     borderTopRightRadius: radius.drawer,
     borderWidth: 1,

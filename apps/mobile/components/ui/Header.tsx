@@ -62,7 +62,7 @@ export function TabHeader({ title, children }: { title: string; children?: React
 
 export function SectionTitle({ title, detail }: { title: string; detail?: string }) {
   return (
-    <Row spread wrap>
+    <Row spread wrap style={styles.section}>
       <Text role="heading" aria-level={2} variant="heading">
         {title}
       </Text>
@@ -78,6 +78,7 @@ export function SectionTitle({ title, detail }: { title: string; detail?: string
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: space.gutter, paddingTop: space.sm, paddingBottom: space.xs },
   title: { flex: 1 },
+  section: { rowGap: 0 },
   actions: { minWidth: TOUCH_TARGET, justifyContent: 'flex-end' },
   tab: { paddingHorizontal: space.gutter, paddingTop: space.gutter, paddingBottom: space.sm, minHeight: 72 },
 });

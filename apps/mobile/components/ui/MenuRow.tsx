@@ -4,7 +4,7 @@ import { radius, space } from '@/lib/tokens';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Flex';
 import { Text } from './Text';
-import { themedStyles } from './theme';
+import { themedStyles, useTheme } from './theme';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -21,10 +21,12 @@ interface Props {
 
 export function MenuRow({ title, detail, icon, onPress, danger, selected, trailing }: Props) {
   const styles = useStyles();
+  // Large words need a narrow screen's whole width.
+  const { large, narrow } = useTheme();
   const choice = selected !== undefined;
   return (
     <Touchable role={choice ? 'radio' : 'button'} aria-checked={selected} onPress={onPress} style={styles.row}>
-      {icon && (
+      {icon && !(large && narrow) && (
         <View style={[styles.tile, danger && styles.danger]}>
           <Icon name={icon} tone={danger ? 'danger' : 'accent'} />
         </View>

@@ -1,7 +1,7 @@
 import { createContext, type ReactNode, use, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space } from '@/lib/tokens';
+import { COLUMN_WIDTH, space } from '@/lib/tokens';
 import { useTheme } from './theme';
 
 interface Props {
@@ -50,6 +50,14 @@ export function Pinned({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  footer: { paddingHorizontal: space.gutter, paddingTop: space.sm, paddingBottom: space.md, gap: space.sm },
+  footer: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: space.gutter,
+    paddingTop: space.sm,
+    paddingBottom: space.md,
+    gap: space.sm,
+  },
   gutter: { paddingHorizontal: space.gutter, paddingBottom: space.xs, gap: space.sm },
 });

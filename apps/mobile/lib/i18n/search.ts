@@ -3,7 +3,7 @@ import { both } from './table';
 export const search = {
   title: both('검색', 'Search'),
   entry: both('고객 찾기', 'Find'),
-  placeholder: both('이름, 생년월일, 상담 속 단어', 'Name, birth date or any word'),
+  placeholder: both('이름, 생년월일, 상담 속 단어', 'Name or any word'),
   intro: both('기억나는 대로 찾으세요', 'Search by whatever you remember'),
   introDetail: both(
     '이름, 초성(ㄱㅁㅈ), 생년월일(880314), 83년생, 경오일주, 을목, 미월, 축미충, 도화, 水0, 토끼띠, 태그, 전화 뒷번호, 메모 속 단어. 함께 쓰면 좁혀집니다: 김민지 이사, 을목 미월 이혼',

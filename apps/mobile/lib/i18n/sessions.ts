@@ -31,6 +31,7 @@ export const sessions = {
   frequentTopics: both('자주 쓰는 주제', 'Frequent topics'),
   whoseChart: both('함께 볼 명식', 'Whose chart is shown'),
   search: both('이 고객의 상담 검색', 'Search this client’s sessions'),
+  searchHint: both('이 고객의 상담 검색', 'Search sessions'),
   wholeChart: both('명식 전체 보기', 'Show the whole chart'),
   actions: both('상담 메뉴', 'Session actions'),
   draftKept: both('임시 저장됨', 'Draft kept'),
