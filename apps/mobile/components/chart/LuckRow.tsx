@@ -28,7 +28,7 @@ interface Props {
 }
 
 /** What a column needs for its longest words at the usual text size, so that none needs measuring. */
-const WORDS_WIDTH = { ko: 38, en: 68 };
+const WORDS_WIDTH = { ko: 38, en: 66 };
 const DIGIT_WIDTH = { ko: 7.4, en: 9 };
 
 const wordsWidth = (language: Language, scale: number) =>
@@ -112,9 +112,15 @@ export function LuckRow({ title, pillars, columns, selected, events, onSelect, s
   );
 }
 
-const useStyles = themedStyles(({ colors, scale }) => ({
-  row: { flexGrow: 0, marginHorizontal: -space.gutter },
-  content: { flexGrow: 1, justifyContent: 'flex-end', alignItems: 'flex-start', paddingHorizontal: space.gutter },
+const useStyles = themedStyles(({ colors, scale, desk }) => ({
+  // On a phone it scrolls to the screen's edges. On a desk the next column stands there.
+  row: { flexGrow: 0, marginHorizontal: desk ? 0 : -space.gutter },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    alignItems: 'flex-start',
+    paddingHorizontal: desk ? 0 : space.gutter,
+  },
   cell: {
     alignItems: 'center',
     paddingVertical: 1,

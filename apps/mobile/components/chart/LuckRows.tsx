@@ -33,7 +33,7 @@ export function Cycles({ chart, periods, events, onChoose, size }: Props) {
   const atToday = year.year === thisYear && !month;
   return (
     <Column gap="none">
-      <Row wrap={large} style={styles.heading}>
+      <Row wrap={large} style={large ? styles.spaced : styles.heading}>
         <Row wrap style={styles.title}>
           <Text role="heading" aria-level={2} variant="heading">
             {t.chart.luck}
@@ -90,5 +90,6 @@ export function Years({ chart, stars, periods, events, onChoose, size }: Props &
 const styles = StyleSheet.create({
   // The chip's target reaches into the gap above.
   heading: { marginTop: -space.sm, marginBottom: -2 },
+  spaced: { marginBottom: space.sm },
   title: { flexGrow: 1, flexShrink: 1, rowGap: 0 },
 });

@@ -8,7 +8,6 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useWidth } from '@/components/ui/use-width';
 import { type MonthRow, monthRows } from '@/lib/chart/months';
 import { choiceOfYear, type PeriodChoice, periodPillars, type Periods } from '@/lib/chart/periods';
-import { relationLines } from '@/lib/chart/relations';
 import { dotted } from '@/lib/format';
 import { radius, space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
@@ -22,6 +21,8 @@ const NEEDS = { ko: { date: 74, gods: 60, relations: 110 }, en: { date: 124, god
 const TILE = 34;
 /** Tiles stand side by side only while they are too small for a reading. */
 const MOST_GROWTH = 1.25;
+/** Between these widths English on a desk is set close, so that twelve months fit a window's height. */
+const CLOSE = { from: 280, to: 480, tile: 28 };
 
 interface CellsProps {
   month: MonthRow;
@@ -31,12 +32,24 @@ interface CellsProps {
   width: number;
 }
 
+const nameOf = ({ label, calendarYear, current }: MonthRow, year: number, variant: 'strong' | 'label') => (
+  <>
+    <Text {...{ variant }}>{label}</Text>
+    {calendarYear !== year && ` ${calendarYear}`}
+    {current && (
+      <Text variant="caption" tone="accent" aria-hidden>
+        {' ●'}
+      </Text>
+    )}
+  </>
+);
+
 /** One month of the table: when it begins, its pillar, its gods and stage, and its 합, 충 and 형. */
-export function MonthCells({ month, year, width }: CellsProps) {
+function MonthCells({ month, year, width }: CellsProps) {
   const t = useWords();
   const styles = useStyles();
   const { scale } = useTheme();
-  const { label, calendarYear, term, date, pillar, current, stemGod, branchGod, stage, relations } = month;
+  const { term, date, pillar, current, stemGod, branchGod, stage, relations } = month;
   const needs = NEEDS[t.language];
   const size = Math.round(TILE * Math.min(scale, MOST_GROWTH));
   const tiles = 2 * size + TILE_GAP;
@@ -51,13 +64,7 @@ export function MonthCells({ month, year, width }: CellsProps) {
         tone="muted"
         style={{ width: godsBeside ? needs.date * scale : width - tiles - space.sm - 1 }}
       >
-        <Text variant="strong">{label}</Text>
-        {calendarYear !== year && ` ${calendarYear}`}
-        {current && (
-          <Text variant="caption" tone="accent" aria-hidden>
-            {' ●'}
-          </Text>
-        )}
+        {nameOf(month, year, 'strong')}
         {`\n${[term, date].filter(Boolean).join(' ')}`}
       </Text>
       <PillarTiles across {...{ pillar, size, current }} />
@@ -78,6 +85,30 @@ export function MonthCells({ month, year, width }: CellsProps) {
   );
 }
 
+/** The same in three close lines: the date with the stage, the gods, and the relations. */
+function CloseCells({ month, year }: CellsProps) {
+  const t = useWords();
+  const styles = useStyles();
+  const { term, date, pillar, current, stemGod, branchGod, stage, relations } = month;
+  return (
+    <>
+      <Text variant="caption" tone="muted" style={[styles.close, styles.rest]}>
+        {nameOf(month, year, 'label')}
+        {` ${dotted([term, date].filter(Boolean).join(' '), stage)}\n`}
+        <Text variant="caption" style={styles.close}>
+          {t.luck.gods(stemGod, branchGod, false)}
+        </Text>
+      </Text>
+      <PillarTiles across size={CLOSE.tile} {...{ pillar, current }} />
+      {relations.length > 0 && (
+        <Text variant="caption" tone="secondary" style={[styles.close, styles.ownLine]}>
+          {dotted(...relations)}
+        </Text>
+      )}
+    </>
+  );
+}
+
 interface Props {
   pillars: Pillars;
   periods: Periods;
@@ -86,12 +117,11 @@ interface Props {
 
 /** Every kind of relation that the chosen month has: with the chart, the cycle and the year. */
 function ChosenRelations({ pillars, periods }: Omit<Props, 'onChoose'>) {
-  const t = useWords();
   const styles = useStyles();
   const found = luckRelations(pillars, periodPillars(periods)).filter(({ positions }) => positions.includes('monthly'));
   return (
     <Column gap="xs" style={[styles.ownLine, styles.relations]}>
-      <RelationRows lines={relationLines(t, found)} />
+      <RelationRows found={found} />
     </Column>
   );
 }
@@ -102,10 +132,13 @@ export function MonthTable({ pillars, periods, onChoose }: Props) {
   const styles = useStyles();
   const now = useNow();
   const [width, onLayout] = useWidth();
+  const { desk, scale } = useTheme();
   const { year } = periods.year;
+  const close = desk && t.language === 'en' && width >= CLOSE.from * scale && width < CLOSE.to * scale;
+  const Cells = close ? CloseCells : MonthCells;
   return (
     <View testID="months" onLayout={onLayout}>
-      <SectionTitle title={t.chart.months(year)} detail={t.luck.monthRelations} />
+      <SectionTitle title={t.chart.months(year)} detail={close ? undefined : t.luck.monthRelations} />
       {monthRows(t, pillars, year, now).map((month) => {
         const chosen = month.monthIndex === periods.month?.monthIndex;
         return (
@@ -114,9 +147,9 @@ export function MonthTable({ pillars, periods, onChoose }: Props) {
             aria-pressed={chosen}
             accessibilityState={{ selected: chosen }}
             onPress={() => onChoose({ ...choiceOfYear(periods, year), month: chosen ? undefined : month.monthIndex })}
-            style={[styles.row, chosen && styles.chosen]}
+            style={[styles.row, close && styles.closeRow, chosen && styles.chosen]}
           >
-            <MonthCells month={chosen ? { ...month, relations: [] } : month} {...{ year, width }} />
+            <Cells month={chosen ? { ...month, relations: [] } : month} {...{ year, width }} />
             {chosen && <ChosenRelations {...{ pillars, periods }} />}
           </Touchable>
         );
@@ -125,7 +158,7 @@ export function MonthTable({ pillars, periods, onChoose }: Props) {
   );
 }
 
-const useStyles = themedStyles(({ colors, desk }) => ({
+const useStyles = themedStyles(({ colors, desk, scale }) => ({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -136,6 +169,8 @@ const useStyles = themedStyles(({ colors, desk }) => ({
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
+  closeRow: { columnGap: space.xs, rowGap: 0, paddingVertical: 2 },
+  close: { lineHeight: Math.round(14 * scale), fontWeight: '400', letterSpacing: -0.3 },
   // The ring stands outside the row, so that its cells keep their places.
   chosen: {
     marginHorizontal: -space.sm - 2,

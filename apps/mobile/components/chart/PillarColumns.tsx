@@ -56,7 +56,7 @@ function Grid({ columns, size, columnWidth, style, ...props }: Props) {
                 <God name={reading.branchGod} />
                 <HiddenStems stems={reading.hidden} />
                 <Text variant={variant} tone="secondary" center style={styles.row}>
-                  {reading.stage}
+                  {t.vocabulary.breakable(reading.stage)}
                 </Text>
                 {withStars && (
                   <Text variant={variant} tone="muted" center style={styles.row}>
@@ -140,7 +140,7 @@ const plain = StyleSheet.create({
   hidden: { flexDirection: 'row' },
   grid: { flexDirection: 'row', justifyContent: 'center', paddingVertical: 2 },
   column: { alignItems: 'center', gap: 1 },
-  title: { letterSpacing: -0.3 },
+  title: { fontWeight: '500', letterSpacing: -0.3 },
   names: { fontWeight: '400' },
   listed: { paddingBottom: space.sm },
 });

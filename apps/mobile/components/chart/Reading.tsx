@@ -15,6 +15,7 @@ import { storedSchool } from '@/lib/chart/school';
 import { space } from '@/lib/tokens';
 import { choosePeriods, usePeriods, useShownStars } from '@/store/chart/reading';
 import type { Settled } from '@/store/school/school';
+import { useWords } from '@/store/preferences';
 import { useNow } from '@/store/shell/clock';
 import { Cautions } from './Cautions';
 import { ChartCard } from './ChartCard';
@@ -39,8 +40,10 @@ const PINNED_TILE = 38;
 /** About the height of the pinned chart. */
 const PINNED_HEIGHT = 120;
 
-/** From this width the relations stand beside the card, which takes this share. The height holds twelve. */
-const RELATIONS_BESIDE = { from: 600, cardShare: 0.54, height: 362 };
+/** From this width the relations stand beside the card, which takes this share. */
+const RELATIONS_BESIDE = { from: 600, cardShare: 0.54 };
+/** There, a height that holds thirteen relations, and a tile of luck that keeps the years in a window 900 high. */
+const FITTED = { ko: { height: 362, tile: 32 }, en: { height: 378, tile: 28 } };
 
 const bottomOf = ({ nativeEvent: { layout } }: LayoutChangeEvent) => layout.y + layout.height;
 
@@ -66,7 +69,15 @@ export function Reading({ person, onSettle, top, onOffset, monthsApart }: Props)
   const settings = { birth, placeId: person.placeId, person, onSchool };
 
   const beside = width >= RELATIONS_BESIDE.from * scale;
+  const fitted = FITTED[useWords().language];
+  const size = beside ? fitted.tile : undefined;
   const cardWidth = beside ? Math.round(width * RELATIONS_BESIDE.cardShare) : width;
+  const cautions = (
+    <Cautions
+      {...{ birth, chart }}
+      onSide={(side) => onSettle({ termChoice: { side, solarBirthDate: person.solarBirthDate } })}
+    />
+  );
   const relations = (
     <>
       {periods && <LuckRelations {...{ pillars, periods }} />}
@@ -84,12 +95,9 @@ export function Reading({ person, onSettle, top, onOffset, monthsApart }: Props)
     <View style={styles.fill}>
       <Scroll onOffset={scrolled} style={styles.content}>
         {top}
-        <Cautions
-          {...{ birth, chart }}
-          onSide={(side) => onSettle({ termChoice: { side, solarBirthDate: person.solarBirthDate } })}
-        />
+        {!beside && cautions}
         <View
-          style={[styles.across, beside && { minHeight: RELATIONS_BESIDE.height * scale }]}
+          style={[styles.across, beside && { minHeight: fitted.height * scale }]}
           onLayout={(event) => (ends.current.card = bottomOf(event))}
         >
           <Pane width={cardWidth + 2 * space.gutter} style={styles.card}>
@@ -97,23 +105,24 @@ export function Reading({ person, onSettle, top, onOffset, monthsApart }: Props)
               <SchoolMark {...settings} />
             </ChartCard>
           </Pane>
-          {/* No higher than the card, so that choosing a year does not move the years. */}
+          {/* No higher than the card, so that neither a caution nor choosing a year moves the years. */}
           {beside && (
             <View style={styles.fill}>
               <Pane width={width - cardWidth} style={StyleSheet.absoluteFill}>
                 <Scroll textOnly style={styles.relations}>
+                  {cautions}
                   {relations}
                 </Scroll>
               </Pane>
             </View>
           )}
         </View>
-        {periods && <Cycles {...{ chart, periods, events, onChoose }} />}
+        {periods && <Cycles {...{ chart, periods, events, onChoose, size }} />}
         <Later>
           <Column onLayout={(event) => (ends.current.luck = bottomOf(event))}>
             {periods && (
               <>
-                <Years {...{ chart, stars, periods, events, onChoose }} />
+                <Years {...{ chart, stars, periods, events, onChoose, size }} />
                 <Events key={subject} {...{ client, chart, periods, events, onChoose }} />
                 {!monthsApart && <MonthTable {...{ pillars, periods, onChoose }} />}
               </>

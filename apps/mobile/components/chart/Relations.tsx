@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { themedStyles, useTheme } from '@/components/ui/theme';
 import { periodsCaption } from '@/lib/chart/columns';
 import { periodPillars, type Periods } from '@/lib/chart/periods';
-import { type RelationLine, relationLines } from '@/lib/chart/relations';
+import { type Found, type RelationLine, relationLines } from '@/lib/chart/relations';
 import type { ShownStars } from '@/lib/chart/stars';
 import { dotted } from '@/lib/format';
 import { HANJA_FONT, space } from '@/lib/tokens';
@@ -33,12 +33,14 @@ function RunningRows({ lines }: { lines: RelationLine[] }) {
 }
 
 /** A row for each relation: its characters, its kinds, and where they stand. */
-export function RelationRows({ lines }: { lines: RelationLine[] }) {
+export function RelationRows({ found }: { found: Found[] }) {
   const t = useWords();
   const styles = useStyles();
   const { desk, narrow } = useTheme();
+  const running = desk && narrow;
+  const lines = relationLines(t, found, running);
   if (lines.length === 0) return <Text tone="secondary">{t.chart.noRelations}</Text>;
-  if (desk && narrow) return <RunningRows lines={lines} />;
+  if (running) return <RunningRows lines={lines} />;
   return lines.map(({ name, hanja, places }) => (
     <View key={hanja} accessible testID="relation" style={styles.line}>
       <Text variant="prose" style={styles.hanja}>
@@ -60,7 +62,7 @@ export function LuckRelations({ pillars, periods }: { pillars: Pillars; periods:
   return (
     <Column gap="xs" testID="luck-relations">
       <SectionTitle title={t.luck.againstChart} detail={periodsCaption(t, periods)} />
-      <RelationRows lines={relationLines(t, luckRelations(pillars, periodPillars(periods)))} />
+      <RelationRows found={luckRelations(pillars, periodPillars(periods))} />
     </Column>
   );
 }
@@ -80,7 +82,7 @@ export function ChartRelations({ pillars, stars }: { pillars: Pillars; stars: Sh
   return (
     <Column gap="xs" testID="relations">
       <SectionTitle title={t.chart.relations} detail={detail} />
-      <RelationRows lines={relationLines(t, chartRelations(pillars))} />
+      <RelationRows found={chartRelations(pillars)} />
     </Column>
   );
 }
@@ -98,13 +100,12 @@ const useStyles = themedStyles(({ colors, scale, large }) => ({
   running: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: 1,
     borderTopWidth: 1,
     borderColor: colors.line,
   },
-  words: { flex: 1, fontWeight: '400' },
+  words: { flex: 1, fontWeight: '400', letterSpacing: -0.2 },
   hanja: { minWidth: 56 * scale, flexShrink: 0, fontFamily: HANJA_FONT, letterSpacing: 1 },
   name: large ? {} : { width: 72 * scale, flexShrink: 0 },
-  longName: large ? {} : { width: 88 * scale, flexShrink: 0 },
+  longName: large ? {} : { width: 98 * scale, flexShrink: 0 },
   places: large ? { width: '100%' } : { flex: 1 },
 }));

@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
 import { Column } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
-import { useTheme } from '@/components/ui/theme';
+import { Pane, useRoom, useTheme } from '@/components/ui/theme';
 import { Toggle } from '@/components/ui/Toggle';
 import { useLeaveGuard } from '@/components/ui/use-leave-guard';
 import { solarText } from '@/lib/chart/birth-text';
@@ -25,11 +25,14 @@ import type { useClient } from '@/store/clients/clients';
 import { useWords } from '@/store/preferences';
 import { choosePeriods, usePeriods, useShownStars } from '@/store/chart/reading';
 import { ElementCounts } from './ElementCounts';
+import { luckWidth } from './LuckRow';
 import { Cycles, Years } from './LuckRows';
 import { MonthTable } from './MonthTable';
 import { PillarColumns } from './PillarColumns';
 
-const LARGEST_TILE = 112;
+const WIDEST_COLUMN = 148;
+/** What the chart needs, at the usual text size, to stand beside its luck. */
+const CHART_WIDTH = 420;
 const LUCK_TILE = 42;
 
 /** The private fields are typed away, so that no later change draws one by accident. */
@@ -37,17 +40,21 @@ type Shown = Omit<Client, 'memo' | 'phone' | 'standingNote'>;
 
 function LargeChart({ client }: { client: Shown }) {
   const t = useWords();
-  const { width, large } = useTheme();
+  const { large, scale } = useTheme();
+  const room = useRoom();
   const [withStars, setWithStars] = useState(false);
   const usual = useShownStars();
   const chart = chartOf(client);
   const periods = usePeriods(client.id, chart, client.gender);
   const pillars = chart?.pillars ?? client.pillars;
   const stars = withStars ? usual : NO_STARS;
-  const columnWidth = Math.floor(width / 4);
+  const luckRoom = Math.max(luckWidth(t.language, scale) + 2 * space.gutter, Math.round(room * 0.55));
+  const split = room - luckRoom >= CHART_WIDTH * scale;
+  const chartRoom = split ? room - luckRoom : room;
+  const columnWidth = Math.min(WIDEST_COLUMN, Math.floor((chartRoom - 2 * space.gutter) / 4));
   const onChoose = (choice?: PeriodChoice) => choosePeriods(client.id, choice);
-  return (
-    <Scroll style={styles.body}>
+  const natal = (
+    <>
       <Column gap="none">
         <Text role="heading" variant="display" center>
           {client.name}
@@ -67,10 +74,13 @@ function LargeChart({ client }: { client: Shown }) {
         listed={large}
         columns={natalColumns(t, pillars, stars)}
         columnWidth={columnWidth}
-        size={Math.min(LARGEST_TILE, columnWidth - space.sm)}
+        size={columnWidth - space.sm}
       />
       <ElementCounts pillars={pillars} />
-      <Divider />
+    </>
+  );
+  const luck = (
+    <>
       {chart && periods && (
         <>
           <Cycles size={LUCK_TILE} {...{ chart, periods, onChoose }} />
@@ -79,7 +89,25 @@ function LargeChart({ client }: { client: Shown }) {
         </>
       )}
       <Toggle label={t.shown.stars} value={withStars} onChange={setWithStars} />
-    </Scroll>
+    </>
+  );
+  return (
+    <View style={styles.columns}>
+      {split && (
+        <Pane width={chartRoom}>
+          <Scroll textOnly style={styles.body}>
+            {natal}
+          </Scroll>
+        </Pane>
+      )}
+      <Pane width={split ? luckRoom : room}>
+        <Scroll style={styles.body}>
+          {!split && natal}
+          {!split && <Divider />}
+          {luck}
+        </Scroll>
+      </Pane>
+    </View>
   );
 }
 
@@ -109,5 +137,6 @@ export function ShownToClient({ from }: { from: ReturnType<typeof useClient> }) 
 
 const styles = StyleSheet.create({
   bar: { alignItems: 'flex-end', paddingHorizontal: space.gutter, paddingTop: space.sm },
-  body: { paddingTop: 0 },
+  columns: { flex: 1, flexDirection: 'row' },
+  body: { paddingTop: space.sm },
 });

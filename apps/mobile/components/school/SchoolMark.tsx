@@ -38,5 +38,12 @@ export function SchoolMark(props: VerificationProps) {
 
 const styles = StyleSheet.create({
   // The target reaches over the card's edge and the counts above it, so that the line itself stays low.
-  mark: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 2, marginVertical: -space.md },
+  mark: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    marginVertical: -space.md,
+    paddingVertical: space.md + 2,
+  },
 });

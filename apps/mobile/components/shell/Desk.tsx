@@ -19,7 +19,7 @@ const CLIENT = 'client/[id]/index';
 /** A client looks at these, so they fill the window, with nobody else's name in sight. */
 const SHOWN = ['show/[id]', 'sheet/[id]'];
 /** These lay themselves out by `useRoom`. Every other screen is one column. */
-const WIDE = [CLIENT, 'import', 'session/[id]', 'sheet/[id]'];
+const WIDE = [CLIENT, 'import', 'session/[id]', ...SHOWN];
 
 export function OnDesk({ name, children }: { name: string; children: ReactNode }) {
   const rail = useTheme().desk && !SHOWN.includes(name) ? RAIL.width : 0;

@@ -13,7 +13,7 @@ import {
 import { dotted } from '../format';
 import type { Words } from '../i18n';
 
-type Found = Relation<Position | Period>;
+export type Found = Relation<Position | Period>;
 
 export interface RelationLine {
   /** In their customary order, wherever they stand. */
@@ -33,13 +33,14 @@ function kindName(t: Words, { kind, hanja }: Found) {
   return t.luck.shortKinds[kind] ?? t.vocabulary.relations[kind];
 }
 
-function lineOf(t: Words, relations: Found[]): RelationLine {
+function lineOf(t: Words, relations: Found[], brief: boolean): RelationLine {
   const { hanja, part } = relations[0]!;
+  const ending = (brief ? t.vocabulary.afterPositions : t.vocabulary.parts)[part];
   const name = t.luck.kinds([...new Set(relations.map((relation) => kindName(t, relation)))]);
   const placesOf = (character: string) => {
     const index = (part === 'stem' ? STEM_HANJA : BRANCH_HANJA).indexOf(character);
     return PLACES.filter((at) => relations.some((each) => each.characters[each.positions.indexOf(at)] === index))
-      .map((at) => (isPeriod(at) ? t.luck.periods[at] : t.vocabulary.positions[at] + t.vocabulary.parts[part]))
+      .map((at) => (isPeriod(at) ? t.luck.periods[at] : t.vocabulary.positions[at] + ending))
       .join(', ');
   };
   return { hanja, name, written: t.luck.relation(hanja, name), places: dotted(...[...new Set(hanja)].map(placesOf)) };
@@ -50,13 +51,13 @@ const isCompleted = ({ kind, positions }: Found, among: Found[]) =>
   kind === 'halfHarmony' &&
   among.some((whole) => whole.kind === 'threeHarmony' && positions.every((at) => whole.positions.includes(at)));
 
-/** A line for each set of characters, with all its kinds and all the places where it stands. */
-export function relationLines(t: Words, relations: Found[]): RelationLine[] {
+/** A line for each set of characters, with all its kinds and all the places where it stands. `brief` ones are "day" for "day branch". */
+export function relationLines(t: Words, relations: Found[], brief = false): RelationLine[] {
   const sets = new Map<string, Found[]>();
   for (const relation of RELATION_KINDS.flatMap((kind) => relations.filter((each) => each.kind === kind))) {
     if (isCompleted(relation, relations)) continue;
     const key = [...relation.hanja].sort().join('');
     sets.set(key, [...(sets.get(key) ?? []), relation]);
   }
-  return [...sets.values()].map((set) => lineOf(t, set));
+  return [...sets.values()].map((set) => lineOf(t, set, brief));
 }
