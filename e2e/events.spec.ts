@@ -81,6 +81,21 @@ test('events: one is added to the chosen year, on the chart or in the editor, as
   await expectNote(phone, `${NOTE}\n2025 3월 개업\n2021 퇴사`);
 });
 
+test('events: at a desk none is added behind the note that is open beside the session', async ({ phone, page }) => {
+  await page.setViewportSize({ width: 1440, height: 900 });
+  await show(phone);
+  await phone.tap('New session');
+  await phone.field('Note').waitFor();
+  await phone.tap('Standing note');
+  await phone.field('Standing note').waitFor();
+  await page
+    .getByRole('button')
+    .filter({ hasText: /^2 events$/ })
+    .click();
+  await expect(phone.drawer).toContainText('수술');
+  await expect(phone.drawer.getByRole('textbox')).toHaveCount(0);
+});
+
 test('events: they stand beside both candidates when the hour is tried both ways', async ({ phone }) => {
   await show(phone);
   // By the clock alone her hour is 辛巳.

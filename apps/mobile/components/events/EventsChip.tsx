@@ -5,6 +5,7 @@ import { Drawer } from '@/components/ui/Drawer';
 import { Scroll } from '@/components/ui/Scroll';
 import { chartOf } from '@/lib/chart/chart-of';
 import { eventsIn } from '@/lib/chart/events';
+import { useIsNoteOpen } from '@/store/chart/events';
 import { choosePeriods, usePeriods } from '@/store/chart/reading';
 import { useWords } from '@/store/preferences';
 import { useNow } from '@/store/shell/clock';
@@ -18,8 +19,10 @@ export function EventsChip({ client }: { client: Client }) {
   const [open, setOpen] = useState(false);
   const chart = chartOf(client);
   const periods = usePeriods(client.id, chart, client.gender);
+  const canAdd = !useIsNoteOpen(client.id);
   if (!chart || !periods) return null;
   const events = eventsIn(client.standingNote, chart, now);
+  if (!canAdd && events.length === 0) return null;
   const close = () => setOpen(false);
   return (
     <>
@@ -28,12 +31,14 @@ export function EventsChip({ client }: { client: Client }) {
         <Drawer title={t.events.title} onClose={close}>
           <Scroll>
             <EventList {...{ events, periods }} onChoose={(choice) => choosePeriods(client.id, choice)} />
-            <EventForm
-              {...{ client, chart }}
-              autoFocus={events.length === 0}
-              year={periods.year.year}
-              onAdded={close}
-            />
+            {canAdd && (
+              <EventForm
+                {...{ client, chart }}
+                autoFocus={events.length === 0}
+                year={periods.year.year}
+                onAdded={close}
+              />
+            )}
           </Scroll>
         </Drawer>
       )}
