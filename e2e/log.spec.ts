@@ -453,8 +453,14 @@ test('log: the standing note is one tap from a session, has a draft, and reaches
   await expect(phone.screen).toContainText('Draft kept');
   await phone.killAndRelaunch();
   await expect(phone.screen).toContainText('성춘향 · Standing note · 정관격, 용신 水');
+  await phone.screen.getByTestId('client').click();
+  await phone.button('New session').waitFor();
+  await expect(phone.screen).toContainText('You have an unfinished note');
+  await expect(phone.screen).not.toContainText('정관격');
   await phone.tap('Continue');
   await phone.tap('Save');
+  await phone.button('New session').waitFor();
+  await phone.tap('Back');
   await phone.syncNow();
   await other.signIn();
   await other.openSessions('성춘향');

@@ -15,8 +15,8 @@ import { openStandingNote } from './StandingNoteEntry';
 /** The notes that were last left unfinished, until they are continued or discarded: anyone's, or those `of` one client. */
 export function DraftOffers({ of }: { of?: string }) {
   const t = useWords();
-  // A desk's screen is turned to the client, and its list stands beside her chart.
-  const quotes = !useTheme().desk;
+  // The client may be looking on: at her own screen, and at a desk's list, which stands beside her chart.
+  const quotes = !useTheme().desk && !of;
   const discardDraft = useDiscardDraft();
   const drafts = useDraftOffers(of).data ?? [];
   const more = (drafts[0]?.total ?? 0) - drafts.length;
