@@ -7,6 +7,7 @@ import { changeClient, countClients, deleteClient, getClient } from '@/db/client
 import { saveGroup } from '@/db/groups/groups';
 import { listMembers, setMember } from '@/db/groups/members';
 import { getProfile, saveProfile } from '@/db/account/profile';
+import { savePhrase } from '@/db/phrases/phrases';
 import { updatePairIndex } from '@/db/search/pair-index';
 import { deleteSession, getSession } from '@/db/sessions/sessions';
 import { hasUnsent, readProgress } from '@/db/sync/progress';
@@ -105,6 +106,16 @@ test('a first sync counts its records, and goes on where it stopped', async () =
   expect(third.link.requests).toEqual(['GET /sync/pull', 'GET /account']);
   expect(await readProgress(third.db)).toMatchObject({ firstSyncCount: null, lastSyncedAt: expect.any(String) });
   expect(await countClients(third.db)).toBe(7);
+});
+
+test('a refused phrase is listed by its name', async () => {
+  await savePhrase(two.db, { name: '신년 인사', text: '새해 복 많이 받으세요' });
+  two.link.intercept = ({ body }, deliver) => {
+    if (body?.changes) body.changes[0].record.text = 0;
+    return deliver();
+  };
+  await syncAll();
+  expect(await listSetAside(two.db, 5)).toMatchObject([{ kind: 'phrase', name: '신년 인사' }]);
 });
 
 test('a refused record is set aside, blocks nothing, and later replaces nothing unseen', async () => {

@@ -17,6 +17,7 @@ import {
 
 function open({ kind, id, clientId }: Pick<SetAside, 'kind' | 'id' | 'clientId'>) {
   if (kind === 'session') router.push(`/session/${id}`);
+  else if (kind === 'phrase') router.push('/phrases');
   else router.push(kind === 'group' ? `/group/${id}` : `/client/${clientId}`);
 }
 

@@ -7,7 +7,7 @@ export type SetAside = {
   id: string;
   /** The server's words, in English: the faulty field and what is wrong with it. */
   reason: string;
-  /** The name of the group or the client; for a session or membership, its client's. */
+  /** The name of the group, the phrase or the client; for a session or membership, its client's. */
   name: string | null;
   clientId: string | null;
   topic: string | null;
@@ -15,13 +15,14 @@ export type SetAside = {
 
 export function listSetAside(db: Database, limit: number): Promise<SetAside[]> {
   return db.all(
-    `SELECT kind, versions.id, refusal AS reason, coalesce(groups.name, clients.name) AS name,
+    `SELECT kind, versions.id, refusal AS reason, coalesce(groups.name, phrases.name, clients.name) AS name,
        clients.id AS clientId, topic
      FROM versions
      LEFT JOIN sessions ON kind = 'session' AND sessions.id = versions.id
      LEFT JOIN members ON kind = 'member' AND members.id = versions.id
      LEFT JOIN rivals ON kind = 'rival' AND rivals.id = versions.id
      LEFT JOIN groups ON kind = 'group' AND groups.id = versions.id
+     LEFT JOIN phrases ON kind = 'phrase' AND phrases.id = versions.id
      LEFT JOIN clients ON clients.id = coalesce(sessions.clientId, members.clientId, rivals.clientId, versions.id)
      WHERE unsent IS NOT NULL AND refusal <> '${STORAGE_FULL}' ORDER BY unsent LIMIT $limit`,
     { limit },
