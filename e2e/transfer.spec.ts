@@ -97,7 +97,11 @@ test('import: problem rows are corrected in place, settled together, or left out
   await phone.choose('End of that day (23–24)');
   await expect(phone.screen).toContainText('Rows to check: 4');
   await phone.row(/아틀란티스 · 2 rows/);
+  // iOS cannot present a drawer while another is leaving, so this one must stay.
+  const drawer = await phone.drawer.elementHandle();
   await phone.tap('Choose one birthplace for all');
+  await phone.field('Search').waitFor();
+  expect(await drawer.evaluate(({ isConnected }) => isConnected)).toBe(true);
   await phone.drawer.getByRole('textbox').or(phone.drawer.getByRole('searchbox')).fill('Busan');
   await phone.choose(/^Busan/);
   await expect(phone.screen).toContainText('Rows to check: 2');

@@ -12,7 +12,6 @@ import { findPlaces, regionName } from '@/lib/places';
 import { useWords } from '@/store/preferences';
 
 interface Props {
-  title: string;
   chosenId?: string;
   /** The search that it opens with. */
   startWith?: string;
@@ -20,12 +19,13 @@ interface Props {
   onClose: () => void;
 }
 
-export function PlaceDrawer({ title, chosenId, startWith = '', onPick, onClose }: Props) {
+/** The body of a tall drawer in which a place is searched for. */
+export function PlacePicker({ chosenId, startWith = '', onPick, onClose }: Props) {
   const t = useWords();
   const [query, setQuery] = useState(startWith);
   const places = useMemo(() => findPlaces(query), [query]);
   return (
-    <Drawer tall title={title} onClose={onClose}>
+    <>
       <Gutter>
         <SearchField
           autoFocus
@@ -51,6 +51,14 @@ export function PlaceDrawer({ title, chosenId, startWith = '', onPick, onClose }
           />
         )}
       />
+    </>
+  );
+}
+
+export function PlaceDrawer({ title, ...picker }: Props & { title: string }) {
+  return (
+    <Drawer tall title={title} onClose={picker.onClose}>
+      <PlacePicker {...picker} />
     </Drawer>
   );
 }

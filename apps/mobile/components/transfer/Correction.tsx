@@ -1,7 +1,7 @@
 import { correctableFields, type Field, type Fields, parseGender, type SharedProblem } from '@saju/intake';
 import { parseCalendar, splitCell, withoutCalendar } from '@saju/intake/typed';
 import { useState } from 'react';
-import { PlaceDrawer } from '@/components/entry/PlaceDrawer';
+import { PlacePicker } from '@/components/entry/PlaceDrawer';
 import { Button } from '@/components/ui/Button';
 import { Drawer } from '@/components/ui/Drawer';
 import { Field as Labelled } from '@/components/ui/Field';
@@ -107,20 +107,18 @@ export function Correction(props: Props) {
   const { title, shared, onCorrect, onClose } = props;
   // One name may be several places, so several people's birthplace is not chosen at once unasked.
   const [choosesForAll, setChoosesForAll] = useState(false);
-  if (shared.first.field === 'place' && (shared.onePerson || choosesForAll)) {
-    return (
-      <PlaceDrawer
-        title={title}
-        chosenId=""
-        startWith={shared.first.cause.code === 'whichPlace' ? shared.first.fields.place : undefined}
-        onPick={(place) => onCorrect({ place: `${place[t.language]} (${regionName(t, place)})` })}
-        onClose={onClose}
-      />
-    );
-  }
+  const choosing = shared.first.field === 'place' && (shared.onePerson || choosesForAll);
   return (
-    <Drawer title={title} onClose={onClose}>
-      <CorrectionForm key={shared.first.row} {...props} onChoosePlace={() => setChoosesForAll(true)} />
+    <Drawer tall={choosing} title={title} onClose={onClose}>
+      {choosing ? (
+        <PlacePicker
+          startWith={shared.first.cause.code === 'whichPlace' ? shared.first.fields.place : undefined}
+          onPick={(place) => onCorrect({ place: `${place[t.language]} (${regionName(t, place)})` })}
+          onClose={onClose}
+        />
+      ) : (
+        <CorrectionForm key={shared.first.row} {...props} onChoosePlace={() => setChoosesForAll(true)} />
+      )}
     </Drawer>
   );
 }

@@ -114,12 +114,26 @@ export function ImportPreview({ work, picked }: { work: Import; picked: Choices 
   const hasCorrections = choices.corrections.size > 0 && choices.corrections !== picked.corrections;
   useLeaveGuard(hasCorrections, (proceed) => setLeaving({ proceed }));
   const askingFirst = (proceed: () => void) => (hasCorrections ? setLeaving({ proceed }) : proceed());
+  const question = leaving && (
+    <Drawer title={t.transfer.leaveTitle} onClose={stay}>
+      <Confirm
+        detail={t.transfer.leaveDetail}
+        action={t.transfer.leave}
+        onConfirm={() => {
+          stay();
+          leaving.proceed();
+        }}
+        onCancel={stay}
+      />
+    </Drawer>
+  );
 
   if (!preview) {
     const progress = query.error ? undefined : { title: t.transfer.checking, done, cancel: work.putAway };
     return (
       <ImportFrame job={work.job} progress={progress} action={null}>
         <Pending of={query} />
+        {question}
       </ImportFrame>
     );
   }
@@ -154,19 +168,7 @@ export function ImportPreview({ work, picked }: { work: Import; picked: Choices 
       <UnsurePeople {...said} defaults={defaults} />
       <Differences differences={preview.differences} taken={taken} onChange={take} />
       <Columns spreadsheet={choices.spreadsheet} onChange={(spreadsheet) => change({ spreadsheet })} />
-      {leaving && (
-        <Drawer title={t.transfer.leaveTitle} onClose={stay}>
-          <Confirm
-            detail={t.transfer.leaveDetail}
-            action={t.transfer.leave}
-            onConfirm={() => {
-              stay();
-              leaving.proceed();
-            }}
-            onCancel={stay}
-          />
-        </Drawer>
-      )}
+      {question}
     </ImportFrame>
   );
 }
