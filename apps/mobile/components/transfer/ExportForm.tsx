@@ -9,7 +9,7 @@ import { ProgressBar } from './ProgressBar';
 /** The word before an export, and its progress. */
 export function ExportForm() {
   const t = useWords();
-  const { job, start } = useExport();
+  const { job, start, parts, sendPart } = useExport();
   return (
     <Scroll>
       <Text tone="secondary">{t.transfer.exportDetail}</Text>
@@ -17,6 +17,18 @@ export function ExportForm() {
       {job.problem && <Notice kind="error" text={job.problem} />}
       {job.progress ? (
         <ProgressBar {...job.progress} />
+      ) : parts.length > 0 ? (
+        <>
+          <Text>{t.transfer.exportInParts}</Text>
+          {parts.map((_, index) => (
+            <Button
+              key={index}
+              icon="share-outline"
+              label={t.transfer.exportPart(index + 1, parts.length)}
+              onPress={() => sendPart(index)}
+            />
+          ))}
+        </>
       ) : (
         <Button icon="share-outline" label={t.transfer.exportAction} onPress={start} />
       )}

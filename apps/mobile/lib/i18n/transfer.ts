@@ -317,5 +317,13 @@ export const transfer = {
     '나만 보는 상담 메모와 전화번호가 암호 없이 담깁니다. 안전한 곳에만 보관해 주세요.',
     'It holds your private notes and phone numbers, with no password. Keep it somewhere safe.',
   ),
+  exportInParts: both(
+    '기록이 많아 여러 파일로 나눴습니다. 하나씩 눌러 모두 보관해 주세요.',
+    'The records fill several files. Tap each in turn, and keep them all.',
+  ),
+  exportPart: both(
+    (number: number, count: number) => `파일 ${number} / ${count}`,
+    (number, count) => `File ${number} / ${count}`,
+  ),
   exportAction: both('내보내기', 'Export'),
 };

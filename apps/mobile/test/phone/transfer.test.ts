@@ -66,3 +66,21 @@ test('export: the workbook goes to the share sheet from where exports are cleare
   clearExports();
   expect(new File(uri).exists).toBe(false);
 });
+
+test('export: each of several workbooks waits for its own tap', async () => {
+  const backup = jest.requireActual('../../../../packages/intake/src/backup/write-backup');
+  jest.spyOn(backup, 'writeBackupInParts').mockResolvedValueOnce([Uint8Array.of(1), Uint8Array.of(2)]);
+  await act(async () => router.dismissTo('/more'));
+  await tap(/Export to a spreadsheet/);
+  await tap('Export');
+  await see(/several files/);
+  expect(shareAsync).not.toHaveBeenCalled();
+
+  await tap('File 2 / 2');
+  await tap('File 1 / 2');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(2));
+  expect(shareAsync.mock.calls.map(([uri]) => [uri.slice(-9), ...readFileSync(fileURLToPath(uri))])).toEqual([
+    ['2of2.xlsx', 2],
+    ['1of2.xlsx', 1],
+  ]);
+});
