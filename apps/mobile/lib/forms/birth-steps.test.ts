@@ -65,3 +65,16 @@ test('a step into the 子 hour keeps the birthday, though the sun is still on th
   expect(next.fields).toMatchObject({ solarBirthDate: '1987-08-04', namedHour: 0 });
   expect(dayAndHour(next)).toBe('乙酉 丙子');
 });
+
+test('where the day turns at midnight, that step is into the late 子 hour of the day before, and then the birthday', () => {
+  const school = { correction: 'trueSolar', ratHour: 'sameDay', startingAge: 'exact' };
+  const start = born('1987-08-04', '00:30', { school });
+  const births = [start, ...walk(start, 1, 3)];
+  expect(births.map((birth) => `${birth.fields.solarBirthDate} ${dayAndHour(birth)}`)).toEqual([
+    '1987-08-04 甲申 乙亥',
+    '1987-08-03 甲申 丙子',
+    '1987-08-04 乙酉 丙子',
+    '1987-08-04 乙酉 丁丑',
+  ]);
+  expect(stepHour(births[1], -1, '00:30').fields).toEqual(start.fields);
+});
