@@ -1,10 +1,11 @@
 import { highlight, snippetOf, type Highlighted, type Range } from '@/lib/search/highlight';
 import { typedPatterns, unfinishedPatterns } from '@/lib/search/hangul';
-import { termsOf, type Term } from '@/lib/search/terms';
+import type { Term } from '@/lib/search/terms';
 import { CLIENT_ORDERS, CLIENT_ROW, clientRowParams, type ClientRow } from '../clients/client-list';
 import type { Database } from '../connection/database';
 import { pageOf, paging, type Page } from '../reading/page';
 import { decode } from '../reading/decode';
+import { readTerms } from './addressed';
 import { anyOf, type Bind, binder, byLunarDate, byName, byPhone, ofClient } from './conditions';
 import { isNarrowed, unlessAborted, type SearchRequest } from './request';
 import { countRows } from '../reading/count';
@@ -59,7 +60,7 @@ export async function searchClients(
   query: string,
   request: SearchRequest = {},
 ): Promise<Page<ClientHit>> {
-  const terms = termsOf(query);
+  const terms = await readTerms(db, query, request);
   if (query.trim() ? terms.length === 0 : !isNarrowed(request)) return { items: [], next: null };
   const exact = await readMatches(db, terms, false, request);
   const unfinished = exact.length === 0 && /[가-힣]$/.test(terms.at(-1)?.text ?? '');
@@ -82,6 +83,6 @@ export async function searchClients(
 /** How many `searchClients` finds in all. `unfinished` is that of its hits. */
 export async function countFoundClients(db: Database, query: string, unfinished: boolean, request: SearchRequest = {}) {
   const { bind, bound } = binder();
-  const from = matching(termsOf(query), unfinished, request, bind);
+  const from = matching(await readTerms(db, query, request), unfinished, request, bind);
   return unlessAborted(db, request, (sql) => countRows(sql, from, bound));
 }

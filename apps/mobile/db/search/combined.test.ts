@@ -103,6 +103,26 @@ describe.each([true, false])('words combine, with the index: %s', (hasFts5) => {
     ]),
   );
 
+  test('a title or particle after a name is passed over, and a name or word that ends so stays whole', async () => {
+    for (const name of ['이하', '이하님', '박지', '박지은', '고양희']) ids[name] = (await addClient(db, { name })).id;
+    await addSession(db, { id: ids.이하 }, { topic: '고양이와 선생님' });
+    await addSession(db, { id: ids.이하 }, { topic: '고양시의 선생' });
+    const titled = ['김민지님', '김민지 님', '민지씨', '김민지 고객님', '김민지고객님께', '김민지의', '민지가'];
+    await table([
+      ...titled.map((query) => [query, 'namesake minji', '']),
+      ['김민지님 이사', '', '봄 이사'],
+      ['분당 민지 씨는', '', '봄 이사'],
+      ['김수진님', 'sujin', '전학'],
+      ['이하님', '이하님', ''],
+      ['이하님은', '이하님', ''],
+      ['박지은', '박지은', ''],
+      ['지은이가', '박지은', ''],
+      ['고양이', '', '고양이와 선생님'],
+      ['선생님', '', '고양이와 선생님'],
+    ])();
+    expect(await countFoundClients(db, '김민지님', false)).toBe(2);
+  });
+
   test('신년 is the New Year, and finds nobody for being born in a 申 year', async () => {
     ids.monkey = (await addClient(db, { name: '손오공', solarBirthDate: '1992-06-01' })).id;
     await addSession(db, { id: ids.minji }, { topic: '신년운세' });
@@ -285,7 +305,11 @@ test('for any words and chips, the index, the scan and a plain reading of the ru
     }
     sessions.sort((one, other) => other.year - one.year);
 
-    for (const { words, gender, year } of all) {
+    // Of these syllables, 가 is a particle.
+    const endsAName = (part) => clients.some(({ name }) => name.endsWith(part));
+    const meant = (one) => (/..가$/.test(one) && !endsAName(one) && endsAName(one.slice(0, 2)) ? one.slice(0, 2) : one);
+    for (const { words: typed, gender, year } of all) {
+      const words = typed.map(meant);
       const expected = sessions.filter(
         ({ client, note, ...session }) =>
           [...new Set(words)].join('').length >= 2 &&
@@ -296,15 +320,15 @@ test('for any words and chips, the index, the scan and a plain reading of the ru
       );
       const narrowing = { gender, span: year && spanOf({ year }, '2026-01-01') };
       const find = (hasPairIndex) =>
-        readAll((page) => searchSessions({ ...db, hasPairIndex }, words.join(' '), { ...page, ...narrowing }));
+        readAll((page) => searchSessions({ ...db, hasPairIndex }, typed.join(' '), { ...page, ...narrowing }));
       const found = await find(true);
       expect(found).toEqual(await find(false));
       expect(found.map(({ id }) => id)).toEqual(expected.map(({ id }) => id));
       const inParts = [];
       for (const part of ['theirs', 'mentions']) {
         const request = { ...narrowing, part };
-        const hits = await readAll((page) => searchSessions(db, words.join(' '), { ...page, ...request }));
-        expect(await countFoundSessions(db, words.join(' '), request)).toBe(hits.length);
+        const hits = await readAll((page) => searchSessions(db, typed.join(' '), { ...page, ...request }));
+        expect(await countFoundSessions(db, typed.join(' '), request)).toBe(hits.length);
         inParts.push(...hits.map(({ id }) => id));
       }
       expect(inParts.sort()).toEqual(expected.map(({ id }) => id).sort());

@@ -1,11 +1,12 @@
 // Which sessions a query matches, and the way through them that lets other work in between.
 import { countCodePoints } from '@saju/records';
 import { foldName } from '@/lib/search/fold';
-import { type Term, termsOf } from '@/lib/search/terms';
+import type { Term } from '@/lib/search/terms';
 import type { Sql } from '../connection/connection';
 import type { Database } from '../connection/database';
 import { type Cursor, paging } from '../reading/page';
 import { NEWEST_FIRST } from '../sessions/session-lists';
+import { readTerms } from './addressed';
 import { anyOf, type Bind, binder, bySign, holding, ofClient } from './conditions';
 import { findCandidates, MOST_CANDIDATES, type Sought } from './pair-index';
 import { isNarrowed, type SearchRequest, unlessAborted } from './request';
@@ -52,7 +53,7 @@ async function withClients(sql: Sql, terms: Term[]): Promise<Plan> {
 
 /** Undefined if nothing can match. A word that stands alone must be in the text, whomever it names. */
 export async function planOf(db: Database, query: string, request: SessionSearch): Promise<Plan | undefined> {
-  const terms = termsOf(query);
+  const terms = await readTerms(db, query, request);
   const length = countCodePoints(terms.map(({ text }) => text).join(''));
   if (query.trim() ? length < SHORTEST_QUERY : !isNarrowed(request)) return;
   const plan: Plan =
