@@ -23,6 +23,7 @@ export async function deleteRecords(tx: Transaction, kind: RecordKind, ids: stri
     [...grandchildren, ...children, ...doomed].map((change) =>
       withTimes({ ...change, life: { ...stampAfter(change), saw: change.stamps } }),
     ),
+    { timesOnly: true },
   );
   tx.changed('purge');
 }

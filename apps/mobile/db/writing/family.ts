@@ -15,13 +15,13 @@ export async function readChildren(tx: Transaction, kind: RecordKind, ids: strin
 }
 
 /** Writes the changes, and queues them for the server. */
-export async function queueChanges(tx: Transaction, changes: Change[]): Promise<void> {
+export async function queueChanges(tx: Transaction, changes: Change[], { timesOnly = false } = {}): Promise<void> {
   for (const kind of RECORD_KINDS) {
     await writeChanges(
       tx,
       kind,
       changes.filter((change) => change.kind === kind),
-      { queue: true },
+      { queue: true, timesOnly },
     );
   }
   await writeUnread(

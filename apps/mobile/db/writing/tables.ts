@@ -48,6 +48,13 @@ export async function readRecords<Kind extends RecordKind>(
   return decode<Records[RecordKind]>(rows) as Records[Kind][];
 }
 
+/** Parents count their children, and children are hidden with their parents. */
+const withRelatives = (kind: RecordKind) => [
+  kind,
+  ...Object.values(describe(kind).parents),
+  ...childrenOf(kind).map((child) => child.kind),
+];
+
 /** Inserts or replaces any number of records in one statement. */
 export async function writeRecords<Kind extends RecordKind>(tx: Transaction, kind: Kind, records: Records[Kind][]) {
   if (records.length === 0) return;
@@ -68,8 +75,18 @@ export async function writeRecords<Kind extends RecordKind>(tx: Transaction, kin
      ON CONFLICT (id) DO UPDATE SET ${updates.join(', ')}`,
     { rows: JSON.stringify(rows) },
   );
-  // Parents count their children, and children are hidden with their parents.
-  tx.changed(kind, ...Object.values(describe(kind).parents), ...childrenOf(kind).map((child) => child.kind));
+  tx.changed(...withRelatives(kind));
+}
+
+/** Of stored records, writes only when they were changed and deleted. */
+export async function writeTimes<Kind extends RecordKind>(tx: Transaction, kind: Kind, records: Records[Kind][]) {
+  const rows = records.map((record) => [idOf(kind, record), record.updatedAt, record.deletedAt]);
+  await tx.run(
+    `UPDATE ${tableOf(kind)} SET updatedAt = value ->> 1, deletedAt = value ->> 2
+     FROM json_each($rows) WHERE ${tableOf(kind)}.id = value ->> 0`,
+    { rows: JSON.stringify(rows) },
+  );
+  tx.changed(...withRelatives(kind));
 }
 
 /** The records of one kind, deleted ones aside, whose `column` names one of these parents. */

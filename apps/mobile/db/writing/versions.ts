@@ -15,7 +15,7 @@ import {
 import type { Transaction } from '../connection/database';
 import { checked } from '../connection/failure';
 import { decode } from '../reading/decode';
-import { AMONG_IDS, readRecords, writeRecords, type Reader } from './tables';
+import { AMONG_IDS, readRecords, writeRecords, writeTimes, type Reader } from './tables';
 
 /** The kind under which `versions` holds a change that this release cannot read: by its key, whole, as its envelope. */
 export const UNREAD = 'unread';
@@ -83,6 +83,8 @@ type Write = {
   queue?: boolean;
   /** Their content, where the caller has it already. */
   contents?: Map<Change, object>;
+  /** Their content is as it is stored, so it is not written again. */
+  timesOnly?: boolean;
 };
 
 /** Writes changes of one kind. */
@@ -90,13 +92,13 @@ export async function writeChanges<Kind extends RecordKind>(
   tx: Transaction,
   kind: Kind,
   changes: Change[],
-  { queue = false, contents }: Write = {},
+  { queue = false, contents, timesOnly }: Write = {},
 ): Promise<void> {
   if (changes.length === 0) return;
   const records = changes.map(
     (change) => change.stamps && ((contents?.get(change) as Records[Kind] | undefined) ?? contentOf(kind, change)),
   );
-  await writeRecords(
+  await (timesOnly ? writeTimes : writeRecords)(
     tx,
     kind,
     records.filter((record) => record !== undefined),
