@@ -15,6 +15,7 @@ import {
   OTHERS,
   PLACE_LABEL,
   SELF,
+  SHORT_NAME,
   WOMEN,
   WORD_END,
 } from './words';
@@ -179,5 +180,8 @@ export function findPieces(scan: Scan): { sender?: Piece } {
     `${A_WORD}${FULL_NAME}(?:(?=님|씨|이?라고)|${WORD_END})(?! ?(?:선생|원장|소개))${NO_PARTICLE}`,
     introduced,
   );
+  // Two syllables are too easily a word, so they count only as a field: with no other word on either side.
+  const gap = '[^가-힣a-z\\n]{0,6}';
+  scan.take('name', `(?<=(?:^|${TAKEN})${gap})${SHORT_NAME}(?=${COPULA}|${gap}(?:$|${TAKEN}))`);
   return { sender };
 }

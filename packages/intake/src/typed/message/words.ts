@@ -76,4 +76,8 @@ const NOT_NAMES = anyOf(
 
 /** A surname and two syllables that given names are made of. */
 export const FULL_NAME = `(?!${NOT_NAMES})${SURNAME}${GIVEN}{2}`;
+/** A common surname and one syllable that is a given name by itself. Everyday words of that shape are left out. */
+export const SHORT_NAME =
+  `(?!${anyOf('이[건민별율] 조[건율찬] 정[결찬] 강[건철] 안건 서민 송별 오찬 한철')})` +
+  '[김이박최정강조윤장임한오서신권황안송류홍허][건결겸균민별봄빈솔슬웅욱율준찬철혁현훈휘]';
 export const GIVEN_NAME = new RegExp(`^${GIVEN}{2}$`);
