@@ -264,6 +264,29 @@ test('notes without a client stand whole on a worksheet of their own, which an i
   expect([causes(back), stored(back)]).toEqual([[], stored(without)]);
 });
 
+test('unsettled conflicts stand on a worksheet of their own, which an import passes over', async () => {
+  const [{ id: clientId, name }] = SMALL.clients;
+  const birth = { calendarInput: 'lunar', solarBirthDate: '1990-05-05', birthTime: '14:30', repeatedHour: null };
+  const rivals = [
+    { standingNote: '용신 水\n2019 결혼' },
+    { memo: '단골\n소개' },
+    { phone: '010-0000-9999' },
+    { ...birth, placeId: 'busan', longitude: 129.08 },
+  ].map((lost) => ({ clientId, lost, updatedAt: '2026-03-01T01:00:00.000Z' }));
+  const bytes = await writeBackup({ ...SMALL, rivals }, 'en');
+  const rows = utils.sheet_to_json(readWithSheetJs(bytes).Sheets['Unsettled conflicts']);
+  expect(rows).toMatchObject(
+    [
+      'Standing note: 용신 水\n2019 결혼',
+      'Tags: 단골\n소개',
+      'Phone: 010-0000-9999',
+      'Calendar: lunar\nBirth date: 1990-04-11\nBirth time: 14:30\nBirthplace: Busan\nLongitude: 129.08',
+    ].map((Text) => ({ Name: name, Text })),
+  );
+  const [back, without] = [await read(bytes), await read(await writeBackup(SMALL, 'en'))];
+  expect([causes(back), stored(back)]).toEqual([[], stored(without)]);
+});
+
 test('another reader finds only text, in cells within the limit of Excel', async () => {
   const { Sheets, SheetNames } = readWithSheetJs(await writeBackup(SMALL, 'en'), { dense: true, cellNF: true });
   expect(SheetNames).toEqual(['Clients', 'Sessions', 'Groups', 'Phrases', 'Settings']);

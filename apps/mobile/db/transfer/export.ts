@@ -38,6 +38,11 @@ export async function readPractice(db: Database, pace: Pace): Promise<Practice> 
         last,
       ),
       phrases: await read('phrase', 'SELECT id FROM phrases WHERE deletedAt IS NULL ORDER BY createdAt, id', last),
+      rivals: await read(
+        'rival',
+        `SELECT rivals.id FROM rivals ${OF_SHOWN_CLIENT} WHERE rivals.deletedAt IS NULL ORDER BY ${BY_CLIENT}, rivals.id`,
+        last,
+      ),
       settings,
       orphans: await listOrphans(sql),
     };

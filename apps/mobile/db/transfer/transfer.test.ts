@@ -9,6 +9,7 @@ import { changeClient, deleteClient } from '../clients/clients';
 import { saveGroup } from '../groups/groups';
 import { setMember } from '../groups/members';
 import { changeSession } from '../sessions/sessions';
+import { settleRival } from '../sync/rivals';
 import { getLastImport, undoImport } from './undo';
 
 const FLAT_30 = { correction: 'flat30', ratHour: 'nextDay', startingAge: 'exact' };
@@ -22,7 +23,7 @@ const FILE = [
 const BIRTH = { name: '성춘향', gender: 'F', solarBirthDate: '1987-07-15', birthTime: '10:00' };
 
 const importFile = (db, file, options) => importLines(db, Array.isArray(file) ? [HEADER, ...file] : file, options);
-const recordsOf = ({ settings, ...records }) => Object.values(records);
+const recordsOf = ({ settings, rivals, ...records }) => Object.values(records);
 
 let db;
 beforeEach(async () => void (db = await openTestDatabase()));
@@ -167,6 +168,17 @@ describe('an export', () => {
     expect(contents(await all(empty))).toEqual(contents(practice));
     await undoImport(empty, unpaced);
     expect(contents(await all(empty))).toEqual([[], [], [], [], [], []]);
+  });
+
+  test('holds what lost to another device, until that is settled', async () => {
+    const { one, two, client, syncAll } = await twoDevices();
+    await changeClient(one.db, client.id, { standingNote: '진 것' });
+    await changeClient(two.db, client.id, { standingNote: '이긴 것' });
+    await syncAll();
+    const { rivals } = await all(one.db);
+    expect(rivals).toMatchObject([{ clientId: client.id, lost: { standingNote: '진 것' } }]);
+    await settleRival(one.db, rivals[0]);
+    expect((await all(one.db)).rivals).toEqual([]);
   });
 
   test('gives its own account back what was deleted since, and doubles nothing', async () => {

@@ -102,6 +102,12 @@ export const ORPHANS = {
   columns: { name, visitDate: SESSIONS.visitDate, note: SESSIONS.note },
 };
 
+/** Likewise: a value that lost to another device's is a question to settle, and no record of the practice. */
+export const CONFLICTS = {
+  title: { ko: '서로 다르게 저장된 것', en: 'Unsettled conflicts' },
+  columns: { name, visitDate: column('저장 일시', 'Saved', 28), note: PHRASES.note },
+};
+
 export type WorksheetKind = keyof typeof WORKSHEETS;
 export type Cells<Kind extends WorksheetKind> = Record<keyof (typeof WORKSHEETS)[Kind]['columns'], string>;
 

@@ -1,17 +1,38 @@
-import type { Client, Group, GroupMember, Phrase, RecordKind, Records, Session } from '@saju/records';
+import {
+  type Client,
+  type Group,
+  type GroupMember,
+  lunarFields,
+  type Phrase,
+  type RecordKind,
+  type Records,
+  type Rival,
+  type Session,
+} from '@saju/records';
 import { FileRefusal } from '../files/limits';
 import { LONGEST_CELL, type TableToWrite, writeXlsx } from '../files/write-xlsx';
 import { pillarsText } from '../tables/cell-values';
 import { eachPaced, type Pace, stretch, UNPACED } from '../pace';
 import { namedHourText } from '../typed';
-import { type Cells, type Language, ORPHANS, RELATIONS_IN_KOREAN, type WorksheetKind, WORKSHEETS } from './columns';
+import {
+  type Cells,
+  CONFLICTS,
+  type Language,
+  ORPHANS,
+  RELATIONS_IN_KOREAN,
+  type WorksheetKind,
+  WORKSHEETS,
+} from './columns';
 import { instantText } from './instants';
 import { placeText, schoolText, type Settings, settingsCells } from './settings';
 
-/** A rival is a question between this account's devices, and no record of the practice. */
+/** Text that is written to be read by eye. */
+type Aside = { name: string | null; at: string; text: string };
+
 export type Practice = { [Kind in Exclude<RecordKind, 'rival'> as `${Kind}s`]: Records[Kind][] } & {
   settings?: Settings;
-  orphans?: { name: string | null; at: string; text: string }[];
+  orphans?: Aside[];
+  rivals?: Rival[];
 };
 
 const WORDS = {
@@ -103,10 +124,22 @@ function phraseCells(phrase: Phrase, language: Language): Cells<'phrases'> {
   };
 }
 
+const BIRTH_CELLS = ['calendar', 'birthDate', 'birthTime', 'repeatedHour', 'place', 'longitude'] as const;
+
+/** What lost, under the headers that it would have among the clients. */
+function lostText({ lost }: Rival, client: Client, language: Language): string {
+  const { columns } = WORKSHEETS.clients;
+  if ('standingNote' in lost) return `${columns.note[language]}: ${lost.standingNote}`;
+  const other = { ...client, ...lost };
+  const cells = clientCells({ ...other, ...lunarFields(other.solarBirthDate) }, language);
+  const fields = 'placeId' in lost ? BIRTH_CELLS : (['phone' in lost ? 'phone' : 'tags'] as const);
+  return fields.flatMap((field) => (cells[field] ? `${columns[field][language]}: ${cells[field]}` : [])).join('\n');
+}
+
 /** A note's texts stand together, so it goes on in as many rows as it needs. */
-function orphanRows({ name, at, text }: NonNullable<Practice['orphans']>[number]): string[][] {
+function asideRows({ name, at, text }: Aside): string[][] {
   const [note, rest] = inTwoCells(text);
-  return [[name ?? '', instantText(at), note], ...(rest ? orphanRows({ name, at, text: rest }) : [])];
+  return [[name ?? '', instantText(at), note], ...(rest ? asideRows({ name, at, text: rest }) : [])];
 }
 
 const headOf = ({ title, columns }: typeof ORPHANS | (typeof WORKSHEETS)[WorksheetKind], language: Language) => ({
@@ -137,7 +170,7 @@ export async function writeBackup(practice: Practice, language: Language, pace: 
     const members = practice.members.filter(({ groupId }) => groupId === group.id);
     return (members.length > 0 ? members : [undefined]).map((member) => ({ group, member }));
   });
-  const tables: Record<keyof Omit<Practice, 'members' | 'orphans'>, TableToWrite> = {
+  const tables: Record<keyof Omit<Practice, 'members' | 'orphans' | 'rivals'>, TableToWrite> = {
     clients: await table('clients', practice.clients, (client) => clientCells(client, language)),
     sessions: await table('sessions', practice.sessions, (session) => sessionCells(session, nameOf(session), language)),
     groups: await table('groups', memberships, ({ group, member }) =>
@@ -148,9 +181,16 @@ export async function writeBackup(practice: Practice, language: Language, pace: 
       settingsCells(each, language),
     ),
   };
-  const rows = practice.orphans?.flatMap(orphanRows) ?? [];
-  const orphans = rows.length > 0 ? [{ ...headOf(ORPHANS, language), rows }] : [];
-  return writeXlsx([...Object.values(tables), ...orphans], pace);
+  const conflicts = practice.rivals?.flatMap((rival) => {
+    const client = practice.clients.find(({ id }) => id === rival.clientId);
+    return client ? { name: client.name, at: rival.updatedAt, text: lostText(rival, client, language) } : [];
+  });
+  const aside = (layout: typeof ORPHANS, notes: Aside[] = []) =>
+    notes.length > 0 ? [{ ...headOf(layout, language), rows: notes.flatMap(asideRows) }] : [];
+  return writeXlsx(
+    [...Object.values(tables), ...aside(ORPHANS, practice.orphans), ...aside(CONFLICTS, conflicts)],
+    pace,
+  );
 }
 
 function partOf(practice: Practice, clients: Client[]): Practice {
