@@ -85,6 +85,15 @@ test('unsaved: a planned birth is read up to 2100, and the form says how to type
   await expect(phone.button('Save as client')).toHaveCount(0);
 });
 
+test('unsaved: Add chart on a day to come offers to read it, and finds fault only at Save', async ({ phone }) => {
+  await phone.signIn();
+  await phone.open('/client/new?date=2099-03-01');
+  await expect(phone.screen).toContainText('This is still to come. Tap the chart above to read it without saving.');
+  await expect(phone.screen).not.toContainText('cannot be saved');
+  await phone.tap('Save');
+  await expect(phone.screen).toContainText('A birth in the future cannot be saved.');
+});
+
 test('unsaved: its address alone leads to an empty form', async ({ phone }) => {
   await phone.signIn();
   await phone.open('/unsaved?form=none');

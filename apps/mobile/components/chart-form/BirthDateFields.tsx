@@ -47,15 +47,18 @@ export function BirthDateField({ form }: { form: ClientForm }) {
   const t = useWords();
   const { values, birth } = form.person;
   const field = useTextField(form, 'date', values.timeUnknown ? undefined : 'time');
+  // A day to come is read here too, and is a fault only once a save is asked for.
+  const onlyRead = field.error === t.form.future && !form.submitted;
   return (
     <TypedField
       mode="date"
       onKeyboardSwap={() => form.focus('date')}
       label={t.form.date}
-      hint={birth.dateHint}
+      hint={onlyRead ? t.form.futureToRead : birth.dateHint}
       pickFrom={values.calendar === 'solar' ? (birth.preview?.fields.solarBirthDate ?? PICKER_START) : undefined}
       onPick={(date) => form.change({ date, calendar: 'solar' })}
       {...field}
+      error={onlyRead ? undefined : field.error}
     />
   );
 }

@@ -110,6 +110,10 @@ export const form = {
     (year) => `Read as ${year}. For ${year + 100}, type all four digits of the year.`,
   ),
   future: both('아직 오지 않은 생년월일시는 저장할 수 없습니다.', 'A birth in the future cannot be saved.'),
+  futureToRead: both(
+    '아직 오지 않은 때입니다. 위의 명식을 누르면 저장하지 않고 볼 수 있습니다.',
+    'This is still to come. Tap the chart above to read it without saving.',
+  ),
   afterDate: both(
     '날짜 뒤의 글을 시각으로 읽을 수 없습니다. 고치거나 지워 주세요.',
     'What follows the date is not a time. Correct or remove it.',
