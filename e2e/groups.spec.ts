@@ -357,6 +357,16 @@ test('family: a child’s relatives join her mother’s group, picked or typed, 
   expect([await account.records('client'), await account.records('group')].map((all) => all.length)).toEqual([4, 1]);
 });
 
+test('family: a relation that is chosen before the client is not asked again', async ({ phone }) => {
+  const account = await phone.signIn(rat, horse);
+  await addFamilyTo(phone, '쥐띠');
+  await phone.choose('Spouse');
+  await phone.tap('Choose a client');
+  await pick(phone, '말띠');
+  await expect(listedMembers(phone)).toHaveText([/쥐띠Self/, /말띠Spouse/]);
+  await expect.poll(() => account.records('member')).toHaveLength(2);
+});
+
 test('family: the self of an unrelated group begins a new family, unless that group is chosen', async ({ phone }) => {
   await phone.signIn(rat, horse, headedBy('동업', [rat, horse], 'other'));
   const groups = await addFamilyTo(phone, '쥐띠');
@@ -405,8 +415,12 @@ test('compare: a partner who is no client yet is added from the picker, and Comp
   const account = await phone.signIn(rat);
   await phone.open(`/compatibility?client=${rat.record.id}`);
   await phone.tap('Choose a client');
+  await phone.drawer.getByRole('textbox').pressSequentially('말띠');
   await phone.tap('New chart');
-  await phone.fillChart({ name: '말띠', date: '900628' });
+  await expect(phone.field('Name')).toHaveValue('말띠');
+  await phone.choose('Female');
+  await phone.type('Birth date', '900628');
+  await phone.toggle('Unknown');
   await phone.tap('Save');
   await expect(phone.screen.getByTestId('compared')).toHaveText([/쥐띠/, /말띠/]);
   await expect(phone.screen.getByTestId('day-stems')).toContainText('stem combine');

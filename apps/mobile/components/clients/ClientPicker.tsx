@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { Pending } from '@/components/ui/Loaded';
@@ -9,8 +9,15 @@ import { type ClientRow, useClientList } from '@/store/clients/client-lists';
 import { useClientSearch } from '@/store/search/search';
 import { ClientItem } from './ClientItem';
 
+interface Props {
+  taken: string[];
+  onPick: (client: ClientRow) => void;
+  /** Stands under the list, and is given what was typed. */
+  footer?: (query: string) => ReactNode;
+}
+
 /** The body of a tall drawer in which one client is chosen, from those not yet `taken`. The latest come first. */
-export function ClientPicker({ taken, onPick }: { taken: string[]; onPick: (client: ClientRow) => void }) {
+export function ClientPicker({ taken, onPick, footer }: Props) {
   const t = useWords();
   const [query, setQuery] = useState('');
   const everyone = useClientList('recent');
@@ -30,6 +37,7 @@ export function ClientPicker({ taken, onPick }: { taken: string[]; onPick: (clie
         }
         row={(client) => <ClientItem client={client} showsVisit onPress={() => onPick(client)} />}
       />
+      {footer && <Gutter>{footer(query)}</Gutter>}
     </>
   );
 }

@@ -5,11 +5,11 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Loaded } from '@/components/ui/Loaded';
-import { Gutter, Screen } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
 import { Drawer } from '@/components/ui/Drawer';
 import { peopleOf, type Person } from '@/lib/compare/people';
-import { takeAdded } from '@/store/groups/added';
+import { handOn, takeAdded } from '@/store/groups/added';
 import { useWords } from '@/store/preferences';
 import { useClients } from '@/store/clients/clients';
 import { AlignedCharts } from './AlignedCharts';
@@ -38,7 +38,8 @@ export function CompareScreen({ title, prompt, most, children }: Props) {
     const added = takeAdded();
     if (added.length > 0) setIds([...new Set([...ids, ...added])]);
   });
-  function addChart() {
+  function addChart(query: string) {
+    handOn(query);
     setChoosing(false);
     router.push('/client/new?picking=1');
   }
@@ -61,10 +62,10 @@ export function CompareScreen({ title, prompt, most, children }: Props) {
               setIds([...ids, id]);
               setChoosing(false);
             }}
+            footer={(query) => (
+              <Button kind="secondary" icon="add" label={t.groups.newChart} onPress={() => addChart(query)} />
+            )}
           />
-          <Gutter>
-            <Button kind="secondary" icon="add" label={t.groups.newChart} onPress={addChart} />
-          </Gutter>
         </Drawer>
       )}
     </Screen>

@@ -59,7 +59,8 @@ function useFamilyChoice(clientId: string) {
 export function useJoining(given: JoiningParams): Joining | undefined {
   const t = useWords();
   const writes = useGroupWrites();
-  const [relation, setRelation] = useState<MemberRelation>('other');
+  const [chosen, setRelation] = useState<MemberRelation>();
+  const relation = chosen ?? 'other';
   const family = useFamilyChoice(given.family ?? '');
   const group: GroupToJoin = family?.group ?? { id: given.group ?? '' };
   const { self, memberIds } = useGroupToJoin(group);
@@ -93,7 +94,13 @@ export function useJoining(given: JoiningParams): Joining | undefined {
       return group.newName && joining.length === 0 ? goBack : onward;
     },
     picker: (onClose, leaveBy) => (
-      <MemberDrawer group={group} taken={memberIds} onClose={onClose} onJoined={() => leaveBy(onward)} />
+      <MemberDrawer
+        group={group}
+        joinAs={chosen}
+        taken={memberIds}
+        onClose={onClose}
+        onJoined={() => leaveBy(onward)}
+      />
     ),
   };
 }

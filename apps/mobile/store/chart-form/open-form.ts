@@ -16,6 +16,7 @@ export interface FormSubject {
   key: string;
   edited?: OpenedClient;
   date?: string;
+  name?: string;
 }
 
 /** What the form's screens tell each other. None of it is saved. */
@@ -59,12 +60,12 @@ const masked = (entry: ClientEntry) => ({
 });
 
 /** A fresh form, or the one for this job that was dropped with something typed in it. */
-export function useOpenForm({ key, edited, date }: FormSubject) {
+export function useOpenForm({ key, edited, date, name = '' }: FormSubject) {
   const t = useWords();
   const db = useDb();
   const { defaultPlaceId } = useProfile();
   const fresh = () => {
-    const start = edited ? entryOf(t, edited.client) : blankEntry(db.newId(), defaultPlaceId, date);
+    const start = edited ? entryOf(t, edited.client) : { ...blankEntry(db.newId(), defaultPlaceId, date), name };
     return { open: openForm(start, edited), restored: false };
   };
   const [{ open, restored }, setOpen] = useState(() => {

@@ -1,9 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import { ChartForm } from '@/components/chart-form/ChartForm';
 import { type JoiningParams, useJoining } from '@/components/groups/use-joining';
+import { soughtName } from '@/store/groups/added';
 
 function JoiningForm(params: JoiningParams) {
-  return <ChartForm subject={{ key: JSON.stringify(params) }} joining={useJoining(params)} />;
+  const name = params.picking && soughtName();
+  return <ChartForm subject={{ key: JSON.stringify(params), name }} joining={useJoining(params)} />;
 }
 
 export default function AddChartScreen() {
