@@ -8,6 +8,7 @@ import { useCovered } from '@/store/lock/lock';
 import { useWords } from '@/store/preferences';
 import { IconButton } from './IconButton';
 import { Rise } from './Rise';
+import { useKeepPinned } from './Screen';
 import { NOT_SCROLLING, RevealContext } from './Scroll';
 import { Row } from './Flex';
 import { Text } from './Text';
@@ -38,6 +39,7 @@ export function Drawer({ title, onClose, children, tall, menu }: Props) {
   const { desk } = useTheme();
   const width = Math.min(useWindowDimensions().width, desk && menu ? MENU_WIDTH : COLUMN_WIDTH);
   const covered = useCovered();
+  useKeepPinned();
   return (
     <Modal
       transparent

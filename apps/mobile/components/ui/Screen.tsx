@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, use, useState } from 'react';
+import { createContext, type ReactNode, use, useEffect, useReducer, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, space } from '@/lib/tokens';
@@ -43,9 +43,26 @@ export function Gutter({ children }: { children: ReactNode }) {
   return <View style={styles.gutter}>{children}</View>;
 }
 
+const CountDrawersContext = createContext<((by: number) => void) | null>(null);
+
 /** Stays in view above the scrolling body, unless that would leave no room to type in. */
 export function Pinned({ children }: { children: ReactNode }) {
-  return use(CrampedContext) ? null : <Gutter>{children}</Gutter>;
+  const [drawers, count] = useReducer((open: number, by: number) => open + by, 0);
+  if (use(CrampedContext) && drawers === 0) return null;
+  return (
+    <CountDrawersContext value={count}>
+      <Gutter>{children}</Gutter>
+    </CountDrawersContext>
+  );
+}
+
+/** A drawer's own keyboard must not take away the `Pinned` part that it was opened from, and so the drawer too. */
+export function useKeepPinned() {
+  const count = use(CountDrawersContext);
+  useEffect(() => {
+    count?.(1);
+    return () => count?.(-1);
+  }, [count]);
 }
 
 const styles = StyleSheet.create({

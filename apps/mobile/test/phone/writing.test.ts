@@ -1,4 +1,4 @@
-import { fireEventAsync } from 'expo-router/testing-library';
+import { fireEventAsync, screen } from 'expo-router/testing-library';
 import { TextInput } from 'react-native';
 import { labelled, signInAndAddClient, tap, type } from './app';
 
@@ -18,4 +18,18 @@ test('months go in at the caret that the phone reported, in a new input, and are
   await tap('Undo insert');
   expect(await given()).toBe('앞뒤');
   expect(setSelection).toHaveBeenLastCalledWith(1, 1);
+});
+
+test('on a small phone the chart gives way to the keyboard, but not while an event is typed in its drawer', async () => {
+  await signInAndAddClient();
+  await tap('New session');
+  await tap('Add event');
+  const field = /^What happened in/;
+  await labelled(field);
+  // The screen under the drawer makes room for the keyboard too.
+  const layout = { x: 0, y: 0, width: 320, height: 220 };
+  await fireEventAsync(screen.getByTestId('chart-strip'), 'layout', { nativeEvent: { layout } });
+  expect(screen.queryByLabelText(field)).not.toBeNull();
+  await tap('Close');
+  expect(screen.queryByTestId('chart-strip')).toBeNull();
 });
