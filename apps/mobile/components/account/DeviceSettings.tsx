@@ -1,37 +1,28 @@
 import { useState } from 'react';
 import { ListCard } from '@/components/ui/Card';
-import { Drawer } from '@/components/ui/Drawer';
+import { ChoiceDrawer } from '@/components/ui/ChoiceDrawer';
+import type { IconName } from '@/components/ui/Icon';
 import { MenuRow } from '@/components/ui/MenuRow';
-import { Scroll } from '@/components/ui/Scroll';
 import { LANGUAGES } from '@/lib/i18n';
 import { usePreferences, useWords } from '@/store/preferences';
 
-interface ChoicesProps<Value extends string> {
+interface Props<Value extends string> {
+  icon: IconName;
   title: string;
   values: Value[];
   labels: Record<Value, string>;
-  chosen: Value;
-  onChoose: (value: Value) => void;
-  onClose: () => void;
+  value: Value;
+  onChange: (value: Value) => void;
 }
 
-function Choices<Value extends string>({ title, values, labels, chosen, onChoose, onClose }: ChoicesProps<Value>) {
+function Setting<Value extends string>({ icon, values, labels, ...choice }: Props<Value>) {
+  const [open, setOpen] = useState(false);
+  const options = values.map((value) => ({ value, title: labels[value] }));
   return (
-    <Drawer title={title} onClose={onClose}>
-      <Scroll style={{ gap: 0 }}>
-        {values.map((value) => (
-          <MenuRow
-            key={value}
-            title={labels[value]}
-            selected={value === chosen}
-            onPress={() => {
-              onChoose(value);
-              onClose();
-            }}
-          />
-        ))}
-      </Scroll>
-    </Drawer>
+    <>
+      <MenuRow icon={icon} title={choice.title} detail={labels[choice.value]} onPress={() => setOpen(true)} />
+      {open && <ChoiceDrawer {...choice} options={options} onClose={() => setOpen(false)} />}
+    </>
   );
 }
 
@@ -39,60 +30,32 @@ function Choices<Value extends string>({ title, values, labels, chosen, onChoose
 export function DeviceSettings() {
   const words = useWords().account;
   const { language, scheme, textSize } = usePreferences();
-  const [open, setOpen] = useState<'language' | 'theme' | 'textSize'>();
-  const close = () => setOpen(undefined);
   return (
-    <>
-      <ListCard>
-        <MenuRow
-          icon="language-outline"
-          title={words.language}
-          detail={words.languages[language]}
-          onPress={() => setOpen('language')}
-        />
-        <MenuRow
-          icon="contrast-outline"
-          title={words.theme}
-          detail={words.themes[scheme]}
-          onPress={() => setOpen('theme')}
-        />
-        <MenuRow
-          icon="text"
-          title={words.textSize}
-          detail={words.textSizes[textSize]}
-          onPress={() => setOpen('textSize')}
-        />
-      </ListCard>
-      {open === 'language' && (
-        <Choices
-          title={words.language}
-          values={['system', ...LANGUAGES]}
-          labels={words.languages}
-          chosen={language}
-          onChoose={(value) => usePreferences.setState({ language: value })}
-          onClose={close}
-        />
-      )}
-      {open === 'theme' && (
-        <Choices
-          title={words.theme}
-          values={['system', 'light', 'dark']}
-          labels={words.themes}
-          chosen={scheme}
-          onChoose={(value) => usePreferences.setState({ scheme: value })}
-          onClose={close}
-        />
-      )}
-      {open === 'textSize' && (
-        <Choices
-          title={words.textSize}
-          values={['usual', 'large', 'larger', 'largest']}
-          labels={words.textSizes}
-          chosen={textSize}
-          onChoose={(value) => usePreferences.setState({ textSize: value })}
-          onClose={close}
-        />
-      )}
-    </>
+    <ListCard>
+      <Setting
+        icon="language-outline"
+        title={words.language}
+        values={['system', ...LANGUAGES]}
+        labels={words.languages}
+        value={language}
+        onChange={(value) => usePreferences.setState({ language: value })}
+      />
+      <Setting
+        icon="contrast-outline"
+        title={words.theme}
+        values={['system', 'light', 'dark']}
+        labels={words.themes}
+        value={scheme}
+        onChange={(value) => usePreferences.setState({ scheme: value })}
+      />
+      <Setting
+        icon="text"
+        title={words.textSize}
+        values={['usual', 'large', 'larger', 'largest']}
+        labels={words.textSizes}
+        value={textSize}
+        onChange={(value) => usePreferences.setState({ textSize: value })}
+      />
+    </ListCard>
   );
 }

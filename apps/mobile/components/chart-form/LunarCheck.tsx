@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { ChartPair } from '@/components/chart/ChartPair';
-import { DrawerFooter } from '@/components/school/DrawerFooter';
 import { Button } from '@/components/ui/Button';
 import { Drawer } from '@/components/ui/Drawer';
+import { DrawerFooter } from '@/components/ui/DrawerFooter';
 import { Column } from '@/components/ui/Flex';
 import { List } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';

@@ -1,6 +1,6 @@
 import { Button } from '@/components/ui/Button';
 import { Drawer } from '@/components/ui/Drawer';
-import { DrawerFooter } from '@/components/school/DrawerFooter';
+import { DrawerFooter } from '@/components/ui/DrawerFooter';
 import { Text } from '@/components/ui/Text';
 import { type NoteField, noteLabel } from '@/lib/forms/session-form';
 import { fillBlanks, type Filling, toPhrase } from '@/lib/phrases/blanks';

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { MiniChart } from '@/components/chart/MiniChart';
 import { Button } from '@/components/ui/Button';
 import { Drawer } from '@/components/ui/Drawer';
+import { DrawerFooter } from '@/components/ui/DrawerFooter';
 import { Scroll } from '@/components/ui/Scroll';
 import { Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/store/data/action';
 import { useWords } from '@/store/preferences';
-import { DrawerFooter } from './DrawerFooter';
 import { SchoolChoices } from './SchoolChoices';
 
 interface Props {

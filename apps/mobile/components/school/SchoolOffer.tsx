@@ -2,6 +2,7 @@ import { differingPositions, type School } from '@saju/engine';
 import { StyleSheet } from 'react-native';
 import { MiniChart } from '@/components/chart/MiniChart';
 import { Button } from '@/components/ui/Button';
+import { DrawerFooter } from '@/components/ui/DrawerFooter';
 import { Icon } from '@/components/ui/Icon';
 import { List } from '@/components/ui/List';
 import { Column, Row } from '@/components/ui/Flex';
@@ -11,7 +12,6 @@ import { space } from '@/lib/tokens';
 import { useAction } from '@/store/data/action';
 import { useWords } from '@/store/preferences';
 import { type SchoolChange, type SchoolEffect, useSchoolForAll } from '@/store/school/school';
-import { DrawerFooter } from './DrawerFooter';
 
 function Change({ name, solarBirthDate, before, after }: SchoolChange) {
   const t = useWords();

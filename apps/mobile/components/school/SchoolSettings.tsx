@@ -4,6 +4,7 @@ import { StarsRow } from '@/components/chart/StarsRow';
 import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Card';
 import { Drawer } from '@/components/ui/Drawer';
+import { DrawerFooter } from '@/components/ui/DrawerFooter';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Scroll } from '@/components/ui/Scroll';
 import { Text } from '@/components/ui/Text';
@@ -13,7 +14,6 @@ import { useProfile } from '@/store/shell/practice';
 import { useWords } from '@/store/preferences';
 import { useChangeProfile } from '@/store/account/profile';
 import { type SchoolEffect, useSchoolForAll } from '@/store/school/school';
-import { DrawerFooter } from './DrawerFooter';
 import { SchoolChoices } from './SchoolChoices';
 import { SchoolOffer } from './SchoolOffer';
 

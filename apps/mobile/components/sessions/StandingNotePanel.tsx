@@ -1,7 +1,7 @@
 import { Button } from '@/components/ui/Button';
+import { DrawerFooter } from '@/components/ui/DrawerFooter';
 import { Pending } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
-import { DrawerFooter } from '@/components/school/DrawerFooter';
 import { Scroll } from '@/components/ui/Scroll';
 import { toast } from '@/components/ui/Toasts';
 import { dateAndTime, dotted } from '@/lib/format';
@@ -24,6 +24,7 @@ function Note({ opened, onClose }: { opened: OpenedClient; onClose: () => void }
     onClose();
     if (outcome !== 'unchanged') toast(outcome === 'saved' ? t.standingNote.saved : t.sessions.keptAsDraft);
   });
+  const problem = editor.failure === undefined ? undefined : `${t.sessions.notSaved} ${problemText(t, editor.failure)}`;
   return (
     <SidePanel title={dotted(t.standingNote.title, client.name)} onClose={() => close(false)}>
       <Scroll onHeight={setViewport} style={{ paddingBottom: 0 }}>
@@ -38,10 +39,7 @@ function Note({ opened, onClose }: { opened: OpenedClient; onClose: () => void }
           height={height}
         />
       </Scroll>
-      <DrawerFooter>
-        {editor.failure !== undefined && (
-          <Notice kind="error" text={`${t.sessions.notSaved} ${problemText(t, editor.failure)}`} />
-        )}
+      <DrawerFooter problem={problem}>
         <Button kind="secondary" shortcut="save" label={t.standingNote.save} onPress={() => close(true)} />
       </DrawerFooter>
     </SidePanel>

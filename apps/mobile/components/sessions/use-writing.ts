@@ -6,7 +6,7 @@ import { type Insertion, insertionAt, withInsertion, withoutInsertion } from '@/
 import type { SessionEditing } from '@/store/sessions/session-editor';
 import type { SessionYear } from '@/store/sessions/session-year';
 
-export type Written = 'note' | 'clientText';
+type Written = 'note' | 'clientText';
 
 /** A session's two texts: which has the caret, the month that the caret is in, and inserting there. */
 export function useWriting({ form, takeBack }: SessionEditing, year: SessionYear, noteHasFocus: boolean) {

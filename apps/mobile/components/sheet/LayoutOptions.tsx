@@ -1,18 +1,13 @@
-import { useState } from 'react';
-import { ProfileTextForm } from '@/components/account/ProfileTextForm';
-import { Drawer } from '@/components/ui/Drawer';
+import { ProfileTextRow } from '@/components/account/ProfileTextRow';
 import { Field } from '@/components/ui/Field';
-import { MenuRow } from '@/components/ui/MenuRow';
 import { Segmented } from '@/components/ui/Segmented';
 import { Column } from '@/components/ui/Flex';
 import { Toggle } from '@/components/ui/Toggle';
 import { LANGUAGES } from '@/lib/i18n';
-import { useProfile } from '@/store/shell/practice';
 import { useWords } from '@/store/preferences';
 import { type KeptLayout, useSheetLayout } from '@/store/sheet/sheet';
 
 const SWITCHES = ['months', 'stages', 'stars', 'relations', 'ledger'] as const;
-const FOOT = ['displayName', 'contactLine'] as const;
 
 interface Props {
   /** Only an exact birth time has one. */
@@ -24,9 +19,6 @@ interface Props {
 export function LayoutOptions({ hasLedger, onChange }: Props) {
   const t = useWords();
   const layout = useSheetLayout();
-  const profile = useProfile();
-  const [editing, setEditing] = useState<(typeof FOOT)[number]>();
-  const close = () => setEditing(undefined);
   return (
     <Column>
       <Column gap="none">
@@ -48,20 +40,9 @@ export function LayoutOptions({ hasLedger, onChange }: Props) {
         />
       </Field>
       <Column gap="none">
-        {FOOT.map((field) => (
-          <MenuRow
-            key={field}
-            title={t.account[field]}
-            detail={profile[field] || t.account.notSet}
-            onPress={() => setEditing(field)}
-          />
-        ))}
+        <ProfileTextRow plain field="displayName" />
+        <ProfileTextRow plain field="contactLine" />
       </Column>
-      {editing && (
-        <Drawer title={t.account[editing]} onClose={close}>
-          <ProfileTextForm field={editing} onSaved={close} />
-        </Drawer>
-      )}
     </Column>
   );
 }

@@ -5,7 +5,7 @@ import { ChoiceField } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Flex';
 import { Toggle } from '@/components/ui/Toggle';
-import { localDate, localTime } from '@/lib/format';
+import { dateAndTime } from '@/lib/format';
 import { otherPillars, type SessionChoices } from '@/sheet/session';
 import { useWords } from '@/store/preferences';
 import { useNow } from '@/store/shell/clock';
@@ -40,7 +40,7 @@ export function SessionOptions({ client, session, chosen, onSession, onChoose }:
         <ChoiceField
           hideLabel
           label={t.sheet.session}
-          value={session ? t.sheet.sessionAt(`${localDate(session.at)} ${localTime(session.at)}`) : t.sheet.noSession}
+          value={session ? t.sheet.sessionAt(dateAndTime(session.at)) : t.sheet.noSession}
           onPress={() => setPicking(true)}
         />
         {doubt ? <Notice kind="caution" text={doubt} /> : null}

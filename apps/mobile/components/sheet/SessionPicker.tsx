@@ -7,7 +7,7 @@ import { Pending } from '@/components/ui/Loaded';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
-import { firstWords, localDate, localTime } from '@/lib/format';
+import { dateAndTime, firstWords } from '@/lib/format';
 import { space } from '@/lib/tokens';
 import { useWords } from '@/store/preferences';
 import { useSessionsForClient } from '@/store/sheet/sessions';
@@ -42,7 +42,7 @@ export function SessionPicker({ clientId, picked, onPick }: Props) {
       row={({ id, at, clientTitle, conflictCopy, firstLines }) => (
         <SessionFrame
           title={clientTitle || t.sheet.session}
-          when={`${localDate(at)} ${localTime(at)}`}
+          when={dateAndTime(at)}
           conflictCopy={conflictCopy}
           onPress={() => onPick(id)}
         >

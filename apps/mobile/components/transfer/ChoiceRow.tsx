@@ -1,10 +1,10 @@
 import { type ComponentProps, useState } from 'react';
+import { ChoiceDrawer } from '@/components/ui/ChoiceDrawer';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/lib/tokens';
-import { ChoiceDrawer } from './ChoiceDrawer';
 
 type Props<Value> = Omit<ComponentProps<typeof ChoiceDrawer<Value>>, 'onClose'> & {
   /** In the drawer, above the options. */

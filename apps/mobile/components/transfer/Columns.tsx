@@ -13,6 +13,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ChipChoice } from '@/components/ui/ChipChoice';
+import { ChoiceDrawer } from '@/components/ui/ChoiceDrawer';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Flex';
@@ -22,7 +23,6 @@ import { dotted, firstWords } from '@/lib/format';
 import { space } from '@/lib/tokens';
 import { worksheetNames } from '@/lib/transfer/causes';
 import { useWords } from '@/store/preferences';
-import { ChoiceDrawer } from './ChoiceDrawer';
 import { Worksheets } from './Worksheets';
 
 const SHOWN_AT_FIRST = 4;

@@ -9,7 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
-import { dotted, firstWords, localDate, localTime } from '@/lib/format';
+import { dateAndTime, dotted, firstWords } from '@/lib/format';
 import { onDroppedFile } from '@/lib/platform/pick-file';
 import { type Import, type LastImport, useLastImport } from '@/store/transfer/import';
 import { useWords } from '@/store/preferences';
@@ -28,7 +28,7 @@ function Undoable({ last, onUndo }: { last: LastImport; onUndo: () => void }) {
       <Column gap="sm">
         <Column gap="none">
           <Text variant="detail" tone="muted">
-            {dotted(t.transfer.lastImport, `${localDate(last.at)} ${localTime(last.at)}`)}
+            {dotted(t.transfer.lastImport, dateAndTime(last.at))}
           </Text>
           <Text variant="heading">
             {dotted(

@@ -2,6 +2,7 @@
 import type { Answers, Question } from '@saju/intake';
 import { useState } from 'react';
 import { Card } from '@/components/ui/Card';
+import { ChoiceDrawer } from '@/components/ui/ChoiceDrawer';
 import { Icon } from '@/components/ui/Icon';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Segmented } from '@/components/ui/Segmented';
@@ -11,7 +12,6 @@ import { dotted } from '@/lib/format';
 import { rowList } from '@/lib/transfer/causes';
 import type { Choices, Preview } from '@/store/transfer/import';
 import { useWords } from '@/store/preferences';
-import { ChoiceDrawer } from './ChoiceDrawer';
 
 export interface Asking {
   preview: Preview;

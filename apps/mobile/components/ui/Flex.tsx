@@ -3,25 +3,19 @@ import { space } from '@/lib/tokens';
 
 interface Props extends ViewProps {
   gap?: keyof typeof space | 'none';
-  /** Takes the room that its siblings leave. */
-  fill?: boolean;
 }
 
 const GAPS = StyleSheet.create(
   Object.fromEntries(Object.entries({ none: 0, ...space }).map(([name, gap]) => [name, { gap }])),
 );
 
-export function Column({ gap = 'md', fill, style, ...props }: Props) {
+/** With `fill` it takes the room that its siblings leave. */
+export function Column({ gap = 'md', fill, style, ...props }: Props & { fill?: boolean }) {
   return <View style={[GAPS[gap], fill && styles.fill, style]} {...props} />;
 }
 
-export function Row({ gap = 'sm', fill, wrap, spread, style, ...props }: Props & { wrap?: boolean; spread?: boolean }) {
-  return (
-    <View
-      style={[styles.row, GAPS[gap], fill && styles.fill, wrap && styles.wrap, spread && styles.spread, style]}
-      {...props}
-    />
-  );
+export function Row({ gap = 'sm', wrap, spread, style, ...props }: Props & { wrap?: boolean; spread?: boolean }) {
+  return <View style={[styles.row, GAPS[gap], wrap && styles.wrap, spread && styles.spread, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({

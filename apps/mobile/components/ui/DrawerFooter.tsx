@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Notice } from '@/components/ui/Notice';
+import { Notice } from './Notice';
 import { space } from '@/lib/tokens';
 
 /** What stays in view under a drawer's scrolling body: its buttons, and why the last tap failed. */

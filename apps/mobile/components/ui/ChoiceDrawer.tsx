@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Drawer } from '@/components/ui/Drawer';
-import { MenuRow } from '@/components/ui/MenuRow';
-import { Scroll } from '@/components/ui/Scroll';
-import { Text } from '@/components/ui/Text';
+import { Drawer } from './Drawer';
+import { MenuRow } from './MenuRow';
+import { Scroll } from './Scroll';
+import { Text } from './Text';
 
 interface Props<Value> {
   title: string;
