@@ -2,12 +2,12 @@ import {
   type Client,
   type Group,
   type GroupMember,
-  lunarFields,
   type Phrase,
   type RecordKind,
   type Records,
   type Rival,
   type Session,
+  withFreshChart,
 } from '@saju/records';
 import { FileRefusal } from '../files/limits';
 import { LONGEST_CELL, type TableToWrite, writeXlsx } from '../files/write-xlsx';
@@ -131,7 +131,7 @@ function lostText({ lost }: Rival, client: Client, language: Language): string {
   const { columns } = WORKSHEETS.clients;
   if ('standingNote' in lost) return `${columns.note[language]}: ${lost.standingNote}`;
   const other = { ...client, ...lost };
-  const cells = clientCells({ ...other, ...lunarFields(other.solarBirthDate) }, language);
+  const cells = clientCells(withFreshChart(other) ?? { ...other, calendarInput: 'solar' }, language);
   const fields = 'placeId' in lost ? BIRTH_CELLS : (['phone' in lost ? 'phone' : 'tags'] as const);
   return fields.flatMap((field) => (cells[field] ? `${columns[field][language]}: ${cells[field]}` : [])).join('\n');
 }
