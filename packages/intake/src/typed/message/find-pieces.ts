@@ -86,7 +86,12 @@ function findGenders(scan: Scan) {
   }
   scan.take('relation', `${A_WORD}${SELF}(?=[은는]?(?![가-힣]))`, undefined, 'self');
   const ending = `(?:(?=사주|[은는](?![가-힣]))|${WORD_END})${AS_A_TOPIC}`;
-  scan.take('gender', `${A_WORD}(?:남[자성아]?(?:아이|분)?|男子?|건명|乾命|male|man|boy|m)${ending}`, stated, 'M');
+  scan.take(
+    'gender',
+    `${A_WORD}(?:남(?!구)[자성아]?(?:아이|분)?|男子?|건명|乾命|male|man|boy|m)${ending}`,
+    stated,
+    'M',
+  );
   scan.take(
     'gender',
     `${A_WORD}(?:[여녀][자성아]?(?:아이|분)?|女子?|곤명|坤命|female|woman|girl|f)${ending}`,
@@ -99,13 +104,25 @@ const PLACE_WORDS = '[가-힣a-z][가-힣a-z.-]{0,19}?(?:,? [가-힣a-z][가-힣
 const EVERYDAY = /통화|요양|위해|소주|신경|신호|영구|진화|주장|지시|상위|선전|지난|연기|동안|사상|상당|수영|장수/;
 const NO_PLACE = /병원|산부인과|조산원|^집$|모름|몰라|제왕|자연|새벽|아침|저녁|오[전후]|[밤낮]$/;
 
+const isPlace = (text: string) => resolvePlace(text).problem !== 'unknownPlace';
+
+/** A place may end as a copula begins: 대구요 is 대구. Gives it with as much of what follows as makes a known place. */
+function wholePlace(text: string, after: string): string {
+  const readings = [0, 1, 2]
+    .filter((more) => new RegExp(`^[가-힣]{${more}}${WORD_END}`).test(after))
+    .map((more) => text + after.slice(0, more));
+  const known = readings.filter((reading) => isPlace(reading.replace(/.* /, '')));
+  return known.filter((reading) => resolvePlace(reading).value).pop() ?? known[0] ?? text;
+}
+
 /** Places that the text calls the birthplace. These are taken even when they are not known, so that the user is asked. */
 function findStatedPlaces(scan: Scan) {
   const ends = `(?=${COPULA}|에서|${NEXT_LABEL}| *(?:$|[/()${TAKEN}\\d]|[.,] ?(?![ a-z])))`;
   scan.each(
     `(${PLACE_LABEL}[은는]?[ :=)\\n-]{1,4}|\\bborn in |${TAKEN} in )(${PLACE_WORDS})${ends}`,
-    ({ end }, _, __, text = '') => {
-      if (!NO_PLACE.test(text)) scan.add({ kind: 'place', start: end - text.length, end, text, sure: true });
+    (span, _, __, shortest = '') => {
+      const [start, text] = [span.end - shortest.length, wholePlace(shortest, scan.after(span))];
+      if (!NO_PLACE.test(text)) scan.add({ kind: 'place', start, end: start + text.length, text, sure: true });
     },
   );
   scan.each(
@@ -113,7 +130,7 @@ function findStatedPlaces(scan: Scan) {
     ({ end }, phrase = '') => {
       const endings = phrase.split(' ').map((_, index, words) => words.slice(index).join(' '));
       const last = endings[endings.length - 1] ?? '';
-      const known = endings.find((text) => resolvePlace(text).problem !== 'unknownPlace');
+      const known = endings.find(isPlace);
       const isUnknown = !NO_PLACE.test(last) && !isFiller(last) && !new RegExp(`^${FULL_NAME}$`).test(last);
       const text = known ?? (isUnknown && last);
       if (text) scan.add({ kind: 'place', start: end - text.length, end, text, sure: true });
@@ -121,12 +138,15 @@ function findStatedPlaces(scan: Scan) {
   );
 }
 
+const isDistrict = (word: string) => /^[가-힣]+구$/.test(word) && isPlace(word);
+
 /** A known place straight after another piece, unless it is where someone lives or may be a given name (수지). */
 function findBarePlaces(scan: Scan) {
   scan.each(
     `(?<=${TAKEN}(?:생|경|쯤)?[^가-힣a-z${TAKEN}]{1,6})[가-힣a-z]{2,14}(?:,? [가-힣a-z]{2,14}){0,3}`,
     ({ start }, phrase = '') => {
-      const words = phrase.replace(new RegExp(`(?:${COPULA}|생)(?= |$).*`), '').split(' ');
+      const shortest = phrase.replace(new RegExp(`(?:${COPULA}|생)(?= |$).*`), '');
+      const words = wholePlace(shortest, phrase.slice(shortest.length)).split(' ');
       const beginnings = words.map((_, index) =>
         words
           .slice(0, index + 1)
@@ -134,9 +154,10 @@ function findBarePlaces(scan: Scan) {
           .replace(/,$/, ''),
       );
       const readings = beginnings.map((text) => ({ text, ...resolvePlace(text) }));
-      // A further word belongs to the place only if it changes what is meant.
+      // A further word belongs to the place only if it changes what is meant, or is a district: 강남구 is no name.
       const { text, value } = readings.reduce((best, next) =>
-        next.value !== best.value && (next.value || !/[가-힣]/.test(next.text) || next.problem === 'unknownPlace')
+        (next.value !== best.value && (next.value || !/[가-힣]/.test(next.text) || next.problem === 'unknownPlace')) ||
+        (next.value && isDistrict(next.text.slice(best.text.length + 1)))
           ? next
           : best,
       );
@@ -159,7 +180,7 @@ export function findPieces(scan: Scan): { sender?: Piece } {
   for (const noise of NOISE) scan.drop(noise);
   scan.take('phone', PHONE, () => true);
   scan.drop(/(?<![\d-])\d{3,6}-\d{2,6}-\d{4,8}(?:-\d{1,3})?(?!\d)/); // An account number.
-  const name = `[가-힣]{2,5}?(?=님|${COPULA}|(?![가-힣]))|[a-z]{2,20}(?: [a-z-]{2,20}){0,2}`;
+  const name = `(?:${FULL_NAME}|[가-힣]{2,5}?)(?=님|${COPULA}|(?![가-힣]))|[a-z]{2,20}(?: [a-z-]{2,20}){0,2}`;
   scan.each(
     `(${NAME_LABEL} *[:=)] *|${NAME_LABEL}[은는] (?=${FULL_NAME})|my name is )(${name})`,
     ({ end }, _, __, text = '') => {

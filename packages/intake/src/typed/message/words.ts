@@ -74,8 +74,11 @@ const NOT_NAMES = anyOf(
   '(?:지금|오늘|이번|고민|남편|신랑|고향|성별|현재|이전|주변|진학|이민|유학|장래|금전|연인|인연|인생)[은이도의을] 공무원 유치원 한국인 한의원 연구원 조리원 정규직 고양이 어린이 이미지 주인공 지난해 안정기 [가-힣]{2}운',
 );
 
+/** Those with no final consonant. After any other, an 이 may begin the copula: 김솔이에요, but 박서이요. */
+const OPEN = [...GIVEN].filter((syllable) => (syllable.charCodeAt(0) - 0xac00) % 28 === 0 && syllable >= '가').join('');
+
 /** A surname and two syllables that given names are made of. */
-export const FULL_NAME = `(?!${NOT_NAMES})${SURNAME}${GIVEN}{2}`;
+export const FULL_NAME = `(?!${NOT_NAMES}|.[^${OPEN}](?=이)${COPULA})${SURNAME}${GIVEN}{2}`;
 /** A common surname and one syllable that is a given name by itself. Everyday words of that shape are left out. */
 export const SHORT_NAME =
   `(?!${anyOf('이[건민별율] 조[건율찬] 정[결찬] 강[건철] 안건 서민 송별 오찬 한철')})` +
