@@ -18,7 +18,8 @@ function WhileLocked() {
   useEffect(() => {
     if (!inFront || asked.current) return;
     asked.current = true;
-    if (!isAsking()) askToUnlock(t);
+    // If that fails, the cover's button is still there.
+    if (!isAsking()) askToUnlock(t).catch(() => undefined);
   }, [inFront, t]);
   return null;
 }

@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { printAsync } from 'expo-print';
-import { act, screen, waitFor } from 'expo-router/testing-library';
+import { act, screen, waitFor, within } from 'expo-router/testing-library';
 import * as ScreenCapture from 'expo-screen-capture';
 import { shareAsync } from 'expo-sharing';
 import { AppState, BackHandler, Modal, Platform } from 'react-native';
@@ -198,6 +198,9 @@ test('the owner is never locked out: by a prompt that fails or hangs, or by remo
   await leave();
   await comeBack(0);
   expect(showsClient()).toBe(false);
+  authenticateAsync.mockRejectedValueOnce(new Error('Canceled authentication due to an internal error'));
+  await tap('Unlock');
+  await within(screen.getByTestId('cover')).findByText(/Something went wrong/);
   if (!IS_IOS) {
     device.stuck = true;
     await tap('Unlock');
