@@ -57,6 +57,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 
+// The preset's input lacks this method of a phone's.
+jest.requireActual('react-native').TextInput.prototype.setSelection = jest.fn();
+
 // Nothing is laid out here, so FlashList is told the size of a phone.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });

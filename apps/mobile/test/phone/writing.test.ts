@@ -3,8 +3,7 @@ import { TextInput } from 'react-native';
 import { labelled, signInAndAddClient, tap, type } from './app';
 
 test('months go in at the caret that the phone reported, in a new input, and are taken back', async () => {
-  // The preset's stand-in for TextInput lacks this method of the real one.
-  const setSelection = (TextInput.prototype.setSelection = jest.fn());
+  const { setSelection } = TextInput.prototype;
   const given = async () => (await labelled('Note')).props.defaultValue;
   await signInAndAddClient();
   await tap('New session');
