@@ -17,7 +17,7 @@ import { RelationRows } from './Relations';
 import { TILE_GAP } from './Tiles';
 
 /** What the date, the gods and the relations each need at the usual text size. */
-const NEEDS = { ko: { date: 74, gods: 60, relations: 110 }, en: { date: 124, gods: 112, relations: 160 } };
+const NEEDS = { ko: { date: 74, gods: 60, relations: 110 }, en: { date: 124, gods: 124, relations: 160 } };
 const TILE = 34;
 /** Tiles stand side by side only while they are too small for a reading. */
 const MOST_GROWTH = 1.25;

@@ -108,9 +108,9 @@ export function Reading({ person, onSettle, top, onOffset, monthsApart }: Props)
           {/* No higher than the card, so that neither a caution nor choosing a year moves the years. */}
           {beside && (
             <View style={styles.fill}>
-              <Pane width={width - cardWidth} style={StyleSheet.absoluteFill}>
+              <Pane width={width - cardWidth} style={[StyleSheet.absoluteFill, styles.aside]}>
+                {cautions}
                 <Scroll textOnly style={styles.relations}>
-                  {cautions}
                   {relations}
                 </Scroll>
               </Pane>
@@ -148,7 +148,8 @@ const useStyles = themedStyles(({ colors }) => ({
   content: { paddingTop: 0, gap: space.sm },
   across: { flexDirection: 'row', marginHorizontal: -space.gutter },
   card: { paddingHorizontal: space.gutter },
-  relations: { paddingLeft: 0, paddingTop: 0, paddingBottom: 0, gap: space.sm },
+  aside: { paddingRight: space.gutter, gap: space.sm },
+  relations: { paddingHorizontal: 0, paddingTop: 0, paddingBottom: 0, gap: space.sm },
   pinned: {
     position: 'absolute',
     top: 0,

@@ -101,7 +101,7 @@ function LargeChart({ client }: { client: Shown }) {
         </Pane>
       )}
       <Pane width={split ? luckRoom : room}>
-        <Scroll style={styles.body}>
+        <Scroll style={split ? styles.clear : styles.body}>
           {!split && natal}
           {!split && <Divider />}
           {luck}
@@ -139,4 +139,6 @@ const styles = StyleSheet.create({
   bar: { alignItems: 'flex-end', paddingHorizontal: space.gutter, paddingTop: space.sm },
   columns: { flex: 1, flexDirection: 'row' },
   body: { paddingTop: space.sm },
+  // A tap meant for the year must not land on the button that leaves.
+  clear: { paddingTop: space.xxl },
 });
