@@ -9,7 +9,9 @@ export function records() {
 }
 
 export async function tour({ phone, t, seen }) {
-  const copy = phone.screen.getByRole('button', { name: /방자.*이사/ });
+  // At a desk the list stands beside a chart, and so gives no topic.
+  const isDesk = phone.page.viewportSize().width >= 720;
+  const copy = phone.screen.getByRole('button', { name: isDesk ? /^방자 [\d-]+$/ : /^방자 .*이사/ });
   await seen('conflict-copies', copy);
   await phone.open(`/client/${twin.record.id}`);
   await phone.tap(t.clients.actions);
