@@ -19,6 +19,16 @@ async function openChunhyang(phone, ...records) {
   await phone.openClient('성춘향');
 }
 
+async function lookAtYear(phone, year) {
+  await strip(phone).click();
+  const cell = phone.drawer.getByTestId('years').getByText(year);
+  await cell.waitFor();
+  // While the drawer rises, Playwright would try the row at the top edge, which the pinned chart then covers.
+  await phone.page.waitForFunction(() => document.getAnimations().length === 0);
+  await cell.click();
+  await phone.tap('Close');
+}
+
 test('reading: a session keeps its year, for a relative’s chart too, and a look back does not change it', async ({
   phone,
 }) => {
@@ -36,16 +46,12 @@ test('reading: a session keeps its year, for a relative’s chart too, and a loo
   await expect(sessions(phone)).toContainText('For 2027');
   await sessions(phone).click();
   await expect(chartYear(phone)).toContainText('2027');
-  await strip(phone).click();
-  await phone.drawer.getByTestId('years').getByText('2025').click();
-  await phone.tap('Close');
+  await lookAtYear(phone, '2025');
   await expect(phone.button('Read for 2025')).toBeVisible();
   await phone.tap('Save');
   await expect(sessions(phone)).toContainText('For 2027');
   await sessions(phone).click();
-  await strip(phone).click();
-  await phone.drawer.getByTestId('years').getByText('2028').click();
-  await phone.tap('Close');
+  await lookAtYear(phone, '2028');
   await phone.tap('Read for 2028');
   await phone.tap('Back');
   await expect(sessions(phone)).toContainText('For 2028');
