@@ -36,8 +36,11 @@ function doubtOf(client: Client, asLunar: string): DoubtfulBirth | undefined {
   return lunar && solar ? { id, name, calendarInput, written, readings: { lunar, solar } } : undefined;
 }
 
-/** Asked at each launch, so it works out no chart. */
-export const isLunarCheckDue = async (db: Database) => (await db.all<Noted>(NOTED)).some(isDoubtful);
+/** Asked at each launch, so it works out no chart. The first few rows nearly always settle it. */
+export async function isLunarCheckDue(db: Database): Promise<boolean> {
+  const anyIn = async (source: string) => (await db.all<Noted>(source)).some(isDoubtful);
+  return (await anyIn(`${NOTED} LIMIT 10`)) || anyIn(NOTED);
+}
 
 export async function listDoubtfulBirths(db: Database): Promise<DoubtfulBirth[]> {
   const rows = await db.all<Noted>(`${NOTED} ORDER BY nameKey, id`);
