@@ -16,9 +16,8 @@ import { noteReturns } from './returns';
 import { unseenBy, withSightOf } from './bin-sight';
 import { queueChanges, readChildren } from './family';
 import { stamper, storeKept } from './saves';
-import type { BinKind } from './tables';
+import { type BinKind, outOfBin } from './tables';
 import { readChanges } from './versions';
-import { outOfBin } from './tables';
 
 /** Those of the records that are in the bin, or else those that are shown, each with its children. */
 async function readFamilies(tx: Transaction, kind: BinKind, ids: string[], inBin: boolean) {
