@@ -32,6 +32,22 @@ test('months: every cycle, year and month is read untapped, and a chosen month g
   ]);
 });
 
+test('months: the rows stand at the chosen cycle and year from their first frame', async ({ phone, page }) => {
+  await page.addInitScript(() => {
+    window.firstAt = {};
+    new MutationObserver(() => {
+      for (const row of document.querySelectorAll('[data-testid=cycles], [data-testid=years]'))
+        window.firstAt[row.dataset.testid] ??= row.scrollLeft;
+    }).observe(document, { childList: true, subtree: true });
+  });
+  await show(phone);
+  await part(phone, 'months').waitFor();
+  const at = (row) => part(phone, row).evaluate((element) => element.scrollLeft);
+  const [cycles, years] = [await at('cycles'), await at('years')];
+  expect(Math.min(cycles, years)).toBeGreaterThan(0);
+  expect(await page.evaluate(() => window.firstAt)).toEqual({ cycles, years });
+});
+
 test('months: a 壬戌 cycle meets a 丁未 year, and its caption gives the exact age', async ({ phone }) => {
   // 丁巳 month, going forward: 戊午, 己未, 庚申, 辛酉, 壬戌.
   await show(phone, '1973-05-08', '12:00');

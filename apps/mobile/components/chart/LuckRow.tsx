@@ -1,5 +1,5 @@
 import type { Pillars } from '@saju/engine';
-import { useEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -56,7 +56,8 @@ export function LuckRow({ title, pillars, columns, selected, events, onSelect, s
   const x = Math.max(0, ((focus < 0 ? columns.length : focus) + 0.5) * cellWidth - width / 2);
   const first = columns[0]?.pillar;
 
-  useEffect(() => {
+  // Before the paint: a row that moves a frame later jumps, and Chromium can freeze if it is still drawing that part.
+  useLayoutEffect(() => {
     // A row that moved under the finger would put another column where the next tap lands.
     if (!tapped.current) scroller.current?.scrollTo({ x, animated: false });
     tapped.current = false;
