@@ -81,6 +81,32 @@ test('events: one is added to the chosen year, on the chart or in the editor, as
   await expectNote(phone, `${NOTE}\n2025 3월 개업\n2021 퇴사`);
 });
 
+test('events: closing the drawer keeps what was typed, until it is saved or discarded', async ({ phone, page }) => {
+  await show(phone);
+  await year(phone, 2025).click();
+  await phone.tap('Add event');
+  await phone.type('What happened in 2025', '개업');
+  await phone.tap('Close');
+  await expect(phone.drawer.getByRole('alert')).toHaveText(/Discard what you entered/);
+  await phone.tap('Save');
+  await expect(phone.drawer).toBeHidden();
+
+  await phone.tap('Add event');
+  await phone.type('What happened in 2025', '폐업');
+  await page.keyboard.press('Escape');
+  await phone.tap('Discard');
+  await expect(phone.drawer).toBeHidden();
+
+  await phone.tap('Add event');
+  await phone.type('What happened in 2025', '가\b ');
+  await phone.tap('Close');
+  await expect(phone.drawer).toBeHidden();
+
+  await phone.open();
+  await phone.openClient('성춘향');
+  await expectNote(phone, `${NOTE}\n2025 개업`);
+});
+
 test('events: at a desk none is added behind the note that is open beside the session', async ({ phone, page }) => {
   await page.setViewportSize({ width: 1440, height: 900 });
   await show(phone);

@@ -119,6 +119,8 @@ test('reading: the picker shows and finds nothing private, and a session brings 
   await phone.row(/^Title for the client/);
   await expect(phone.field('Title for the client')).toHaveValue('2027 丁未 ');
   await phone.type('Title for the client', '새해 상담');
+  await phone.tap('Close');
+  await expect(phone.button('Discard')).toBeVisible();
   await phone.tap('Save');
   await expect(shown(phone)).toContainText('새해 상담');
 

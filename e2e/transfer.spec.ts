@@ -110,6 +110,8 @@ test('import: problem rows are corrected in place, settled together, or left out
   await phone.tap('Correct');
   await expect(phone.drawer).toContainText('29 days');
   await phone.field('생년월일').fill('2025-05-29');
+  await phone.tap('Close');
+  await expect(phone.button('Discard')).toBeVisible();
   await phone.tap('Correct');
   await expect(summary(phone)).toContainText('5 clients');
   await expect(phone.screen).toContainText('1 row will be left out');

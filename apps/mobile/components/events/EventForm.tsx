@@ -2,6 +2,7 @@ import type { Chart } from '@saju/engine';
 import type { Client } from '@saju/records';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
+import { useAskBeforeClosing } from '@/components/ui/Drawer';
 import { TextField } from '@/components/ui/TextField';
 import { toast } from '@/components/ui/Toasts';
 import { typedEvent } from '@/lib/chart/events';
@@ -27,6 +28,7 @@ export function EventForm({ client, chart, year, autoFocus, onAdded }: Props) {
   const add = useAddEvent(client.id);
   const [typed, setTyped] = useState('');
   const [refusal, setRefusal] = useState<string>();
+  useAskBeforeClosing(typed.trim() !== '');
   const save = useAction(async () => {
     const event = typedEvent(typed, year, chart, now);
     if (!event) return setRefusal(typed.trim() ? t.events.beforeBirth : t.events.missing);

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useNoteHeight } from '@/components/sessions/use-note-height';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
+import { useAskBeforeClosing } from '@/components/ui/Drawer';
 import { DrawerFooter } from '@/components/ui/DrawerFooter';
 import { Row } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
@@ -20,6 +21,8 @@ import { useWords } from '@/store/preferences';
 export type Typed = { name: string; text: string };
 
 interface Props {
+  /** As it was opened. */
+  first: Typed;
   typed: Typed;
   onChange: (typed: Typed) => void;
   /** People who must not go with it to other clients. */
@@ -29,9 +32,10 @@ interface Props {
 }
 
 /** The body of a tall drawer. */
-export function PhraseForm({ typed, onChange, people = [], onSave, onDelete }: Props) {
+export function PhraseForm({ first, typed, onChange, people = [], onSave, onDelete }: Props) {
   const t = useWords();
   const { name, text } = typed;
+  useAskBeforeClosing(name !== first.name || text !== first.text);
   const caret = useCaret();
   const [height, setViewport] = useNoteHeight(280);
   const [tried, setTried] = useState(false);

@@ -3,7 +3,7 @@ import { parseCalendar, splitCell, withoutCalendar } from '@saju/intake/typed';
 import { useState } from 'react';
 import { PlacePicker } from '@/components/entry/PlaceDrawer';
 import { Button } from '@/components/ui/Button';
-import { Drawer } from '@/components/ui/Drawer';
+import { Drawer, useAskBeforeClosing } from '@/components/ui/Drawer';
 import { Field as Labelled } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { Scroll } from '@/components/ui/Scroll';
@@ -64,6 +64,7 @@ function CorrectionForm({
   // What is shown is what is corrected: a word in the date moves the switch, and a tap on the switch removes the word.
   const said = fields.includes('calendar') ? calendarIn(date) : undefined;
   const given = said ? { ...typed, calendar: said } : typed;
+  useAskBeforeClosing(fields.some((field) => field in typed && typed[field] !== (first.fields[field] ?? '')));
   function type(field: Field, next: string) {
     const dropsWord = field === 'calendar' && said;
     setTyped({ ...typed, ...(dropsWord && { birthDate: withoutCalendar(date ?? '') }), [field]: next });

@@ -3,6 +3,7 @@ import { lengthProblem } from '@/lib/format';
 import { useAction } from '@/store/data/action';
 import { useWords } from '@/store/preferences';
 import { Button } from './Button';
+import { useAskBeforeClosing } from './Drawer';
 import { Scroll } from './Scroll';
 import { TextField } from './TextField';
 
@@ -24,6 +25,7 @@ export function NameForm({ label, hint, name = '', limit, optional, action, onSa
   const [tried, setTried] = useState(false);
   const save = useAction(onSave);
   const text = typed.trim();
+  useAskBeforeClosing(text !== name.trim());
   const missing = !optional && !text;
   const tooLong = lengthProblem(t, text, limit);
   const submit = () => {
