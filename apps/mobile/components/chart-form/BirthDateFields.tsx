@@ -45,6 +45,7 @@ export function CalendarChoice({ form }: { form: ClientForm }) {
 
 export function BirthDateField({ form }: { form: ClientForm }) {
   const t = useWords();
+  const { change, focus } = form;
   const { values, birth } = form.person;
   const field = useTextField(form, 'date', values.timeUnknown ? undefined : 'time');
   // A day to come is read here too, and is a fault only once a save is asked for.
@@ -52,11 +53,11 @@ export function BirthDateField({ form }: { form: ClientForm }) {
   return (
     <TypedField
       mode="date"
-      onKeyboardSwap={() => form.focus('date')}
+      onKeyboardSwap={() => focus('date')}
       label={t.form.date}
       hint={onlyRead ? t.form.futureToRead : birth.dateHint}
       pickFrom={values.calendar === 'solar' ? (birth.preview?.fields.solarBirthDate ?? PICKER_START) : undefined}
-      onPick={(date) => form.change({ date, calendar: 'solar' })}
+      onPick={(date) => change({ date, calendar: 'solar' })}
       {...field}
       error={onlyRead ? undefined : field.error}
     />

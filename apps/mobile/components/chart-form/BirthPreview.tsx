@@ -53,6 +53,7 @@ export function BirthPreview({ form: { id, person } }: { form: ClientForm }) {
   const styles = useStyles();
   // Drawn after the key itself, so that quick typing skips the charts in between.
   const preview = useDeferredValue(person.birth.preview);
+  const { calendar, place } = person.problems;
   const read = () => {
     Keyboard.dismiss();
     router.push(`/unsaved?form=${id}`);
@@ -66,7 +67,7 @@ export function BirthPreview({ form: { id, person } }: { form: ClientForm }) {
       ) : (
         <Column gap="xs" style={styles.content}>
           <Text tone="secondary" center dense>
-            {person.problems.calendar ? t.paste.chooseCalendar : (person.problems.place ?? t.form.previewEmpty)}
+            {calendar ? t.paste.chooseCalendar : (place ?? t.form.previewEmpty)}
           </Text>
           {!person.said && (
             <Text variant="caption" tone="secondary" center dense>

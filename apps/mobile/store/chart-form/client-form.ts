@@ -3,6 +3,7 @@ import type { MessagePerson } from '@saju/intake/typed';
 import { useEffect, useState } from 'react';
 import { type FieldErrors, type ResolverResult, useForm, useFormState, useWatch } from 'react-hook-form';
 import { findSameClients } from '@/db/clients/client-list';
+import type { Database } from '@/db/connection/database';
 import { localDate } from '@/lib/format';
 import {
   blankEntry,
@@ -50,9 +51,9 @@ function useSameIds(people: ReadEntry[]) {
   const asked = people.map(({ values: { id, name }, birth: { preview }, problems }) =>
     preview && !problems.name ? { id, name, solarBirthDate: preview.fields.solarBirthDate } : null,
   );
-  return useRead([['client'], 'same clients', asked], (db) =>
-    Promise.all(asked.map(async (person) => (person ? (await findSameClients(db, person))[0]?.id : undefined))),
-  ).data;
+  const read = (db: Database) =>
+    Promise.all(asked.map(async (person) => (person ? (await findSameClients(db, person))[0]?.id : undefined)));
+  return useRead([['client'], 'same clients', asked], asked.some(Boolean) && read).data;
 }
 
 export function useReadForm(open: OpenForm) {

@@ -5,6 +5,7 @@ import {
   notifyManager,
   type Query,
   QueryClient,
+  skipToken,
   useInfiniteQuery,
   useQuery,
 } from '@tanstack/react-query';
@@ -54,11 +55,12 @@ export type Reader<Result> = (db: Database, signal: AbortSignal) => Promise<Resu
 /** What `useRead` takes, for a query that is also read ahead. */
 export const query = <Result>(key: Key, read: Reader<Result>) => [key, read] as const;
 
-export function useRead<Result>(queryKey: Key, read: Reader<Result>, { keepLast }: Options = {}) {
+/** With nothing to `read` there is no answer, which would draw the screen once more. */
+export function useRead<Result>(queryKey: Key, read: Reader<Result> | false, { keepLast }: Options = {}) {
   const db = useDb();
   return useQuery({
     queryKey,
-    queryFn: ({ signal }) => read(db, signal),
+    queryFn: read ? ({ signal }) => read(db, signal) : skipToken,
     enabled: use(InFrontContext),
     placeholderData: keepLast ? keepPreviousData : undefined,
   });

@@ -23,8 +23,8 @@ type Listed = { data?: unknown[]; hasMore: boolean; outdated: boolean };
 /** A list with its whole length. Where that takes counting, it follows the first rows. */
 function useCounted<List extends Listed>(list: List, key: Key, count: Reader<number>) {
   const counts = list.hasMore && !list.outdated;
-  const counted = useRead([...key, counts], (db, signal) => (counts ? count(db, signal) : Promise.resolve(null)));
-  return { ...list, count: list.hasMore ? (counted.data ?? undefined) : list.data?.length };
+  const counted = useRead([...key, counts], counts && count).data;
+  return { ...list, count: list.hasMore ? counted : list.data?.length };
 }
 
 export function useClientSearch(query: string, chips?: Chips) {
