@@ -206,6 +206,22 @@ test.describe(() => {
   });
 });
 
+test('desk: the sheet’s preview shows a ring while it has the focus', async ({ phone, page }) => {
+  await page.setViewportSize(DESK);
+  await phone.signIn([client('성춘향')]);
+  await phone.openClient('성춘향');
+  await phone.tap('Export PDF');
+  const frame = page.locator('iframe');
+  await frame.contentFrame().getByText('성춘향').first().waitFor();
+  await expect(async () => {
+    await page.keyboard.press('Tab');
+    expect(await frame.evaluate((element) => element === document.activeElement)).toBe(true);
+  }).toPass({ intervals: [20] });
+  await expect(frame).toHaveCSS('outline-style', 'solid');
+  await page.keyboard.press('Shift+Tab');
+  await expect(frame).toHaveCSS('outline-style', 'none');
+});
+
 test('desk: Search keeps its text, focus and caret when the window gains or loses its rail', async ({
   phone,
   page,
