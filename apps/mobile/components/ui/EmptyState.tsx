@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { radius, space } from '@/lib/tokens';
+import { COLUMN_WIDTH, radius, space } from '@/lib/tokens';
 import { Gradient } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Flex';
@@ -34,7 +34,13 @@ export function EmptyState({ icon, title, detail, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  state: { paddingVertical: space.max, paddingHorizontal: space.gutter },
+  state: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    paddingVertical: space.max,
+    paddingHorizontal: space.gutter,
+  },
   badge: {
     width: 72,
     height: 72,
