@@ -47,7 +47,10 @@ export async function tour({ phone, t, seen, scrolledTo, inScreen, back }) {
   await scrolledTo('events', inScreen('cycles'));
   await phone.tap(t.events.add);
   await seen('add-event', phone.drawer);
+  await phone.drawer.getByRole('textbox').fill('개업');
   await close();
+  await seen('discard-event', phone.button(t.form.discard));
+  await phone.tap(t.form.discard);
   await inScreen('school-mark').click();
   await seen('school-charts', phone.drawer);
   await close();
