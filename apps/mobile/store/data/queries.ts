@@ -55,7 +55,7 @@ export type Reader<Result> = (db: Database, signal: AbortSignal) => Promise<Resu
 /** What `useRead` takes, for a query that is also read ahead. */
 export const query = <Result>(key: Key, read: Reader<Result>) => [key, read] as const;
 
-/** With nothing to `read` there is no answer, which would draw the screen once more. */
+/** If `read` is false, `data` stays undefined. That spares the screen a redraw for an empty answer. */
 export function useRead<Result>(queryKey: Key, read: Reader<Result> | false, { keepLast }: Options = {}) {
   const db = useDb();
   return useQuery({
